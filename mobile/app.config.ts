@@ -1,0 +1,79 @@
+import type { ExpoConfig } from "expo/config";
+
+const APPLICATION_ID = "eu.walboord.app";
+const BRAND_COLOR = "#0B5FD0";
+
+const PERMISSION_TEXTS = {
+  en: {
+    NSCameraUsageDescription:
+      "Walboord uses the camera to photograph receipts, tickets and work items.",
+    NSPhotoLibraryUsageDescription:
+      "Walboord attaches the photos you choose to claims, tickets and work items.",
+  },
+  nl: {
+    NSCameraUsageDescription:
+      "Walboord gebruikt de camera om bonnen, tickets en werkpunten te fotograferen.",
+    NSPhotoLibraryUsageDescription:
+      "Walboord voegt de foto's die je kiest toe aan declaraties, tickets en werkpunten.",
+  },
+  de: {
+    NSCameraUsageDescription:
+      "Walboord nutzt die Kamera, um Belege, Tickets und Mängel zu fotografieren.",
+    NSPhotoLibraryUsageDescription:
+      "Walboord hängt die von Ihnen gewählten Fotos an Auslagen, Tickets und Mängel an.",
+  },
+};
+
+const config: ExpoConfig = {
+  name: "Walboord",
+  slug: "walboord",
+  scheme: "walboord",
+  version: "1.0.0",
+  icon: "./assets/icon.png",
+  userInterfaceStyle: "automatic",
+  locales: Object.fromEntries(
+    Object.entries(PERMISSION_TEXTS).map(([language, texts]) => [language, { ios: texts }]),
+  ),
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    // A backup would copy company data to a cloud account outside the operator's control.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/monochrome-icon.png",
+      backgroundColor: BRAND_COLOR,
+    },
+    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+  },
+  web: { output: "single", favicon: "./assets/favicon.png", themeColor: BRAND_COLOR },
+  plugins: [
+    "expo-background-task",
+    ["expo-localization", { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
+    ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
+    ["expo-notifications", { icon: "./assets/notification-icon.png", color: BRAND_COLOR }],
+    [
+      "expo-image-picker",
+      {
+        cameraPermission: PERMISSION_TEXTS.en.NSCameraUsageDescription,
+        photosPermission: PERMISSION_TEXTS.en.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash-icon.png",
+        imageWidth: 120,
+        backgroundColor: "#FFFFFF",
+        dark: { backgroundColor: "#0A0A0A" },
+      },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,148 @@
+/**
+ * Dates and times in the active language.
+ *
+ * Timestamps are shown in the company's time zone unless `timeZone` is given. A calendar date
+ * ("2027-05-01") is the same day in every time zone.
+ */
+import dayjs, { type Dayjs } from "dayjs";
+import "dayjs/locale/de";
+import "dayjs/locale/nl";
+import timezone from "dayjs/plugin/timezone";
+import utc from "dayjs/plugin/utc";
+
+import { getLanguage, i18n } from "../i18n/i18n";
+
+dayjs.extend(utc);
+dayjs.extend(timezone);
+
+/** An ISO timestamp, a calendar date, epoch milliseconds or a Day.js object. */
+export type DateInput = string | number | Dayjs;
+
+const CALENDAR_DATE_FORMAT = "YYYY-MM-DD";
+const DAY_OF_MONTH_FORMATS = { en: "D", nl: "D", de: "D." };
+const DAYS_PER_WEEK = 7;
+const MAX_RELATIVE_DAYS = 20;
+const MINUTES_PER_HOUR = 60;
+
+let companyTimeZone = "Europe/Amsterdam";
+
+export function setCompanyTimeZone(timeZone: string): void {
+  companyTimeZone = timeZone;
+}
+
+/** A string without an offset, such as "2027-05-01T12:00", is read as local to `timeZone`. */
+export function toZonedTime(value: DateInput, timeZone = companyTimeZone): Dayjs {
+  return dayjs.tz(value, timeZone).locale(getLanguage());
+}
+
+/** "2027-05-01" */
+export function toCalendarDate(value: DateInput, timeZone?: string): string {
+  return toZonedTime(value, timeZone).format(CALENDAR_DATE_FORMAT);
+}
+
+/** ("2027-05-01", "12:00") gives "2027-05-01T12:00:00+02:00". */
+export function toTimestamp(calendarDate: string, time: string, timeZone?: string): string {
+  return toZonedTime(`${calendarDate}T${time}`, timeZone).format();
+}
+
+export function getToday(timeZone?: string): string {
+  return toCalendarDate(Date.now(), timeZone);
+}
+
+export function addDays(calendarDate: string, dayCount: number): string {
+  return dayjs.utc(calendarDate).add(dayCount, "day").format(CALENDAR_DATE_FORMAT);
+}
+
+/** The number of calendar days from `start` to `end`; negative when `end` is earlier. */
+export function countDaysBetween(start: DateInput, end: DateInput, timeZone?: string): number {
+  return dayjs
+    .utc(toCalendarDate(end, timeZone))
+    .diff(dayjs.utc(toCalendarDate(start, timeZone)), "day");
+}
+
+function getDayFormat(): string {
+  return DAY_OF_MONTH_FORMATS[getLanguage()];
+}
+
+function formatWithOptionalYear(time: Dayjs, format: string): string {
+  const isCurrentYear = time.year() === toZonedTime(Date.now()).year();
+  return time.format(isCurrentYear ? format : `${format} YYYY`);
+}
+
+/** "25 Jan", with the year when it is not the current one. */
+export function formatDate(value: DateInput, timeZone?: string): string {
+  return formatWithOptionalYear(toZonedTime(value, timeZone), `${getDayFormat()} MMM`);
+}
+
+/** "25 Jan 2027" */
+export function formatDateWithYear(value: DateInput, timeZone?: string): string {
+  return toZonedTime(value, timeZone).format(`${getDayFormat()} MMM YYYY`);
+}
+
+/** "Mon 25 Jan" */
+export function formatWeekdayDate(value: DateInput, timeZone?: string): string {
+  return formatWithOptionalYear(toZonedTime(value, timeZone), `ddd ${getDayFormat()} MMM`);
+}
+
+/** "Monday 25 January" */
+export function formatLongDate(value: DateInput, timeZone?: string): string {
+  return formatWithOptionalYear(toZonedTime(value, timeZone), `dddd ${getDayFormat()} MMMM`);
+}
+
+/** "08:05" */
+export function formatTime(value: DateInput, timeZone?: string): string {
+  return toZonedTime(value, timeZone).format("HH:mm");
+}
+
+/** "25 Jan, 08:05" */
+export function formatDateTime(value: DateInput, timeZone?: string): string {
+  return `${formatDate(value, timeZone)}, ${formatTime(value, timeZone)}`;
+}
+
+/** "25 – 31 Jan", "15 Feb – 8 Mar", or one date when both fall on the same day. */
+export function formatDateRange(start: DateInput, end: DateInput, timeZone?: string): string {
+  const startTime = toZonedTime(start, timeZone);
+  const endText = formatDate(end, timeZone);
+  if (startTime.isSame(toZonedTime(end, timeZone), "day")) return endText;
+
+  const isSameMonth = startTime.isSame(toZonedTime(end, timeZone), "month");
+  const startText = isSameMonth ? startTime.format(getDayFormat()) : formatDate(start, timeZone);
+  return `${startText} – ${endText}`;
+}
+
+/** "Today", "Yesterday", "4 days ago", "In 5 weeks" */
+export function formatRelativeDay(value: DateInput, timeZone?: string): string {
+  const dayOffset = countDaysBetween(Date.now(), value, timeZone);
+  if (dayOffset === 0) return i18n.t("relative.today");
+  if (dayOffset === 1) return i18n.t("relative.tomorrow");
+  if (dayOffset === -1) return i18n.t("relative.yesterday");
+
+  const dayCount = Math.abs(dayOffset);
+  if (dayCount <= MAX_RELATIVE_DAYS) {
+    return i18n.t(dayOffset > 0 ? "relative.inDays" : "relative.daysAgo", { count: dayCount });
+  }
+  const weekCount = Math.round(dayCount / DAYS_PER_WEEK);
+  return i18n.t(dayOffset > 0 ? "relative.inWeeks" : "relative.weeksAgo", { count: weekCount });
+}
+
+/** A past instant: "Just now", "12 min ago", "Yesterday, 08:05", "3 Jan, 08:05" */
+export function formatRelativeTime(value: DateInput): string {
+  const minuteCount = dayjs().diff(value, "minute");
+  if (minuteCount < 1) return i18n.t("relative.justNow");
+  if (minuteCount < MINUTES_PER_HOUR) return i18n.t("relative.minutesAgo", { count: minuteCount });
+
+  const isTodayOrYesterday = countDaysBetween(value, Date.now()) <= 1;
+  return isTodayOrYesterday
+    ? `${formatRelativeDay(value)}, ${formatTime(value)}`
+    : formatDateTime(value);
+}
+
+/** The elapsed time between two timestamps: "2 h 55 min" */
+export function formatDuration(start: DateInput, end: DateInput): string {
+  const minuteCount = dayjs(end).diff(start, "minute");
+  const hours = Math.floor(minuteCount / MINUTES_PER_HOUR);
+  const minutes = minuteCount % MINUTES_PER_HOUR;
+  return hours > 0
+    ? i18n.t("duration.hoursAndMinutes", { hours, minutes })
+    : i18n.t("duration.minutes", { minutes });
+}

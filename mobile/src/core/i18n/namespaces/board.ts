@@ -1,0 +1,3 @@
+import { defineNamespace } from "../defineNamespace";
+
+export const board = defineNamespace({ en: {}, nl: {}, de: {} });

@@ -1,0 +1,3 @@
+import { defineNamespace } from "../defineNamespace";
+
+export const bunker = defineNamespace({ en: {}, nl: {}, de: {} });

@@ -1,0 +1,3 @@
+import { defineNamespace } from "../defineNamespace";
+
+export const crewHome = defineNamespace({ en: {}, nl: {}, de: {} });

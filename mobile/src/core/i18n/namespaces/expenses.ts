@@ -1,0 +1,3 @@
+import { defineNamespace } from "../defineNamespace";
+
+export const expenses = defineNamespace({ en: {}, nl: {}, de: {} });

@@ -1,0 +1,3 @@
+import { defineNamespace } from "../defineNamespace";
+
+export const files = defineNamespace({ en: {}, nl: {}, de: {} });

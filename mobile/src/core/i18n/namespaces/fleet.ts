@@ -1,0 +1,3 @@
+import { defineNamespace } from "../defineNamespace";
+
+export const fleet = defineNamespace({ en: {}, nl: {}, de: {} });

@@ -1,0 +1,17 @@
+export { board } from "./board";
+export { bunker } from "./bunker";
+export { common } from "./common";
+export { crewHome } from "./crewHome";
+export { errors } from "./errors";
+export { expenses } from "./expenses";
+export { files } from "./files";
+export { fleet } from "./fleet";
+export { navigation } from "./navigation";
+export { notifications } from "./notifications";
+export { outbox } from "./outbox";
+export { people } from "./people";
+export { planning } from "./planning";
+export { schedule } from "./schedule";
+export { settings } from "./settings";
+export { signIn } from "./signIn";
+export { tasks } from "./tasks";

@@ -1,0 +1,3 @@
+import { defineNamespace } from "../defineNamespace";
+
+export const navigation = defineNamespace({ en: {}, nl: {}, de: {} });

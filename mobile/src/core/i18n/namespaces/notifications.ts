@@ -1,0 +1,3 @@
+import { defineNamespace } from "../defineNamespace";
+
+export const notifications = defineNamespace({ en: {}, nl: {}, de: {} });

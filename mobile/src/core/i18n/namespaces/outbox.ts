@@ -1,0 +1,3 @@
+import { defineNamespace } from "../defineNamespace";
+
+export const outbox = defineNamespace({ en: {}, nl: {}, de: {} });

@@ -1,0 +1,3 @@
+import { defineNamespace } from "../defineNamespace";
+
+export const people = defineNamespace({ en: {}, nl: {}, de: {} });

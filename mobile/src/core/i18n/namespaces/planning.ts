@@ -1,0 +1,3 @@
+import { defineNamespace } from "../defineNamespace";
+
+export const planning = defineNamespace({ en: {}, nl: {}, de: {} });

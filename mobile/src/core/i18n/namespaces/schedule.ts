@@ -1,0 +1,3 @@
+import { defineNamespace } from "../defineNamespace";
+
+export const schedule = defineNamespace({ en: {}, nl: {}, de: {} });

@@ -1,0 +1,3 @@
+import { defineNamespace } from "../defineNamespace";
+
+export const settings = defineNamespace({ en: {}, nl: {}, de: {} });

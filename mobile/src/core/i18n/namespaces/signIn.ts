@@ -1,0 +1,3 @@
+import { defineNamespace } from "../defineNamespace";
+
+export const signIn = defineNamespace({ en: {}, nl: {}, de: {} });

@@ -1,0 +1,3 @@
+import { defineNamespace } from "../defineNamespace";
+
+export const tasks = defineNamespace({ en: {}, nl: {}, de: {} });
