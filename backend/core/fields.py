@@ -1,0 +1,43 @@
+"""Serializer fields that several resources use."""
+
+from datetime import date, datetime
+from typing import Any, TypeVar
+
+from django.db import models
+from django.utils import timezone
+from rest_framework import serializers
+
+ModelT = TypeVar("ModelT", bound=models.Model)
+
+SUPPORTED_YEARS = range(1970, 2101)
+YEAR_ERROR_MESSAGES = {"date_out_of_range": "The year must be between 1970 and 2100."}
+
+
+class RelatedIdField(serializers.PrimaryKeyRelatedField[ModelT]):
+    """A relation by UUID. Pass the scoped manager, as in `queryset=Vessel.objects`."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(pk_field=serializers.UUIDField(), **kwargs)
+
+
+class TimestampField(serializers.DateTimeField):
+    """An ISO 8601 timestamp. One without an offset is read in the company's time zone."""
+
+    default_error_messages = {**YEAR_ERROR_MESSAGES}
+
+    def enforce_timezone(self, value: datetime) -> datetime:
+        if value.year not in SUPPORTED_YEARS:
+            self.fail("date_out_of_range")
+        if timezone.is_naive(value):
+            value = value.replace(tzinfo=self.context["request"].user.company.zone_info)
+        return super().enforce_timezone(value)
+
+
+class CalendarDateField(serializers.DateField):
+    default_error_messages = {**YEAR_ERROR_MESSAGES}
+
+    def to_internal_value(self, value: date | str) -> date:
+        parsed_date = super().to_internal_value(value)
+        if parsed_date.year not in SUPPORTED_YEARS:
+            self.fail("date_out_of_range")
+        return parsed_date

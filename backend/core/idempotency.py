@@ -1,0 +1,33 @@
+from collections.abc import Callable
+from typing import TYPE_CHECKING
+from uuid import UUID
+
+from rest_framework.request import Request
+
+from core.models import IdempotencyKey
+from core.serializers import ClientIdSerializer
+
+if TYPE_CHECKING:
+    from accounts.models import User
+
+
+def create_once(
+    request: Request, user: "User", resource: str, create_record: Callable[[], UUID]
+) -> tuple[UUID, bool]:
+    """Call `create_record` unless the request's `clientId` already did.
+
+    Returns the record's id and whether it is new. A concurrent repeat waits on the key's unique
+    index until the first request ends; a failed request rolls its key back.
+    """
+    serializer = ClientIdSerializer(data=request.data)
+    serializer.is_valid(raise_exception=True)
+    client_id = serializer.validated_data.get("client_id")
+    if client_id is None:
+        return create_record(), True
+
+    key, _ = IdempotencyKey.objects.get_or_create(user=user, resource=resource, client_id=client_id)
+    if key.record_id:
+        return key.record_id, False
+    key.record_id = create_record()
+    key.save(update_fields=["record_id"])
+    return key.record_id, True

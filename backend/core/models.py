@@ -1,0 +1,70 @@
+import uuid
+from typing import ClassVar, Self
+
+from django.core.serializers.json import DjangoJSONEncoder
+from django.db import models
+from django.utils import timezone
+from django_scopes import ScopedManager
+
+from core.tenancy import get_active_company_id
+
+
+class CompanyOwnedModel(models.Model):
+    """A record of one company. Its migration must add `EnableRowLevelSecurity`."""
+
+    id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
+    company = models.ForeignKey(
+        "accounts.Company",
+        on_delete=models.CASCADE,
+        related_name="+",
+        default=get_active_company_id,
+        editable=False,
+    )
+    company_id: uuid.UUID
+    created_at = models.DateTimeField(default=timezone.now, editable=False)
+    updated_at = models.DateTimeField(auto_now=True)
+
+    objects: ClassVar[models.Manager[Self]] = ScopedManager(company="company_id")
+
+    class Meta:
+        abstract = True
+
+    def __str__(self) -> str:
+        return f"{type(self).__name__} {self.id}"
+
+
+class IdempotencyKey(CompanyOwnedModel):
+    """Maps the `clientId` of a create request to the record that it created."""
+
+    user = models.ForeignKey("accounts.User", on_delete=models.CASCADE, related_name="+")
+    client_id = models.CharField(max_length=100)
+    resource = models.CharField(max_length=50)
+    record_id = models.UUIDField(null=True)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                fields=["user", "resource", "client_id"], name="idempotency_key_unique"
+            )
+        ]
+
+
+class ChangeAction(models.TextChoices):
+    CREATED = "created"
+    UPDATED = "updated"
+    DELETED = "deleted"
+
+
+class ChangeRecord(CompanyOwnedModel):
+    """One entry in a record's history. It outlives the record."""
+
+    resource = models.CharField(max_length=50)
+    record_id = models.UUIDField(db_index=True)
+    actor = models.ForeignKey("accounts.User", on_delete=models.CASCADE, related_name="+")
+    # The person whom the changed record is about, for their data export and anonymisation.
+    subject = models.ForeignKey(
+        "accounts.User", on_delete=models.CASCADE, related_name="+", null=True
+    )
+    action = models.CharField(max_length=10, choices=ChangeAction)
+    # A list of {"field", "before", "after"}.
+    changes = models.JSONField(default=list, encoder=DjangoJSONEncoder)

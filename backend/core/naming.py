@@ -1,0 +1,6 @@
+from djangorestframework_camel_case.util import camelize_re, underscore_to_camel
+
+
+def convert_to_camel_case(name: str) -> str:
+    """Return `name` as the API's renderer spells it."""
+    return str(camelize_re.sub(underscore_to_camel, name))

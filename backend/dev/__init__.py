@@ -1,0 +1,1 @@
+"""Development entry point: settings, stand-ins and demo data. Production never imports it."""
