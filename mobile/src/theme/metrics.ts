@@ -1,0 +1,29 @@
+export const spacing = { none: 0, xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 };
+
+export type Spacing = keyof typeof spacing;
+
+export const radii = { xs: 3, sm: 8, md: 12, lg: 20, pill: 999 };
+
+export const sizes = {
+  border: 1,
+  focusBorder: 2,
+  touchTarget: 44,
+  control: 48,
+  tile: 36,
+  largeTile: 56,
+  sidebarWidth: 240,
+  dialogWidth: 560,
+  narrowDialogWidth: 420,
+  readingWidth: 760,
+  searchWidth: 280,
+  wideBreakpoint: 1024,
+};
+
+export const iconSizes = { small: 14, medium: 18, large: 22, huge: 28 };
+
+export const opacities = { hovered: 0.88, pressed: 0.7, disabled: 0.45 };
+
+export const shadows = {
+  raised: "0 1px 3px rgba(0, 0, 0, 0.14)",
+  overlay: "0 12px 40px rgba(0, 0, 0, 0.22)",
+};

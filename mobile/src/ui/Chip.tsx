@@ -1,0 +1,37 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { radii, spacing, useTheme, type Tone } from "../theme";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+
+interface ChipProps {
+  label: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+}
+
+export function Chip({ label, tone = "neutral", icon }: ChipProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.chip, { backgroundColor: colors.tones[tone].background }]}>
+      {icon && <Icon icon={icon} size="small" color={tone} />}
+      <Text variant="small" color={tone}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    maxWidth: "100%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm + spacing.xxs,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.md,
+  },
+});

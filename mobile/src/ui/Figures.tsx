@@ -1,0 +1,35 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import type { ForegroundColor } from "../theme";
+import { Column } from "./Column";
+import { Row } from "./Row";
+import { Text } from "./Text";
+
+export interface Figure {
+  label: string;
+  value: string;
+  color?: ForegroundColor;
+}
+
+/** A row of labelled values. It wraps when long labels or large text leave no room. */
+export function Figures({ items }: { items: readonly Figure[] }): ReactElement {
+  return (
+    <Row gap="md" align="flex-start" wrap>
+      {items.map(({ label, value, color }) => (
+        <Column key={label} gap="xxs" style={styles.figure} accessible>
+          <Text variant="label" color="secondary">
+            {label}
+          </Text>
+          <Text variant="subheading" color={color}>
+            {value}
+          </Text>
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { flexGrow: 1, maxWidth: "100%" },
+});

@@ -1,0 +1,30 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import type { Tone } from "../theme";
+import { Icon } from "./Icon";
+import { Row } from "./Row";
+import { Text } from "./Text";
+
+interface IconLabelProps {
+  icon: LucideIcon;
+  label: string;
+  tone?: Tone;
+}
+
+/** A small fact with its icon. Any tone other than "neutral" also makes it bold. */
+export function IconLabel({ icon, label, tone = "neutral" }: IconLabelProps): ReactElement {
+  return (
+    <Row gap="xs" style={styles.label}>
+      <Icon icon={icon} size="small" color={tone} />
+      <Text variant={tone === "neutral" ? "caption" : "captionStrong"} color={tone}>
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { flexShrink: 1 },
+});

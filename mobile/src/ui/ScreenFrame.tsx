@@ -1,0 +1,114 @@
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import {
+  createContext,
+  useContext,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { createThemedStyles, sizes, spacing, useGutter, useIsWide } from "../theme";
+import { Column } from "./Column";
+import { RoundButton } from "./RoundButton";
+import { Row } from "./Row";
+import { Text } from "./Text";
+import { useBottomInset } from "./useBottomInset";
+
+/** A notice for the whole app, shown on every screen that has no `banner` of its own. */
+export const ScreenBannerContext = createContext<ReactNode>(null);
+
+export interface ScreenFrameProps extends PropsWithChildren {
+  title: string;
+  subtitle?: string;
+  onBack?: () => void;
+  /** Controls opposite the title. */
+  actions?: ReactNode;
+  /** Controls that stay in view under the title, such as tabs or a search field. */
+  toolbar?: ReactNode;
+  banner?: ReactNode;
+  /** The main action, pinned above the keyboard. */
+  footer?: ReactNode;
+  /** Limits the width on a computer, for screens with one column. */
+  narrow?: boolean;
+}
+
+/** Safe areas, header and footer around an unpadded body. `Screen` and `ListScreen` build on it. */
+export function ScreenFrame({
+  title,
+  subtitle,
+  onBack,
+  actions,
+  toolbar,
+  banner,
+  footer,
+  narrow,
+  children,
+}: ScreenFrameProps): ReactElement {
+  const { t } = useTranslation("common");
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const isWide = useIsWide();
+  const gutter = { paddingHorizontal: useGutter() };
+  const appBanner = useContext(ScreenBannerContext);
+  const safeArea = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
+
+  return (
+    <View style={[styles.screen, safeArea]}>
+      <View style={[styles.column, narrow && styles.narrow]}>
+        <Column gap="md" style={[styles.header, isWide && styles.wideHeader, gutter]}>
+          <Row gap="md">
+            {onBack && <RoundButton icon={ChevronLeft} label={t("back")} onPress={onBack} />}
+            <Column grow>
+              <Text
+                role="heading"
+                aria-level={1}
+                variant={onBack && !isWide ? "heading" : "title"}
+                numberOfLines={2}
+              >
+                {title}
+              </Text>
+              {subtitle ? (
+                <Text variant="caption" color="secondary">
+                  {subtitle}
+                </Text>
+              ) : null}
+            </Column>
+            {actions ? <Row>{actions}</Row> : null}
+          </Row>
+          {banner ?? appBanner}
+          {toolbar}
+        </Column>
+        <Column grow>{children}</Column>
+        {footer ? (
+          <KeyboardStickyView offset={{ opened: bottomInset.windowOffset }}>
+            <View
+              style={[
+                styles.footer,
+                gutter,
+                isWide && styles.wideFooter,
+                { paddingBottom: bottomInset.padding + spacing.md },
+              ]}
+            >
+              {footer}
+            </View>
+          </KeyboardStickyView>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  column: { flex: 1, width: "100%" },
+  narrow: { maxWidth: sizes.readingWidth },
+  header: { paddingTop: spacing.md, paddingBottom: spacing.sm },
+  wideHeader: { paddingTop: spacing.xxl + spacing.xs, paddingBottom: spacing.lg },
+  footer: { gap: spacing.sm, paddingTop: spacing.md, backgroundColor: colors.page },
+  wideFooter: { width: "100%", maxWidth: sizes.narrowDialogWidth, alignSelf: "flex-end" },
+}));

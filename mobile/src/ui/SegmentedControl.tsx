@@ -1,0 +1,71 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { createThemedStyles, radii, shadows, sizes, spacing } from "../theme";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+export interface SegmentedControlProps<Value> {
+  /** The accessible name of the group. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  /** "tablist" switches a view; "radiogroup" sets a value. */
+  role?: "tablist" | "radiogroup";
+}
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  role = "tablist",
+}: SegmentedControlProps<Value>): ReactElement {
+  const styles = useStyles();
+  const isTabList = role === "tablist";
+  return (
+    <View role={role} aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role={isTabList ? "tab" : "radio"}
+            aria-selected={isTabList ? isSelected : undefined}
+            aria-checked={isTabList ? undefined : isSelected}
+            hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && styles.selected]}
+          >
+            <Text
+              variant="captionStrong"
+              color={isSelected ? "primary" : "secondary"}
+              align="center"
+            >
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  track: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    padding: spacing.xs,
+    borderRadius: sizes.touchTarget / 2,
+    backgroundColor: colors.panel,
+  },
+  segment: {
+    flexGrow: 1,
+    minHeight: sizes.touchTarget - 2 * spacing.xs,
+    justifyContent: "center",
+    paddingHorizontal: spacing.sm + spacing.xxs,
+    borderRadius: radii.pill,
+  },
+  selected: { backgroundColor: colors.raised, boxShadow: shadows.raised },
+}));

@@ -1,0 +1,44 @@
+import { useState, type ReactElement } from "react";
+
+import { OptionSheet, type SelectOption } from "./OptionSheet";
+import { PickerField, type PickerFieldProps } from "./PickerField";
+
+export interface SelectFieldProps<Value> extends PickerFieldProps {
+  options: readonly SelectOption<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+}
+
+export function SelectField<Value extends string | number | null>({
+  options,
+  value,
+  onChange,
+  ...fieldProps
+}: SelectFieldProps<Value>): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedOption = options.find((option) => option.value === value);
+
+  function selectValue(selectedValue: Value): void {
+    setIsOpen(false);
+    onChange(selectedValue);
+  }
+
+  return (
+    <>
+      <PickerField
+        valueText={selectedOption?.label}
+        onPress={() => setIsOpen(true)}
+        {...fieldProps}
+      />
+      {isOpen && (
+        <OptionSheet
+          title={fieldProps.label}
+          options={options}
+          value={value}
+          onSelect={selectValue}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,135 @@
+import X from "lucide-react-native/icons/x";
+import type { PropsWithChildren, ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Modal, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { createThemedStyles, radii, shadows, sizes, spacing, useIsWide } from "../theme";
+import { Column } from "./Column";
+import { RoundButton } from "./RoundButton";
+import { Row } from "./Row";
+import { Text } from "./Text";
+
+const TALL_HEIGHT = 640;
+
+interface SheetProps extends PropsWithChildren {
+  isOpen: boolean;
+  title: string;
+  subtitle?: string;
+  /** Called for the close button, the backdrop, Escape and Android's back button. */
+  onClose: () => void;
+  /** Round buttons beside the close button. */
+  actions?: ReactNode;
+  footer?: ReactNode;
+  /** Pass false when `children` scroll by themselves; they then get no padding. */
+  scrolls?: boolean;
+  /** Keeps a fixed height while the content changes, as during a search. */
+  tall?: boolean;
+  /** The dialog's width on a computer. */
+  width?: number;
+}
+
+/** A bottom sheet on a phone and a centred dialog on a computer. */
+export function Sheet({
+  isOpen,
+  title,
+  subtitle,
+  onClose,
+  actions,
+  footer,
+  scrolls = true,
+  tall,
+  width = sizes.narrowDialogWidth,
+  children,
+}: SheetProps): ReactElement | null {
+  const { t } = useTranslation("common");
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const insets = useSafeAreaInsets();
+  if (!isOpen) return null;
+
+  const surfaceStyle = isWide
+    ? [styles.dialog, { width }]
+    : { paddingBottom: Math.max(insets.bottom, spacing.lg) };
+  return (
+    <Modal
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <View
+          style={[
+            styles.frame,
+            isWide ? styles.centered : { paddingTop: insets.top + spacing.xxl },
+          ]}
+        >
+          <View
+            aria-hidden
+            style={StyleSheet.absoluteFill}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onClose}
+          />
+          <View
+            style={[styles.surface, surfaceStyle, tall && styles.tall]}
+            onAccessibilityEscape={onClose}
+          >
+            <Row style={styles.header}>
+              <Column grow>
+                <Text role="heading" aria-level={2} variant="heading">
+                  {title}
+                </Text>
+                {subtitle ? (
+                  <Text variant="caption" color="secondary">
+                    {subtitle}
+                  </Text>
+                ) : null}
+              </Column>
+              {actions}
+              <RoundButton icon={X} label={t("close")} onPress={onClose} />
+            </Row>
+            {scrolls ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  backdrop: { flex: 1, backgroundColor: colors.scrim },
+  frame: { flex: 1, justifyContent: "flex-end" },
+  centered: { alignItems: "center", justifyContent: "center", padding: spacing.xxxl },
+  surface: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.lg,
+    borderTopRightRadius: radii.lg,
+    backgroundColor: colors.card,
+    boxShadow: shadows.overlay,
+  },
+  dialog: {
+    maxWidth: "100%",
+    paddingBottom: spacing.xl,
+    borderRadius: radii.lg,
+    borderWidth: sizes.border,
+    borderColor: colors.border,
+  },
+  tall: { height: TALL_HEIGHT },
+  header: { paddingHorizontal: spacing.xl, paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingVertical: spacing.xs },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.lg },
+}));

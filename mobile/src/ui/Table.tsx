@@ -1,0 +1,107 @@
+import type { ReactElement, ReactNode } from "react";
+import { View, type ViewStyle } from "react-native";
+
+import { createThemedStyles, radii, sizes, spacing } from "../theme";
+import { Row } from "./Row";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+interface TableColumn<Item> {
+  title: string;
+  /** A fixed width. Columns without one share the remaining width by `flex`. */
+  width?: number;
+  flex?: number;
+  align?: "left" | "right";
+  renderCell: (item: Item) => ReactNode;
+}
+
+export interface TableDefinition<Item> {
+  columns: readonly TableColumn<Item>[];
+  /** Makes each row one button, so cells must not hold a control; use `actions` for those. */
+  onRowPress?: (item: Item) => void;
+  actions?: { width: number; render: (item: Item) => ReactNode };
+}
+
+function getCellStyle<Item>({ width, flex = 1, align }: TableColumn<Item>): ViewStyle {
+  return {
+    ...(width === undefined ? { flex } : { width }),
+    alignItems: align === "right" ? "flex-end" : "stretch",
+  };
+}
+
+export function TableHeader<Item>({ table }: { table: TableDefinition<Item> }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.row, styles.firstRow]}>
+      <View style={styles.cells}>
+        {table.columns.map((column) => (
+          <View key={column.title} style={getCellStyle(column)}>
+            <Text variant="label" color="secondary" numberOfLines={1}>
+              {column.title}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {table.actions && <View style={[styles.actions, { width: table.actions.width }]} />}
+    </View>
+  );
+}
+
+interface TableRowProps<Item> {
+  table: TableDefinition<Item>;
+  item: Item;
+  isLast: boolean;
+}
+
+export function TableRow<Item>({ table, item, isLast }: TableRowProps<Item>): ReactElement {
+  const styles = useStyles();
+  const { columns, actions, onRowPress } = table;
+  const cells = columns.map((column) => (
+    <View key={column.title} style={getCellStyle(column)}>
+      {column.renderCell(item)}
+    </View>
+  ));
+  return (
+    <View style={[styles.row, isLast && styles.lastRow]}>
+      {onRowPress ? (
+        <Touchable feedback="highlight" onPress={() => onRowPress(item)} style={styles.cells}>
+          {cells}
+        </Touchable>
+      ) : (
+        <View style={styles.cells}>{cells}</View>
+      )}
+      {actions && (
+        <Row justify="flex-end" style={[styles.actions, { width: actions.width }]}>
+          {actions.render(item)}
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: {
+    flexDirection: "row",
+    overflow: "hidden",
+    borderWidth: sizes.border,
+    borderTopWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  firstRow: {
+    borderTopWidth: sizes.border,
+    borderTopLeftRadius: radii.lg,
+    borderTopRightRadius: radii.lg,
+  },
+  lastRow: { borderBottomLeftRadius: radii.lg, borderBottomRightRadius: radii.lg },
+  cells: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.lg,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.md + spacing.xxs,
+    outlineOffset: -sizes.focusBorder,
+  },
+  actions: { marginRight: spacing.xl },
+}));
