@@ -1,0 +1,31 @@
+import Phone from "lucide-react-native/icons/phone";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Linking } from "react-native";
+
+import { RoundButton } from "../ui/RoundButton";
+import { showToast } from "../ui/Toast";
+
+/** "+31 (0)6 1234-5678" gives "tel:+31612345678": a trunk zero is not dialled after a country code. */
+function toPhoneUrl(phone: string): string {
+  return `tel:${phone.replace(/^((?:\+|00)\d+\s*)\(0\)/, "$1").replace(/[^\d+]/g, "")}`;
+}
+
+interface CallButtonProps {
+  name: string;
+  phone: string | null | undefined;
+}
+
+/** Opens the dialler. Renders nothing without a `phone`. */
+export function CallButton({ name, phone }: CallButtonProps): ReactElement | null {
+  const { t } = useTranslation("people");
+  if (!phone) return null;
+
+  function startCall(number: string): void {
+    Linking.openURL(toPhoneUrl(number)).catch(() =>
+      showToast({ tone: "danger", message: t("callUnavailable", { phone: number }) }),
+    );
+  }
+
+  return <RoundButton icon={Phone} label={t("call", { name })} onPress={() => startCall(phone)} />;
+}
