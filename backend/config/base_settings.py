@@ -3,6 +3,7 @@
 from pathlib import Path
 
 import environ
+from celery.schedules import crontab
 
 env = environ.Env()
 
@@ -13,7 +14,10 @@ INSTALLED_APPS = [
     "drf_spectacular",
     "core",
     "accounts",
+    "daily_jobs",
     "fleet",
+    "bunker",
+    "tasks",
 ]
 
 MIDDLEWARE = [
@@ -96,3 +100,14 @@ CELERY_TASK_PUBLISH_RETRY = False
 CELERY_BROKER_TRANSPORT_OPTIONS = {"max_retries": 0, "socket_connect_timeout": 1}
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_BROKER_CONNECTION_RETRY_ON_STARTUP = True
+CELERY_BEAT_SCHEDULE = {
+    "dispatch-daily-jobs": {
+        "task": "daily_jobs.jobs.dispatch_daily_jobs",
+        "schedule": crontab(minute="0"),
+    },
+}
+
+# Dotted paths of idempotent `(company: Company) -> None` functions. Each runs every morning in the
+# company's scope and time zone. Purge jobs also run for a company without a subscription.
+DAILY_JOBS: list[str] = []
+DAILY_PURGE_JOBS: list[str] = []
