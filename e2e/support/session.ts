@@ -1,0 +1,14 @@
+import { expect, type Page } from "@playwright/test";
+
+import { receiveSignInCode } from "./mail";
+
+/** Signs in through the app's own screens. */
+export async function signIn(page: Page, email: string): Promise<void> {
+  await page.goto("/");
+  await page.getByLabel("E-mail address").fill(email);
+  const code = await receiveSignInCode(email, () =>
+    page.getByRole("button", { name: "Send code" }).click(),
+  );
+  await page.getByLabel("Sign-in code").fill(code);
+  await expect(page.getByRole("button", { name: "Sign in", exact: true })).toBeHidden();
+}
