@@ -1,5 +1,5 @@
 import uuid
-from typing import ClassVar, Self
+from typing import Any, ClassVar, Self
 
 from django.core.serializers.json import DjangoJSONEncoder
 from django.db import models
@@ -17,10 +17,8 @@ class CompanyOwnedModel(models.Model):
         "accounts.Company",
         on_delete=models.CASCADE,
         related_name="+",
-        default=get_active_company_id,
         editable=False,
     )
-    company_id: uuid.UUID
     created_at = models.DateTimeField(default=timezone.now, editable=False)
     updated_at = models.DateTimeField(auto_now=True)
 
@@ -28,6 +26,12 @@ class CompanyOwnedModel(models.Model):
 
     class Meta:
         abstract = True
+
+    def __init__(self, *args: Any, **kwargs: Any) -> None:
+        """Default to the active company. Rows from the database arrive as `args`."""
+        if not args and "company" not in kwargs:
+            kwargs.setdefault("company_id", get_active_company_id())
+        super().__init__(*args, **kwargs)
 
     def __str__(self) -> str:
         return f"{type(self).__name__} {self.id}"
