@@ -1,0 +1,84 @@
+import { useState, type ReactElement } from "react";
+import { Platform, StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+
+import { formatPeriod, type Period } from "../../core/format/periods";
+import { spacing } from "../../theme";
+import { getDragMode, snapDraggedPeriod, type DragMode } from "./dragSnapping";
+import { TimelineBar, type Bar } from "./TimelineBar";
+import { timelineSizes } from "./timelineSizes";
+import { useTimeline } from "./TimelineViewport";
+import { getDaySpan } from "./timeScale";
+
+const ACTIVATION_DISTANCE = spacing.xs;
+
+interface DraggableBarProps {
+  bar: Bar;
+  onPeriodChange: (period: Period) => Promise<void>;
+}
+
+/** A bar that moves by its middle and resizes by its ends, showing the dates it would get. */
+export function DraggableBar({ bar, onPeriodChange }: DraggableBarProps): ReactElement | null {
+  const { scale, dayWidth } = useTimeline();
+  const [mode, setMode] = useState<DragMode>("move");
+  const [dayDistance, setDayDistance] = useState(0);
+  const [droppedPeriod, setDroppedPeriod] = useState<Period | null>(null);
+  const [hasDragged, setHasDragged] = useState(false);
+  const span = getDaySpan(scale, bar);
+  if (!span) return null;
+
+  async function dropBar(translation: number): Promise<void> {
+    const period = snapDraggedPeriod(bar, mode, translation / dayWidth);
+    if (period === bar) return;
+    setDroppedPeriod(period);
+    await onPeriodChange(period);
+    setDroppedPeriod(null);
+  }
+
+  // A browser sends a click when a drag ends.
+  function handlePress(): void {
+    if (hasDragged) setHasDragged(false);
+    else bar.onPress();
+  }
+
+  const gesture = Gesture.Pan()
+    .withTestId(bar.key)
+    .runOnJS(true)
+    .enabled(droppedPeriod === null)
+    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onBegin((event) => {
+      setHasDragged(false);
+      setMode(getDragMode(span, event.x / dayWidth, timelineSizes.resizeHandleWidth / dayWidth));
+    })
+    .onStart(() => setHasDragged(true))
+    .onUpdate((event) => setDayDistance(Math.round(event.translationX / dayWidth)))
+    .onEnd((event, isCompleted) => {
+      if (isCompleted) void dropBar(event.translationX);
+    })
+    .onFinalize(() => setDayDistance(0));
+
+  const period = droppedPeriod ?? snapDraggedPeriod(bar, mode, dayDistance);
+  const isDisplaced = period !== bar;
+  const label = isDisplaced ? formatPeriod(period) : bar.label;
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <TimelineBar bar={{ ...bar, ...period, label, onPress: handlePress }} isRaised={isDisplaced}>
+        {span.isStartVisible && <View style={[styles.handle, styles.startHandle]} />}
+        {span.isEndVisible && <View style={[styles.handle, styles.endHandle]} />}
+      </TimelineBar>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  handle: {
+    position: "absolute",
+    top: 0,
+    bottom: 0,
+    width: timelineSizes.resizeHandleWidth,
+    // The CSS cursor is missing from the style types of React Native.
+    ...Platform.select<object>({ web: { cursor: "ew-resize" } }),
+  },
+  startHandle: { left: 0 },
+  endHandle: { right: 0 },
+});

@@ -1,0 +1,113 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { PropsWithChildren, ReactElement } from "react";
+import { View } from "react-native";
+
+import type { Period } from "../../core/format/periods";
+import { createThemedStyles, radii, sizes, spacing, type ForegroundColor } from "../../theme";
+import { Icon } from "../../ui/Icon";
+import { Text } from "../../ui/Text";
+import { Touchable } from "../../ui/Touchable";
+import { PinnedView } from "./PinnedView";
+import { timelineSizes } from "./timelineSizes";
+import { useTimeline } from "./TimelineViewport";
+import { getDaySpan } from "./timeScale";
+
+const FOREGROUNDS = {
+  captain: "inverse",
+  crew: "info",
+  gap: "danger",
+  handoverGap: "warning",
+  absence: "warning",
+  inactive: "neutral",
+} satisfies Record<string, ForegroundColor>;
+
+export interface Bar extends Period {
+  key: string;
+  variant: keyof typeof FOREGROUNDS;
+  label: string;
+  /** The accessible name. It states the dates, and the meaning of `icon` and `marks`. */
+  description: string;
+  icon?: LucideIcon;
+  /** Icons after the label. */
+  marks?: LucideIcon[];
+  onPress: () => void;
+  /** Makes the bar draggable. The bar stays where it was dropped until the promise resolves. */
+  onPeriodChange?: (period: Period) => Promise<void>;
+}
+
+interface TimelineBarProps extends PropsWithChildren {
+  bar: Bar;
+  isRaised?: boolean;
+}
+
+/** A button in its lane, from the hour `bar` starts to the hour it ends. */
+export function TimelineBar({ bar, isRaised, children }: TimelineBarProps): ReactElement | null {
+  const styles = useStyles();
+  const { scale, dayWidth, titleWidth } = useTimeline();
+  const span = getDaySpan(scale, bar);
+  if (!span) return null;
+
+  const left = span.startOffset * dayWidth;
+  const width = Math.max(timelineSizes.minBarWidth, span.endOffset * dayWidth - left);
+  const color = FOREGROUNDS[bar.variant];
+  const isLabelled = width >= timelineSizes.minLabelledBarWidth;
+  return (
+    <View collapsable={false} style={[styles.slot, isRaised && styles.raised, { left, width }]}>
+      <Touchable aria-label={bar.description} onPress={bar.onPress} style={styles.target}>
+        <View style={[styles.shape, styles[bar.variant]]}>
+          {isLabelled ? (
+            <PinnedView
+              left={titleWidth + left}
+              maxTranslation={width - timelineSizes.pinnedLabelWidth}
+              style={styles.label}
+            >
+              {bar.icon && <Icon icon={bar.icon} size="small" color={color} />}
+              <Text variant="small" color={color} numberOfLines={1} selectable={false}>
+                {bar.label}
+              </Text>
+              {bar.marks?.map((mark, index) => (
+                <Icon key={index} icon={mark} size="small" color={color} />
+              ))}
+            </PinnedView>
+          ) : (
+            <View style={styles.iconOnly}>
+              {bar.icon && <Icon icon={bar.icon} size="small" color={color} />}
+            </View>
+          )}
+        </View>
+      </Touchable>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => {
+  const outline = { borderWidth: sizes.border, borderStyle: "dashed" } as const;
+  const { danger, warning, info, neutral } = colors.tones;
+  return {
+    slot: { position: "absolute", top: 0, bottom: 0 },
+    raised: { zIndex: 1 },
+    target: {
+      flex: 1,
+      paddingVertical: spacing.xxs,
+      paddingHorizontal: sizes.border,
+      borderRadius: radii.sm,
+      outlineOffset: -sizes.focusBorder,
+    },
+    shape: { flex: 1, justifyContent: "center", borderRadius: radii.sm, overflow: "hidden" },
+    label: {
+      flexDirection: "row",
+      alignItems: "center",
+      gap: spacing.xs,
+      paddingLeft: spacing.sm,
+      paddingRight: spacing.xs,
+    },
+    iconOnly: { alignItems: "center" },
+    captain: { backgroundColor: colors.text },
+    crew: { backgroundColor: info.background },
+    gap: { ...outline, backgroundColor: danger.background, borderColor: danger.solid },
+    handoverGap: { ...outline, backgroundColor: warning.background, borderColor: warning.solid },
+    absence: { backgroundColor: warning.background },
+    inactive: { ...outline, backgroundColor: neutral.background, borderColor: neutral.solid },
+  };
+});

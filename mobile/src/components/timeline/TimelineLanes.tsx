@@ -1,0 +1,25 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { DraggableBar } from "./DraggableBar";
+import { TimelineBar, type Bar } from "./TimelineBar";
+import { useTimeline } from "./TimelineViewport";
+
+export function TimelineLanes({ lanes }: { lanes: readonly Bar[][] }): ReactElement {
+  const { laneHeight } = useTimeline();
+  return (
+    <View>
+      {lanes.map((bars, laneIndex) => (
+        <View key={laneIndex} style={{ height: laneHeight }}>
+          {bars.map((bar) =>
+            bar.onPeriodChange ? (
+              <DraggableBar key={bar.key} bar={bar} onPeriodChange={bar.onPeriodChange} />
+            ) : (
+              <TimelineBar key={bar.key} bar={bar} />
+            ),
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}

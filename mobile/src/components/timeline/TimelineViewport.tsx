@@ -1,0 +1,93 @@
+import {
+  createContext,
+  useContext,
+  useMemo,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import Animated, {
+  useAnimatedScrollHandler,
+  useSharedValue,
+  type SharedValue,
+} from "react-native-reanimated";
+
+import { useIsWide } from "../../theme";
+import { timelineSizes } from "./timelineSizes";
+import { createTimeScale, type TimeScale } from "./timeScale";
+
+interface Timeline {
+  scale: TimeScale;
+  dayWidth: number;
+  laneHeight: number;
+  titleWidth: number;
+  scrollOffset: SharedValue<number>;
+}
+
+const TimelineContext = createContext<Timeline | null>(null);
+
+export function useTimeline(): Timeline {
+  const timeline = useContext(TimelineContext);
+  if (!timeline) throw new Error("useTimeline requires a TimelineViewport ancestor.");
+  return timeline;
+}
+
+interface TimelineViewportProps extends PropsWithChildren {
+  startDate: string;
+  dayCount: number;
+  /** The width of a column of row titles before the first day. */
+  titleWidth?: number;
+  /** Fills the parent's height, for content that scrolls vertically. */
+  grow?: boolean;
+}
+
+/** Divides its width over the days, and scrolls horizontally when they would be too narrow. */
+export function TimelineViewport({
+  startDate,
+  dayCount,
+  titleWidth = 0,
+  grow,
+  children,
+}: TimelineViewportProps): ReactElement {
+  const { minDayWidth, laneHeight } = useIsWide() ? timelineSizes.pointer : timelineSizes.touch;
+  const { fontScale } = useWindowDimensions();
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler((event) => {
+    scrollOffset.set(event.contentOffset.x);
+  });
+
+  const scale = useMemo(() => createTimeScale(startDate, dayCount), [startDate, dayCount]);
+  const dayWidth = Math.max(minDayWidth * fontScale, (viewportWidth - titleWidth) / dayCount);
+  const timeline = useMemo(
+    () => ({
+      scale,
+      dayWidth,
+      laneHeight: laneHeight * Math.max(1, fontScale),
+      titleWidth,
+      scrollOffset,
+    }),
+    [scale, dayWidth, laneHeight, fontScale, titleWidth, scrollOffset],
+  );
+
+  return (
+    <Animated.ScrollView
+      horizontal
+      bounces={false}
+      style={grow && styles.grow}
+      onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
+      onScroll={handleScroll}
+      scrollEventThrottle={1}
+    >
+      <View style={[styles.content, { width: titleWidth + dayCount * dayWidth }]}>
+        <TimelineContext value={timeline}>{children}</TimelineContext>
+      </View>
+    </Animated.ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  content: { overflow: "hidden" },
+});

@@ -1,0 +1,37 @@
+import { addDays, formatDateRange, formatDateTime, toCalendarDate, toZonedTime } from "./dates";
+
+/** A half-open period between two ISO timestamps. */
+export interface Period {
+  start: string;
+  end: string;
+}
+
+/** The last calendar date that `period` covers: an end at midnight does not cover that day. */
+export function getLastDate(period: Period): string {
+  return toCalendarDate(Date.parse(period.end) - 1);
+}
+
+/** The period from the start of `startDate` to the end of `endDate`. */
+export function toWholeDayPeriod(dates: { startDate: string; endDate: string }): Period {
+  return {
+    start: toZonedTime(dates.startDate).format(),
+    end: toZonedTime(addDays(dates.endDate, 1)).format(),
+  };
+}
+
+export function doPeriodsOverlap(first: Period, second: Period): boolean {
+  return (
+    Date.parse(first.start) < Date.parse(second.end) &&
+    Date.parse(second.start) < Date.parse(first.end)
+  );
+}
+
+/** "25 – 31 Jan" */
+export function formatPeriod(period: Period): string {
+  return formatDateRange(period.start, getLastDate(period));
+}
+
+/** "25 Jan, 12:00 – 8 Feb, 12:00" */
+export function formatPeriodWithTimes(period: Period): string {
+  return `${formatDateTime(period.start)} – ${formatDateTime(period.end)}`;
+}
