@@ -63,11 +63,11 @@ REST_FRAMEWORK = {
     "URL_FORMAT_OVERRIDE": None,
 }
 
-SIGN_IN_RATE_LIMITS = {
-    "request_code_address": "10/hour",
-    "request_code_ip": "120/hour",
-    "verify_address": "30/hour",
-    "verify_ip": "300/hour",
+HOURLY_RATE_LIMITS = {
+    "request_code_address": 10,
+    "request_code_ip": 120,
+    "verify_address": 30,
+    "verify_ip": 300,
 }
 
 DRF_STANDARDIZED_ERRORS = {

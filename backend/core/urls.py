@@ -1,5 +1,9 @@
-from rest_framework.routers import SimpleRouter
+from django.urls import path
 
-router = SimpleRouter(trailing_slash=False)
+from core.health import HealthView
+from core.history_views import ChangeRecordViewSet
 
-urlpatterns = router.urls
+urlpatterns = [
+    path("health", HealthView.as_view()),
+    path("changes", ChangeRecordViewSet.as_view({"get": "list"})),
+]

@@ -10,6 +10,7 @@ from django.db.models import QuerySet
 from django.http import HttpRequest, HttpResponseBase
 from rest_framework import mixins, status
 from rest_framework.generics import get_object_or_404
+from rest_framework.permissions import AllowAny
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.serializers import BaseSerializer
@@ -30,12 +31,20 @@ if TYPE_CHECKING:
 RecordT = TypeVar("RecordT", bound=CompanyOwnedModel)
 
 
+class PublicView(APIView):
+    """Needs no token and has no company scope."""
+
+    authentication_classes = ()
+    permission_classes = (AllowAny,)
+
+
 class CompanyView(APIView):
     """Runs in one transaction, which any error rolls back. Only the office is allowed by default.
 
     `roles_by_action` overrides `roles` for a viewset action, or for a method such as "get".
     """
 
+    http_method_names = ["get", "post", "patch", "delete", "head", "options"]
     roles: ClassVar[frozenset[Role]] = OFFICE_ONLY
     roles_by_action: ClassVar[Mapping[str, frozenset[Role]]] = {}
 
@@ -67,7 +76,6 @@ class CompanyView(APIView):
 class CompanyViewSet(CompanyView, GenericViewSet[RecordT]):
     """A resource without actions. Set `queryset = Model.objects.none()` to name its model."""
 
-    http_method_names = ["get", "post", "patch", "delete", "head", "options"]
     lookup_value_regex = "[0-9a-fA-F-]{36}"
     ordering: Sequence[str] = ("-created_at",)
     # The URL prefix; it names the resource in live events and in the history.

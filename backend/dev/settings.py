@@ -4,9 +4,9 @@ from config.base_settings import *  # noqa: F403
 from config.base_settings import (
     BASE_DIR,
     DATABASE_POOL_SIZE,
+    HOURLY_RATE_LIMITS,
     INSTALLED_APPS,
     MIDDLEWARE,
-    SIGN_IN_RATE_LIMITS,
     WEB_ROOT,
     env,
 )
@@ -38,7 +38,7 @@ CORS_EXPOSE_HEADERS = ["Content-Disposition", "Retry-After"]
 WHITENOISE_ROOT = WEB_ROOT
 WHITENOISE_AUTOREFRESH = True
 
-SIGN_IN_RATE_LIMITS = dict.fromkeys(SIGN_IN_RATE_LIMITS, "10000/hour")
+HOURLY_RATE_LIMITS = dict.fromkeys(HOURLY_RATE_LIMITS, 10000)
 
 LOGGING = {
     "version": 1,

@@ -1,0 +1,65 @@
+"""Changes to people and their access. Each function runs inside the company's scope."""
+
+from collections.abc import Mapping
+from typing import Any
+
+from django.utils import timezone
+
+from accounts.jobs import deliver_invitation
+from accounts.models import Company, DeviceToken, User
+from core.errors import ConflictError
+from core.job_queue import enqueue_after_commit
+from core.live import Audience, close_sockets
+from core.roles import Role
+
+
+def invite_user(user: User) -> None:
+    if user.email and user.active:
+        enqueue_after_commit(deliver_invitation, str(user.company_id), str(user.id))
+
+
+def update_user(user: User, values: Mapping[str, Any], *, sends_invitation: bool = True) -> None:
+    """Save `values`, and end or offer access as the new address, role and state require."""
+    was_administrator = _can_administer(user)
+    previous_email, previous_role, was_active = user.email, user.role, user.active
+    for name, value in values.items():
+        setattr(user, name, value)
+
+    if was_administrator and not _can_administer(user):
+        _require_other_administrator(user)
+    if user.active != was_active:
+        user.deactivated_at = None if user.active else timezone.now()
+    user.save()
+
+    if not user.active or user.email != previous_email:
+        sign_out_everywhere(user)
+    elif user.role != previous_role:
+        # A socket joins the office's group when it connects, so it has to reconnect.
+        close_sockets(Audience.for_users([user.id]))
+    if sends_invitation and (user.email != previous_email or not was_active):
+        invite_user(user)
+
+
+def sign_out_device(token: DeviceToken) -> None:
+    close_sockets(Audience.for_token(token.id))
+    token.delete()
+
+
+def sign_out_everywhere(user: User) -> None:
+    user.device_tokens.all().delete()
+    user.sign_in_codes.all().delete()
+    user.push_tokens = []
+    user.save(update_fields=["push_tokens"])
+    close_sockets(Audience.for_users([user.id]))
+
+
+def _can_administer(user: User) -> bool:
+    return user.active and user.is_office and user.email is not None
+
+
+def _require_other_administrator(user: User) -> None:
+    # The lock keeps two office users from demoting each other at the same time.
+    Company.objects.select_for_update(no_key=True).get()
+    administrators = User.objects.filter(active=True, role=Role.OFFICE, email__isnull=False)
+    if not administrators.exclude(pk=user.pk).exists():
+        raise ConflictError("last_office_user", "One office user must be able to sign in.")

@@ -1,0 +1,50 @@
+from typing import cast
+
+from drf_spectacular.utils import extend_schema
+from rest_framework import status
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.throttling import BaseThrottle
+
+from accounts.models import DeviceToken
+from accounts.rate_limits import enforce_rate_limit
+from accounts.serializers import RequestCodeSerializer, SessionSerializer, VerifyCodeSerializer
+from accounts.services import sign_out_device
+from accounts.sign_in import request_code, verify_code
+from core.roles import ALL_ROLES
+from core.views import CompanyView, PublicView
+
+
+class RequestCodeView(PublicView):
+    @extend_schema(request=RequestCodeSerializer, responses={204: None})
+    def post(self, request: Request) -> Response:
+        serializer = RequestCodeSerializer(data=request.data)
+        serializer.is_valid(raise_exception=True)
+        email = serializer.validated_data["email"]
+        _enforce_rate_limits(request, "request_code", email)
+        request_code(email)
+        return Response(status=status.HTTP_204_NO_CONTENT)
+
+
+class VerifyCodeView(PublicView):
+    @extend_schema(request=VerifyCodeSerializer, responses=SessionSerializer)
+    def post(self, request: Request) -> Response:
+        serializer = VerifyCodeSerializer(data=request.data)
+        serializer.is_valid(raise_exception=True)
+        _enforce_rate_limits(request, "verify", serializer.validated_data["email"])
+        user, token = verify_code(**serializer.validated_data)
+        return Response(SessionSerializer({"token": token, "user": user}).data)
+
+
+class SignOutView(CompanyView):
+    roles = ALL_ROLES
+
+    @extend_schema(request=None, responses={204: None})
+    def post(self, request: Request) -> Response:
+        sign_out_device(cast(DeviceToken, request.auth))
+        return Response(status=status.HTTP_204_NO_CONTENT)
+
+
+def _enforce_rate_limits(request: Request, operation: str, email: str) -> None:
+    enforce_rate_limit(f"{operation}_ip", str(BaseThrottle().get_ident(request)))
+    enforce_rate_limit(f"{operation}_address", email)

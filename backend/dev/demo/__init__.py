@@ -1,0 +1,7 @@
+"""The demo company. Each feature seeds its own records, relative to today."""
+
+# Each runs in order as `seed(company)`, inside the demo company's scope.
+SEEDERS = [
+    "dev.demo.people.seed_people",
+    "dev.demo.vessels.seed_vessels",
+]

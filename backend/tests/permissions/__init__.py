@@ -1,0 +1,1 @@
+"""The permission table. Every module here that defines `ROWS` adds its feature's routes."""
