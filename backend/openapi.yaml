@@ -232,6 +232,113 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /api/notifications:
+    get:
+      operationId: notifications_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: read
+        schema:
+          type: boolean
+      tags:
+      - notifications
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNotificationList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/notifications/{id}:
+    get:
+      operationId: notifications_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - notifications
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Notification'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/notifications/{id}/mark-read:
+    post:
+      operationId: notifications_mark_read_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - notifications
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Notification'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/notifications/mark-all-read:
+    post:
+      operationId: notifications_mark_all_read_create
+      tags:
+      - notifications
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/notifications/unread-count:
+    get:
+      operationId: notifications_unread_count_retrieve
+      tags:
+      - notifications
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadCount'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /api/users:
     get:
       operationId: users_list
@@ -670,6 +777,88 @@ components:
       - en
       - de
       type: string
+    Notification:
+      type: object
+      description: Needs the reader's `language` and `time_zone` in its context.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        companyId:
+          type: string
+          format: uuid
+          readOnly: true
+        userId:
+          type: string
+          format: uuid
+          readOnly: true
+        type:
+          allOf:
+          - $ref: '#/components/schemas/NotificationTypeEnum'
+          readOnly: true
+        refId:
+          type: string
+          format: uuid
+          readOnly: true
+        target:
+          allOf:
+          - $ref: '#/components/schemas/NotificationTargetEnum'
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        body:
+          type: string
+          readOnly: true
+        read:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - body
+      - companyId
+      - createdAt
+      - id
+      - read
+      - refId
+      - target
+      - title
+      - type
+      - userId
+    NotificationTargetEnum:
+      enum:
+      - assignment
+      - schedule
+      - ticket
+      - vessel_bunker
+      - fleet_bunker
+      - task
+      - expense
+      - expenses
+      - person
+      - absences
+      - certificates
+      type: string
+    NotificationTypeEnum:
+      enum:
+      - new_assignment
+      - assignment_changed
+      - assignment_cancelled
+      - new_ticket
+      - ticket_changed
+      - ticket_cancelled
+      - bunker_reminder
+      - task_updated
+      - task_due
+      - expense_decided
+      - expense_paid
+      - absence_requested
+      - absence_decided
+      - certificate_expiring
+      type: string
     NullEnum:
       enum:
       - null
@@ -696,6 +885,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Device'
+        next:
+          type: string
+          nullable: true
+    PaginatedNotificationList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
         next:
           type: string
           nullable: true
@@ -952,6 +1154,13 @@ components:
       required:
       - token
       - user
+    UnreadCount:
+      type: object
+      properties:
+        count:
+          type: integer
+      required:
+      - count
     User:
       type: object
       description: |-

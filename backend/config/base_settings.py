@@ -15,6 +15,8 @@ INSTALLED_APPS = [
     "core",
     "accounts",
     "daily_jobs",
+    "files",
+    "notifications",
     "fleet",
     "bunker",
     "tasks",
@@ -83,7 +85,12 @@ SPECTACULAR_SETTINGS = {
     "COMPONENT_SPLIT_REQUEST": True,
     "DEFAULT_GENERATOR_CLASS": "core.schema.UnscopedSchemaGenerator",
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
-    "ENUM_NAME_OVERRIDES": {"RoleEnum": "core.roles.Role", "RankEnum": "accounts.models.Rank"},
+    "ENUM_NAME_OVERRIDES": {
+        "RoleEnum": "core.roles.Role",
+        "RankEnum": "accounts.models.Rank",
+        "NotificationTypeEnum": "notifications.messages.NotificationType",
+        "NotificationTargetEnum": "notifications.messages.NotificationTarget",
+    },
     "POSTPROCESSING_HOOKS": [
         "drf_spectacular.contrib.djangorestframework_camel_case.camelize_serializer_fields",
         "drf_spectacular.hooks.postprocess_schema_enums",
@@ -105,7 +112,14 @@ CELERY_BEAT_SCHEDULE = {
         "task": "daily_jobs.jobs.dispatch_daily_jobs",
         "schedule": crontab(minute="0"),
     },
+    "send-overdue-notifications": {
+        "task": "notifications.jobs.send_overdue_notifications",
+        "schedule": crontab(),
+        "options": {"expires": 60},
+    },
 }
+
+PUSH_SENDER = "notifications.push.WebsocketPushSender"
 
 # Dotted paths of idempotent `(company: Company) -> None` functions. Each runs every morning in the
 # company's scope and time zone. Purge jobs also run for a company without a subscription.

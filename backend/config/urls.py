@@ -5,6 +5,7 @@ from core.web_app import serve_web_app
 api_patterns: list[URLResolver] = [
     path("", include("core.urls")),
     path("", include("accounts.urls")),
+    path("", include("notifications.urls")),
     path("", include("fleet.urls")),
 ]
 

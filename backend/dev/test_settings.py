@@ -5,3 +5,4 @@ from dev.settings import *  # noqa: F403
 CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
 CELERY_TASK_ALWAYS_EAGER = True
 CELERY_TASK_EAGER_PROPAGATES = True
+PUSH_SENDER = "dev.push.LogPushSender"

@@ -1,0 +1,48 @@
+from typing import Any
+
+from django.db.models import QuerySet
+from drf_spectacular.utils import extend_schema
+from rest_framework import status
+from rest_framework.decorators import action
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from core.roles import ALL_ROLES
+from core.views import ReadMixin
+from notifications import services
+from notifications.models import Notification
+from notifications.serializers import NotificationSerializer, UnreadCountSerializer
+
+
+class NotificationViewSet(ReadMixin[Notification]):
+    queryset = Notification.objects.none()
+    serializer_class = NotificationSerializer
+    resource = services.RESOURCE
+    roles = ALL_ROLES
+    filterset_fields = ["read"]
+
+    def get_queryset(self) -> QuerySet[Notification]:
+        return super().get_queryset().filter(user=self.user)
+
+    def get_serializer_context(self) -> dict[str, Any]:
+        if getattr(self, "swagger_fake_view", False):
+            return {}
+        return {"language": self.user.language, "time_zone": self.user.company.zone_info}
+
+    @extend_schema(responses=UnreadCountSerializer)
+    @action(detail=False, url_path="unread-count")
+    def count_unread(self, request: Request) -> Response:
+        return Response({"count": self.get_queryset().filter(read=False).count()})
+
+    @extend_schema(request=None)
+    @action(detail=True, methods=["post"], url_path="mark-read")
+    def mark_read(self, request: Request, pk: str) -> Response:
+        notification = self.get_object()
+        services.mark_read(self.user, self.get_queryset().filter(pk=notification.pk))
+        return Response(self.serialize_record(notification.pk))
+
+    @extend_schema(request=None, responses={204: None})
+    @action(detail=False, methods=["post"], url_path="mark-all-read")
+    def mark_all_read(self, request: Request) -> Response:
+        services.mark_read(self.user, self.get_queryset())
+        return Response(status=status.HTTP_204_NO_CONTENT)
