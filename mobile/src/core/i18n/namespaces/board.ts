@@ -1,3 +1,70 @@
 import { defineNamespace } from "../defineNamespace";
 
-export const board = defineNamespace({ en: {}, nl: {}, de: {} });
+export const board = defineNamespace({
+  en: {
+    title: "Planning",
+    views: { label: "View", vessels: "Vessels", people: "People", changes: "Crew changes" },
+    range: "Range",
+    weeks: "{{count}} weeks",
+    weeksShort: "{{count}} wk",
+    earlier: "Earlier",
+    later: "Later",
+    minimum: "Minimum {{count}}",
+    nothingPlanned: "Nothing planned",
+    empty: { title: "Nothing to plan yet", message: "Add a vessel, then plan its crew here." },
+    bars: {
+      gap: "{{role}} needed, {{dates}}",
+      absent: "absent for part of it",
+      requested: "{{kind}} requested",
+    },
+    moved: "{{name}}: {{dates}}",
+    undo: "Undo",
+    undone: "Change undone",
+  },
+  nl: {
+    title: "Planning",
+    views: { label: "Weergave", vessels: "Schepen", people: "Mensen", changes: "Aflossingen" },
+    range: "Bereik",
+    weeks: "{{count}} weken",
+    weeksShort: "{{count}} wk",
+    earlier: "Eerder",
+    later: "Later",
+    minimum: "Minimaal {{count}}",
+    nothingPlanned: "Niets gepland",
+    empty: {
+      title: "Nog niets te plannen",
+      message: "Voeg een schip toe en plan hier de bemanning.",
+    },
+    bars: {
+      gap: "{{role}} nodig, {{dates}}",
+      absent: "deels afwezig",
+      requested: "{{kind}} aangevraagd",
+    },
+    moved: "{{name}}: {{dates}}",
+    undo: "Ongedaan maken",
+    undone: "Wijziging ongedaan gemaakt",
+  },
+  de: {
+    title: "Planung",
+    views: { label: "Ansicht", vessels: "Schiffe", people: "Personen", changes: "Ablösungen" },
+    range: "Zeitspanne",
+    weeks: "{{count}} Wochen",
+    weeksShort: "{{count}} W.",
+    earlier: "Früher",
+    later: "Später",
+    minimum: "Mindestens {{count}}",
+    nothingPlanned: "Nichts geplant",
+    empty: {
+      title: "Noch nichts zu planen",
+      message: "Fügen Sie ein Schiff hinzu und planen Sie hier die Besatzung.",
+    },
+    bars: {
+      gap: "{{role}} gesucht, {{dates}}",
+      absent: "zeitweise abwesend",
+      requested: "{{kind}} beantragt",
+    },
+    moved: "{{name}}: {{dates}}",
+    undo: "Rückgängig",
+    undone: "Änderung rückgängig gemacht",
+  },
+});

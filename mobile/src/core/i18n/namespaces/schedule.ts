@@ -1,3 +1,82 @@
 import { defineNamespace } from "../defineNamespace";
 
-export const schedule = defineNamespace({ en: {}, nl: {}, de: {} });
+export const schedule = defineNamespace({
+  en: {
+    title: "Schedule",
+    views: { label: "Period", upcoming: "Upcoming", past: "Past" },
+    onBoard: "On board",
+    next: "Next assignment",
+    later: "Later",
+    dayCount_one: "{{count}} day",
+    dayCount_other: "{{count}} days",
+    details: "Details",
+    shipmates: "Shipmates",
+    noShipmates: "Nobody else is planned yet.",
+    confirmation: {
+      pending: "To confirm",
+      request: "New or changed. Let the office know that you have seen it.",
+      action: "Confirm",
+      done: "The office sees that you confirmed",
+    },
+    incoming: "Crew changes on {{vesselName}}",
+    empty: {
+      title: "Nothing planned yet",
+      message: "You get a notification as soon as the office plans you.",
+    },
+    emptyPast: { title: "No past assignments", message: "Finished assignments appear here." },
+  },
+  nl: {
+    title: "Rooster",
+    views: { label: "Periode", upcoming: "Komend", past: "Afgelopen" },
+    onBoard: "Aan boord",
+    next: "Volgende vaarperiode",
+    later: "Daarna",
+    dayCount_one: "{{count}} dag",
+    dayCount_other: "{{count}} dagen",
+    details: "Details",
+    shipmates: "Collega’s aan boord",
+    noShipmates: "Er is nog niemand anders ingepland.",
+    confirmation: {
+      pending: "Te bevestigen",
+      request: "Nieuw of gewijzigd. Laat kantoor weten dat je het hebt gezien.",
+      action: "Bevestigen",
+      done: "Kantoor ziet dat je hebt bevestigd",
+    },
+    incoming: "Aflossingen op {{vesselName}}",
+    empty: {
+      title: "Nog niets gepland",
+      message: "Je krijgt een melding zodra kantoor je inplant.",
+    },
+    emptyPast: {
+      title: "Geen afgelopen vaarperiodes",
+      message: "Afgelopen vaarperiodes komen hier te staan.",
+    },
+  },
+  de: {
+    title: "Dienstplan",
+    views: { label: "Zeitraum", upcoming: "Anstehend", past: "Vergangen" },
+    onBoard: "An Bord",
+    next: "Nächster Einsatz",
+    later: "Danach",
+    dayCount_one: "{{count}} Tag",
+    dayCount_other: "{{count}} Tage",
+    details: "Details",
+    shipmates: "Mit an Bord",
+    noShipmates: "Es ist noch niemand sonst eingeplant.",
+    confirmation: {
+      pending: "Zu bestätigen",
+      request: "Neu oder geändert. Teilen Sie dem Büro mit, dass Sie es gesehen haben.",
+      action: "Bestätigen",
+      done: "Das Büro sieht Ihre Bestätigung",
+    },
+    incoming: "Ablösungen auf {{vesselName}}",
+    empty: {
+      title: "Noch nichts geplant",
+      message: "Sie werden benachrichtigt, sobald das Büro Sie einplant.",
+    },
+    emptyPast: {
+      title: "Keine vergangenen Einsätze",
+      message: "Beendete Einsätze erscheinen hier.",
+    },
+  },
+});
