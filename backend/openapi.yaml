@@ -457,6 +457,55 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /api/users/{id}/anonymize:
+    post:
+      operationId: users_anonymize_create
+      description: Irreversibly remove what identifies a deactivated person.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - users
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/users/{id}/export:
+    get:
+      operationId: users_export_retrieve
+      description: Download the person's records and files.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - users
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/zip:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /api/users/{id}/invite:
     post:
       operationId: users_invite_create

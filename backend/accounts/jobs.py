@@ -1,7 +1,8 @@
 from celery import shared_task
+from django.utils import timezone
 
 from accounts.mail import MAIL_ERRORS, send_invitation
-from accounts.models import User
+from accounts.models import RateLimitWindow, User
 from core.tenancy import company_scope
 
 
@@ -12,3 +13,8 @@ def deliver_invitation(company_id: str, user_id: str) -> None:
         user = invitees.select_related("company").first()
     if user:
         send_invitation(user)
+
+
+@shared_task
+def purge_rate_limit_windows() -> None:
+    RateLimitWindow.objects.filter(expires_at__lt=timezone.now()).delete()

@@ -20,9 +20,13 @@ INSTALLED_APPS = [
     "fleet",
     "bunker",
     "tasks",
+    "privacy",
 ]
 
 MIDDLEWARE = [
+    "core.middleware.log_requests",
+    "core.middleware.add_default_headers",
+    "core.middleware.TextCompressionMiddleware",
     "django.middleware.security.SecurityMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
     "whitenoise.middleware.WhiteNoiseMiddleware",
@@ -45,6 +49,20 @@ WEB_ROOT = Path(env.str("WEB_ROOT", default=str(BASE_DIR.parent / "mobile" / "di
 WHITENOISE_ROOT = WEB_ROOT if WEB_ROOT.is_dir() else None
 WHITENOISE_IMMUTABLE_FILE_TEST = r"[.-][0-9a-f]{32}(@\dx)?\.\w+$"
 WHITENOISE_MAX_AGE = 0
+
+# react-native-web writes inline styles. Downloaded and picked files are shown from blob: URLs.
+CONTENT_SECURITY_POLICY = {
+    "default-src": ["'self'"],
+    "script-src": ["'self'"],
+    "style-src": ["'self'", "'unsafe-inline'"],
+    "img-src": ["'self'", "blob:", "data:"],
+    "connect-src": ["'self'", "blob:", "data:"],
+    "object-src": ["blob:"],
+    "frame-src": ["blob:"],
+    "base-uri": ["'none'"],
+    "form-action": ["'none'"],
+    "frame-ancestors": ["'none'"],
+}
 
 DATABASE_POOL_SIZE = env.int("DATABASE_POOL_SIZE", default=10)
 EMAIL_TIMEOUT = 10
@@ -108,6 +126,10 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {"max_retries": 0, "socket_connect_timeout": 1
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_BROKER_CONNECTION_RETRY_ON_STARTUP = True
 CELERY_BEAT_SCHEDULE = {
+    "purge-rate-limit-windows": {
+        "task": "accounts.jobs.purge_rate_limit_windows",
+        "schedule": crontab(minute="30"),
+    },
     "dispatch-daily-jobs": {
         "task": "daily_jobs.jobs.dispatch_daily_jobs",
         "schedule": crontab(minute="0"),
@@ -124,4 +146,7 @@ PUSH_SENDER = "notifications.push.WebsocketPushSender"
 # Dotted paths of idempotent `(company: Company) -> None` functions. Each runs every morning in the
 # company's scope and time zone. Purge jobs also run for a company without a subscription.
 DAILY_JOBS: list[str] = []
-DAILY_PURGE_JOBS: list[str] = []
+DAILY_PURGE_JOBS = [
+    "privacy.retention.purge_expired_records",
+    "privacy.retention.purge_orphaned_files",
+]

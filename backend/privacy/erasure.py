@@ -1,0 +1,65 @@
+"""Anonymises a person, or deletes a whole company."""
+
+import shutil
+from contextlib import suppress
+
+from django.core.files.storage import default_storage
+from django.db import connection
+from django.utils import timezone
+from django.utils.translation import gettext as _
+
+from accounts.models import Company, User
+from core.errors import ConflictError
+from core.live import Audience, close_sockets
+from core.tenancy import company_scope
+from notifications.models import Notification
+from privacy.registry import get_subject_field_name, list_company_models
+
+# The company's own records outlive the person: each stays, with these fields cleared. Every other
+# record about the person is deleted, with its files.
+RETAINED_RECORDS: dict[str, dict[str, object]] = {
+    "bunker.BunkerReading": {},
+    "core.ChangeRecord": {"changes": []},
+    # Bookkeeping law requires the amounts and receipts.
+    "expenses.Expense": {"note": ""},
+    "planning.Assignment": {"note": ""},
+    "tasks.TaskEvent": {},
+}
+RETAINED_USER_FIELDS = {"id", "company", "created_at", "role", "active", "deactivated_at"}
+
+
+def anonymize_user(user: User) -> None:
+    """Remove what identifies `user`. The replacement name is in the active language."""
+    if user.active:
+        raise ConflictError("user_active", "Only a deactivated person can be anonymised.")
+    if user.anonymized_at:
+        return
+
+    for model in list_company_models():
+        if subject_name := get_subject_field_name(model):
+            records = model.objects.filter(**{subject_name: user})
+            if model._meta.label in RETAINED_RECORDS:
+                records.update(**RETAINED_RECORDS[model._meta.label])
+            else:
+                records.delete()
+    Notification.objects.filter(params__person=user.name).delete()
+
+    for field in User._meta.fields:
+        if field.name not in RETAINED_USER_FIELDS:
+            setattr(user, field.attname, field.get_default())
+    user.name = f"{_('Anonymised person')} {user.id.hex[:4].upper()}"
+    user.anonymized_at = timezone.now()
+    user.save()
+
+
+def delete_company(company: Company) -> None:
+    """Delete every record and file of `company`."""
+    with company_scope(company.id), connection.cursor() as cursor:
+        # Foreign keys are checked at commit, so the order of the tables is free.
+        for model in list_company_models():
+            table = connection.ops.quote_name(model._meta.db_table)
+            cursor.execute(f"DELETE FROM {table} WHERE company_id = %s", [company.id])
+        Company.objects.filter(pk=company.id).delete()
+        close_sockets(Audience.for_company(company.id))
+    with suppress(FileNotFoundError):
+        shutil.rmtree(default_storage.path(str(company.id)))

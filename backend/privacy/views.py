@@ -1,0 +1,49 @@
+from io import BytesIO
+
+from django.http import HttpResponse
+from django.utils import translation
+from django.utils.http import content_disposition_header
+from django.utils.text import slugify
+from drf_spectacular.types import OpenApiTypes
+from drf_spectacular.utils import extend_schema
+from rest_framework.decorators import action
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from accounts.models import User
+from accounts.serializers import UserSerializer
+from core.errors import UnavailableError
+from core.live import Audience, publish_event
+from core.views import CompanyViewSet
+from privacy.erasure import anonymize_user
+from privacy.export import export_person
+
+
+class PersonalDataViewSet(CompanyViewSet[User]):
+    queryset = User.objects.none()
+    serializer_class = UserSerializer
+
+    @extend_schema(responses={(200, "application/zip"): OpenApiTypes.BINARY})
+    @action(detail=True)
+    def export(self, request: Request, pk: str) -> HttpResponse:
+        """Download the person's records and files."""
+        user = self.get_object()
+        archive = BytesIO()
+        try:
+            export_person(user, archive)
+        except OSError as error:
+            raise UnavailableError("storage_unavailable", "A file is not readable.") from error
+        disposition = content_disposition_header(True, f"walboord-{slugify(user.name)}.zip")
+        return HttpResponse(
+            archive.getvalue(), "application/zip", headers={"Content-Disposition": disposition}
+        )
+
+    @extend_schema(request=None)
+    @action(detail=True, methods=["post"])
+    def anonymize(self, request: Request, pk: str) -> Response:
+        """Irreversibly remove what identifies a deactivated person."""
+        user = self.lock_object()
+        with translation.override(self.user.language):
+            anonymize_user(user)
+        publish_event("users", user.id, Audience.for_office(user.company_id))
+        return Response(self.serialize_record(user.id))
