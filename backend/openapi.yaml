@@ -3,6 +3,457 @@ info:
   title: Walboord API
   version: 1.0.0
 paths:
+  /api/absences:
+    get:
+      operationId: absences_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: isFinished
+        schema:
+          type: boolean
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - approved
+          - declined
+          - requested
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - absences
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAbsenceList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: absences_create
+      description: An absence from the office is approved; others can only request
+        own leave.
+      tags:
+      - absences
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AbsenceRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AbsenceOutcome'
+          description: ''
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AbsenceOutcome'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/absences/{id}:
+    get:
+      operationId: absences_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - absences
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Absence'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: absences_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - absences
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedAbsenceRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AbsenceOutcome'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: absences_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - absences
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/absences/{id}/approve:
+    post:
+      operationId: absences_approve_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - absences
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AbsenceApprovalRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AbsenceOutcome'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/absences/{id}/decline:
+    post:
+      operationId: absences_decline_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - absences
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AbsenceOutcome'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/assignments:
+    get:
+      operationId: assignments_list
+      description: Ordered by start; with `isFinished=true`, the latest comes first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: isFinished
+        schema:
+          type: boolean
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: vesselId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - assignments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAssignmentList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: assignments_create
+      tags:
+      - assignments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AssignmentRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Assignment'
+          description: ''
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Assignment'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/assignments/{id}:
+    get:
+      operationId: assignments_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - assignments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssignmentDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: assignments_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      - in: query
+        name: scope
+        schema:
+          enum:
+          - this
+          - following
+          type: string
+          default: this
+          minLength: 1
+      tags:
+      - assignments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedAssignmentRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Assignment'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: assignments_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      - in: query
+        name: scope
+        schema:
+          enum:
+          - this
+          - following
+          type: string
+          default: this
+          minLength: 1
+      tags:
+      - assignments
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/assignments/{id}/acknowledge:
+    post:
+      operationId: assignments_acknowledge_create
+      description: Record that the assigned person has seen the assignment. It keeps
+        its `updatedAt`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - assignments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AcknowledgementRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Assignment'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/assignments/{id}/dismiss-warning:
+    post:
+      operationId: assignments_dismiss_warning_create
+      description: Hide the warnings with `code` until the assignment's person or
+        times change.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - assignments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WarningDismissalRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/assignments/{id}/shipmates:
+    get:
+      operationId: assignments_shipmates_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - assignments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShipmateList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /api/auth/request-code:
     post:
       operationId: auth_request_code_create
@@ -52,6 +503,298 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Session'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/availability:
+    get:
+      operationId: availability_retrieve
+      description: Every active person, with what occupies them between `start` and
+        `end`.
+      parameters:
+      - in: query
+        name: end
+        schema:
+          type: string
+          format: date-time
+        required: true
+      - in: query
+        name: excludeAssignmentId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: start
+        schema:
+          type: string
+          format: date-time
+        required: true
+      tags:
+      - availability
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AvailabilityList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/board:
+    get:
+      operationId: board_retrieve
+      parameters:
+      - in: query
+        name: days
+        schema:
+          type: integer
+          maximum: 400
+          minimum: 1
+          default: 60
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+        description: Today by default.
+      tags:
+      - board
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Board'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/calendar-feed:
+    get:
+      operationId: calendar_feed_retrieve
+      description: The signed-in user's secret iCalendar URL, or null while the feed
+        is off.
+      tags:
+      - calendar-feed
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CalendarFeed'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: calendar_feed_create
+      description: Enable the feed at a new URL. An earlier URL stops working.
+      tags:
+      - calendar-feed
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CalendarFeed'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: calendar_feed_destroy
+      tags:
+      - calendar-feed
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/certificates:
+    get:
+      operationId: certificates_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - certificates
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCertificateList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: certificates_create
+      tags:
+      - certificates
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CertificateRequest'
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/CertificateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Certificate'
+          description: ''
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Certificate'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/certificates/{id}:
+    get:
+      operationId: certificates_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - certificates
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Certificate'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: certificates_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - certificates
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedCertificateRequest'
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/PatchedCertificateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Certificate'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: certificates_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - certificates
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/certificates/{id}/scan:
+    get:
+      operationId: certificates_scan_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      - in: query
+        name: variant
+        schema:
+          enum:
+          - original
+          - preview
+          - thumbnail
+          type: string
+          default: original
+          minLength: 1
+      tags:
+      - certificates
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+            image/png:
+              schema:
+                type: string
+                format: binary
+            image/heic:
+              schema:
+                type: string
+                format: binary
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -123,6 +866,98 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Company'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/crew-changes:
+    get:
+      operationId: crew_changes_retrieve
+      description: Who leaves and who boards, by day and vessel. A captain gets the
+        current vessel.
+      parameters:
+      - in: query
+        name: days
+        schema:
+          type: integer
+          maximum: 400
+          minimum: 1
+          default: 60
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+        description: Today by default.
+      - in: query
+        name: vesselId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - crew-changes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CrewChangeList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/crew-changes/location:
+    post:
+      operationId: crew_changes_location_create
+      tags:
+      - crew-changes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CrewChangeLocationRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/crew-changes/move:
+    post:
+      operationId: crew_changes_move_create
+      description: Shift the ends of the leavers and the starts of the joiners together,
+        or none of them.
+      tags:
+      - crew-changes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CrewChangeMoveRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/dashboard:
+    get:
+      operationId: dashboard_retrieve
+      description: Everything on the office's home screen.
+      tags:
+      - dashboard
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Dashboard'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -339,6 +1174,218 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /api/out-of-service-periods:
+    get:
+      operationId: out_of_service_periods_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: isFinished
+        schema:
+          type: boolean
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: vesselId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - out-of-service-periods
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOutOfServicePeriodList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: out_of_service_periods_create
+      tags:
+      - out-of-service-periods
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OutOfServicePeriodRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OutOfServicePeriod'
+          description: ''
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OutOfServicePeriod'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/out-of-service-periods/{id}:
+    get:
+      operationId: out_of_service_periods_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - out-of-service-periods
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OutOfServicePeriod'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: out_of_service_periods_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - out-of-service-periods
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedOutOfServicePeriodRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OutOfServicePeriod'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: out_of_service_periods_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - out-of-service-periods
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/rotations:
+    post:
+      operationId: rotations_create
+      tags:
+      - rotations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RotationRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedRotation'
+          description: ''
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedRotation'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/rotations/preview:
+    post:
+      operationId: rotations_preview_create
+      description: The periods that the rotation would create, with their conflicts.
+        It saves nothing.
+      tags:
+      - rotations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RotationRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RotationPreview'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/schedule:
+    get:
+      operationId: schedule_retrieve
+      description: The signed-in user's current and future assignments, in order.
+      tags:
+      - schedule
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Schedule'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /api/users:
     get:
       operationId: users_list
@@ -546,6 +1593,31 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /api/users/{id}/work-summary:
+    get:
+      operationId: users_work_summary_retrieve
+      description: Days on board in the previous, current and next year, and open
+        warnings.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkSummary'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /api/vessels:
     get:
       operationId: vessels_list
@@ -670,13 +1742,834 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /api/vessels/{id}/candidates:
+    get:
+      operationId: vessels_candidates_retrieve
+      description: The 20 free people who best suit a gap, best first.
+      parameters:
+      - in: query
+        name: end
+        schema:
+          type: string
+          format: date-time
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: roleOnBoard
+        schema:
+          enum:
+          - captain
+          - crew
+          type: string
+          minLength: 1
+        required: true
+      - in: query
+        name: start
+        schema:
+          type: string
+          format: date-time
+        required: true
+      tags:
+      - vessels
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CandidateList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/vessels/{id}/coverage:
+    get:
+      operationId: vessels_coverage_retrieve
+      description: The crew count and warnings of each of the next 60 days.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - vessels
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Coverage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/vessels/{id}/plan:
+    get:
+      operationId: vessels_plan_retrieve
+      parameters:
+      - in: query
+        name: days
+        schema:
+          type: integer
+          maximum: 400
+          minimum: 1
+          default: 60
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+        description: Today by default.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - vessels
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VesselPlan'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
 components:
   schemas:
+    Absence:
+      type: object
+      description: |-
+        Base of a resource's serializer. List `*RECORD_FIELDS` in `Meta.fields`.
+
+        The viewset consumes `client_id` and `updated_at`; neither reaches `create` or `update`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        companyId:
+          type: string
+          format: uuid
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+        userId:
+          type: string
+          format: uuid
+          description: The signed-in user by default.
+        userName:
+          type: string
+          readOnly: true
+        kind:
+          $ref: '#/components/schemas/AbsenceKindEnum'
+        status:
+          allOf:
+          - $ref: '#/components/schemas/AbsenceStatusEnum'
+          readOnly: true
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+      required:
+      - companyId
+      - createdAt
+      - endDate
+      - id
+      - kind
+      - startDate
+      - status
+      - updatedAt
+      - userId
+      - userName
+    AbsenceApprovalRequest:
+      type: object
+      properties:
+        assignmentAction:
+          allOf:
+          - $ref: '#/components/schemas/AssignmentActionEnum'
+          writeOnly: true
+          description: keep by default.
+    AbsenceKindEnum:
+      enum:
+      - leave
+      - sick
+      - training
+      type: string
+    AbsenceOutcome:
+      type: object
+      properties:
+        companyId:
+          type: string
+          format: uuid
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+        userId:
+          type: string
+          format: uuid
+          description: The signed-in user by default.
+        userName:
+          type: string
+          readOnly: true
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        kind:
+          $ref: '#/components/schemas/AbsenceKindEnum'
+        status:
+          allOf:
+          - $ref: '#/components/schemas/AbsenceStatusEnum'
+          readOnly: true
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        vacatedPositions:
+          type: array
+          items:
+            $ref: '#/components/schemas/VacatedPosition'
+      required:
+      - companyId
+      - createdAt
+      - endDate
+      - id
+      - kind
+      - startDate
+      - status
+      - updatedAt
+      - userId
+      - userName
+      - vacatedPositions
+    AbsenceRequest:
+      type: object
+      description: |-
+        Base of a resource's serializer. List `*RECORD_FIELDS` in `Meta.fields`.
+
+        The viewset consumes `client_id` and `updated_at`; neither reaches `create` or `update`.
+      properties:
+        clientId:
+          type: string
+          writeOnly: true
+          minLength: 1
+          maxLength: 100
+        updatedAt:
+          type: string
+          format: date-time
+        userId:
+          type: string
+          format: uuid
+          description: The signed-in user by default.
+        kind:
+          $ref: '#/components/schemas/AbsenceKindEnum'
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        assignmentAction:
+          allOf:
+          - $ref: '#/components/schemas/AssignmentActionEnum'
+          writeOnly: true
+          description: keep by default.
+      required:
+      - endDate
+      - kind
+      - startDate
+    AbsenceStatusEnum:
+      enum:
+      - requested
+      - approved
+      - declined
+      type: string
+    AcknowledgementRequest:
+      type: object
+      properties:
+        updatedAt:
+          type: string
+          format: date-time
+          description: The version that the user has seen.
     ActionEnum:
       enum:
       - created
       - updated
       - deleted
+      type: string
+    Assignment:
+      type: object
+      description: |-
+        Base of a resource's serializer. List `*RECORD_FIELDS` in `Meta.fields`.
+
+        The viewset consumes `client_id` and `updated_at`; neither reaches `create` or `update`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        companyId:
+          type: string
+          format: uuid
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+        vesselId:
+          type: string
+          format: uuid
+        vesselName:
+          type: string
+          readOnly: true
+        userId:
+          type: string
+          format: uuid
+        userName:
+          type: string
+          readOnly: true
+        roleOnBoard:
+          $ref: '#/components/schemas/RoleOnBoardEnum'
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        note:
+          type: string
+          maxLength: 2000
+        rotationId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        acknowledgedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - acknowledgedAt
+      - companyId
+      - createdAt
+      - end
+      - id
+      - note
+      - roleOnBoard
+      - rotationId
+      - start
+      - updatedAt
+      - userId
+      - userName
+      - vesselId
+      - vesselName
+    AssignmentActionEnum:
+      enum:
+      - keep
+      - shorten
+      - split
+      type: string
+    AssignmentDetail:
+      type: object
+      properties:
+        companyId:
+          type: string
+          format: uuid
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+        vesselId:
+          type: string
+          format: uuid
+        vesselName:
+          type: string
+          readOnly: true
+        userId:
+          type: string
+          format: uuid
+        userName:
+          type: string
+          readOnly: true
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        roleOnBoard:
+          $ref: '#/components/schemas/RoleOnBoardEnum'
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        note:
+          type: string
+          maxLength: 2000
+        rotationId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        acknowledgedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        userPhone:
+          type: string
+        travelsByAir:
+          type: boolean
+        startLocation:
+          type: string
+        endLocation:
+          type: string
+        relieves:
+          allOf:
+          - $ref: '#/components/schemas/Counterpart'
+          nullable: true
+        relievedBy:
+          allOf:
+          - $ref: '#/components/schemas/Counterpart'
+          nullable: true
+        warnings:
+          type: array
+          items:
+            $ref: '#/components/schemas/Reason'
+      required:
+      - acknowledgedAt
+      - companyId
+      - createdAt
+      - end
+      - endLocation
+      - id
+      - note
+      - relievedBy
+      - relieves
+      - roleOnBoard
+      - rotationId
+      - start
+      - startLocation
+      - travelsByAir
+      - updatedAt
+      - userId
+      - userName
+      - userPhone
+      - vesselId
+      - vesselName
+      - warnings
+    AssignmentRequest:
+      type: object
+      description: |-
+        Base of a resource's serializer. List `*RECORD_FIELDS` in `Meta.fields`.
+
+        The viewset consumes `client_id` and `updated_at`; neither reaches `create` or `update`.
+      properties:
+        clientId:
+          type: string
+          writeOnly: true
+          minLength: 1
+          maxLength: 100
+        updatedAt:
+          type: string
+          format: date-time
+        vesselId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        roleOnBoard:
+          $ref: '#/components/schemas/RoleOnBoardEnum'
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        note:
+          type: string
+          maxLength: 2000
+      required:
+      - end
+      - roleOnBoard
+      - start
+      - userId
+      - vesselId
+    AssignmentWarning:
+      type: object
+      properties:
+        assignmentId:
+          type: string
+        userId:
+          type: string
+        userName:
+          type: string
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        reason:
+          $ref: '#/components/schemas/Reason'
+      required:
+      - assignmentId
+      - end
+      - reason
+      - start
+      - userId
+      - userName
+    Availability:
+      type: object
+      properties:
+        userId:
+          type: string
+        name:
+          type: string
+        role:
+          $ref: '#/components/schemas/RoleEnum'
+        rank:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/RankEnum'
+          - $ref: '#/components/schemas/NullEnum'
+        conflict:
+          allOf:
+          - $ref: '#/components/schemas/Conflict'
+          nullable: true
+      required:
+      - conflict
+      - name
+      - rank
+      - role
+      - userId
+    AvailabilityList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Availability'
+      required:
+      - results
+    Board:
+      type: object
+      properties:
+        startDate:
+          type: string
+          format: date
+        dayCount:
+          type: integer
+        assignments:
+          type: array
+          items:
+            $ref: '#/components/schemas/BoardAssignment'
+        absences:
+          type: array
+          items:
+            $ref: '#/components/schemas/BoardAbsence'
+        vessels:
+          type: array
+          items:
+            $ref: '#/components/schemas/BoardVessel'
+        people:
+          type: array
+          items:
+            $ref: '#/components/schemas/BoardPerson'
+      required:
+      - absences
+      - assignments
+      - dayCount
+      - people
+      - startDate
+      - vessels
+    BoardAbsence:
+      type: object
+      properties:
+        id:
+          type: string
+        userId:
+          type: string
+        kind:
+          $ref: '#/components/schemas/AbsenceKindEnum'
+        status:
+          $ref: '#/components/schemas/AbsenceStatusEnum'
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+      required:
+      - endDate
+      - id
+      - kind
+      - startDate
+      - status
+      - userId
+    BoardAssignment:
+      type: object
+      properties:
+        id:
+          type: string
+        vesselId:
+          type: string
+        userId:
+          type: string
+        userName:
+          type: string
+        roleOnBoard:
+          $ref: '#/components/schemas/RoleOnBoardEnum'
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - end
+      - id
+      - roleOnBoard
+      - start
+      - updatedAt
+      - userId
+      - userName
+      - vesselId
+    BoardPerson:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        role:
+          $ref: '#/components/schemas/RoleEnum'
+        rank:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/RankEnum'
+          - $ref: '#/components/schemas/NullEnum'
+      required:
+      - id
+      - name
+      - rank
+      - role
+    BoardVessel:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        minCrew:
+          type: integer
+        minCaptains:
+          type: integer
+        coverage:
+          type: array
+          items:
+            $ref: '#/components/schemas/CoverageRange'
+        gaps:
+          type: array
+          items:
+            $ref: '#/components/schemas/Gap'
+      required:
+      - coverage
+      - gaps
+      - id
+      - minCaptains
+      - minCrew
+      - name
+    CalendarFeed:
+      type: object
+      properties:
+        url:
+          type: string
+          nullable: true
+      required:
+      - url
+    Candidate:
+      type: object
+      properties:
+        userId:
+          type: string
+        name:
+          type: string
+        phone:
+          type: string
+        role:
+          $ref: '#/components/schemas/RoleEnum'
+        rank:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/RankEnum'
+          - $ref: '#/components/schemas/NullEnum'
+        reasons:
+          type: array
+          items:
+            $ref: '#/components/schemas/Reason'
+      required:
+      - name
+      - phone
+      - rank
+      - reasons
+      - role
+      - userId
+    CandidateList:
+      type: object
+      properties:
+        eligibleCount:
+          type: integer
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Candidate'
+      required:
+      - eligibleCount
+      - results
+    Certificate:
+      type: object
+      description: |-
+        Base of a resource's serializer. List `*RECORD_FIELDS` in `Meta.fields`.
+
+        The viewset consumes `client_id` and `updated_at`; neither reaches `create` or `update`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        companyId:
+          type: string
+          format: uuid
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+        userId:
+          type: string
+          format: uuid
+        userName:
+          type: string
+          readOnly: true
+        kind:
+          $ref: '#/components/schemas/CertificateKindEnum'
+        name:
+          type: string
+          maxLength: 100
+        expiresOn:
+          type: string
+          format: date
+        status:
+          allOf:
+          - $ref: '#/components/schemas/CertificateStatusEnum'
+          readOnly: true
+        scanContentType:
+          type: string
+          readOnly: true
+          nullable: true
+      required:
+      - companyId
+      - createdAt
+      - expiresOn
+      - id
+      - kind
+      - name
+      - scanContentType
+      - status
+      - updatedAt
+      - userId
+      - userName
+    CertificateKindEnum:
+      enum:
+      - qualification
+      - medical
+      - adn
+      - radar
+      - other
+      type: string
+    CertificateRequest:
+      type: object
+      description: |-
+        Base of a resource's serializer. List `*RECORD_FIELDS` in `Meta.fields`.
+
+        The viewset consumes `client_id` and `updated_at`; neither reaches `create` or `update`.
+      properties:
+        clientId:
+          type: string
+          writeOnly: true
+          minLength: 1
+          maxLength: 100
+        updatedAt:
+          type: string
+          format: date-time
+        userId:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/CertificateKindEnum'
+        name:
+          type: string
+          maxLength: 100
+        expiresOn:
+          type: string
+          format: date
+        scan:
+          type: string
+          format: binary
+          writeOnly: true
+          nullable: true
+          description: null removes it.
+      required:
+      - expiresOn
+      - kind
+      - userId
+    CertificateStatusEnum:
+      enum:
+      - valid
+      - expiring
+      - expired
       type: string
     ChangeRecord:
       type: object
@@ -769,6 +2662,281 @@ components:
           maxLength: 64
       required:
       - name
+    Conflict:
+      type: object
+      properties:
+        code:
+          $ref: '#/components/schemas/ConflictCodeEnum'
+        userName:
+          type: string
+        vesselName:
+          type: string
+          nullable: true
+        absenceKind:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/AbsenceKindEnum'
+          - $ref: '#/components/schemas/NullEnum'
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+      required:
+      - absenceKind
+      - code
+      - end
+      - start
+      - userName
+      - vesselName
+    ConflictCodeEnum:
+      enum:
+      - assignment_overlap
+      - absence_overlap
+      type: string
+    Counterpart:
+      type: object
+      properties:
+        assignmentId:
+          type: string
+        name:
+          type: string
+        phone:
+          type: string
+      required:
+      - assignmentId
+      - name
+      - phone
+    Coverage:
+      type: object
+      properties:
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/CoverageDay'
+      required:
+      - days
+    CoverageDay:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        crewCount:
+          type: integer
+        warnings:
+          type: array
+          items:
+            $ref: '#/components/schemas/CoverageKindEnum'
+      required:
+      - crewCount
+      - date
+      - warnings
+    CoverageKindEnum:
+      enum:
+      - no_captain
+      - understaffed
+      - handover_gap
+      - no_adn
+      - out_of_service
+      type: string
+    CoverageRange:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/CoverageKindEnum'
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        missingCount:
+          type: integer
+      required:
+      - endDate
+      - kind
+      - missingCount
+      - startDate
+    CrewChange:
+      type: object
+      properties:
+        vesselId:
+          type: string
+        vesselName:
+          type: string
+        date:
+          type: string
+          format: date
+        location:
+          type: string
+        joiners:
+          type: array
+          items:
+            $ref: '#/components/schemas/CrewChangeParticipant'
+        leavers:
+          type: array
+          items:
+            $ref: '#/components/schemas/CrewChangeParticipant'
+      required:
+      - date
+      - joiners
+      - leavers
+      - location
+      - vesselId
+      - vesselName
+    CrewChangeList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CrewChange'
+      required:
+      - results
+    CrewChangeLocationRequest:
+      type: object
+      properties:
+        vesselId:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        location:
+          type: string
+          maxLength: 200
+      required:
+      - date
+      - location
+      - vesselId
+    CrewChangeMoveRequest:
+      type: object
+      properties:
+        leaverIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+        joinerIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+        time:
+          type: string
+          format: date-time
+          description: The new time of the earliest of them.
+      required:
+      - joinerIds
+      - leaverIds
+      - time
+    CrewChangeParticipant:
+      type: object
+      properties:
+        assignmentId:
+          type: string
+        userId:
+          type: string
+        userName:
+          type: string
+        phone:
+          type: string
+        roleOnBoard:
+          $ref: '#/components/schemas/RoleOnBoardEnum'
+        time:
+          type: string
+          format: date-time
+        travelsByAir:
+          type: boolean
+        isAcknowledged:
+          type: boolean
+        counterpartName:
+          type: string
+          nullable: true
+        hasNoRelief:
+          type: boolean
+      required:
+      - assignmentId
+      - counterpartName
+      - hasNoRelief
+      - isAcknowledged
+      - phone
+      - roleOnBoard
+      - time
+      - travelsByAir
+      - userId
+      - userName
+    Dashboard:
+      type: object
+      properties:
+        today:
+          type: string
+          format: date
+        dayCount:
+          type: integer
+        peopleCount:
+          type: integer
+        hasAssignments:
+          type: boolean
+        onBoardCount:
+          type: integer
+        crewChangeCount:
+          type: integer
+        vesselsNeedingCrewCount:
+          type: integer
+        absenceRequestCount:
+          type: integer
+        vessels:
+          type: array
+          items:
+            $ref: '#/components/schemas/DashboardVessel'
+      required:
+      - absenceRequestCount
+      - crewChangeCount
+      - dayCount
+      - hasAssignments
+      - onBoardCount
+      - peopleCount
+      - today
+      - vessels
+      - vesselsNeedingCrewCount
+    DashboardVessel:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        minCrew:
+          type: integer
+        minCaptains:
+          type: integer
+        crewCount:
+          type: integer
+        captainName:
+          type: string
+          nullable: true
+        lastBunkerAt:
+          type: string
+          format: date-time
+          nullable: true
+        coverage:
+          type: array
+          items:
+            $ref: '#/components/schemas/CoverageRange'
+      required:
+      - captainName
+      - coverage
+      - crewCount
+      - id
+      - lastBunkerAt
+      - minCaptains
+      - minCrew
+      - name
     Device:
       type: object
       properties:
@@ -810,6 +2978,24 @@ components:
       - after
       - before
       - field
+    Gap:
+      type: object
+      properties:
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        roleOnBoard:
+          $ref: '#/components/schemas/RoleOnBoardEnum'
+        isHandover:
+          type: boolean
+      required:
+      - end
+      - isHandover
+      - roleOnBoard
+      - start
     Health:
       type: object
       properties:
@@ -911,6 +3097,119 @@ components:
     NullEnum:
       enum:
       - null
+    OutOfServicePeriod:
+      type: object
+      description: |-
+        Base of a resource's serializer. List `*RECORD_FIELDS` in `Meta.fields`.
+
+        The viewset consumes `client_id` and `updated_at`; neither reaches `create` or `update`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        companyId:
+          type: string
+          format: uuid
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+        vesselId:
+          type: string
+          format: uuid
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        note:
+          type: string
+          maxLength: 200
+      required:
+      - companyId
+      - createdAt
+      - endDate
+      - id
+      - note
+      - startDate
+      - updatedAt
+      - vesselId
+    OutOfServicePeriodRequest:
+      type: object
+      description: |-
+        Base of a resource's serializer. List `*RECORD_FIELDS` in `Meta.fields`.
+
+        The viewset consumes `client_id` and `updated_at`; neither reaches `create` or `update`.
+      properties:
+        clientId:
+          type: string
+          writeOnly: true
+          minLength: 1
+          maxLength: 100
+        updatedAt:
+          type: string
+          format: date-time
+        vesselId:
+          type: string
+          format: uuid
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        note:
+          type: string
+          maxLength: 200
+      required:
+      - endDate
+      - startDate
+      - vesselId
+    PaginatedAbsenceList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Absence'
+        next:
+          type: string
+          nullable: true
+    PaginatedAssignmentList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Assignment'
+        next:
+          type: string
+          nullable: true
+    PaginatedCertificateList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Certificate'
+        next:
+          type: string
+          nullable: true
     PaginatedChangeRecordList:
       type: object
       required:
@@ -950,6 +3249,19 @@ components:
         next:
           type: string
           nullable: true
+    PaginatedOutOfServicePeriodList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/OutOfServicePeriod'
+        next:
+          type: string
+          nullable: true
     PaginatedUserList:
       type: object
       required:
@@ -976,6 +3288,102 @@ components:
         next:
           type: string
           nullable: true
+    PatchedAbsenceRequest:
+      type: object
+      description: |-
+        Base of a resource's serializer. List `*RECORD_FIELDS` in `Meta.fields`.
+
+        The viewset consumes `client_id` and `updated_at`; neither reaches `create` or `update`.
+      properties:
+        clientId:
+          type: string
+          writeOnly: true
+          minLength: 1
+          maxLength: 100
+        updatedAt:
+          type: string
+          format: date-time
+        userId:
+          type: string
+          format: uuid
+          description: The signed-in user by default.
+        kind:
+          $ref: '#/components/schemas/AbsenceKindEnum'
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        assignmentAction:
+          allOf:
+          - $ref: '#/components/schemas/AssignmentActionEnum'
+          writeOnly: true
+          description: keep by default.
+    PatchedAssignmentRequest:
+      type: object
+      description: |-
+        Base of a resource's serializer. List `*RECORD_FIELDS` in `Meta.fields`.
+
+        The viewset consumes `client_id` and `updated_at`; neither reaches `create` or `update`.
+      properties:
+        clientId:
+          type: string
+          writeOnly: true
+          minLength: 1
+          maxLength: 100
+        updatedAt:
+          type: string
+          format: date-time
+        vesselId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        roleOnBoard:
+          $ref: '#/components/schemas/RoleOnBoardEnum'
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        note:
+          type: string
+          maxLength: 2000
+    PatchedCertificateRequest:
+      type: object
+      description: |-
+        Base of a resource's serializer. List `*RECORD_FIELDS` in `Meta.fields`.
+
+        The viewset consumes `client_id` and `updated_at`; neither reaches `create` or `update`.
+      properties:
+        clientId:
+          type: string
+          writeOnly: true
+          minLength: 1
+          maxLength: 100
+        updatedAt:
+          type: string
+          format: date-time
+        userId:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/CertificateKindEnum'
+        name:
+          type: string
+          maxLength: 100
+        expiresOn:
+          type: string
+          format: date
+        scan:
+          type: string
+          format: binary
+          writeOnly: true
+          nullable: true
+          description: null removes it.
     PatchedCompanyRequest:
       type: object
       properties:
@@ -994,6 +3402,33 @@ components:
           type: string
           minLength: 1
           maxLength: 64
+    PatchedOutOfServicePeriodRequest:
+      type: object
+      description: |-
+        Base of a resource's serializer. List `*RECORD_FIELDS` in `Meta.fields`.
+
+        The viewset consumes `client_id` and `updated_at`; neither reaches `create` or `update`.
+      properties:
+        clientId:
+          type: string
+          writeOnly: true
+          minLength: 1
+          maxLength: 100
+        updatedAt:
+          type: string
+          format: date-time
+        vesselId:
+          type: string
+          format: uuid
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        note:
+          type: string
+          maxLength: 200
     PatchedProfileRequest:
       type: object
       description: The signed-in user.
@@ -1177,6 +3612,51 @@ components:
       - apprentice
       - engineer
       type: string
+    Reason:
+      type: object
+      properties:
+        code:
+          $ref: '#/components/schemas/ReasonCodeEnum'
+        isWarning:
+          type: boolean
+        count:
+          type: integer
+          nullable: true
+        requiredCount:
+          type: integer
+          nullable: true
+        certificateKind:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/CertificateKindEnum'
+          - $ref: '#/components/schemas/NullEnum'
+        expiresOn:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - certificateKind
+      - code
+      - count
+      - expiresOn
+      - isWarning
+      - requiredCount
+    ReasonCodeEnum:
+      enum:
+      - on_board
+      - absent
+      - not_captain
+      - short_notice
+      - certificate_expires
+      - long_period
+      - short_rest_before
+      - short_rest_after
+      - same_rank
+      - rested
+      - extends_period
+      - sailed_here
+      - new_to_vessel
+      type: string
     RequestCodeRequest:
       type: object
       properties:
@@ -1193,6 +3673,111 @@ components:
       - captain
       - crew
       type: string
+    RoleOnBoardEnum:
+      enum:
+      - captain
+      - crew
+      type: string
+    RotationPeriod:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+        userName:
+          type: string
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        conflict:
+          allOf:
+          - $ref: '#/components/schemas/Conflict'
+          nullable: true
+      required:
+      - conflict
+      - end
+      - start
+      - userId
+      - userName
+    RotationPreview:
+      type: object
+      properties:
+        conflictCount:
+          type: integer
+        periods:
+          type: array
+          items:
+            $ref: '#/components/schemas/RotationPeriod'
+      required:
+      - conflictCount
+      - periods
+    RotationRequest:
+      type: object
+      properties:
+        clientId:
+          type: string
+          writeOnly: true
+          minLength: 1
+          maxLength: 100
+        vesselId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        partnerId:
+          type: string
+          format: uuid
+          nullable: true
+        roleOnBoard:
+          $ref: '#/components/schemas/RoleOnBoardEnum'
+        start:
+          type: string
+          format: date-time
+        weeksOn:
+          type: integer
+          maximum: 26
+          minimum: 1
+        weeksOff:
+          type: integer
+          maximum: 26
+          minimum: 1
+        untilDate:
+          type: string
+          format: date
+        skipConflicts:
+          type: boolean
+      required:
+      - roleOnBoard
+      - start
+      - untilDate
+      - userId
+      - vesselId
+      - weeksOff
+      - weeksOn
+    SavedRotation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        assignmentCount:
+          type: integer
+      required:
+      - assignmentCount
+      - id
+    Schedule:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AssignmentDetail'
+      required:
+      - results
     Session:
       type: object
       properties:
@@ -1203,6 +3788,53 @@ components:
       required:
       - token
       - user
+    Shipmate:
+      type: object
+      properties:
+        assignmentId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        phone:
+          type: string
+        rank:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/RankEnum'
+          - $ref: '#/components/schemas/NullEnum'
+        roleOnBoard:
+          $ref: '#/components/schemas/RoleOnBoardEnum'
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        isOnBoard:
+          type: boolean
+      required:
+      - assignmentId
+      - end
+      - isOnBoard
+      - name
+      - phone
+      - rank
+      - roleOnBoard
+      - start
+      - userId
+    ShipmateList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Shipmate'
+      required:
+      - results
     UnreadCount:
       type: object
       properties:
@@ -1347,6 +3979,28 @@ components:
       required:
       - name
       - role
+    VacatedPosition:
+      type: object
+      properties:
+        vesselId:
+          type: string
+          format: uuid
+        vesselName:
+          type: string
+        roleOnBoard:
+          $ref: '#/components/schemas/RoleOnBoardEnum'
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+      required:
+      - end
+      - roleOnBoard
+      - start
+      - vesselId
+      - vesselName
     VerifyCodeRequest:
       type: object
       properties:
@@ -1437,6 +4091,40 @@ components:
       - registrationNo
       - requiresAdn
       - updatedAt
+    VesselPlan:
+      type: object
+      properties:
+        startDate:
+          type: string
+          format: date
+        dayCount:
+          type: integer
+        assignments:
+          type: array
+          items:
+            $ref: '#/components/schemas/BoardAssignment'
+        absences:
+          type: array
+          items:
+            $ref: '#/components/schemas/BoardAbsence'
+        vessel:
+          $ref: '#/components/schemas/BoardVessel'
+        crewChanges:
+          type: array
+          items:
+            $ref: '#/components/schemas/CrewChange'
+        warnings:
+          type: array
+          items:
+            $ref: '#/components/schemas/AssignmentWarning'
+      required:
+      - absences
+      - assignments
+      - crewChanges
+      - dayCount
+      - startDate
+      - vessel
+      - warnings
     VesselRequest:
       type: object
       description: |-
@@ -1483,6 +4171,40 @@ components:
       required:
       - minCrew
       - name
+    WarningDismissalRequest:
+      type: object
+      properties:
+        code:
+          $ref: '#/components/schemas/ReasonCodeEnum'
+      required:
+      - code
+    WorkSummary:
+      type: object
+      properties:
+        years:
+          type: array
+          items:
+            $ref: '#/components/schemas/YearOnBoard'
+        warnings:
+          type: array
+          items:
+            $ref: '#/components/schemas/AssignmentWarning'
+      required:
+      - warnings
+      - years
+    YearOnBoard:
+      type: object
+      properties:
+        year:
+          type: integer
+        sailedDayCount:
+          type: integer
+        plannedDayCount:
+          type: integer
+      required:
+      - plannedDayCount
+      - sailedDayCount
+      - year
     ErrorItem:
       type: object
       required:

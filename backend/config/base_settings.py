@@ -18,9 +18,11 @@ INSTALLED_APPS = [
     "files",
     "notifications",
     "fleet",
+    "planning",
     "bunker",
     "tasks",
     "privacy",
+    "dashboard",
 ]
 
 MIDDLEWARE = [
@@ -108,6 +110,14 @@ SPECTACULAR_SETTINGS = {
         "RankEnum": "accounts.models.Rank",
         "NotificationTypeEnum": "notifications.messages.NotificationType",
         "NotificationTargetEnum": "notifications.messages.NotificationTarget",
+        "RoleOnBoardEnum": "planning.models.RoleOnBoard",
+        "AbsenceKindEnum": "planning.models.AbsenceKind",
+        "AbsenceStatusEnum": "planning.models.AbsenceStatus",
+        "CertificateKindEnum": "planning.models.CertificateKind",
+        "CertificateStatusEnum": "planning.serializers.certificates.CertificateStatus",
+        "ConflictCodeEnum": "planning.reads.conflicts.ConflictCode",
+        "CoverageKindEnum": "planning.rules.coverage.CoverageKind",
+        "ReasonCodeEnum": "planning.rules.eligibility.ReasonCode",
     },
     "POSTPROCESSING_HOOKS": [
         "drf_spectacular.contrib.djangorestframework_camel_case.camelize_serializer_fields",
@@ -145,7 +155,7 @@ PUSH_SENDER = "notifications.push.WebsocketPushSender"
 
 # Dotted paths of idempotent `(company: Company) -> None` functions. Each runs every morning in the
 # company's scope and time zone. Purge jobs also run for a company without a subscription.
-DAILY_JOBS: list[str] = []
+DAILY_JOBS = ["planning.services.certificate_reminders.send_certificate_reminders"]
 DAILY_PURGE_JOBS = [
     "privacy.retention.purge_expired_records",
     "privacy.retention.purge_orphaned_files",

@@ -8,6 +8,8 @@ api_patterns: list[URLResolver] = [
     path("", include("notifications.urls")),
     path("", include("fleet.urls")),
     path("", include("privacy.urls")),
+    path("", include("planning.urls")),
+    path("", include("dashboard.urls")),
 ]
 
 urlpatterns = [

@@ -11,7 +11,7 @@ VESSELS = [
     ("Maasvlakte II", "02329864", 3),
     ("Loreley", "04807231", 4),
     ("Stella Maris", "02331908", 3),
-    ("Donau Star", "04812655", 5),
+    ("Donau Star", "04812655", 3),
     ("Vertrouwen", "02318472", 2),
 ]
 

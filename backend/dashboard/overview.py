@@ -1,0 +1,89 @@
+"""The state of the fleet, read in a constant number of queries."""
+
+from datetime import date, datetime
+from typing import TypedDict
+
+from accounts.models import Company
+from core.roles import Role
+from planning.models import Absence, AbsenceStatus, Assignment
+from planning.reads.plan import Plan, get_coverage_window
+from planning.reads.rows import VesselRow
+from planning.rules.coverage import CoverageKind, CoverageRange, list_coverage_ranges
+from planning.rules.crew_changes import group_crew_changes
+from planning.rules.intervals import DayGrid
+
+CREW_CHANGE_DAY_COUNT = 7
+
+
+class DashboardVesselPayload(TypedDict):
+    id: str
+    name: str
+    min_crew: int
+    min_captains: int
+    # The people on board at this moment.
+    crew_count: int
+    captain_name: str | None
+    last_bunker_at: datetime | None
+    coverage: list[CoverageRange]
+
+
+class DashboardPayload(TypedDict):
+    today: date
+    day_count: int
+    # Active captains and crew.
+    people_count: int
+    has_assignments: bool
+    on_board_count: int
+    crew_change_count: int
+    vessels_needing_crew_count: int
+    absence_request_count: int
+    vessels: list[DashboardVesselPayload]
+
+
+def read_dashboard(company: Company) -> DashboardPayload:
+    plan = Plan(get_coverage_window(company))
+    vessels = [_describe_vessel(plan, vessel) for vessel in plan.vessels]
+    return {
+        "today": plan.today,
+        "day_count": plan.window.day_count,
+        "people_count": sum(
+            person.deactivated_at is None and person.role != Role.OFFICE
+            for person in plan.people.values()
+        ),
+        "has_assignments": bool(plan.assignments) or Assignment.objects.exists(),
+        "on_board_count": sum(vessel["crew_count"] for vessel in vessels),
+        "crew_change_count": _count_crew_changes(plan),
+        "vessels_needing_crew_count": sum(map(_needs_crew, vessels)),
+        "absence_request_count": Absence.objects.filter(
+            end_date__gte=plan.today, status=AbsenceStatus.REQUESTED
+        ).count(),
+        "vessels": vessels,
+    }
+
+
+def _describe_vessel(plan: Plan, vessel: VesselRow) -> DashboardVesselPayload:
+    on_board = [
+        item for item in plan.crewings[vessel.id].presences if item.start <= plan.now < item.end
+    ]
+    captain_names = (plan.people[item.user_id].name for item in on_board if item.is_captain)
+    return {
+        "id": vessel.id,
+        "name": vessel.name,
+        "min_crew": vessel.min_crew,
+        "min_captains": vessel.min_captains,
+        "crew_count": len(on_board),
+        "captain_name": next(captain_names, None),
+        "last_bunker_at": vessel.last_bunker_at,
+        "coverage": list_coverage_ranges(plan.coverages[vessel.id], plan.window),
+    }
+
+
+def _needs_crew(vessel: DashboardVesselPayload) -> bool:
+    kinds = {item["kind"] for item in vessel["coverage"]}
+    return CoverageKind.UNDERSTAFFED in kinds or CoverageKind.NO_CAPTAIN in kinds
+
+
+def _count_crew_changes(plan: Plan) -> int:
+    week = DayGrid(plan.today, CREW_CHANGE_DAY_COUNT, plan.window.time_zone)
+    assignments = (row for row in plan.assignments if row.start < week.interval.end)
+    return len(group_crew_changes(assignments, week.interval, week.time_zone))

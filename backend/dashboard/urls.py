@@ -1,0 +1,5 @@
+from django.urls import path
+
+from dashboard.views import DashboardView
+
+urlpatterns = [path("dashboard", DashboardView.as_view())]

@@ -1,0 +1,65 @@
+"""A person's assignments as an iCalendar feed behind a secret URL."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from django.conf import settings
+from django.core import signing
+from django.utils import timezone, translation
+from django.utils.translation import gettext
+from icalendar import Calendar, Event
+
+from accounts.models import User
+from planning.models import Assignment, CalendarFeed, RoleOnBoard
+from planning.reads.assignment_details import describe_assignments
+
+HISTORY_PERIOD = timedelta(days=90)
+SIGNING_SALT = "planning.calendar_feed"
+
+
+def build_feed_url(feed: CalendarFeed) -> str:
+    token = signing.Signer(salt=SIGNING_SALT, sep=".").sign(f"{feed.company_id.hex}{feed.id.hex}")
+    return f"{settings.PUBLIC_URL}/api/calendars/{token}.ics"
+
+
+def parse_feed_token(token: str) -> tuple[UUID, UUID]:
+    """Return the company id and the feed id. Raises BadSignature."""
+    value = signing.Signer(salt=SIGNING_SALT, sep=".").unsign(token)
+    return UUID(value[:32]), UUID(value[32:])
+
+
+def render_calendar(user: User) -> bytes:
+    calendar = Calendar(version="2.0", prodid="-//Walboord//Schedule//EN")
+    calendar.add("x-wr-calname", f"Walboord · {user.company.name}")
+    with translation.override(user.language):
+        for event in _build_assignment_events(user, timezone.now() - HISTORY_PERIOD):
+            calendar.add_component(event)
+    return bytes(calendar.to_ical())
+
+
+def _build_assignment_events(user: User, since: datetime) -> list[Event]:
+    assignments = list(
+        Assignment.objects.filter(user=user, end__gt=since)
+        .select_related("user", "vessel")
+        .order_by("start")
+    )
+    details = describe_assignments(assignments, user.company.zone_info)
+    return [
+        Event.new(
+            uid=assignment.id,
+            stamp=assignment.updated_at,
+            start=assignment.start,
+            end=assignment.end,
+            summary=_format_summary(assignment),
+            location=detail["start_location"] or None,
+            description=assignment.note or None,
+        )
+        for assignment, detail in zip(assignments, details, strict=True)
+    ]
+
+
+def _format_summary(assignment: Assignment) -> str:
+    values = {"vessel": assignment.vessel.name}
+    if assignment.role_on_board == RoleOnBoard.CAPTAIN:
+        return gettext("Captain on %(vessel)s") % values
+    return gettext("On board %(vessel)s") % values

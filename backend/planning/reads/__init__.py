@@ -1,0 +1,1 @@
+"""Read models: few queries, plain rows, and payloads that views return as they are."""

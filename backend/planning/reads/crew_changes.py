@@ -1,0 +1,93 @@
+"""The agenda of who leaves and who boards."""
+
+from datetime import date, datetime
+from typing import TypedDict
+
+from planning.models import RoleOnBoard
+from planning.reads.plan import Plan
+from planning.reads.rows import load_locations, to_datetime, to_role_on_board
+from planning.rules.crew_changes import AssignmentRow, group_crew_changes, pair_reliefs
+from planning.rules.intervals import Timestamp
+
+
+class CrewChangeParticipantPayload(TypedDict):
+    assignment_id: str
+    user_id: str
+    user_name: str
+    phone: str
+    role_on_board: RoleOnBoard
+    time: datetime
+    travels_by_air: bool
+    is_acknowledged: bool
+    # The person whom a joiner relieves, or who relieves a leaver.
+    counterpart_name: str | None
+    has_no_relief: bool
+
+
+class CrewChangePayload(TypedDict):
+    vessel_id: str
+    vessel_name: str
+    date: date
+    location: str
+    joiners: list[CrewChangeParticipantPayload]
+    leavers: list[CrewChangeParticipantPayload]
+
+
+class CrewChangeListPayload(TypedDict):
+    results: list[CrewChangePayload]
+
+
+def list_crew_changes(plan: Plan) -> list[CrewChangePayload]:
+    """Return the crew changes within the window of `plan`, by date and vessel name."""
+    vessel_names = {vessel.id: vessel.name for vessel in plan.vessels}
+    ranks = {person.id: person.rank for person in plan.people.values()}
+    locations = load_locations(plan.window)
+    changes = group_crew_changes(
+        (row for row in plan.assignments if row.vessel_id in vessel_names),
+        plan.window.interval,
+        plan.window.time_zone,
+    )
+
+    payloads: list[CrewChangePayload] = []
+    for key, change in changes.items():
+        reliefs = pair_reliefs(change, ranks)
+        predecessors = {joiner: leaver for leaver, joiner in reliefs.items()}
+        payloads.append(
+            {
+                "vessel_id": key.vessel_id,
+                "vessel_name": vessel_names[key.vessel_id],
+                "date": key.date,
+                "location": locations.get(key, ""),
+                "joiners": [
+                    _describe_participant(plan, row, row.start, predecessors.get(row))
+                    for row in change.joiners
+                ],
+                "leavers": [
+                    _describe_participant(plan, row, row.end, reliefs.get(row))
+                    for row in change.leavers
+                ],
+            }
+        )
+    return sorted(payloads, key=lambda payload: (payload["date"], payload["vessel_name"]))
+
+
+def _describe_participant(
+    plan: Plan, row: AssignmentRow, time: Timestamp, counterpart: AssignmentRow | None
+) -> CrewChangeParticipantPayload:
+    person = plan.people[row.user_id]
+    return {
+        "assignment_id": row.id,
+        "user_id": person.id,
+        "user_name": person.name,
+        "phone": person.phone,
+        "role_on_board": to_role_on_board(row.is_captain),
+        "time": to_datetime(time),
+        "travels_by_air": person.travels_by_air,
+        "is_acknowledged": row.is_acknowledged,
+        "counterpart_name": plan.people[counterpart.user_id].name if counterpart else None,
+        "has_no_relief": time == row.end and counterpart is None and _leaves_gap(plan, row),
+    }
+
+
+def _leaves_gap(plan: Plan, leaver: AssignmentRow) -> bool:
+    return any(gap.start == leaver.end for gap in plan.gaps[leaver.vessel_id])

@@ -1,0 +1,111 @@
+"""The plan of a fleet or one vessel over a range of days, in a constant number of queries."""
+
+from collections import defaultdict
+from functools import cached_property
+from uuid import UUID
+
+from django.http import Http404
+from django.utils import timezone
+
+from accounts.models import Company
+from planning.models import CertificateKind
+from planning.reads import rows
+from planning.rules.coverage import Coverage, compute_coverage
+from planning.rules.crewing import Crewing, Presence
+from planning.rules.gaps import Gap, find_gaps
+from planning.rules.intervals import DayGrid, Interval, get_day_start, subtract_intervals
+
+COVERAGE_DAY_COUNT = 60
+
+
+def get_coverage_window(company: Company) -> DayGrid:
+    return DayGrid(company.get_today(), COVERAGE_DAY_COUNT, company.zone_info)
+
+
+class Plan:
+    """`margin_days` beyond `window` are loaded too, so that a gap at its edge has its real end."""
+
+    def __init__(
+        self, window: DayGrid, vessel_id: UUID | None = None, margin_days: int = 0
+    ) -> None:
+        self.window = window
+        self.now = timezone.now().timestamp()
+        self.today = timezone.localdate(timezone=window.time_zone)
+        days_before = min(max((window.start_date - self.today).days, 0), margin_days)
+        self.gap_window = window.extend(days_before, margin_days)
+        self.grid = self.gap_window.extend(1, 1)
+
+        if vessel_id is None:
+            self.vessels = rows.load_vessels()
+            self.assignments = rows.load_assignments(self.grid.interval)
+            self.people = rows.load_people()
+            self.absences = rows.load_absences(self.grid)
+        else:
+            self.vessels = rows.load_vessels(id=vessel_id)
+            if not self.vessels:
+                raise Http404
+            self.assignments = rows.load_assignments(self.grid.interval, vessel_id=vessel_id)
+            user_ids = {row.user_id for row in self.assignments}
+            self.people = rows.load_people(id__in=user_ids)
+            self.absences = rows.load_absences(self.grid, user_id__in=user_ids)
+
+    @cached_property
+    def crewings(self) -> dict[str, Crewing]:
+        presences = self._group_presences()
+        out_of_service = rows.load_out_of_service_intervals(self.grid)
+        adn_expiries = self._load_adn_expiries()
+        return {
+            vessel.id: Crewing(
+                vessel.min_crew,
+                vessel.min_captains,
+                vessel.requires_adn,
+                sorted(presences[vessel.id]),
+                out_of_service.get(vessel.id, ()),
+                adn_expiries,
+            )
+            for vessel in self.vessels
+        }
+
+    @cached_property
+    def coverages(self) -> dict[str, Coverage]:
+        return {
+            vessel_id: compute_coverage(crewing, self.grid)
+            for vessel_id, crewing in self.crewings.items()
+        }
+
+    @cached_property
+    def gaps(self) -> dict[str, list[Gap]]:
+        """The gaps that overlap the window and have not ended, from today, by vessel id."""
+        today_start = get_day_start(self.today, self.window.time_zone).timestamp()
+        bounds = self.gap_window.interval
+        future = Interval(max(bounds.start, today_start), bounds.end)
+        return {
+            vessel_id: [
+                gap
+                for gap in find_gaps(coverage, self.crewings[vessel_id].out_of_service, future)
+                if gap.end > self.now and self.window.interval.overlaps(gap.interval)
+            ]
+            for vessel_id, coverage in self.coverages.items()
+        }
+
+    def _group_presences(self) -> dict[str, list[Presence]]:
+        unavailable = rows.group_approved_absences(self.absences, self.grid.time_zone)
+        for person in self.people.values():
+            if person.deactivated_at is not None:
+                interval = Interval(person.deactivated_at, float("inf"))
+                unavailable.setdefault(person.id, []).append(interval)
+
+        presences: dict[str, list[Presence]] = defaultdict(list)
+        for start, end, user_id, is_captain, vessel_id, _, _, _ in self.assignments:
+            if user_id in unavailable:
+                parts = subtract_intervals(Interval(start, end), unavailable[user_id])
+                presences[vessel_id] += [Presence(*part, user_id, is_captain) for part in parts]
+            else:
+                presences[vessel_id].append(Presence(start, end, user_id, is_captain))
+        return presences
+
+    def _load_adn_expiries(self) -> dict[str, float]:
+        if not any(vessel.requires_adn for vessel in self.vessels):
+            return {}
+        expiries = rows.load_certificate_expiries(self.grid.time_zone, kind=CertificateKind.ADN)
+        return {user_id: items[-1].valid_until for user_id, items in expiries.items()}

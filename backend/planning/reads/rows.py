@@ -1,0 +1,180 @@
+"""Loads plain rows. Ids arrive as text and instants as timestamps, which need no conversion."""
+
+from collections import defaultdict
+from datetime import UTC, date, datetime, tzinfo
+from functools import lru_cache
+from typing import Any, NamedTuple
+
+from django.db.models import BooleanField, ExpressionWrapper, FloatField, Func, Max, Q, TextField
+from django.db.models.functions import Cast
+
+from accounts.models import Rank, User
+from core.roles import Role
+from fleet.models import Vessel
+from planning.models import (
+    Absence,
+    AbsenceKind,
+    AbsenceStatus,
+    Assignment,
+    Certificate,
+    CrewChangeLocation,
+    OutOfServicePeriod,
+    RoleOnBoard,
+)
+from planning.rules.crew_changes import AssignmentRow, CrewChangeKey
+from planning.rules.eligibility import CertificateExpiry
+from planning.rules.intervals import DayGrid, Interval, Timestamp, get_date_interval
+
+
+class Epoch(Func):
+    template = "date_part('epoch', %(expressions)s)"
+    output_field = FloatField()
+
+
+def select_text(name: str) -> Cast:
+    return Cast(name, TextField())
+
+
+@lru_cache(maxsize=4096)
+def to_datetime(timestamp: Timestamp) -> datetime:
+    return datetime.fromtimestamp(timestamp, UTC)
+
+
+def to_role_on_board(is_captain: bool) -> RoleOnBoard:
+    return RoleOnBoard.CAPTAIN if is_captain else RoleOnBoard.CREW
+
+
+class VesselRow(NamedTuple):
+    id: str
+    name: str
+    min_crew: int
+    min_captains: int
+    requires_adn: bool
+    last_bunker_at: datetime | None
+    bunker_reminder_days: int
+
+
+class PersonRow(NamedTuple):
+    id: str
+    deactivated_at: Timestamp | None
+    name: str
+    role: Role
+    rank: Rank | None
+    phone: str
+    travels_by_air: bool
+    notice_days: int
+
+
+class AbsenceRow(NamedTuple):
+    id: str
+    user_id: str
+    kind: AbsenceKind
+    status: AbsenceStatus
+    start_date: date
+    end_date: date
+
+
+def load_vessels(**filters: Any) -> list[VesselRow]:
+    vessels = Vessel.objects.filter(archived=False, **filters).order_by("name")
+    return list(
+        map(VesselRow._make, vessels.values_list(select_text("id"), *VesselRow._fields[1:]))
+    )
+
+
+def load_vessel_names() -> dict[str, str]:
+    """Return the names by id, including those of archived vessels."""
+    return dict(Vessel.objects.values_list(select_text("id"), "name"))
+
+
+def load_people(**filters: Any) -> dict[str, PersonRow]:
+    """Return the people by id, in name order."""
+    rows = (
+        User.objects.filter(**filters)
+        .order_by("name")
+        .values_list(select_text("id"), Epoch("deactivated_at"), *PersonRow._fields[2:])
+    )
+    return {row[0]: PersonRow._make(row) for row in rows}
+
+
+def load_assignments(window: Interval, **filters: Any) -> list[AssignmentRow]:
+    """Return the assignments that overlap `window`, ordered by start."""
+    rows = (
+        Assignment.objects.filter(
+            end__gt=to_datetime(window.start), start__lt=to_datetime(window.end), **filters
+        )
+        .order_by("start")
+        .values_list(
+            Epoch("start"),
+            Epoch("end"),
+            select_text("user_id"),
+            ExpressionWrapper(Q(role_on_board=RoleOnBoard.CAPTAIN), BooleanField()),
+            select_text("vessel_id"),
+            select_text("id"),
+            Epoch("updated_at"),
+            ExpressionWrapper(Q(acknowledged_at__isnull=False), BooleanField()),
+        )
+    )
+    return list(map(AssignmentRow._make, rows))
+
+
+def load_absences(grid: DayGrid, **filters: Any) -> list[AbsenceRow]:
+    """Return the requested and approved absences that overlap `grid`."""
+    rows = (
+        Absence.objects.filter(
+            end_date__gte=grid.start_date,
+            start_date__lte=grid.end_date,
+            status__in=[AbsenceStatus.REQUESTED, AbsenceStatus.APPROVED],
+            **filters,
+        )
+        .order_by("start_date")
+        .values_list(select_text("id"), select_text("user_id"), *AbsenceRow._fields[2:])
+    )
+    return list(map(AbsenceRow._make, rows))
+
+
+def group_approved_absences(
+    absences: list[AbsenceRow], time_zone: tzinfo
+) -> dict[str, list[Interval]]:
+    intervals = defaultdict(list)
+    for absence in absences:
+        if absence.status == AbsenceStatus.APPROVED:
+            interval = get_date_interval(absence.start_date, absence.end_date, time_zone)
+            intervals[absence.user_id].append(interval)
+    return intervals
+
+
+def load_out_of_service_intervals(grid: DayGrid) -> dict[str, list[Interval]]:
+    """Return the out-of-service intervals that overlap `grid`, by vessel id."""
+    rows = OutOfServicePeriod.objects.filter(
+        end_date__gte=grid.start_date, start_date__lte=grid.end_date
+    ).values_list(select_text("vessel_id"), "start_date", "end_date")
+    intervals = defaultdict(list)
+    for vessel_id, start_date, end_date in rows:
+        intervals[vessel_id].append(get_date_interval(start_date, end_date, grid.time_zone))
+    return intervals
+
+
+def load_certificate_expiries(
+    time_zone: tzinfo, expires_before: date = date.max, **filters: Any
+) -> dict[str, list[CertificateExpiry]]:
+    """Return the latest expiry of each certificate by user id, if it precedes `expires_before`."""
+    rows = (
+        Certificate.objects.filter(**filters)
+        .values("user_id", "kind", "name")
+        .annotate(last_day=Max("expires_on"))
+        .filter(last_day__lt=expires_before)
+        .values_list(select_text("user_id"), "kind", "last_day", "name")
+        .order_by("last_day")
+    )
+    expiries = defaultdict(list)
+    for user_id, kind, last_day, _ in rows:
+        valid_until = get_date_interval(last_day, last_day, time_zone).end
+        expiries[user_id].append(CertificateExpiry(kind, last_day, valid_until))
+    return expiries
+
+
+def load_locations(grid: DayGrid, **filters: Any) -> dict[CrewChangeKey, str]:
+    rows = CrewChangeLocation.objects.filter(
+        date__range=(grid.start_date, grid.end_date), **filters
+    ).values_list("date", select_text("vessel_id"), "location")
+    return {CrewChangeKey(day, vessel_id): location for day, vessel_id, location in rows}

@@ -1,0 +1,94 @@
+"""Rest and certificate warnings on saved assignments."""
+
+from collections import defaultdict
+from collections.abc import Mapping
+from datetime import date, datetime
+from typing import TypedDict
+
+from django.utils import timezone
+
+from planning.models import Assignment, CertificateKind
+from planning.reads import rows
+from planning.rules.eligibility import Person, Reason, ReasonCode, iterate_warnings
+from planning.rules.intervals import DayGrid, get_local_date, get_span
+from planning.rules.rest import REST_CONTEXT_DAYS
+
+
+class ReasonPayload(TypedDict):
+    code: ReasonCode
+    is_warning: bool
+    count: int | None
+    required_count: int | None
+    certificate_kind: CertificateKind | None
+    expires_on: date | None
+
+
+class AssignmentWarningPayload(TypedDict):
+    assignment_id: str
+    user_id: str
+    user_name: str
+    start: datetime
+    end: datetime
+    reason: ReasonPayload
+
+
+def describe_reason(reason: Reason) -> ReasonPayload:
+    kind = reason.certificate_kind
+    return {
+        "code": reason.code,
+        "is_warning": reason.is_warning,
+        "count": reason.count,
+        "required_count": reason.required_count,
+        "certificate_kind": CertificateKind(kind) if kind else None,
+        "expires_on": reason.expires_on,
+    }
+
+
+def list_assignment_warnings(
+    people: Mapping[str, rows.PersonRow], window: DayGrid, vessel_id: str | None = None
+) -> list[AssignmentWarningPayload]:
+    """Return the undismissed warnings on the unfinished assignments of `people` in `window`."""
+    context = rows.load_assignments(window.interval.widen(REST_CONTEXT_DAYS), user_id__in=people)
+    now = timezone.now().timestamp()
+    assignments = [
+        row
+        for row in context
+        if row.end > now
+        and vessel_id in (None, row.vessel_id)
+        and window.interval.overlaps(row.interval)
+    ]
+    if not assignments:
+        return []
+
+    intervals = defaultdict(list)
+    for row in context:
+        intervals[row.user_id].append(row.interval)
+    last_date = get_local_date(get_span(row.interval for row in assignments).end, window.time_zone)
+    expiries = rows.load_certificate_expiries(window.time_zone, last_date, user_id__in=people)
+    found = [
+        (row, reason)
+        for row in assignments
+        for reason in iterate_warnings(
+            Person(
+                row.user_id, assignments=intervals[row.user_id], certificates=expiries[row.user_id]
+            ),
+            row.interval,
+        )
+    ]
+    dismissed_codes = dict(
+        Assignment.objects.filter(id__in={row.id for row, _ in found}).values_list(
+            rows.select_text("id"), "dismissed_warnings"
+        )
+    )
+    return [
+        {
+            "assignment_id": row.id,
+            "user_id": row.user_id,
+            "user_name": people[row.user_id].name,
+            "start": rows.to_datetime(row.start),
+            "end": rows.to_datetime(row.end),
+            "reason": describe_reason(reason),
+        }
+        for row, reason in found
+        if reason.code not in dismissed_codes.get(row.id, ())
+    ]

@@ -1,0 +1,76 @@
+"""The people who can be planned, in the form that the eligibility rules take."""
+
+from collections import defaultdict
+from datetime import timedelta
+from typing import Any
+
+from django.db.models import Count
+from django.utils import timezone
+
+from core.roles import Role
+from planning.models import Assignment
+from planning.reads import rows
+from planning.rules.eligibility import Person, Position
+from planning.rules.intervals import DayGrid, Interval, get_day_start
+from planning.rules.rest import REST_CONTEXT_DAYS
+
+FAMILIARITY_PERIOD = timedelta(days=730)
+
+
+class Workforce:
+    """Active captains and crew, and the office users who sail around `window`."""
+
+    def __init__(self, window: DayGrid, **familiarity_filters: Any) -> None:
+        time_zone = window.time_zone
+        self.rows = rows.load_people()
+        self._assignments = rows.load_assignments(window.interval.widen(REST_CONTEXT_DAYS))
+        absences = rows.group_approved_absences(rows.load_absences(window), time_zone)
+        expiries = rows.load_certificate_expiries(time_zone, window.end_date)
+        vessel_counts = _load_vessel_counts(**familiarity_filters)
+
+        intervals = defaultdict(list)
+        for row in self._assignments:
+            intervals[row.user_id].append(Interval(row.start, row.end))
+        sailing_captain_ids = {row.user_id for row in self._assignments if row.is_captain}
+        today = timezone.localdate(timezone=time_zone)
+        notice_ends = {
+            days: get_day_start(today + timedelta(days=days), time_zone).timestamp()
+            for days in {row.notice_days for row in self.rows.values()}
+        }
+        self.people = [
+            Person(
+                id=row.id,
+                is_captain=row.role == Role.CAPTAIN
+                or (row.role == Role.OFFICE and row.id in sailing_captain_ids),
+                rank=row.rank,
+                notice_days=row.notice_days,
+                available_from=notice_ends[row.notice_days] if row.notice_days else 0,
+                assignments=intervals.get(row.id, ()),
+                absences=absences.get(row.id, ()),
+                certificates=expiries.get(row.id, ()),
+                vessel_counts=vessel_counts.get(row.id, {}),
+            )
+            for row in self.rows.values()
+            if row.deactivated_at is None and (row.role != Role.OFFICE or row.id in intervals)
+        ]
+        self._leaver_ranks = {
+            (row.vessel_id, row.end, row.is_captain): self.rows[row.user_id].rank
+            for row in self._assignments
+        }
+
+    def build_position(self, vessel_id: str, interval: Interval, is_captain: bool) -> Position:
+        leaver_rank = self._leaver_ranks.get((vessel_id, interval.start, is_captain))
+        return Position(vessel_id, interval, is_captain, leaver_rank)
+
+
+def _load_vessel_counts(**filters: Any) -> dict[str, dict[str, int]]:
+    now = timezone.now()
+    counts = (
+        Assignment.objects.filter(end__gt=now - FAMILIARITY_PERIOD, start__lt=now, **filters)
+        .values_list("user_id", "vessel_id")
+        .annotate(assignment_count=Count("*"))
+    )
+    vessel_counts: dict[str, dict[str, int]] = defaultdict(dict)
+    for user_id, vessel_id, count in counts:
+        vessel_counts[str(user_id)][str(vessel_id)] = count
+    return vessel_counts

@@ -1,0 +1,1 @@
+"""Planning rules as pure functions over plain data. Nothing here imports Django."""

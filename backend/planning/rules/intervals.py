@@ -1,0 +1,125 @@
+"""Half-open time intervals and their mapping to local calendar days.
+
+Instants are POSIX timestamps: unlike aware datetimes, they compare and subtract correctly across
+a daylight saving transition, and they load from PostgreSQL several times faster.
+"""
+
+from bisect import bisect_left, bisect_right
+from collections.abc import Iterable, Iterator
+from datetime import date, datetime, time, timedelta, tzinfo
+from typing import NamedTuple, TypeAlias
+
+Timestamp: TypeAlias = float
+
+SECONDS_PER_HOUR = 3600
+SECONDS_PER_DAY = 24 * SECONDS_PER_HOUR
+
+
+class Interval(NamedTuple):
+    start: Timestamp
+    end: Timestamp
+
+    def overlaps(self, other: "Interval") -> bool:
+        return self.start < other.end and other.start < self.end
+
+    def widen(self, day_count: int) -> "Interval":
+        margin = day_count * SECONDS_PER_DAY
+        return Interval(self.start - margin, self.end + margin)
+
+
+def get_day_start(day: date, time_zone: tzinfo) -> datetime:
+    return datetime.combine(day, time.min, time_zone)
+
+
+def get_local_date(timestamp: Timestamp, time_zone: tzinfo) -> date:
+    return datetime.fromtimestamp(timestamp, time_zone).date()
+
+
+def get_date_interval(start_date: date, end_date: date, time_zone: tzinfo) -> Interval:
+    """Return the interval from the start of `start_date` to the end of `end_date`."""
+    return Interval(
+        get_day_start(start_date, time_zone).timestamp(),
+        get_day_start(end_date + timedelta(days=1), time_zone).timestamp(),
+    )
+
+
+def get_span(intervals: Iterable[Interval]) -> Interval:
+    """Return the shortest interval that contains all of `intervals`, which must not be empty."""
+    starts, ends = zip(*intervals, strict=True)
+    return Interval(min(starts), max(ends))
+
+
+def subtract_intervals(interval: Interval, removed: Iterable[Interval]) -> list[Interval]:
+    """Return the parts of `interval` outside every interval in `removed`, in order."""
+    parts = []
+    start = interval.start
+    for other in sorted(removed):
+        if not other.overlaps(interval):
+            continue
+        if start < other.start:
+            parts.append(Interval(start, other.start))
+        start = max(start, other.end)
+    if start < interval.end:
+        parts.append(Interval(start, interval.end))
+    return parts
+
+
+def merge_intervals(intervals: Iterable[Interval], tolerance: float = 0) -> list[Interval]:
+    """Join intervals that overlap or lie at most `tolerance` seconds apart, in order."""
+    merged: list[Interval] = []
+    for interval in sorted(intervals):
+        if merged and interval.start - merged[-1].end <= tolerance:
+            merged[-1] = Interval(merged[-1].start, max(merged[-1].end, interval.end))
+        else:
+            merged.append(interval)
+    return merged
+
+
+def iterate_runs(indexes: Iterable[int]) -> Iterator[range]:
+    """Group ascending `indexes` into ranges of consecutive values."""
+    run = range(0)
+    for index in indexes:
+        if run and index == run.stop:
+            run = range(run.start, index + 1)
+            continue
+        if run:
+            yield run
+        run = range(index, index + 1)
+    if run:
+        yield run
+
+
+class DayGrid:
+    """`day_count` consecutive local days from `start_date`, addressed by index."""
+
+    def __init__(self, start_date: date, day_count: int, time_zone: tzinfo) -> None:
+        self.start_date = start_date
+        self.day_count = day_count
+        self.time_zone = time_zone
+        self.dates = [start_date + timedelta(days=index) for index in range(day_count + 1)]
+        self.boundaries = [get_day_start(day, time_zone).timestamp() for day in self.dates]
+        self.end_date = self.dates[-2]
+        self.interval = Interval(self.boundaries[0], self.boundaries[-1])
+
+    @classmethod
+    def from_interval(cls, interval: Interval, time_zone: tzinfo) -> "DayGrid":
+        """Return the days from the date of `interval.start` through that of `interval.end`."""
+        start_date, end_date = (get_local_date(time, time_zone) for time in interval)
+        return cls(start_date, (end_date - start_date).days + 1, time_zone)
+
+    def extend(self, days_before: int, days_after: int) -> "DayGrid":
+        return DayGrid(
+            self.start_date - timedelta(days=days_before),
+            days_before + self.day_count + days_after,
+            self.time_zone,
+        )
+
+    def get_day_indexes(self, start: Timestamp, end: Timestamp) -> range:
+        """Return the indexes of the days that overlap the interval from `start` to `end`."""
+        return range(
+            bisect_right(self.boundaries, start, lo=1) - 1,
+            bisect_left(self.boundaries, end, hi=self.day_count),
+        )
+
+    def get_day_interval(self, index: int) -> Interval:
+        return Interval(self.boundaries[index], self.boundaries[index + 1])

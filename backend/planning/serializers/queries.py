@@ -1,0 +1,67 @@
+"""Query parameters of the planning reads, and parsing of requests that are not records."""
+
+from typing import Any, TypeVar
+
+from rest_framework import serializers
+from rest_framework.request import Request
+
+from core.fields import CalendarDateField, TimestampField
+from planning.models import RoleOnBoard
+from planning.reads.plan import COVERAGE_DAY_COUNT
+from planning.rules.intervals import DayGrid, Interval
+from planning.serializers.fields import TimePeriodValidation
+
+SerializerT = TypeVar("SerializerT", bound=serializers.Serializer[Any])
+
+MAX_WINDOW_DAYS = 400
+
+
+class WindowSerializer(serializers.Serializer[Any]):
+    days = serializers.IntegerField(
+        min_value=1, max_value=MAX_WINDOW_DAYS, default=COVERAGE_DAY_COUNT
+    )
+
+    def get_fields(self) -> dict[str, Any]:
+        # `from` is a keyword, so it cannot be declared as an attribute.
+        start_date = CalendarDateField(required=False, help_text="Today by default.")
+        return {"from": start_date, **super().get_fields()}
+
+    def get_window(self) -> DayGrid:
+        company = self.context["request"].user.company
+        start_date = self.validated_data.get("from") or company.get_today()
+        return DayGrid(start_date, self.validated_data["days"], company.zone_info)
+
+
+class CrewChangeQuerySerializer(WindowSerializer):
+    vessel_id = serializers.UUIDField(required=False)
+
+
+class PeriodQuerySerializer(TimePeriodValidation):
+    start = TimestampField()
+    end = TimestampField()
+
+    def get_interval(self) -> Interval:
+        values = self.validated_data
+        return Interval(values["start"].timestamp(), values["end"].timestamp())
+
+
+class AvailabilityQuerySerializer(PeriodQuerySerializer):
+    exclude_assignment_id = serializers.UUIDField(required=False)
+
+
+class CandidateQuerySerializer(PeriodQuerySerializer):
+    role_on_board = serializers.ChoiceField(RoleOnBoard.choices)
+
+
+def parse_query(serializer_class: type[SerializerT], request: Request) -> SerializerT:
+    serializer = serializer_class(data=request.query_params, context={"request": request})
+    serializer.is_valid(raise_exception=True)
+    return serializer
+
+
+def parse_body(
+    serializer_class: type[serializers.Serializer[Any]], request: Request
+) -> dict[str, Any]:
+    serializer = serializer_class(data=request.data, context={"request": request})
+    serializer.is_valid(raise_exception=True)
+    return dict(serializer.validated_data)

@@ -1,0 +1,1 @@
+"""Writes with side effects. Each runs inside a company scope."""

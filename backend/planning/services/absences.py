@@ -1,0 +1,128 @@
+"""Requests, decisions, and the effect of an approved absence on assignments."""
+
+from datetime import datetime
+from typing import TypedDict
+from uuid import UUID
+
+from django.db import models
+
+from accounts.models import User
+from core.errors import ConflictError
+from core.roles import Role
+from notifications.messages import Message
+from notifications.services import notify
+from planning.models import Absence, AbsenceStatus, Assignment, RoleOnBoard
+from planning.reads.rows import to_datetime
+from planning.rules.intervals import subtract_intervals
+from planning.services.assignments import copy_assignment, lock_plan, save_assignments
+
+DECISION_MESSAGES = {
+    AbsenceStatus.APPROVED: Message.ABSENCE_APPROVED,
+    AbsenceStatus.DECLINED: Message.ABSENCE_DECLINED,
+}
+
+
+class AssignmentAction(models.TextChoices):
+    """What happens to an assignment that an approved absence overlaps."""
+
+    KEEP = "keep"
+    # Keep only its first part outside the absence.
+    SHORTEN = "shorten"
+    # Keep its parts before and after the absence.
+    SPLIT = "split"
+
+
+class VacatedPositionPayload(TypedDict):
+    vessel_id: UUID
+    vessel_name: str
+    role_on_board: RoleOnBoard
+    start: datetime
+    end: datetime
+
+
+def reject_overlapping_absence(absence: Absence) -> None:
+    """Only equal kinds conflict, since someone can fall sick during leave or training."""
+    others = Absence.objects.filter(
+        user_id=absence.user_id,
+        kind=absence.kind,
+        end_date__gte=absence.start_date,
+        start_date__lte=absence.end_date,
+    )
+    if other := others.exclude(id=absence.id).exclude(status=AbsenceStatus.DECLINED).first():
+        raise ConflictError(
+            "absence_duplicate",
+            "The user has an absence of this kind in this period.",
+            meta={"start_date": other.start_date, "end_date": other.end_date},
+        )
+
+
+def announce_request(absence: Absence) -> None:
+    office_ids = User.objects.filter(role=Role.OFFICE).values_list("id", flat=True)
+    params = {"person": absence.user.name, **_get_date_params(absence)}
+    notify(office_ids, Message.ABSENCE_REQUESTED, absence.user_id, params)
+
+
+def decide_absence(absence: Absence, status: AbsenceStatus) -> bool:
+    """Give a requested absence `status`. Return False if it has that status already."""
+    if absence.status == status:
+        return False
+    if absence.status != AbsenceStatus.REQUESTED:
+        raise ConflictError("absence_already_decided", f"The absence is {absence.status}.")
+    absence.status = status
+    absence.save()
+    notify([absence.user_id], DECISION_MESSAGES[status], absence.id, _get_date_params(absence))
+    return True
+
+
+def vacate_assignments(
+    actor: User, absence: Absence, action: AssignmentAction
+) -> list[VacatedPositionPayload]:
+    """Apply `action` to the assignments that `absence` overlaps; return the time left unfilled."""
+    lock_plan()
+    absent = absence.get_interval(actor.company.zone_info)
+    assignments = Assignment.objects.filter(
+        user_id=absence.user_id,
+        end__gt=to_datetime(absent.start),
+        start__lt=to_datetime(absent.end),
+    )
+    created, updated, deleted = [], [], []
+    vacated: list[VacatedPositionPayload] = []
+    for assignment in assignments.select_related("user", "vessel").order_by("start"):
+        parts = subtract_intervals(assignment.interval, [absent])
+        if action == AssignmentAction.SHORTEN:
+            parts = parts[:1]
+        times = [{"start": to_datetime(start), "end": to_datetime(end)} for start, end in parts]
+        if times:
+            updated.append(copy_assignment(assignment, **times[0]))
+            created += [_build_remainder(assignment, **item) for item in times[1:]]
+        else:
+            deleted.append(assignment)
+        vacated += [
+            {
+                "vessel_id": assignment.vessel_id,
+                "vessel_name": assignment.vessel.name,
+                "role_on_board": RoleOnBoard(assignment.role_on_board),
+                "start": to_datetime(start),
+                "end": to_datetime(end),
+            }
+            for start, end in subtract_intervals(assignment.interval, parts)
+        ]
+    if action != AssignmentAction.KEEP:
+        save_assignments(actor, created=created, updated=updated, deleted=deleted)
+    return vacated
+
+
+def _build_remainder(assignment: Assignment, start: datetime, end: datetime) -> Assignment:
+    return Assignment(
+        vessel=assignment.vessel,
+        user=assignment.user,
+        role_on_board=assignment.role_on_board,
+        note=assignment.note,
+        rotation_id=assignment.rotation_id,
+        start=start,
+        end=end,
+    )
+
+
+def _get_date_params(absence: Absence) -> dict[str, object]:
+    return {"first_day": absence.start_date, "last_day": absence.end_date}

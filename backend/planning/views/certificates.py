@@ -1,0 +1,32 @@
+from django.db.models import QuerySet
+from django.http import Http404, HttpResponse
+from rest_framework.decorators import action
+from rest_framework.request import Request
+
+from core.roles import ALL_ROLES
+from core.views import CompanyModelViewSet
+from files.views import StoredFileMixin, file_response_schema, serve_file
+from planning.filters import CertificateFilter
+from planning.models import Certificate
+from planning.serializers.certificates import CertificateSerializer
+
+
+class CertificateViewSet(StoredFileMixin, CompanyModelViewSet[Certificate]):
+    queryset = Certificate.objects.none()
+    resource = "certificates"
+    serializer_class = CertificateSerializer
+    filterset_class = CertificateFilter
+    ordering = ("expires_on", "id")
+    roles_by_action = dict.fromkeys(["list", "retrieve", "scan"], ALL_ROLES)
+
+    def get_queryset(self) -> QuerySet[Certificate]:
+        certificates = super().get_queryset().select_related("user", "scan")
+        return certificates if self.user.is_office else certificates.filter(user=self.user)
+
+    @file_response_schema
+    @action(detail=True)
+    def scan(self, request: Request, pk: str) -> HttpResponse:
+        stored_file = self.get_object().scan
+        if stored_file is None:
+            raise Http404
+        return serve_file(request, stored_file)
