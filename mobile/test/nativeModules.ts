@@ -1,4 +1,4 @@
-/** Replaces the native modules that jest-expo does not cover with their libraries' own mocks. */
+/** Replaces the native modules that jest-expo does not cover. */
 process.env.EXPO_PUBLIC_API_URL = "https://walboord.test";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -14,3 +14,42 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
+jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
+jest.mock("expo-secure-store", () => {
+  const values = new Map<string, string>();
+  return {
+    getItemAsync: async (key: string) => values.get(key) ?? null,
+    setItemAsync: async (key: string, value: string) => void values.set(key, value),
+    deleteItemAsync: async (key: string) => void values.delete(key),
+  };
+});
+jest.mock("expo-image-manipulator", () => ({
+  SaveFormat: { JPEG: "jpeg" },
+  ImageManipulator: {
+    manipulate: jest.fn((uri: string) => ({
+      renderAsync: async () => ({
+        width: 1200,
+        height: 1600,
+        saveAsync: async () => ({ uri }),
+        release() {},
+      }),
+      release() {},
+    })),
+  },
+}));
+jest.mock("@sentry/react-native", () => ({
+  init: jest.fn(),
+  captureException: jest.fn(),
+  ErrorBoundary: jest.requireActual("@sentry/react").ErrorBoundary,
+}));
+
+// FlashList renders no rows until it has measured its viewport.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const measure = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureParentSize: measure(5000),
+    measureFirstChildLayout: measure(5000),
+    measureItemLayout: measure(100),
+  };
+});

@@ -1,6 +1,37 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { onlineManager } from "@tanstack/react-query";
+import { configure } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
+
+import { queryClient } from "../src/core/api/queryClient";
 import { i18n } from "../src/core/i18n/i18n";
+import { closeOutbox } from "../src/core/offline/outboxStore";
+import { useSessionStore } from "../src/core/session/session";
+import { resetApi } from "./mockApi";
+
+const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+
+// Node's FormData would turn an expo-file-system File into a string; the phone's keeps it.
+globalThis.FormData = jest.requireActual("react-native/Libraries/Network/FormData").default;
+jest.requireActual("expo/src/winter/FormData").installFormDataPatch(FormData);
+
+configure({ asyncUtilTimeout: 5000 });
+
+// Garbage collection timers would keep Jest running.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...queries, gcTime: Infinity },
+  mutations: { ...mutations, gcTime: Infinity },
+});
 
 beforeEach(async () => {
+  resetApi();
+  useSessionStore.setState({ session: null, endReason: undefined });
+  closeOutbox();
+  queryClient.clear();
+  onlineManager.setOnline(true);
+  Dimensions.set({ window: PHONE_WINDOW });
+  await AsyncStorage.clear();
   await i18n.changeLanguage("en");
 });
 

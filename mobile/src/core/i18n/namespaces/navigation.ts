@@ -1,3 +1,58 @@
 import { defineNamespace } from "../defineNamespace";
 
-export const navigation = defineNamespace({ en: {}, nl: {}, de: {} });
+export const navigation = defineNamespace({
+  en: {
+    tabs: {
+      Fleet: "Fleet",
+      Planning: "Planning",
+      ExpenseInbox: "Expenses",
+      People: "People",
+      FleetBunker: "Bunker",
+      FleetTasks: "Tasks",
+      Home: "Home",
+      Schedule: "Schedule",
+      OnBoard: "On board",
+      MyExpenses: "Expenses",
+      Settings: "Settings",
+      More: "More",
+    },
+    ownExpenses: "My expenses",
+    sailing: "When you sail",
+  },
+  nl: {
+    tabs: {
+      Fleet: "Vloot",
+      Planning: "Planning",
+      ExpenseInbox: "Declaraties",
+      People: "Mensen",
+      FleetBunker: "Bunker",
+      FleetTasks: "Taken",
+      Home: "Start",
+      Schedule: "Rooster",
+      OnBoard: "Aan boord",
+      MyExpenses: "Declaraties",
+      Settings: "Instellingen",
+      More: "Meer",
+    },
+    ownExpenses: "Mijn declaraties",
+    sailing: "Als je vaart",
+  },
+  de: {
+    tabs: {
+      Fleet: "Flotte",
+      Planning: "Planung",
+      ExpenseInbox: "Auslagen",
+      People: "Personal",
+      FleetBunker: "Bunker",
+      FleetTasks: "Aufgaben",
+      Home: "Start",
+      Schedule: "Dienstplan",
+      OnBoard: "An Bord",
+      MyExpenses: "Auslagen",
+      Settings: "Einstellungen",
+      More: "Mehr",
+    },
+    ownExpenses: "Meine Auslagen",
+    sailing: "Wenn Sie fahren",
+  },
+});

@@ -1,3 +1,67 @@
 import { defineNamespace } from "../defineNamespace";
 
-export const outbox = defineNamespace({ en: {}, nl: {}, de: {} });
+export const outbox = defineNamespace({
+  en: {
+    title: "Outbox",
+    subtitle: "Saved on this device, not yet sent",
+    view: "View",
+    queuedCount_one: "1 item waiting to be sent",
+    queuedCount_other: "{{count}} items waiting to be sent",
+    failedCount_one: "1 item could not be sent",
+    failedCount_other: "{{count}} items could not be sent",
+    sendsLater: "We send everything as soon as you have a connection.",
+    emptyTitle: "Everything is sent",
+    emptyMessage:
+      "Bunker levels, claims and work items that you enter without a connection wait here.",
+    status: {
+      queued: "Queued",
+      failed: "Not sent",
+    },
+    enteredAt: "Entered {{time}}",
+    unknownItem: "Item",
+    discardTitle: "Discard this item?",
+    discardMessage: "It is removed from this device and will not be sent.",
+  },
+  nl: {
+    title: "Postvak uit",
+    subtitle: "Op dit apparaat bewaard, nog niet verstuurd",
+    view: "Bekijk",
+    queuedCount_one: "1 item wacht op verzending",
+    queuedCount_other: "{{count}} items wachten op verzending",
+    failedCount_one: "1 item kon niet worden verstuurd",
+    failedCount_other: "{{count}} items konden niet worden verstuurd",
+    sendsLater: "We versturen alles zodra je verbinding hebt.",
+    emptyTitle: "Alles is verstuurd",
+    emptyMessage:
+      "Bunkerstanden, declaraties en werkpunten die je zonder verbinding invoert, wachten hier.",
+    status: {
+      queued: "In wachtrij",
+      failed: "Niet verstuurd",
+    },
+    enteredAt: "Ingevoerd {{time}}",
+    unknownItem: "Item",
+    discardTitle: "Dit item weggooien?",
+    discardMessage: "Het wordt van dit apparaat verwijderd en niet verstuurd.",
+  },
+  de: {
+    title: "Postausgang",
+    subtitle: "Auf diesem Gerät gespeichert, noch nicht gesendet",
+    view: "Ansehen",
+    queuedCount_one: "1 Eintrag wartet auf den Versand",
+    queuedCount_other: "{{count}} Einträge warten auf den Versand",
+    failedCount_one: "1 Eintrag wurde nicht gesendet",
+    failedCount_other: "{{count}} Einträge wurden nicht gesendet",
+    sendsLater: "Wir senden alles, sobald Sie eine Verbindung haben.",
+    emptyTitle: "Alles ist gesendet",
+    emptyMessage:
+      "Bunkerstände, Auslagen und Mängel, die Sie ohne Verbindung erfassen, warten hier.",
+    status: {
+      queued: "Wartet",
+      failed: "Nicht gesendet",
+    },
+    enteredAt: "Erfasst {{time}}",
+    unknownItem: "Eintrag",
+    discardTitle: "Eintrag verwerfen?",
+    discardMessage: "Er wird von diesem Gerät entfernt und nicht gesendet.",
+  },
+});

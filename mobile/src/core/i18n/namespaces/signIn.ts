@@ -1,3 +1,129 @@
 import { defineNamespace } from "../defineNamespace";
 
-export const signIn = defineNamespace({ en: {}, nl: {}, de: {} });
+export const signIn = defineNamespace({
+  en: {
+    language: "Language",
+    tagline: "Office, captains and crew in one overview.",
+    audience: "For inland shipping companies",
+    features: {
+      planning: "See crew shortages 60 days ahead",
+      tickets: "Flight tickets with every crew change",
+      expenses: "Expenses from receipt to paid",
+      onBoard: "Bunker levels and work items, also offline",
+    },
+    emailTitle: "Welcome aboard",
+    emailMessage:
+      "Enter the address that your company knows you by. We send you a code to sign in.",
+    email: "E-mail address",
+    sendCode: "Send code",
+    sessionEnded: "You were signed out. Anything not yet sent goes out when you sign in again.",
+    codeTitle: "Check your e-mail",
+    codeMessage: "We sent a six-digit code to",
+    code: "Sign-in code",
+    codeIncomplete: "Enter all six digits.",
+    signIn: "Sign in",
+    sendAgain: "Send again",
+    sendAgainIn: "Send again in {{time}}",
+    sendNewCode: "Send a new code",
+    newCodeSent: "A new code is on its way.",
+    interrupted: "The connection dropped while signing in, so this code can no longer be used.",
+    useAnotherAddress: "Use another address",
+    signOutTitle: "Sign out?",
+    signOutMessage: "Your data is removed from this device. You need a new code to sign in again.",
+    signOutUnsent_one: "1 item has not been sent yet. It is lost if you sign out now.",
+    signOutUnsent_other:
+      "{{count}} items have not been sent yet. They are lost if you sign out now.",
+    signOutAndDiscard: "Discard and sign out",
+    errors: {
+      no_access: "Your company has not given this address access.",
+      mail_unavailable: "The e-mail could not be sent. Try again in a moment.",
+      code_incorrect: "That code is not correct. Check it and try again.",
+      code_expired: "This code is no longer valid.",
+    },
+  },
+  nl: {
+    language: "Taal",
+    tagline: "Kantoor, kapiteins en bemanning in één overzicht.",
+    audience: "Voor binnenvaartondernemingen",
+    features: {
+      planning: "Zie bemanningstekorten 60 dagen vooruit",
+      tickets: "Vliegtickets bij elke aflossing",
+      expenses: "Declaraties van bon tot uitbetaling",
+      onBoard: "Bunkerstanden en werkpunten, ook offline",
+    },
+    emailTitle: "Welkom aan boord",
+    emailMessage:
+      "Vul het adres in dat bij je bedrijf bekend is. We sturen je een code om in te loggen.",
+    email: "E-mailadres",
+    sendCode: "Code versturen",
+    sessionEnded: "Je bent uitgelogd. Wat nog niet is verstuurd, gaat weg zodra je weer inlogt.",
+    codeTitle: "Kijk in je e-mail",
+    codeMessage: "We stuurden een code van zes cijfers naar",
+    code: "Inlogcode",
+    codeIncomplete: "Vul alle zes cijfers in.",
+    signIn: "Inloggen",
+    sendAgain: "Opnieuw versturen",
+    sendAgainIn: "Opnieuw over {{time}}",
+    sendNewCode: "Nieuwe code versturen",
+    newCodeSent: "Er is een nieuwe code onderweg.",
+    interrupted: "De verbinding viel weg tijdens het inloggen, dus deze code werkt niet meer.",
+    useAnotherAddress: "Ander adres gebruiken",
+    signOutTitle: "Uitloggen?",
+    signOutMessage:
+      "Je gegevens worden van dit apparaat verwijderd. Om weer in te loggen heb je een nieuwe code nodig.",
+    signOutUnsent_one: "1 item is nog niet verstuurd. Het gaat verloren als je nu uitlogt.",
+    signOutUnsent_other:
+      "{{count}} items zijn nog niet verstuurd. Ze gaan verloren als je nu uitlogt.",
+    signOutAndDiscard: "Weggooien en uitloggen",
+    errors: {
+      no_access: "Je bedrijf heeft dit adres geen toegang gegeven.",
+      mail_unavailable: "De e-mail kon niet worden verstuurd. Probeer het zo opnieuw.",
+      code_incorrect: "Die code klopt niet. Controleer hem en probeer het opnieuw.",
+      code_expired: "Deze code is niet meer geldig.",
+    },
+  },
+  de: {
+    language: "Sprache",
+    tagline: "Büro, Schiffsführer und Besatzung auf einem Stand.",
+    audience: "Für Unternehmen der Binnenschifffahrt",
+    features: {
+      planning: "Personallücken 60 Tage im Voraus sehen",
+      tickets: "Flugtickets zu jeder Ablösung",
+      expenses: "Auslagen vom Beleg bis zur Erstattung",
+      onBoard: "Bunkerstände und Mängel, auch offline",
+    },
+    emailTitle: "Willkommen an Bord",
+    emailMessage:
+      "Geben Sie die Adresse ein, die Ihr Unternehmen hinterlegt hat. Wir senden Ihnen einen Anmeldecode.",
+    email: "E-Mail-Adresse",
+    sendCode: "Code senden",
+    sessionEnded:
+      "Sie wurden abgemeldet. Noch nicht Gesendetes wird nach der nächsten Anmeldung gesendet.",
+    codeTitle: "Prüfen Sie Ihr Postfach",
+    codeMessage: "Ihr sechsstelliger Code ging an",
+    code: "Anmeldecode",
+    codeIncomplete: "Geben Sie alle sechs Ziffern ein.",
+    signIn: "Anmelden",
+    sendAgain: "Erneut senden",
+    sendAgainIn: "Erneut senden in {{time}}",
+    sendNewCode: "Neuen Code senden",
+    newCodeSent: "Ein neuer Code ist unterwegs.",
+    interrupted:
+      "Die Verbindung brach während der Anmeldung ab. Dieser Code ist daher nicht mehr gültig.",
+    useAnotherAddress: "Andere Adresse",
+    signOutTitle: "Abmelden?",
+    signOutMessage:
+      "Ihre Daten werden von diesem Gerät entfernt. Für die nächste Anmeldung brauchen Sie einen neuen Code.",
+    signOutUnsent_one:
+      "1 Eintrag wurde noch nicht gesendet. Er geht verloren, wenn Sie sich jetzt abmelden.",
+    signOutUnsent_other:
+      "{{count}} Einträge wurden noch nicht gesendet. Sie gehen verloren, wenn Sie sich jetzt abmelden.",
+    signOutAndDiscard: "Verwerfen und abmelden",
+    errors: {
+      no_access: "Ihr Unternehmen hat dieser Adresse keinen Zugang gegeben.",
+      mail_unavailable: "Die E-Mail konnte nicht gesendet werden. Versuchen Sie es gleich erneut.",
+      code_incorrect: "Dieser Code stimmt nicht. Prüfen Sie ihn und versuchen Sie es erneut.",
+      code_expired: "Dieser Code ist nicht mehr gültig.",
+    },
+  },
+});

@@ -1,0 +1,123 @@
+import X from "lucide-react-native/icons/x";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, View } from "react-native";
+
+import type { LocalFile } from "../../platform/localFile";
+import { createThemedStyles, radii, sizes, spacing } from "../../theme";
+import { FieldFrame, type FieldProps } from "../../ui/FieldFrame";
+import { Icon } from "../../ui/Icon";
+import { Row } from "../../ui/Row";
+import { Text } from "../../ui/Text";
+import { Touchable } from "../../ui/Touchable";
+import { ImageViewer } from "./ImageViewer";
+import { RemoteImage } from "./RemoteImage";
+import { useFilePicker } from "./useFilePicker";
+
+const TILE_SIZE = 2 * sizes.control;
+
+interface PhotoFieldProps extends FieldProps {
+  value: LocalFile[];
+  onChange: (photos: LocalFile[]) => void;
+  maxCount?: number;
+}
+
+export function PhotoField({
+  value,
+  onChange,
+  maxCount = 1,
+  hint,
+  ...frameProps
+}: PhotoFieldProps): ReactElement {
+  const { t } = useTranslation("files");
+  const styles = useStyles();
+  const [viewedIndex, setViewedIndex] = useState<number>();
+  const remainingCount = maxCount - value.length;
+  const { sources, isPreparing, notice } = useFilePicker({
+    maxCount: remainingCount,
+    onPick: (photos) => onChange([...value, ...photos]),
+  });
+  const isAtLimit = maxCount > 1 && remainingCount === 0;
+
+  return (
+    <FieldFrame {...frameProps} hint={isAtLimit ? t("photoLimit", { maxCount }) : hint}>
+      <Row wrap align="stretch">
+        {value.map((photo, index) => (
+          <View key={photo.uri}>
+            <Touchable
+              aria-label={t("viewPhoto", { position: index + 1 })}
+              onPress={() => setViewedIndex(index)}
+            >
+              <RemoteImage uri={photo.uri} style={styles.thumbnail} />
+            </Touchable>
+            <Touchable
+              aria-label={t("removePhoto", { position: index + 1 })}
+              onPress={() => onChange(value.filter((other) => other !== photo))}
+              style={styles.removeTarget}
+            >
+              <View style={styles.removeMark}>
+                <Icon icon={X} size="small" color="inverse" />
+              </View>
+            </Touchable>
+          </View>
+        ))}
+        {remainingCount > 0 &&
+          sources.map(({ label, icon, onPress }) => (
+            <Touchable
+              key={label}
+              feedback="highlight"
+              disabled={isPreparing}
+              onPress={onPress}
+              style={[styles.source, Boolean(frameProps.error) && styles.invalidSource]}
+            >
+              {isPreparing ? (
+                <ActivityIndicator aria-hidden />
+              ) : (
+                <Icon icon={icon} size="large" color="link" />
+              )}
+              <Text variant="captionStrong" align="center">
+                {label}
+              </Text>
+            </Touchable>
+          ))}
+      </Row>
+      {notice}
+      {viewedIndex !== undefined && (
+        <ImageViewer
+          title={frameProps.label}
+          images={value.map(({ uri }) => ({ uri }))}
+          initialIndex={viewedIndex}
+          onClose={() => setViewedIndex(undefined)}
+        />
+      )}
+    </FieldFrame>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  thumbnail: { width: TILE_SIZE, height: TILE_SIZE, borderRadius: radii.md },
+  removeTarget: {
+    position: "absolute",
+    top: 0,
+    right: 0,
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: "flex-end",
+    padding: spacing.xs,
+  },
+  removeMark: { padding: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.text },
+  source: {
+    flexGrow: 1,
+    flexBasis: TILE_SIZE,
+    minHeight: TILE_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.xs,
+    padding: spacing.sm,
+    borderWidth: sizes.border,
+    borderStyle: "dashed",
+    borderColor: colors.fieldBorder,
+    borderRadius: radii.md,
+  },
+  invalidSource: { borderColor: colors.tones.danger.solid },
+}));

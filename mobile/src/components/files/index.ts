@@ -1,0 +1,4 @@
+export { ImageViewer } from "./ImageViewer";
+export { PhotoField } from "./PhotoField";
+export { RemoteImage } from "./RemoteImage";
+export { useFilePicker } from "./useFilePicker";

@@ -1,0 +1,112 @@
+import type { LucideIcon } from "lucide-react-native";
+import Camera from "lucide-react-native/icons/camera";
+import FileText from "lucide-react-native/icons/file-text";
+import Images from "lucide-react-native/icons/images";
+import Upload from "lucide-react-native/icons/upload";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Linking } from "react-native";
+
+import { CodedError, getErrorMessage } from "../../core/api/errors";
+import { IMAGE_MIME_TYPES, PDF_MIME_TYPE, prepareFile } from "../../core/files/prepareFile";
+import type { LocalFile } from "../../platform/localFile";
+import {
+  HAS_PHOTO_PICKERS,
+  PermissionDeniedError,
+  type PickedFile,
+  pickDocuments,
+  pickFromCamera,
+  pickFromGallery,
+} from "../../platform/pickers";
+import { Notice } from "../../ui/Notice";
+
+interface FilePickerOptions {
+  allowPdf?: boolean;
+  maxCount?: number;
+  onPick: (files: LocalFile[]) => void;
+}
+
+interface FileSource {
+  label: string;
+  icon: LucideIcon;
+  onPress: () => void;
+}
+
+interface FilePicker {
+  /** Props for one button per source that this platform has. */
+  sources: FileSource[];
+  /** Checks files that arrived another way, such as by drag and drop, and passes them on. */
+  acceptFiles: (files: PickedFile[]) => void;
+  isPreparing: boolean;
+  /** Why the last attempt gave no file. The caller renders it. */
+  notice: ReactElement | null;
+}
+
+export function useFilePicker({
+  allowPdf = false,
+  maxCount = 1,
+  onPick,
+}: FilePickerOptions): FilePicker {
+  const { t } = useTranslation("files");
+  const [failure, setFailure] = useState<unknown>();
+  const [isPreparing, setIsPreparing] = useState(false);
+
+  async function runPicker(pickFiles: () => Promise<PickedFile[]>): Promise<void> {
+    setFailure(undefined);
+    const files: LocalFile[] = [];
+    try {
+      const pickedFiles = await pickFiles();
+      setIsPreparing(true);
+      // One at a time, since a decoded photo takes up to 200 MB.
+      for (const file of pickedFiles.slice(0, maxCount))
+        files.push(await prepareFile(file, { allowPdf }));
+      if (pickedFiles.length > maxCount) throw new CodedError([{ code: "too_many_files_picked" }]);
+    } catch (error) {
+      setFailure(error);
+    }
+    setIsPreparing(false);
+    if (files.length > 0) onPick(files);
+  }
+
+  function createSource(
+    label: string,
+    icon: LucideIcon,
+    pickFiles: () => Promise<PickedFile[]>,
+  ): FileSource {
+    return { label, icon, onPress: () => void runPicker(pickFiles) };
+  }
+
+  function listSources(): FileSource[] {
+    const mimeTypes = allowPdf ? [PDF_MIME_TYPE, ...IMAGE_MIME_TYPES] : IMAGE_MIME_TYPES;
+    const pickFromFiles = (): Promise<PickedFile[]> => pickDocuments(mimeTypes, maxCount);
+    if (!HAS_PHOTO_PICKERS)
+      return [createSource(t(allowPdf ? "chooseFile" : "choosePhoto"), Upload, pickFromFiles)];
+
+    return [
+      ...(allowPdf ? [createSource(t("choosePdf"), FileText, pickFromFiles)] : []),
+      createSource(t("takePhoto"), Camera, pickFromCamera),
+      createSource(t("choosePhoto"), Images, () => pickFromGallery(maxCount)),
+    ];
+  }
+
+  return {
+    sources: listSources(),
+    acceptFiles: (files) => void runPicker(async () => files),
+    isPreparing,
+    notice: failure === undefined ? null : <PickerNotice failure={failure} />,
+  };
+}
+
+function PickerNotice({ failure }: { failure: unknown }): ReactElement {
+  const { t } = useTranslation("files");
+  if (!(failure instanceof PermissionDeniedError))
+    return <Notice tone="danger" message={getErrorMessage(failure)} />;
+  return (
+    <Notice
+      tone="warning"
+      title={t("cameraDeniedTitle")}
+      message={t("cameraDeniedMessage")}
+      action={{ label: t("openSettings"), onPress: () => void Linking.openSettings() }}
+    />
+  );
+}

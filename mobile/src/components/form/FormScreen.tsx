@@ -1,0 +1,99 @@
+import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from "react";
+import { type FieldValues, useFormState } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { HttpError } from "../../core/api/errors";
+import { useAppNavigation } from "../../core/navigation/hooks";
+import { playHaptic } from "../../platform/haptics";
+import { useIsWide } from "../../theme";
+import { Button } from "../../ui/Button";
+import { FormFrame } from "../../ui/FormFrame";
+import { showToast } from "../../ui/Toast";
+import { FormError } from "./FormError";
+import { EnterActionContext } from "./FormField";
+import { StaleEditNotice } from "./StaleEditNotice";
+import { useDiscardPrompt } from "./useDiscardPrompt";
+import { useFormSubmit } from "./useFormSubmit";
+import type { ZodForm } from "./useZodForm";
+
+interface FormScreenProps<Input extends FieldValues, Output, Result> extends PropsWithChildren {
+  form: ZodForm<Input, Output>;
+  title: string;
+  subtitle?: string;
+  submitLabel?: string;
+  /** The toast after a save. */
+  savedMessage?: string;
+  actions?: ReactNode;
+  width?: number;
+  /** The edited record as it is now on the server, including its `updatedAt`. */
+  latestValues?: NoInfer<Input>;
+  onSubmit: (values: Output) => Promise<Result>;
+  /** Replaces going back after a save. */
+  onSaved?: (result: Result) => void;
+}
+
+/** A form route: submit button, error placement, stale edits and the prompt before discarding. */
+export function FormScreen<Input extends FieldValues, Output, Result>({
+  form,
+  submitLabel,
+  savedMessage,
+  latestValues,
+  onSubmit,
+  onSaved,
+  children,
+  ...frameProps
+}: FormScreenProps<Input, Output, Result>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isWide = useIsWide();
+  const { isDirty, dirtyFields, errors } = useFormState({ control: form.control });
+  const [refusedChanges, setRefusedChanges] = useState<Partial<Input>>();
+  const discardPrompt = useDiscardPrompt(isDirty || refusedChanges !== undefined);
+
+  function getOwnChanges(): Partial<Input> {
+    const values = form.getValues();
+    const changes: Partial<Input> = {};
+    for (const name in values) if (name in dirtyFields) changes[name] = values[name];
+    return changes;
+  }
+
+  async function save(values: Output): Promise<void> {
+    setRefusedChanges(undefined);
+    try {
+      const result = await onSubmit(values);
+      playHaptic("success");
+      showToast({ message: savedMessage ?? t("saved") });
+      discardPrompt.allowLeaving();
+      if (onSaved) onSaved(result);
+      else navigation.goBack();
+    } catch (failure) {
+      const isStaleEdit = failure instanceof HttpError && failure.hasCode("stale_edit");
+      if (!isStaleEdit || !latestValues) throw failure;
+      playHaptic("error");
+      setRefusedChanges(getOwnChanges());
+    }
+  }
+
+  const { submit, isSubmitting, error } = useFormSubmit(form, save);
+  // A field with an error may be scrolled out of view.
+  const fieldErrorSummary = Object.keys(errors).length > 0 ? t("form.checkFields") : undefined;
+
+  return (
+    <FormFrame
+      {...frameProps}
+      onClose={() => navigation.goBack()}
+      footer={
+        <>
+          {refusedChanges && latestValues && (
+            <StaleEditNotice form={form} latestValues={latestValues} ownChanges={refusedChanges} />
+          )}
+          <FormError error={error ?? fieldErrorSummary} />
+          <Button label={submitLabel ?? t("save")} isLoading={isSubmitting} onPress={submit} />
+        </>
+      }
+    >
+      <EnterActionContext value={isWide ? submit : undefined}>{children}</EnterActionContext>
+      {discardPrompt.dialog}
+    </FormFrame>
+  );
+}

@@ -1,0 +1,52 @@
+/** Loads an account's local data when its session starts, and removes it when the session ends. */
+import { resetLocation } from "../../platform/browserPage";
+import { clearImageCache } from "../../platform/imageCache";
+import { reportError } from "../../platform/crashReports";
+import { api } from "../api/client";
+import { queryClient } from "../api/queryClient";
+import { deleteDownloads } from "../files/downloads";
+import { closeOutbox, discardAllOutboxItems, openOutbox } from "../offline/outboxStore";
+import { deletePersistedQueries, startPersistingQueries } from "../offline/queryPersistence";
+import {
+  type Session,
+  activateSession,
+  endSession,
+  readStoredSession,
+  storeSession,
+  useSessionStore,
+} from "./session";
+
+async function openAccount(session: Session): Promise<void> {
+  await Promise.all([startPersistingQueries(session.user.id), openOutbox(session.user.id)]);
+  activateSession(session);
+}
+
+/** Unsent outbox items stay on the device, for the next session of the same account. */
+async function closeAccount(): Promise<void> {
+  closeOutbox();
+  const deletions = [deletePersistedQueries(), deleteDownloads(), clearImageCache()];
+  queryClient.clear();
+  await Promise.all(deletions);
+}
+
+useSessionStore.subscribe((state, previousState) => {
+  if (previousState.session && !state.session) closeAccount().catch(reportError);
+});
+
+export async function restoreSession(): Promise<void> {
+  const session = await readStoredSession();
+  if (session) await openAccount(session);
+}
+
+export async function startSession(session: Session): Promise<void> {
+  await storeSession(session);
+  await openAccount(session);
+}
+
+export async function signOut(): Promise<void> {
+  await discardAllOutboxItems();
+  // Signing out works offline too; the server then keeps the token until it expires.
+  await api.POST("/api/auth/sign-out").catch(() => undefined);
+  resetLocation();
+  await endSession("signedOut");
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useOpenTab } from "../core/navigation/hooks";
+import { useCurrentUser } from "../core/session/session";
+import { Card } from "../ui/Card";
+import { IconTile } from "../ui/IconTile";
+import { ListRow } from "../ui/ListRow";
+import { RowGroup } from "../ui/RowGroup";
+import { Screen } from "../ui/Screen";
+import { Text } from "../ui/Text";
+import { OFFICE_PHONE_TABS } from "./tabs";
+import { type MenuItem, useMenu } from "./useMenu";
+
+/** Lists the office's tabs that do not fit in a phone's tab bar. */
+export function MoreScreen(): ReactElement {
+  const { t } = useTranslation("navigation");
+  const { name, company } = useCurrentUser();
+  const { roleItems, sailingItems } = useMenu();
+
+  return (
+    <Screen title={t("tabs.More")} subtitle={`${name} · ${company.name}`} narrow>
+      <MenuCard items={roleItems.filter((item) => !OFFICE_PHONE_TABS.includes(item.name))} />
+      {sailingItems.length > 0 && <MenuCard title={t("sailing")} items={sailingItems} />}
+    </Screen>
+  );
+}
+
+function MenuCard({ title, items }: { title?: string; items: MenuItem[] }): ReactElement {
+  const openTab = useOpenTab();
+  return (
+    <Card>
+      {title ? (
+        <Text variant="label" color="secondary">
+          {title}
+        </Text>
+      ) : null}
+      <RowGroup>
+        {items.map(({ name, label, icon }) => (
+          <ListRow
+            key={name}
+            title={label}
+            leading={<IconTile icon={icon} />}
+            onPress={() => openTab(name)}
+          />
+        ))}
+      </RowGroup>
+    </Card>
+  );
+}

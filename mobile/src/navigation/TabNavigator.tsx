@@ -1,0 +1,34 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { TabParams } from "../core/navigation/params";
+import { useCurrentUser } from "../core/session/session";
+import { useIsWide } from "../theme";
+import { getAvailableRoutes } from "./availableRoutes";
+import { MoreScreen } from "./MoreScreen";
+import { TabBar } from "./TabBar";
+import { useMenu } from "./useMenu";
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+export function TabNavigator(): ReactElement {
+  const { t } = useTranslation("navigation");
+  const { role } = useCurrentUser();
+  const { roleItems } = useMenu();
+  const isWide = useIsWide();
+
+  return (
+    <Tab.Navigator
+      initialRouteName={roleItems[0]?.name}
+      backBehavior="fullHistory"
+      tabBar={(props) => (isWide ? null : <TabBar {...props} />)}
+      screenOptions={({ route }) => ({ headerShown: false, title: t(`tabs.${route.name}`) })}
+    >
+      {getAvailableRoutes(role).tabs.map(({ name, component }) => (
+        <Tab.Screen key={name} name={name} component={component} />
+      ))}
+      <Tab.Screen name="More" component={MoreScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,12 @@
+export { boardRoutes } from "./board";
+export { bunkerRoutes } from "./bunker";
+export { crewHomeRoutes } from "./crewHome";
+export { expensesRoutes } from "./expenses";
+export { fleetRoutes } from "./fleet";
+export { notificationsRoutes } from "./notifications";
+export { outboxRoutes } from "./outbox";
+export { peopleRoutes } from "./people";
+export { planningRoutes } from "./planning";
+export { scheduleRoutes } from "./schedule";
+export { settingsRoutes } from "./settings";
+export { tasksRoutes } from "./tasks";

@@ -1,0 +1,3 @@
+import type { RouteDefinition } from "../routeDefinition";
+
+export const scheduleRoutes: RouteDefinition[] = [];

@@ -1,0 +1,13 @@
+export function setDocumentLanguage(language: string): void {
+  document.documentElement.lang = language;
+}
+
+export function resetLocation(): void {
+  window.history.replaceState(null, "", "/");
+}
+
+export function confirmBeforeUnload(): () => void {
+  const preventUnload = (event: Event): void => event.preventDefault();
+  window.addEventListener("beforeunload", preventUnload);
+  return () => window.removeEventListener("beforeunload", preventUnload);
+}
