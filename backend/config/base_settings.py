@@ -21,6 +21,7 @@ INSTALLED_APPS = [
     "planning",
     "bunker",
     "tasks",
+    "tickets",
     "privacy",
     "dashboard",
 ]
@@ -152,6 +153,10 @@ CELERY_BEAT_SCHEDULE = {
 }
 
 PUSH_SENDER = "notifications.push.WebsocketPushSender"
+
+TICKET_READER = "tickets.reader.local.LocalTicketReader"
+# None selects the models bundled with rapidocr.
+OCR_MODEL_DIRECTORY = env.str("OCR_MODEL_DIRECTORY", default=None)
 
 # Dotted paths of idempotent `(company: Company) -> None` functions. Each runs every morning in the
 # company's scope and time zone. Purge jobs also run for a company without a subscription.

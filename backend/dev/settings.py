@@ -7,6 +7,7 @@ from config.base_settings import (
     HOURLY_RATE_LIMITS,
     INSTALLED_APPS,
     MIDDLEWARE,
+    TICKET_READER,
     WEB_ROOT,
     env,
 )
@@ -37,6 +38,8 @@ CORS_EXPOSE_HEADERS = ["Content-Disposition", "Retry-After"]
 
 WHITENOISE_ROOT = WEB_ROOT
 WHITENOISE_AUTOREFRESH = True
+
+TICKET_READER = env.str("TICKET_READER", default=TICKET_READER)
 
 HOURLY_RATE_LIMITS = dict.fromkeys(HOURLY_RATE_LIMITS, 10000)
 

@@ -6,3 +6,4 @@ CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}
 CELERY_TASK_ALWAYS_EAGER = True
 CELERY_TASK_EAGER_PROPAGATES = True
 PUSH_SENDER = "dev.push.LogPushSender"
+TICKET_READER = "dev.tickets.readers.FixedTicketReader"

@@ -2,6 +2,8 @@
 
 import io
 import threading
+from collections.abc import Iterator
+from contextlib import contextmanager
 from dataclasses import dataclass
 from enum import StrEnum
 
@@ -89,17 +91,27 @@ def _decode_image(content: bytes) -> Image.Image:
 
 
 def _render_first_pdf_page(content: bytes) -> Image.Image:
+    with open_pdf(content) as document:
+        return render_page(document[0], PREVIEW_EDGE_PIXELS)
+
+
+def render_page(page: pypdfium2.PdfPage, edge_pixels: int) -> Image.Image:
+    bitmap = page.render(scale=(edge_pixels - 1) / max(page.get_size()))
+    image: Image.Image = bitmap.to_pil().copy()
+    bitmap.close()
+    return image
+
+
+@contextmanager
+def open_pdf(content: bytes) -> Iterator[pypdfium2.PdfDocument]:
+    """Holds pdfium_lock, and turns a PDFium error inside the block into InvalidFileError."""
     try:
         with pdfium_lock, pypdfium2.PdfDocument(content) as document:
             if len(document) > MAX_PAGE_COUNT:
                 raise InvalidFileError(
                     "file_too_many_pages", f"The PDF exceeds {MAX_PAGE_COUNT} pages."
                 )
-            page = document[0]
-            bitmap = page.render(scale=(PREVIEW_EDGE_PIXELS - 1) / max(page.get_size()))
-            first_page: Image.Image = bitmap.to_pil().copy()
-            bitmap.close()
-            return first_page
+            yield document
     except pypdfium2.PdfiumError as error:
         if error.err_code in {pypdfium2.raw.FPDF_ERR_PASSWORD, pypdfium2.raw.FPDF_ERR_SECURITY}:
             raise InvalidFileError("file_encrypted", "The PDF requires a password.") from error

@@ -1,0 +1,209 @@
+"""Proposes and scores the ways in which nearby mentions could form one leg.
+
+Scores are additive points. A complete, plausible leg earns about 15; a candidate below 0 is
+worse than no leg.
+"""
+
+from collections.abc import Iterable, Iterator, Sequence
+from dataclasses import dataclass, replace
+from datetime import date
+from functools import cached_property
+from heapq import nlargest
+from itertools import combinations, pairwise
+from typing import TypeVar
+
+from tickets.reader.durations import DurationFit, fit_duration
+from tickets.reader.labels import Role
+from tickets.reader.mentions import AirportMention, FlightMention, Mention, TimeMention
+
+LEG_COST = 6.0
+FLIGHT_POINTS = 5.0
+ENDPOINT_POINTS = 2.0
+COMPLETE_LEG_POINTS = 3.0
+LABEL_POINTS = 0.8
+PARALLEL_LAYOUT_POINTS = 1.0
+DURATION_POINTS = 3.0
+MAX_DURATION_COST = 2.0
+OTHER_TIME_COST = 5.0
+REVERSED_ROUTE_COST = 1.5
+SKIPPED_FLIGHT_COST = 2.5
+SKIPPED_TIME_COST = 1.5
+SKIPPED_AIRPORT_COST = 0.8
+SKIPPED_REPEAT_COST = 0.15
+# For each line height of the leg, and more for each one of a gap beyond MAX_FREE_GAP.
+HEIGHT_COST = 0.1
+GAP_COST = 0.2
+MAX_FREE_GAP = 4.0
+
+AIRPORT_WINDOW = 3
+FLIGHT_WINDOW = 2
+MAX_SEARCH_GAP = 30.0
+ROUTE_BEAM_WIDTH = 6
+CANDIDATE_BEAM_WIDTH = 10
+
+MentionType = TypeVar("MentionType", bound=Mention)
+
+
+@dataclass(frozen=True, eq=False)
+class Candidate:
+    flight: FlightMention | None = None
+    origin: AirportMention | None = None
+    destination: AirportMention | None = None
+    departure: TimeMention | None = None
+    arrival: TimeMention | None = None
+
+    @property
+    def slots(self) -> tuple[Mention | None, ...]:
+        return self.flight, self.origin, self.destination, self.departure, self.arrival
+
+    @cached_property
+    def mentions(self) -> list[Mention]:
+        return [mention for mention in self.slots if mention]
+
+    @property
+    def route(self) -> tuple[str, str] | None:
+        return (
+            (self.origin.code, self.destination.code) if self.origin and self.destination else None
+        )
+
+    def fit_duration(self, departure_date: date) -> DurationFit | None:
+        if not (self.route and self.departure and self.arrival):
+            return None
+        return fit_duration(*self.route, departure_date, self.departure.value, self.arrival.value)
+
+
+def score_endpoint(mention: Mention | None, expected_role: Role) -> float:
+    if mention is None:
+        return 0.0
+    points = ENDPOINT_POINTS * mention.strength
+    if mention.role is Role.OTHER_TIME:
+        return points - OTHER_TIME_COST
+    if mention.role is None:
+        return points
+    return points + (LABEL_POINTS if mention.role is expected_role else -LABEL_POINTS)
+
+
+def score_layout(candidate: Candidate) -> float:
+    """Reward a compact leg whose arrival half is laid out like its departure half."""
+    ys = sorted(mention.span.line.y for mention in candidate.mentions)
+    score = -HEIGHT_COST * (ys[-1] - ys[0])
+    score -= GAP_COST * sum(max(0, below - above - MAX_FREE_GAP) for above, below in pairwise(ys))
+    _, origin, destination, departure, arrival = candidate.slots
+    if origin and destination and departure and arrival:
+        departure_offset = origin.span.line.y - departure.span.line.y
+        arrival_offset = destination.span.line.y - arrival.span.line.y
+        score += PARALLEL_LAYOUT_POINTS * (abs(departure_offset - arrival_offset) < 0.6)
+        is_side_by_side = departure.span.line is arrival.span.line
+        is_reversed = destination.span.right < origin.span.cell.left
+        score -= REVERSED_ROUTE_COST * (is_side_by_side and is_reversed)
+    return score
+
+
+def get_skip_cost(mention: Mention, candidate: Candidate) -> float:
+    """Return the cost of leaving `mention` unused between the mentions of `candidate`."""
+    if isinstance(mention, FlightMention):
+        is_repeat = candidate.flight is not None and candidate.flight.value == mention.value
+        return 0.0 if is_repeat else SKIPPED_FLIGHT_COST * mention.strength**3
+    if isinstance(mention, TimeMention) and mention.role is not Role.OTHER_TIME:
+        return SKIPPED_TIME_COST * mention.strength**2
+    if isinstance(mention, AirportMention):
+        is_repeat = mention.code in (candidate.route or ())
+        return SKIPPED_REPEAT_COST if is_repeat else SKIPPED_AIRPORT_COST * mention.strength
+    return 0.0
+
+
+class MentionSequence:
+    """The mentions of a document in one reading order."""
+
+    def __init__(self, mentions: Sequence[Mention], reference_date: date) -> None:
+        self.mentions = mentions
+        self.indexes = {mention: index for index, mention in enumerate(mentions)}
+        self._reference_date = reference_date
+
+    def get_range(self, candidate: Candidate) -> range:
+        indexes = [self.indexes[mention] for mention in candidate.mentions]
+        return range(min(indexes), max(indexes) + 1)
+
+    def score(self, candidate: Candidate) -> float:
+        score = score_layout(candidate) - LEG_COST
+        if candidate.flight:
+            score += FLIGHT_POINTS * candidate.flight.strength
+        score += score_endpoint(candidate.origin, Role.DEPARTURE)
+        score += score_endpoint(candidate.departure, Role.DEPARTURE)
+        score += score_endpoint(candidate.destination, Role.ARRIVAL)
+        score += score_endpoint(candidate.arrival, Role.ARRIVAL)
+        if fit := candidate.fit_duration(self._reference_date):
+            misfit = 0.5 * fit.error + 2 * max(0, fit.error - 1)
+            score += max(-MAX_DURATION_COST, DURATION_POINTS - misfit)
+        if candidate.flight and candidate.route and candidate.departure:
+            score += COMPLETE_LEG_POINTS
+        skipped = (self.mentions[index] for index in self.get_range(candidate))
+        return score - sum(
+            get_skip_cost(mention, candidate)
+            for mention in skipped
+            if mention not in candidate.mentions
+        )
+
+    def list_candidates(self) -> Iterator[Candidate]:
+        """Extend each seed with the best nearby routes, and those with nearby flights."""
+        for seed in self._list_seeds():
+            candidates = self._keep_best(self._add_routes(seed), ROUTE_BEAM_WIDTH)
+            if not seed.flight:
+                flights = self._list_nearby(FlightMention, seed, FLIGHT_WINDOW)
+                candidates += [
+                    replace(candidate, flight=flight)
+                    for candidate in candidates
+                    for flight in flights
+                ]
+            yield from self._keep_best(candidates, CANDIDATE_BEAM_WIDTH)
+            # Fallbacks for when a neighbouring leg takes the flight or the airports.
+            yield from candidates[:2]
+
+    def _keep_best(self, candidates: Iterable[Candidate], count: int) -> list[Candidate]:
+        return nlargest(count, candidates, key=self.score)
+
+    def _list_seeds(self) -> Iterator[Candidate]:
+        times = [mention for mention in self.mentions if isinstance(mention, TimeMention)]
+        for index, departure in enumerate(times):
+            if departure.role is not Role.OTHER_TIME:
+                yield Candidate(departure=departure)
+            for arrival in times[index + 1 : index + 4]:
+                is_near = departure.span.get_vertical_gap(arrival.span) < MAX_SEARCH_GAP
+                has_flight_time = {departure.role, arrival.role} != {Role.OTHER_TIME}
+                if is_near and has_flight_time and arrival.value != departure.value:
+                    yield Candidate(departure=departure, arrival=arrival)
+        for mention in self.mentions:
+            if isinstance(mention, FlightMention):
+                yield Candidate(flight=mention)
+
+    def _add_routes(self, seed: Candidate) -> Iterator[Candidate]:
+        airports = self._list_nearby(AirportMention, seed, AIRPORT_WINDOW)
+        yield seed
+        for airport in airports:
+            yield replace(seed, origin=airport)
+            yield replace(seed, destination=airport)
+        for first, second in combinations(airports, 2):
+            if first.code != second.code:
+                yield replace(seed, origin=first, destination=second)
+                if first.role is Role.ARRIVAL and second.role is Role.DEPARTURE:
+                    yield replace(seed, origin=second, destination=first)
+
+    def _list_nearby(
+        self, kind: type[MentionType], seed: Candidate, window: int
+    ) -> list[MentionType]:
+        """Return the first `window` mentions of `kind` before, inside and after `seed`."""
+        seed_range = self.get_range(seed)
+
+        def select(mentions: Sequence[Mention]) -> list[MentionType]:
+            return [
+                mention
+                for mention in mentions
+                if isinstance(mention, kind)
+                and mention.span.get_vertical_gap(seed.mentions[0].span) < MAX_SEARCH_GAP
+            ]
+
+        return [
+            *select(self.mentions[: seed_range.start])[-window:],
+            *select(self.mentions[seed_range.start : seed_range.stop])[: window + 1],
+            *select(self.mentions[seed_range.stop :])[:window],
+        ]

@@ -1,0 +1,139 @@
+"""Finds printed labels and the label that applies to a value."""
+
+import re
+from collections.abc import Collection, Iterator, Sequence
+from dataclasses import dataclass
+from enum import StrEnum, auto
+
+from tickets.reader.layout import CELL_SEPARATOR, Line, Span
+from tickets.reader.text import PhraseIndex, read_data_groups
+
+# In line heights.
+MAX_STACKED_LABEL_GAP = 3.5
+MAX_TABLE_HEIGHT = 45
+MAX_COLUMN_OFFSET = 0.5
+
+MAX_WORDS_AFTER_LABEL = 4
+MIN_HEADER_LABEL_COUNT = 3
+DIGIT_PATTERN = re.compile(r"\d")
+
+
+class Role(StrEnum):
+    DEPARTURE = auto()
+    ARRIVAL = auto()
+    ORIGIN = auto()
+    DESTINATION = auto()
+    OTHER_TIME = auto()
+    ISSUE_DATE = auto()
+    OTHER_DATE = auto()
+    FLIGHT = auto()
+    CODESHARE = auto()
+    OTHER_NUMBER = auto()
+    BOOKING_REF = auto()
+    BOOKING = auto()
+    PASSENGER = auto()
+    NAME = auto()
+    FIRST_NAME = auto()
+    LAST_NAME = auto()
+    GREETING = auto()
+    OTHER_PERSON = auto()
+
+
+LABEL_INDEX = PhraseIndex(
+    {
+        phrase: Role(role)
+        for role, phrases in read_data_groups("labels.txt").items()
+        for phrase in phrases
+    }
+)
+
+
+@dataclass(frozen=True)
+class Label:
+    span: Span
+    role: Role
+
+
+class LabelledText:
+    """The lines of a document with the labels found in them."""
+
+    def __init__(self, lines: Sequence[Line]) -> None:
+        self.lines = lines
+        self._labels_by_line = [
+            [
+                Label(Span(line, start, end), role)
+                for start, end, role in LABEL_INDEX.find_all(line.folded)
+            ]
+            for line in lines
+        ]
+
+    def get_line_labels(self, line: Line) -> list[Label]:
+        return self._labels_by_line[line.index]
+
+    def get_labels(self, *roles: Role) -> list[Label]:
+        return [label for labels in self._labels_by_line for label in labels if label.role in roles]
+
+    def find_role(self, span: Span, roles: Collection[Role]) -> Role | None:
+        """Return which of `roles` labels `span`: on its left, above it, or in a table header."""
+        return (
+            self.find_inline_role(span, roles)
+            or self.find_stacked_role(span, roles)
+            or self._find_header_role(span, roles)
+        )
+
+    def find_inline_role(self, span: Span, roles: Collection[Role]) -> Role | None:
+        for label in reversed(self.get_line_labels(span.line)):
+            if label.role in roles and label.span.end <= span.start:
+                between = span.line.folded[label.span.end : span.start]
+                is_adjacent = (
+                    not DIGIT_PATTERN.search(between)
+                    and len(re.findall(r"[A-Za-z]+", between)) <= MAX_WORDS_AFTER_LABEL
+                    and between.replace(f"{CELL_SEPARATOR}:", "").count(CELL_SEPARATOR) <= 1
+                )
+                return label.role if is_adjacent else None
+        return None
+
+    def find_stacked_role(self, span: Span, roles: Collection[Role]) -> Role | None:
+        for line in self._get_lines_above(span, MAX_STACKED_LABEL_GAP):
+            cells = [c for c in line.cells if c.get_horizontal_gap(span) < MAX_COLUMN_OFFSET]
+            if cells:
+                cell = max(cells, key=lambda c: min(c.right, span.right) - max(c.left, span.left))
+                is_caption = not DIGIT_PATTERN.search(cell.folded) and cell.folded.count(" ") < 8
+                return self._find_nearest_role([cell], span, roles) if is_caption else None
+        return None
+
+    def get_cells_below(self, span: Span, max_gap: float) -> Iterator[Span]:
+        for line in self.lines[span.line.index + 1 :]:
+            if line.y - span.line.y > max_gap:
+                return
+            yield from (c for c in line.cells if c.get_horizontal_gap(span) < MAX_COLUMN_OFFSET)
+
+    def is_header(self, line: Line) -> bool:
+        labelled_cells = {label.span.cell for label in self.get_line_labels(line)}
+        has_digit = DIGIT_PATTERN.search(line.folded)
+        return len(labelled_cells) >= MIN_HEADER_LABEL_COUNT and not has_digit
+
+    def _find_header_role(self, span: Span, roles: Collection[Role]) -> Role | None:
+        for line in self._get_lines_above(span, MAX_TABLE_HEIGHT):
+            if self.is_header(line):
+                cells = [c for c in line.cells if abs(c.left - span.cell.left) < 1]
+                return self._find_nearest_role(cells, span, roles)
+        return None
+
+    def _get_lines_above(self, span: Span, max_gap: float) -> Iterator[Line]:
+        for index in range(span.line.index - 1, -1, -1):
+            if span.line.y - self.lines[index].y > max_gap:
+                return
+            yield self.lines[index]
+
+    def _find_nearest_role(
+        self, cells: Sequence[Span], span: Span, roles: Collection[Role]
+    ) -> Role | None:
+        labels = [
+            label
+            for cell in cells
+            for label in self.get_line_labels(cell.line)
+            if label.role in roles and label.span.overlaps(cell)
+        ]
+        nearest = min(labels, key=lambda label: label.span.get_horizontal_gap(span), default=None)
+        return nearest.role if nearest else None

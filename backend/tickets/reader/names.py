@@ -1,0 +1,90 @@
+"""Recognises a person's name in a piece of text and puts the given names first."""
+
+import re
+
+from tickets.reader.airport_mentions import build_name_index
+from tickets.reader.carriers import CARRIER_NAME_INDEX
+from tickets.reader.text import fold_text, split_words
+from tickets.reader.vocabulary import (
+    GIVEN_NAMES,
+    NAME_PARTICLES,
+    NON_NAME_WORDS,
+    PASSENGER_TYPES,
+    TITLES,
+)
+
+MAX_WORD_COUNT = 6
+LETTER = r"[^\W\d_]"
+NAME_RUN_PATTERN = re.compile(rf"{LETTER}(?:{LETTER}|['’.,/ ]|-(?={LETTER}))*")
+ATTACHED_TITLE_PATTERN = re.compile(r"(?<=[A-Z]{2})(?:MRS|MR|MSTR|MISS|(?<=[AEIY])MS)$")
+MARKERS = TITLES | PASSENGER_TYPES
+
+
+def normalize_word(word: str) -> str:
+    return fold_text(word).lower().strip(".,")
+
+
+def format_word(word: str, is_first: bool) -> str:
+    if not word.isupper():
+        return word
+    return word.lower() if not is_first and word.lower() in NAME_PARTICLES else word.title()
+
+
+def take_name_words(text: str) -> list[str]:
+    """Return the leading capitalised words and particles, without titles."""
+    words: list[str] = []
+    for word in re.findall(r"[^\s.]+", text):
+        normalized = normalize_word(word)
+        if normalized in MARKERS:
+            if words:
+                break
+        elif word[0].isupper() or normalized in NAME_PARTICLES:
+            words.append(word)
+        else:
+            break
+    while words and words[-1].islower():
+        words.pop()
+    return words
+
+
+def split_name(text: str) -> list[str]:
+    """Return the words of `SMITH/JANEMRS`, `Smith, Jane` or `Mrs Jane Smith`, given names first."""
+    first_part, *other_parts = re.split(r"[/,]", text)
+    words = take_name_words(first_part)
+    is_surname = sum(normalize_word(word) not in NAME_PARTICLES for word in words) == 1
+    if other_parts and words and (is_surname or text[len(first_part)] == "/"):
+        given_names = take_name_words(ATTACHED_TITLE_PATTERN.sub("", other_parts[0].strip()))
+        return [*given_names, *words]
+    return words
+
+
+def is_name(words: list[str]) -> bool:
+    significant = [word for word in words if normalize_word(word) not in NAME_PARTICLES]
+    if len(significant) < 2 or len(words) > MAX_WORD_COUNT or max(map(len, significant)) < 3:
+        return False
+    if any(part in NON_NAME_WORDS for word in significant for part in split_words(word)):
+        return False
+    folded = fold_text(" ".join(words))
+    if has_given_name(folded):
+        return True
+    is_code_list = all(len(word) <= 3 and word.isupper() for word in significant)
+    airport_length = sum(end - start for start, end, _ in build_name_index().find_all(folded))
+    is_carrier = any(CARRIER_NAME_INDEX.find_all(folded))
+    return not (is_code_list or is_carrier or airport_length > len(folded) * 0.6)
+
+
+def has_given_name(name: str) -> bool:
+    return not GIVEN_NAMES.isdisjoint(split_words(name))
+
+
+def parse_name(text: str) -> str | None:
+    """Return the name that `text` starts with, after any numbering or punctuation."""
+    match = NAME_RUN_PATTERN.search(text)
+    if not match or match.start() > 5 or text[match.end() :].startswith((":", "@")):
+        return None
+    # In `Jane Smith KL1372` the letters before the digits belong to the next value.
+    is_cut = text[match.end() : match.end() + 1].isdigit() and not match[0].endswith(" ")
+    words = split_name(match[0].rpartition(" ")[0] if is_cut else match[0])
+    if not is_name(words):
+        return None
+    return " ".join(format_word(word, index == 0) for index, word in enumerate(words))

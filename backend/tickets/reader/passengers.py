@@ -1,0 +1,157 @@
+"""Finds the passengers' names."""
+
+import re
+from collections.abc import Iterator
+from dataclasses import dataclass
+
+from tickets.reader.interface import CONFIDENCE_THRESHOLD, Field
+from tickets.reader.labels import LABEL_INDEX, Label, LabelledText, Role
+from tickets.reader.layout import Span
+from tickets.reader.mentions import limit_by_ocr
+from tickets.reader.names import MARKERS, has_given_name, parse_name
+from tickets.reader.text import fold_text, split_words
+from tickets.reader.vocabulary import PASSENGER_TYPES, TITLES
+
+TITLE_PATTERN = re.compile(rf"\b(?:{'|'.join(TITLES)})\b\.? ?(?=\S)", re.IGNORECASE)
+TRAILING_MARKER_PATTERN = re.compile(
+    rf"\w[ ,(-]+(?:mr|mrs|ms|{'|'.join(PASSENGER_TYPES)})\b", re.IGNORECASE
+)
+GDS_NAME_PATTERN = re.compile(r"[A-Z][A-Z' -]+ ?/ ?[A-Z][A-Z -]+")
+LABEL_END_PATTERN = re.compile(r"(?:\([a-z]{1,3}\))?[\s\d:.#/)-]*")
+NAME_ROLES = (Role.PASSENGER, Role.NAME)
+# In line heights.
+MAX_LIST_HEIGHT = 25.0
+MAX_FIRST_ENTRY_GAP = 7.0
+MAX_LIST_INDENT = 8.0
+MAX_PASSENGER_COUNT = 12
+
+
+@dataclass(frozen=True)
+class NameMention:
+    span: Span
+    name: str
+    confidence: float
+
+
+def read_name(span: Span, confidence: float) -> Iterator[NameMention]:
+    name = parse_name(span.text)
+    # `Van` is a label in Dutch, but it also starts surnames.
+    starts_with_label = any(
+        start == 0 and role is not Role.ORIGIN
+        for start, _, role in LABEL_INDEX.find_all(fold_text(name or ""))
+    )
+    if name and not starts_with_label:
+        yield NameMention(span, name, confidence)
+
+
+def get_text_after(span: Span) -> Span | None:
+    """Return the rest of the cell after a label, or else the next cell."""
+    separator = LABEL_END_PATTERN.match(span.line.folded, span.end)
+    start = separator.end() if separator else span.end
+    if start >= len(span.line.text):
+        return None
+    return Span(span.line, start, Span(span.line, start, start + 1).cell.end)
+
+
+def find_inline_names(label: Label, confidence: float) -> Iterator[NameMention]:
+    if value := get_text_after(label.span):
+        for part in re.finditer(r"[^,;&]+(?:, ?[^,;& ]+(?= *$))?", value.folded):
+            yield from read_name(
+                Span(value.line, value.start + part.start(), value.start + part.end()), confidence
+            )
+        if not parse_name(value.text.split(",")[0]):
+            yield from read_name(value, confidence)
+
+
+def find_listed_names(text: LabelledText, label: Label) -> Iterator[NameMention]:
+    """Yield the names in the column below a heading, or below the first name beside it."""
+    heading = label.span.cell
+    inline = next(find_inline_names(label, 0), None)
+    first = inline.span if inline else None
+    if not inline and len(split_words(heading.folded)) > 7:
+        return
+    for line in text.lines[heading.line.index + 1 :]:
+        gap = line.y - heading.line.y
+        if gap > (MAX_LIST_HEIGHT if first else MAX_FIRST_ENTRY_GAP):
+            return
+        for cell in line.cells:
+            is_aligned = (
+                abs(cell.left - first.left) < 1.5
+                if first
+                else cell.get_horizontal_gap(heading) < 1
+                or 0 < cell.left - heading.left < MAX_LIST_INDENT
+            )
+            if not is_aligned:
+                continue
+            for mention in read_name(cell, 0.9 if not first and gap < 4 else 0.75):
+                is_like_first = first is None or cell.text.isupper() == first.text.isupper()
+                is_next_row = first is None or (is_like_first and gap < MAX_FIRST_ENTRY_GAP)
+                if has_given_name(mention.name):
+                    yield NameMention(cell, mention.name, 0.9)
+                elif is_next_row:
+                    yield mention
+                else:
+                    yield NameMention(cell, mention.name, 0.4)
+                first = first or cell
+
+
+def find_split_names(text: LabelledText) -> Iterator[NameMention]:
+    """Yield names printed as separate first-name and last-name fields."""
+
+    def list_values(label: Label) -> list[Span]:
+        beside = get_text_after(label.span)
+        if beside and not any(LABEL_INDEX.find_all(beside.folded)):
+            return [beside]
+        return list(text.get_cells_below(label.span, MAX_FIRST_ENTRY_GAP))
+
+    labels = zip(text.get_labels(Role.FIRST_NAME), text.get_labels(Role.LAST_NAME), strict=False)
+    for first_label, last_label in labels:
+        for given, family in zip(list_values(first_label), list_values(last_label), strict=False):
+            name = parse_name(f"{given.text} {family.text}")
+            if not name or given.overlaps(family):
+                break
+            yield NameMention(given, name, 0.85)
+
+
+def find_unlabelled_names(cell: Span) -> Iterator[NameMention]:
+    for match in TITLE_PATTERN.finditer(cell.folded):
+        if match[0][0].isupper() or match.start() > 0:
+            yield from read_name(Span(cell.line, cell.start + match.start(), cell.end), 0.85)
+    if TRAILING_MARKER_PATTERN.search(cell.folded):
+        yield from read_name(cell, 0.85)
+    for match in GDS_NAME_PATTERN.finditer(cell.folded):
+        span = Span(cell.line, cell.start + match.start(), cell.start + match.end())
+        is_marked = match[0].lower().rstrip().endswith(tuple(MARKERS)) or has_given_name(match[0])
+        yield from read_name(span, 0.9 if is_marked else 0.5)
+    if cell.folded.count(" ") < 5:
+        for mention in read_name(cell, 0.6):
+            if has_given_name(mention.name):
+                yield mention
+
+
+def find_name_mentions(text: LabelledText) -> Iterator[NameMention]:
+    for label in text.get_labels(*NAME_ROLES):
+        yield from find_inline_names(label, 0.92 if label.role is Role.PASSENGER else 0.85)
+        yield from find_listed_names(text, label)
+    for label in text.get_labels(Role.GREETING):
+        yield from find_inline_names(label, 0.65)
+    yield from find_split_names(text)
+    for line in text.lines:
+        for cell in line.cells:
+            yield from find_unlabelled_names(cell)
+
+
+def find_passengers(text: LabelledText) -> list[Field]:
+    """Return each name once, in reading order. Weak guesses count only if nothing better does."""
+    best_by_words: dict[frozenset[str], NameMention] = {}
+    for mention in sorted(find_name_mentions(text), key=lambda mention: -mention.confidence):
+        words = frozenset(split_words(mention.name))
+        role = text.find_inline_role(mention.span, (Role.OTHER_PERSON, Role.PASSENGER))
+        is_variant = any(words <= other or other <= words for other in best_by_words)
+        if role is not Role.OTHER_PERSON and not is_variant:
+            best_by_words[words] = mention
+    mentions = list(best_by_words.values())[:MAX_PASSENGER_COUNT]
+    if mentions and mentions[0].confidence >= CONFIDENCE_THRESHOLD:
+        mentions = [mention for mention in mentions if mention.confidence > 0.7]
+    mentions.sort(key=lambda mention: (mention.span.line.index, mention.span.start))
+    return [Field(item.name, limit_by_ocr(item.confidence, item.span)) for item in mentions]

@@ -1,0 +1,88 @@
+"""Finds times of day."""
+
+import re
+from collections.abc import Sequence
+from datetime import time
+
+from tickets.reader.labels import LabelledText, Role
+from tickets.reader.layout import Line, Span
+from tickets.reader.mentions import Mention, TimeMention
+
+TIME_ROLES = (Role.DEPARTURE, Role.ARRIVAL, Role.OTHER_TIME, Role.ISSUE_DATE)
+TIME_PATTERN = re.compile(
+    r"(?<![\d+])(?<!\d[.:])(?P<hour>[0-2]?\d)(?P<separator> ?: ?|[.hu]|)(?P<minute>[0-5]\d)"
+    r"(?:(?<=:\d\d):00)?(?: ?(?P<meridiem>[ap])\.? ?m(?![a-z])\.?|(?P<letter>[ap])\b)?"
+    r"(?!\d|[.:]\d)",
+    re.IGNORECASE,
+)
+CURRENCY = r"eur|usd|gbp|pln|czk|ron|chf|sek|nok|dkk|brl|lei|zl|kc|kr"
+UNIT_AFTER_PATTERN = re.compile(rf" ?(?:(?:{CURRENCY}|kg|km|cm|m|mins?)\b|%)", re.IGNORECASE)
+CURRENCY_BEFORE_PATTERN = re.compile(rf"(?:\b(?:{CURRENCY})|[$€£])\s?$", re.IGNORECASE)
+# `14.20` may be a price, `2h30` a duration and `1905` any number.
+WEAK_STRENGTH = 0.6
+
+
+def parse_time(match: re.Match[str]) -> time | None:
+    hour = int(match["hour"])
+    meridiem = (match["meridiem"] or match["letter"] or "").lower()
+    if meridiem and 1 <= hour <= 12:
+        hour = hour % 12 + (12 if meridiem == "p" else 0)
+    return time(hour, int(match["minute"])) if hour < 24 else None
+
+
+def is_quantity(span: Span) -> bool:
+    text = span.line.text
+    return bool(
+        UNIT_AFTER_PATTERN.match(span.suffix)
+        or text[span.end :].lstrip(" ").startswith("€")
+        or CURRENCY_BEFORE_PATTERN.search(text[: span.start])
+    )
+
+
+def is_separate_number(match: re.Match[str], span: Span) -> bool:
+    """Accept `1905` and `705P` only as a whole word."""
+    has_all_digits = len(match["hour"]) == 2 or match["meridiem"] or match["letter"]
+    return bool(has_all_digits) and not (
+        re.search(r"[A-Za-z/#]$|\d{5}-$", span.prefix) or re.match(r"[A-Za-z/]", span.suffix)
+    )
+
+
+def find_line_times(text: LabelledText, line: Line, taken: Sequence[Span]) -> list[TimeMention]:
+    masked = line.folded
+    for span in taken:
+        masked = masked[: span.start] + " " * (span.end - span.start) + masked[span.end :]
+    mentions = []
+    for match in TIME_PATTERN.finditer(masked):
+        span = Span(line, *match.span())
+        value = parse_time(match)
+        is_certain = ":" in match["separator"] or bool(match["meridiem"])
+        if value is None or (not is_certain and is_quantity(span)):
+            continue
+        role = text.find_role(span, TIME_ROLES)
+        if not match["separator"] and not (is_separate_number(match, span) and (role or taken)):
+            continue
+        is_labelled = role in (Role.DEPARTURE, Role.ARRIVAL)
+        mentions.append(
+            TimeMention(
+                span=span,
+                role=Role.OTHER_TIME if role is Role.ISSUE_DATE else role,
+                strength=1.0 if is_certain or is_labelled else WEAK_STRENGTH,
+                value=value,
+            )
+        )
+    return mentions
+
+
+def find_times(text: LabelledText, other_mentions: Sequence[Mention]) -> list[TimeMention]:
+    """Return the times outside `other_mentions`.
+
+    Four bare digits count only under a time label or in a line with another mention.
+    """
+    spans_by_line: dict[Line, list[Span]] = {}
+    for mention in other_mentions:
+        spans_by_line.setdefault(mention.span.line, []).append(mention.span)
+    return [
+        mention
+        for line in text.lines
+        for mention in find_line_times(text, line, spans_by_line.get(line, []))
+    ]
