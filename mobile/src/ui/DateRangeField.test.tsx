@@ -1,0 +1,65 @@
+import { fireEvent, render, screen } from "@testing-library/react-native";
+
+import { i18n } from "../core/i18n/i18n";
+import { DateRangeField } from "./DateRangeField";
+
+function openField(props = {}) {
+  const onChange = jest.fn();
+  const value = { startDate: "2027-05-01", endDate: "2027-05-10" };
+  render(<DateRangeField label="Dates" value={value} onChange={onChange} {...props} />);
+  fireEvent.press(screen.getByRole("button", { name: /^Dates:/ }));
+  return onChange;
+}
+
+function pressDay(name) {
+  fireEvent.press(screen.getByLabelText(name));
+}
+
+function pressButton(name) {
+  fireEvent.press(screen.getByLabelText(name));
+}
+
+it("selects a range across two months", () => {
+  const onChange = openField();
+
+  pressDay("Monday 24 May 2027");
+  pressButton("Next month");
+  pressDay("Monday 7 June 2027");
+  fireEvent.press(screen.getByText("Done"));
+
+  expect(onChange).toHaveBeenCalledWith({ startDate: "2027-05-24", endDate: "2027-06-07" });
+});
+
+it("restarts the range at a day before its start", () => {
+  const onChange = openField();
+
+  pressDay("Monday 24 May 2027");
+  pressDay("Monday 17 May 2027");
+  fireEvent.press(screen.getByText("Done"));
+
+  expect(onChange).toHaveBeenCalledWith({ startDate: "2027-05-17", endDate: "2027-05-17" });
+});
+
+it("keeps the value when the sheet is closed", () => {
+  const onChange = openField();
+
+  pressDay("Monday 24 May 2027");
+  pressButton("Close");
+
+  expect(onChange).not.toHaveBeenCalled();
+});
+
+it("disables days before minDate", () => {
+  openField({ minDate: "2027-05-04" });
+
+  expect(screen.getByLabelText("Monday 3 May 2027")).toBeDisabled();
+  expect(screen.getByLabelText("Tuesday 4 May 2027")).toBeEnabled();
+});
+
+it("names days in the active language", async () => {
+  await i18n.changeLanguage("de");
+
+  openField();
+
+  expect(screen.getByLabelText("Montag 3. Mai 2027")).toBeChecked();
+});

@@ -1,0 +1,25 @@
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+
+import { showToast, ToastHost } from "./Toast";
+
+it("hides a toast after a few seconds", () => {
+  jest.useFakeTimers();
+  render(<ToastHost />);
+  act(() => showToast({ message: "Saved" }));
+  expect(screen.getByText("Saved")).toBeOnTheScreen();
+
+  act(() => jest.advanceTimersByTime(4000));
+
+  expect(screen.queryByText("Saved")).toBeNull();
+});
+
+it("runs the action and hides the toast", () => {
+  const onPress = jest.fn();
+  render(<ToastHost />);
+  act(() => showToast({ message: "Moved", action: { label: "Undo", onPress } }));
+
+  fireEvent.press(screen.getByRole("button", { name: "Undo" }));
+
+  expect(onPress).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText("Moved")).toBeNull();
+});
