@@ -9,6 +9,7 @@ import { useIsWide } from "../../theme";
 import { Button } from "../../ui/Button";
 import { FormFrame } from "../../ui/FormFrame";
 import { showToast } from "../../ui/Toast";
+import { DeleteButton, type Deletion } from "./DeleteButton";
 import { FormError } from "./FormError";
 import { EnterActionContext } from "./FormField";
 import { StaleEditNotice } from "./StaleEditNotice";
@@ -24,6 +25,8 @@ interface FormScreenProps<Input extends FieldValues, Output, Result> extends Pro
   /** The toast after a save. */
   savedMessage?: string;
   actions?: ReactNode;
+  /** Adds a delete button. Its `onDeleted` replaces going back. */
+  deletion?: Deletion & { onDeleted?: () => void };
   width?: number;
   /** The edited record as it is now on the server, including its `updatedAt`. */
   latestValues?: NoInfer<Input>;
@@ -40,6 +43,8 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
   latestValues,
   onSubmit,
   onSaved,
+  actions,
+  deletion,
   children,
   ...frameProps
 }: FormScreenProps<Input, Output, Result>): ReactElement {
@@ -74,6 +79,12 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
     }
   }
 
+  function leaveAfterDeletion(): void {
+    discardPrompt.allowLeaving();
+    if (deletion?.onDeleted) deletion.onDeleted();
+    else navigation.goBack();
+  }
+
   const { submit, isSubmitting, error } = useFormSubmit(form, save);
   // A field with an error may be scrolled out of view.
   const fieldErrorSummary = Object.keys(errors).length > 0 ? t("form.checkFields") : undefined;
@@ -82,6 +93,12 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
     <FormFrame
       {...frameProps}
       onClose={() => navigation.goBack()}
+      actions={
+        <>
+          {actions}
+          {deletion && <DeleteButton {...deletion} onDeleted={leaveAfterDeletion} />}
+        </>
+      }
       footer={
         <>
           {refusedChanges && latestValues && (
