@@ -6,9 +6,9 @@ def get_vessel(tenant):
 
 
 ROWS = [
-    Row("GET /vessels", 200),
+    Row("GET /vessels", 200, 200, 200),
     Row("POST /vessels", 201, data=lambda tenant: {"name": "Test Barge", "minCrew": 3}),
-    Row("GET /vessels/{id}", 200, target=get_vessel),
+    Row("GET /vessels/{id}", 200, 404, 404, target=get_vessel),
     Row("PATCH /vessels/{id}", 200, target=get_vessel, data=lambda tenant: {"minCrew": 4}),
     Row("DELETE /vessels/{id}", 204, target=get_vessel),
 ]
