@@ -12,6 +12,7 @@ import {
   REDIS_URL,
 } from "./environment";
 import {
+  defineApiProcess,
   definePythonProcess,
   defineWorkerProcess,
   runManagementCommand,
@@ -52,8 +53,8 @@ const beatSchedulePath = path.join(DATA_DIRECTORY, "beat-schedule");
 
 runProcesses([
   definePythonProcess("mail", `-m dev.mail_server --smtp-port ${smtpPort}`, serverEnvironment),
-  // With the daphne app installed, runserver is daphne plus reloading on code changes.
-  definePythonProcess("api", `manage.py runserver 0.0.0.0:${apiPort}`, serverEnvironment),
+  // Every interface, so that a phone on the same network can connect.
+  defineApiProcess("0.0.0.0", apiPort, serverEnvironment),
   defineWorkerProcess("default", serverEnvironment),
   defineWorkerProcess("compute", serverEnvironment),
   definePythonProcess(

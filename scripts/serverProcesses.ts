@@ -30,6 +30,18 @@ export function definePythonProcess(
   };
 }
 
+export function defineApiProcess(
+  host: string,
+  port: number,
+  environment: Environment,
+): ConcurrentlyCommandInput {
+  return definePythonProcess(
+    "api",
+    `-m daphne --verbosity 0 --bind ${host} --port ${port} config.asgi:application`,
+    environment,
+  );
+}
+
 /** Each queue has its own worker, so a slow ticket read never delays a notification. */
 export function defineWorkerProcess(
   queue: "default" | "compute",
@@ -46,7 +58,6 @@ export function defineWorkerProcess(
 export function runProcesses(processes: ConcurrentlyCommandInput[]): void {
   const { result } = concurrently(processes, {
     killOthersOn: ["success", "failure"],
-    killTimeout: 10_000,
     prefixColors: ["auto"],
     successCondition: "first",
   });

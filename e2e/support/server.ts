@@ -2,16 +2,13 @@
 import { rmSync } from "node:fs";
 
 import {
+  defineApiProcess,
   definePythonProcess,
   defineWorkerProcess,
   runManagementCommand,
   runProcesses,
 } from "../../scripts/serverProcesses";
 import { API_PORT, INBOX_PORT, SERVER_ENVIRONMENT, SMTP_PORT } from "./environment";
-
-function getDaphneArguments(port: number): string {
-  return `-m daphne --verbosity 0 --port ${port} config.asgi:application`;
-}
 
 rmSync(SERVER_ENVIRONMENT.MEDIA_ROOT, { recursive: true, force: true });
 runManagementCommand(["prepare_services", "--recreate-database"], SERVER_ENVIRONMENT);
@@ -23,7 +20,7 @@ runProcesses([
     `-m dev.mail_server --smtp-port ${SMTP_PORT} --inbox-port ${INBOX_PORT}`,
     SERVER_ENVIRONMENT,
   ),
-  definePythonProcess("api", getDaphneArguments(API_PORT), SERVER_ENVIRONMENT),
+  defineApiProcess("127.0.0.1", API_PORT, SERVER_ENVIRONMENT),
   defineWorkerProcess("default", SERVER_ENVIRONMENT),
   defineWorkerProcess("compute", SERVER_ENVIRONMENT),
 ]);
