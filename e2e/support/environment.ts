@@ -3,6 +3,8 @@ import path from "node:path";
 
 import { DATA_DIRECTORY, DATABASE_URL, getPort, REDIS_URL } from "../../scripts/environment";
 
+export const SAVES_SCREENSHOTS = Boolean(process.env.SAVE_SCREENSHOTS);
+
 export const API_PORT = getPort(8010);
 export const FAILING_READER_API_PORT = getPort(8011);
 export const SMTP_PORT = getPort(1035);

@@ -5,8 +5,12 @@ import AxeBuilder from "@axe-core/playwright";
 import { expect, type Page, test } from "@playwright/test";
 
 import { DATA_DIRECTORY } from "../../scripts/environment";
+import { PHONE } from "./browser";
+import { SAVES_SCREENSHOTS } from "./environment";
+import { previewInGerman } from "./germanPreview";
 
 const ANIMATION_MILLISECONDS = 400;
+const SMALL_PHONE_VIEWPORT = { width: 360, height: 780 };
 const BLOCKING_IMPACTS = ["serious", "critical"];
 
 async function listBlockingViolations(page: Page): Promise<string[]> {
@@ -17,20 +21,30 @@ async function listBlockingViolations(page: Page): Promise<string[]> {
 }
 
 async function saveScreenshot(page: Page, name: string, variant: string): Promise<void> {
-  if (process.env.SAVE_SCREENSHOTS) {
-    const device = test.info().project.name.replace("screens-", "");
-    await page.screenshot({
-      path: path.join(DATA_DIRECTORY, "screenshots", `${device}-${variant}`, `${name}.png`),
-    });
-  }
+  const device = test.info().project.name.replace("screens-", "");
+  await page.screenshot({
+    path: path.join(DATA_DIRECTORY, "screenshots", `${device}-${variant}`, `${name}.png`),
+  });
 }
 
-/** Captures the page as it is now, in the light and the dark theme. */
+async function saveGermanScreenshot(page: Page, name: string): Promise<void> {
+  await previewInGerman(page, async () => {
+    await page.setViewportSize(SMALL_PHONE_VIEWPORT);
+    await page.waitForTimeout(ANIMATION_MILLISECONDS);
+    await saveScreenshot(page, name, "german");
+    await page.setViewportSize(PHONE.viewport);
+  });
+}
+
+/** Captures the page as it is now: light, dark and, on a phone, 360 wide in German. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   for (const colorScheme of ["dark", "light"] as const) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(ANIMATION_MILLISECONDS);
-    await saveScreenshot(page, name, colorScheme);
+    if (SAVES_SCREENSHOTS) await saveScreenshot(page, name, colorScheme);
     expect.soft(await listBlockingViolations(page), `${name}, ${colorScheme}`).toEqual([]);
+  }
+  if (SAVES_SCREENSHOTS && page.viewportSize().width === PHONE.viewport.width) {
+    await saveGermanScreenshot(page, name);
   }
 }

@@ -3,23 +3,19 @@ import { rmSync } from "node:fs";
 
 import {
   defineApiProcess,
-  definePythonProcess,
   defineWorkerProcess,
   runManagementCommand,
   runProcesses,
 } from "../../scripts/serverProcesses";
-import { API_PORT, INBOX_PORT, SERVER_ENVIRONMENT, SMTP_PORT } from "./environment";
+import { API_PORT, SERVER_ENVIRONMENT } from "./environment";
+import { MAIL_PROCESS } from "./mailProcess";
 
 rmSync(SERVER_ENVIRONMENT.MEDIA_ROOT, { recursive: true, force: true });
 runManagementCommand(["prepare_services", "--recreate-database"], SERVER_ENVIRONMENT);
 runManagementCommand(["seed_demo"], SERVER_ENVIRONMENT);
 
 runProcesses([
-  definePythonProcess(
-    "mail",
-    `-m dev.mail_server --smtp-port ${SMTP_PORT} --inbox-port ${INBOX_PORT}`,
-    SERVER_ENVIRONMENT,
-  ),
+  MAIL_PROCESS,
   defineApiProcess("127.0.0.1", API_PORT, SERVER_ENVIRONMENT),
   defineWorkerProcess("default", SERVER_ENVIRONMENT),
   defineWorkerProcess("compute", SERVER_ENVIRONMENT),
