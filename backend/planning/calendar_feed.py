@@ -61,5 +61,5 @@ def _build_assignment_events(user: User, since: datetime) -> list[Event]:
 def _format_summary(assignment: Assignment) -> str:
     values = {"vessel": assignment.vessel.name}
     if assignment.role_on_board == RoleOnBoard.CAPTAIN:
-        return gettext("Captain on %(vessel)s") % values
-    return gettext("On board %(vessel)s") % values
+        return gettext("Captain: %(vessel)s") % values
+    return gettext("On board: %(vessel)s") % values

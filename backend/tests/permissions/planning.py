@@ -61,8 +61,9 @@ def build_rotation_data(tenant):
 
 
 def build_move_data(tenant):
-    assignment = create_assignment(tenant)
-    return {"leaverIds": [assignment.id], "joinerIds": [], "time": assignment.end}
+    leaver = create_assignment(tenant)
+    joiner = AssignmentFactory(company=tenant.company, vessel=tenant.vessel, start=leaver.end)
+    return {"leaverIds": [leaver.id], "joinerIds": [joiner.id], "time": leaver.end}
 
 
 def build_user_data(tenant):

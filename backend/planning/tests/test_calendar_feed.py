@@ -1,0 +1,56 @@
+from urllib.parse import urlsplit
+
+import pytest
+from icalendar import Calendar
+
+from planning.tests.support import assign, on_first_of_may, to_time
+
+pytestmark = on_first_of_may
+
+
+@pytest.fixture
+def feed_path(crew_client):
+    return urlsplit(crew_client.post("/api/calendar-feed").json()["url"]).path
+
+
+def test_feed_is_off_by_default(crew_client):
+    assert crew_client.get("/api/calendar-feed").json() == {"url": None}
+
+
+def test_feed_lists_own_assignments_in_the_users_language(
+    anonymous_client, feed_path, vessel, crew
+):
+    crew.language = "de"
+    crew.save()
+    note = "Bring boots;\nEND:VEVENT"
+    assign(vessel, crew, 1, 10, note=note)
+    assign(vessel, "crew", 1, 10)
+
+    [event] = Calendar.from_ical(anonymous_client.get(feed_path).content).events
+
+    assert (event.start, event.end) == (to_time(1), to_time(10))
+    assert (event["summary"], event["description"]) == (f"An Bord: {vessel.name}", note)
+
+
+@pytest.mark.parametrize("method", ["post", "delete"])
+def test_reset_or_disabled_url_stops_working(anonymous_client, crew_client, feed_path, method):
+    getattr(crew_client, method)("/api/calendar-feed")
+
+    assert anonymous_client.get(feed_path).status_code == 404
+
+
+def test_feed_stops_at_deactivation(anonymous_client, office_client, feed_path, crew):
+    office_client.patch(f"/api/users/{crew.id}", {"active": False})
+
+    assert anonymous_client.get(feed_path).status_code == 404
+
+
+def test_feed_stops_when_the_subscription_lapses(anonymous_client, feed_path, company):
+    company.subscription_active = False
+    company.save()
+
+    assert anonymous_client.get(feed_path).status_code == 404
+
+
+def test_mistyped_url_is_not_found(anonymous_client, feed_path):
+    assert anonymous_client.get(feed_path.replace(".ics", "x.ics")).status_code == 404
