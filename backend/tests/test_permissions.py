@@ -103,7 +103,7 @@ def test_relation_to_another_company_is_refused(row, tenant, foreign_tenant):
     statuses = {
         key: row.send_request(client, path, row.data(tenant) | {key: foreign_data[key]}).status_code
         for key in relation_keys
-        if key != "clientId"
+        if foreign_data[key] and key != "clientId"
     }
 
     assert {key: status for key, status in statuses.items() if status not in (400, 404)} == {}

@@ -87,7 +87,7 @@ class Deployment:
         return self._start_service(service)
 
     def run_command(self, *arguments: str, **environment: str) -> str:
-        """Run `manage.py`, with `environment` overriding the deployment's, and return its output."""
+        """Run `manage.py` with the overrides in `environment`, and return its output."""
         result = subprocess.run(
             [sys.executable, "manage.py", *arguments],
             cwd=self._source_directory,

@@ -23,7 +23,7 @@ def find_postgres_program(name: str) -> Path:
     )
     if initdb_path is None:
         raise FileNotFoundError(
-            "PostgreSQL's initdb is neither on PATH nor in /usr/lib/postgresql."
+            "initdb is neither on PATH nor in /usr/lib/postgresql."
         )
     return Path(initdb_path).resolve().with_name(name)
 
