@@ -3592,11 +3592,16 @@ components:
             type: string
             maxLength: 500
           maxItems: 20
+        hasAssignments:
+          type: boolean
+          description: Whether the user has a current or future assignment.
+          readOnly: true
       required:
       - active
       - company
       - companyId
       - email
+      - hasAssignments
       - id
       - language
       - name

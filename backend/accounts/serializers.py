@@ -1,5 +1,6 @@
 from typing import Any
 
+from django.utils import timezone
 from rest_framework import serializers
 
 from accounts.models import Company, DeviceToken, User
@@ -61,6 +62,7 @@ class ProfileSerializer(serializers.ModelSerializer[User]):
     company_id = serializers.UUIDField(read_only=True)
     company = CompanySerializer(read_only=True)
     email = serializers.EmailField(read_only=True)
+    has_assignments = serializers.SerializerMethodField()
     push_tokens = serializers.ListField(
         child=serializers.CharField(max_length=500), max_length=MAX_PUSH_TOKENS, required=False
     )
@@ -79,9 +81,14 @@ class ProfileSerializer(serializers.ModelSerializer[User]):
             "phone",
             "notifications_enabled",
             "push_tokens",
+            "has_assignments",
         ]
         read_only_fields = ["name", "role", "active"]
         validators: list[Any] = []
+
+    def get_has_assignments(self, user: User) -> bool:
+        """Whether the user has a current or future assignment."""
+        return user.assignments.filter(end__gt=timezone.now()).exists()
 
 
 class RequestCodeSerializer(serializers.Serializer[None]):

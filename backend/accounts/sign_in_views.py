@@ -12,6 +12,7 @@ from accounts.serializers import RequestCodeSerializer, SessionSerializer, Verif
 from accounts.services import sign_out_device
 from accounts.sign_in import request_code, verify_code
 from core.roles import ALL_ROLES
+from core.tenancy import company_scope
 from core.views import CompanyView, PublicView
 
 
@@ -33,7 +34,8 @@ class VerifyCodeView(PublicView):
         serializer.is_valid(raise_exception=True)
         _enforce_rate_limits(request, "verify", serializer.validated_data["email"])
         user, token = verify_code(**serializer.validated_data)
-        return Response(SessionSerializer({"token": token, "user": user}).data)
+        with company_scope(user.company_id):
+            return Response(SessionSerializer({"token": token, "user": user}).data)
 
 
 class SignOutView(CompanyView):

@@ -19,6 +19,7 @@ export function buildUser(overrides: Partial<CurrentUser> = {}): CurrentUser {
     language: "en",
     phone: "",
     notificationsEnabled: true,
+    hasAssignments: false,
     pushTokens: [],
     ...overrides,
   };

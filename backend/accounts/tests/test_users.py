@@ -1,9 +1,12 @@
+from datetime import timedelta
 from functools import partial
 
 import pytest
+from django.utils import timezone
 
 from accounts.models import User
 from accounts.tests.factories import UserFactory
+from planning.tests.factories import AssignmentFactory
 from tests.support import count_queries, create_client, get_errors, run_concurrently
 
 NEW_USER = {"name": "Jan Smit", "email": "jan@example.nl", "role": "crew"}
@@ -180,6 +183,13 @@ def test_user_edits_own_preferences_but_not_own_role(crew_client):
 
     assert profile | preferences == profile
     assert profile["role"] == "crew"
+
+
+@pytest.mark.parametrize(("start_in_days", "expected"), [(-30, False), (-1, True), (30, True)])
+def test_profile_tells_whether_the_user_sails(office, office_client, start_in_days, expected):
+    AssignmentFactory(user=office, start=timezone.now() + timedelta(days=start_in_days))
+
+    assert office_client.get("/api/me").json()["hasAssignments"] is expected
 
 
 def test_office_edits_the_company_but_not_its_subscription(office_client):
