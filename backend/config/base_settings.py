@@ -19,6 +19,7 @@ INSTALLED_APPS = [
     "notifications",
     "fleet",
     "planning",
+    "expenses",
     "bunker",
     "tasks",
     "tickets",
@@ -109,6 +110,8 @@ SPECTACULAR_SETTINGS = {
     "ENUM_NAME_OVERRIDES": {
         "RoleEnum": "core.roles.Role",
         "RankEnum": "accounts.models.Rank",
+        "ExpenseStatusEnum": "expenses.models.ExpenseStatus",
+        "ExpenseCategoryEnum": "expenses.models.ExpenseCategory",
         "NotificationTypeEnum": "notifications.messages.NotificationType",
         "NotificationTargetEnum": "notifications.messages.NotificationTarget",
         "RoleOnBoardEnum": "planning.models.RoleOnBoard",
