@@ -1009,6 +1009,380 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /api/expenses:
+    get:
+      operationId: expenses_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - approved
+          - paid
+          - rejected
+          - submitted
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: vesselId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - expenses
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedExpenseList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: expenses_create
+      tags:
+      - expenses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ExpenseRequest'
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ExpenseRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Expense'
+          description: ''
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Expense'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/expenses/{id}:
+    get:
+      operationId: expenses_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - expenses
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Expense'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: expenses_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - expenses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedReimbursementRequest'
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/PatchedReimbursementRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Expense'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: expenses_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - expenses
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/expenses/{id}/approve:
+    post:
+      operationId: expenses_approve_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - expenses
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Expense'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/expenses/{id}/mark-paid:
+    post:
+      operationId: expenses_mark_paid_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - expenses
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Expense'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/expenses/{id}/receipt:
+    get:
+      operationId: expenses_receipt_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      - in: query
+        name: variant
+        schema:
+          enum:
+          - original
+          - preview
+          - thumbnail
+          type: string
+          default: original
+          minLength: 1
+      tags:
+      - expenses
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+            image/png:
+              schema:
+                type: string
+                format: binary
+            image/heic:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/expenses/{id}/reject:
+    post:
+      operationId: expenses_reject_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - expenses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RejectionRequest'
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/RejectionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Expense'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/expenses/batch-approve:
+    post:
+      operationId: expenses_batch_approve_create
+      tags:
+      - expenses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ExpenseBatchRequest'
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ExpenseBatchRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/expenses/batch-mark-paid:
+    post:
+      operationId: expenses_batch_mark_paid_create
+      tags:
+      - expenses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ExpenseBatchRequest'
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ExpenseBatchRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/expenses/batch-reject:
+    post:
+      operationId: expenses_batch_reject_create
+      tags:
+      - expenses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BatchRejectionRequest'
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/BatchRejectionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/expenses/summary:
+    get:
+      operationId: expenses_summary_retrieve
+      description: Counts and totals by status. Paid and rejected claims count for
+        30 days.
+      parameters:
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - approved
+          - paid
+          - rejected
+          - submitted
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: vesselId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - expenses
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExpenseSummary'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /api/health:
     get:
       operationId: health_retrieve
@@ -2287,6 +2661,23 @@ components:
             $ref: '#/components/schemas/Availability'
       required:
       - results
+    BatchRejectionRequest:
+      type: object
+      properties:
+        ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+          minItems: 1
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - ids
+      - reason
     Board:
       type: object
       properties:
@@ -2870,6 +3261,17 @@ components:
       - travelsByAir
       - userId
       - userName
+    CurrencyTotal:
+      type: object
+      properties:
+        currency:
+          type: string
+        amount:
+          type: string
+          format: decimal
+      required:
+      - amount
+      - currency
     Dashboard:
       type: object
       properties:
@@ -2890,6 +3292,8 @@ components:
           type: integer
         absenceRequestCount:
           type: integer
+        pendingExpenseCount:
+          type: integer
         vessels:
           type: array
           items:
@@ -2900,6 +3304,7 @@ components:
       - dayCount
       - hasAssignments
       - onBoardCount
+      - pendingExpenseCount
       - peopleCount
       - today
       - vessels
@@ -2924,6 +3329,8 @@ components:
           type: string
           format: date-time
           nullable: true
+        pendingExpenseCount:
+          type: integer
         coverage:
           type: array
           items:
@@ -2937,6 +3344,7 @@ components:
       - minCaptains
       - minCrew
       - name
+      - pendingExpenseCount
     Device:
       type: object
       properties:
@@ -2963,6 +3371,219 @@ components:
       - id
       - isCurrent
       - lastUsedAt
+    Expense:
+      type: object
+      description: |-
+        Base of a resource's serializer. List `*RECORD_FIELDS` in `Meta.fields`.
+
+        The viewset consumes `client_id` and `updated_at`; neither reaches `create` or `update`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        companyId:
+          type: string
+          format: uuid
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+        userId:
+          type: string
+          format: uuid
+          readOnly: true
+        userName:
+          type: string
+          readOnly: true
+        vesselId:
+          type: string
+          format: uuid
+          nullable: true
+        vesselName:
+          type: string
+          readOnly: true
+          nullable: true
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,6}(?:\.\d{0,2})?$
+        currency:
+          type: string
+          pattern: ^[A-Za-z]{3}$
+        reimbursedEur:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,6}(?:\.\d{0,2})?$
+          readOnly: true
+          nullable: true
+        spentOn:
+          type: string
+          format: date
+        category:
+          $ref: '#/components/schemas/ExpenseCategoryEnum'
+        note:
+          type: string
+          maxLength: 500
+        receiptUrl:
+          type: string
+          readOnly: true
+        receiptIsPdf:
+          type: boolean
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/ExpenseStatusEnum'
+          readOnly: true
+        rejectReason:
+          type: string
+          readOnly: true
+          nullable: true
+        decidedBy:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        decidedByName:
+          type: string
+          readOnly: true
+          nullable: true
+        decidedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        paidByName:
+          type: string
+          readOnly: true
+          nullable: true
+        paidAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        duplicateId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+          description: A likely duplicate. Only the office gets it.
+      required:
+      - amount
+      - category
+      - companyId
+      - createdAt
+      - currency
+      - decidedAt
+      - decidedBy
+      - decidedByName
+      - duplicateId
+      - id
+      - note
+      - paidAt
+      - paidByName
+      - receiptIsPdf
+      - receiptUrl
+      - reimbursedEur
+      - rejectReason
+      - spentOn
+      - status
+      - updatedAt
+      - userId
+      - userName
+      - vesselId
+      - vesselName
+    ExpenseBatchRequest:
+      type: object
+      properties:
+        ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+          minItems: 1
+      required:
+      - ids
+    ExpenseCategoryEnum:
+      enum:
+      - travel
+      - food
+      - supplies
+      - other
+      type: string
+    ExpenseRequest:
+      type: object
+      description: |-
+        Base of a resource's serializer. List `*RECORD_FIELDS` in `Meta.fields`.
+
+        The viewset consumes `client_id` and `updated_at`; neither reaches `create` or `update`.
+      properties:
+        clientId:
+          type: string
+          writeOnly: true
+          minLength: 1
+          maxLength: 100
+        updatedAt:
+          type: string
+          format: date-time
+        vesselId:
+          type: string
+          format: uuid
+          nullable: true
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,6}(?:\.\d{0,2})?$
+        currency:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z]{3}$
+        spentOn:
+          type: string
+          format: date
+        category:
+          $ref: '#/components/schemas/ExpenseCategoryEnum'
+        note:
+          type: string
+          maxLength: 500
+        receipt:
+          type: string
+          format: binary
+          writeOnly: true
+      required:
+      - amount
+      - category
+      - currency
+      - receipt
+      - spentOn
+    ExpenseStatusEnum:
+      enum:
+      - submitted
+      - approved
+      - rejected
+      - paid
+      type: string
+    ExpenseSummary:
+      type: object
+      properties:
+        submitted:
+          $ref: '#/components/schemas/StatusSummary'
+        approved:
+          $ref: '#/components/schemas/StatusSummary'
+        paid:
+          $ref: '#/components/schemas/StatusSummary'
+        rejected:
+          $ref: '#/components/schemas/StatusSummary'
+      required:
+      - approved
+      - paid
+      - rejected
+      - submitted
     FieldChange:
       type: object
       properties:
@@ -3236,6 +3857,19 @@ components:
         next:
           type: string
           nullable: true
+    PaginatedExpenseList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Expense'
+        next:
+          type: string
+          nullable: true
     PaginatedNotificationList:
       type: object
       required:
@@ -3451,6 +4085,21 @@ components:
             minLength: 1
             maxLength: 500
           maxItems: 20
+    PatchedReimbursementRequest:
+      type: object
+      description: |-
+        Base of a resource's serializer. List `*RECORD_FIELDS` in `Meta.fields`.
+
+        The viewset consumes `client_id` and `updated_at`; neither reaches `create` or `update`.
+      properties:
+        reimbursedEur:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,6}(?:\.\d{0,2})?$
+          nullable: true
+        updatedAt:
+          type: string
+          format: date-time
     PatchedUserRequest:
       type: object
       description: |-
@@ -3662,6 +4311,15 @@ components:
       - sailed_here
       - new_to_vessel
       type: string
+    RejectionRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - reason
     RequestCodeRequest:
       type: object
       properties:
@@ -3840,6 +4498,18 @@ components:
             $ref: '#/components/schemas/Shipmate'
       required:
       - results
+    StatusSummary:
+      type: object
+      properties:
+        count:
+          type: integer
+        totals:
+          type: array
+          items:
+            $ref: '#/components/schemas/CurrencyTotal'
+      required:
+      - count
+      - totals
     UnreadCount:
       type: object
       properties:

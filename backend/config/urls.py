@@ -7,6 +7,7 @@ api_patterns: list[URLResolver] = [
     path("", include("accounts.urls")),
     path("", include("notifications.urls")),
     path("", include("fleet.urls")),
+    path("", include("expenses.urls")),
     path("", include("privacy.urls")),
     path("", include("planning.urls")),
     path("", include("dashboard.urls")),

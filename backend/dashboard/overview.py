@@ -5,6 +5,7 @@ from typing import TypedDict
 
 from accounts.models import Company
 from core.roles import Role
+from expenses.queries import count_submitted_by_vessel
 from planning.models import Absence, AbsenceStatus, Assignment
 from planning.reads.plan import Plan, get_coverage_window
 from planning.reads.rows import VesselRow
@@ -24,6 +25,7 @@ class DashboardVesselPayload(TypedDict):
     crew_count: int
     captain_name: str | None
     last_bunker_at: datetime | None
+    pending_expense_count: int
     coverage: list[CoverageRange]
 
 
@@ -37,12 +39,15 @@ class DashboardPayload(TypedDict):
     crew_change_count: int
     vessels_needing_crew_count: int
     absence_request_count: int
+    # Submitted claims, also those without a vessel.
+    pending_expense_count: int
     vessels: list[DashboardVesselPayload]
 
 
 def read_dashboard(company: Company) -> DashboardPayload:
     plan = Plan(get_coverage_window(company))
-    vessels = [_describe_vessel(plan, vessel) for vessel in plan.vessels]
+    expense_counts = count_submitted_by_vessel()
+    vessels = [_describe_vessel(plan, vessel, expense_counts[vessel.id]) for vessel in plan.vessels]
     return {
         "today": plan.today,
         "day_count": plan.window.day_count,
@@ -57,11 +62,14 @@ def read_dashboard(company: Company) -> DashboardPayload:
         "absence_request_count": Absence.objects.filter(
             end_date__gte=plan.today, status=AbsenceStatus.REQUESTED
         ).count(),
+        "pending_expense_count": expense_counts.total(),
         "vessels": vessels,
     }
 
 
-def _describe_vessel(plan: Plan, vessel: VesselRow) -> DashboardVesselPayload:
+def _describe_vessel(
+    plan: Plan, vessel: VesselRow, pending_expense_count: int
+) -> DashboardVesselPayload:
     on_board = [
         item for item in plan.crewings[vessel.id].presences if item.start <= plan.now < item.end
     ]
@@ -74,6 +82,7 @@ def _describe_vessel(plan: Plan, vessel: VesselRow) -> DashboardVesselPayload:
         "crew_count": len(on_board),
         "captain_name": next(captain_names, None),
         "last_bunker_at": vessel.last_bunker_at,
+        "pending_expense_count": pending_expense_count,
         "coverage": list_coverage_ranges(plan.coverages[vessel.id], plan.window),
     }
 

@@ -1,5 +1,6 @@
 """Reads for the inbox. None of them scans the history of closed claims."""
 
+from collections import Counter
 from datetime import timedelta
 from typing import Any
 
@@ -39,6 +40,12 @@ def annotate_duplicates(expenses: QuerySet[Expense]) -> QuerySet[Expense]:
         .order_by("created_at")
     )
     return expenses.annotate(duplicate_id=Subquery(duplicates.values("id")[:1]))
+
+
+def count_submitted_by_vessel() -> Counter[str]:
+    """The keys are vessel ids as text, and "None" for the claims without a vessel."""
+    rows = Expense.objects.filter(status=ExpenseStatus.SUBMITTED).values_list("vessel_id")
+    return Counter({str(vessel_id): count for vessel_id, count in rows.annotate(Count("id"))})
 
 
 def summarize_expenses(expenses: QuerySet[Expense]) -> dict[str, dict[str, Any]]:

@@ -5,4 +5,5 @@ SEEDERS = [
     "dev.demo.people.seed_people",
     "dev.demo.vessels.seed_vessels",
     "dev.demo.planning.seed_planning",
+    "dev.demo.expenses.seed_expenses",
 ]

@@ -22,9 +22,7 @@ def find_postgres_program(name: str) -> Path:
         Path("/usr/lib/postgresql").glob("*/bin/initdb"), default=None
     )
     if initdb_path is None:
-        raise FileNotFoundError(
-            "initdb is neither on PATH nor in /usr/lib/postgresql."
-        )
+        raise FileNotFoundError("initdb is neither on PATH nor in /usr/lib/postgresql.")
     return Path(initdb_path).resolve().with_name(name)
 
 
