@@ -12,12 +12,12 @@ import { DAYS_PER_WEEK } from "./timeScale";
 /** Labels every day, or every week when the days are narrow. Bars state their own dates. */
 export function TimelineAxis(): ReactElement {
   const styles = useStyles();
-  const { scale, dayWidth, titleWidth } = useTimeline();
+  const { scale, dayWidth, startInset } = useTimeline();
   const labelsEveryDay = dayWidth >= timelineSizes.minLabelledDayWidth;
   const daysPerLabel = labelsEveryDay ? 1 : DAYS_PER_WEEK;
   const Label = labelsEveryDay ? DayLabel : WeekLabel;
   return (
-    <View aria-hidden style={[styles.axis, { paddingLeft: titleWidth }]}>
+    <View aria-hidden style={[styles.axis, { paddingLeft: startInset }]}>
       {scale.dates
         .filter((_, index) => index % daysPerLabel === 0)
         .map((date) => (

@@ -43,7 +43,7 @@ interface TimelineBarProps extends PropsWithChildren {
 /** A button in its lane, from the hour `bar` starts to the hour it ends. */
 export function TimelineBar({ bar, isRaised, children }: TimelineBarProps): ReactElement | null {
   const styles = useStyles();
-  const { scale, dayWidth, titleWidth } = useTimeline();
+  const { scale, dayWidth, startInset } = useTimeline();
   const span = getDaySpan(scale, bar);
   if (!span) return null;
 
@@ -57,7 +57,7 @@ export function TimelineBar({ bar, isRaised, children }: TimelineBarProps): Reac
         <View style={[styles.shape, styles[bar.variant]]}>
           {isLabelled ? (
             <PinnedView
-              left={titleWidth + left}
+              left={startInset + left}
               maxTranslation={width - timelineSizes.pinnedLabelWidth}
               style={styles.label}
             >

@@ -10,7 +10,7 @@ const WEEKEND_DAYS = [0, 6];
 /** Shades the weekends behind the siblings that follow it. */
 export function TimelineGrid(): ReactElement {
   const styles = useStyles();
-  const { scale, dayWidth, titleWidth } = useTimeline();
+  const { scale, dayWidth, startInset } = useTimeline();
   const weekendIndexes = useMemo(
     () =>
       scale.dates.flatMap((date, index) =>
@@ -23,7 +23,7 @@ export function TimelineGrid(): ReactElement {
       {weekendIndexes.map((index) => (
         <View
           key={index}
-          style={[styles.weekend, { left: titleWidth + index * dayWidth, width: dayWidth }]}
+          style={[styles.weekend, { left: startInset + index * dayWidth, width: dayWidth }]}
         />
       ))}
     </View>

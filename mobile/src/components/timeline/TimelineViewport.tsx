@@ -21,7 +21,7 @@ interface Timeline {
   scale: TimeScale;
   dayWidth: number;
   laneHeight: number;
-  titleWidth: number;
+  startInset: number;
   scrollOffset: SharedValue<number>;
 }
 
@@ -36,8 +36,9 @@ export function useTimeline(): Timeline {
 interface TimelineViewportProps extends PropsWithChildren {
   startDate: string;
   dayCount: number;
-  /** The width of a column of row titles before the first day. */
-  titleWidth?: number;
+  /** The width before the first day, for padding or a column of row titles. */
+  startInset?: number;
+  endInset?: number;
   /** Fills the parent's height, for content that scrolls vertically. */
   grow?: boolean;
 }
@@ -46,7 +47,8 @@ interface TimelineViewportProps extends PropsWithChildren {
 export function TimelineViewport({
   startDate,
   dayCount,
-  titleWidth = 0,
+  startInset = 0,
+  endInset = 0,
   grow,
   children,
 }: TimelineViewportProps): ReactElement {
@@ -59,16 +61,17 @@ export function TimelineViewport({
   });
 
   const scale = useMemo(() => createTimeScale(startDate, dayCount), [startDate, dayCount]);
-  const dayWidth = Math.max(minDayWidth * fontScale, (viewportWidth - titleWidth) / dayCount);
+  const insetWidth = startInset + endInset;
+  const dayWidth = Math.max(minDayWidth * fontScale, (viewportWidth - insetWidth) / dayCount);
   const timeline = useMemo(
     () => ({
       scale,
       dayWidth,
       laneHeight: laneHeight * Math.max(1, fontScale),
-      titleWidth,
+      startInset,
       scrollOffset,
     }),
-    [scale, dayWidth, laneHeight, fontScale, titleWidth, scrollOffset],
+    [scale, dayWidth, laneHeight, fontScale, startInset, scrollOffset],
   );
 
   return (
@@ -80,7 +83,7 @@ export function TimelineViewport({
       onScroll={handleScroll}
       scrollEventThrottle={1}
     >
-      <View style={[styles.content, { width: titleWidth + dayCount * dayWidth }]}>
+      <View style={[styles.content, { width: insetWidth + dayCount * dayWidth }]}>
         <TimelineContext value={timeline}>{children}</TimelineContext>
       </View>
     </Animated.ScrollView>

@@ -3,7 +3,7 @@ import { sizes } from "../../theme";
 export const timelineSizes = {
   touch: { minDayWidth: 16, laneHeight: sizes.touchTarget },
   pointer: { minDayWidth: 9, laneHeight: 32 },
-  titleWidth: 160,
+  titleWidth: 176,
   /** Narrower days are labelled by the week. */
   minLabelledDayWidth: 24,
   /** Narrower bars show their icon alone. */

@@ -19,6 +19,14 @@ export function toWholeDayPeriod(dates: { startDate: string; endDate: string }):
   };
 }
 
+export function hasStarted(period: Period): boolean {
+  return Date.parse(period.start) <= Date.now();
+}
+
+export function hasEnded(period: Period): boolean {
+  return Date.parse(period.end) <= Date.now();
+}
+
 export function doPeriodsOverlap(first: Period, second: Period): boolean {
   return (
     Date.parse(first.start) < Date.parse(second.end) &&

@@ -3,6 +3,7 @@ import { defineNamespace } from "../defineNamespace";
 export const gaps = defineNamespace({
   en: {
     fill: "Fill",
+    review: "Check",
     fullyCrewed: "Fully crewed for the next {{count}} days",
     showAll: "Show all {{count}} warnings",
     missing: "{{count}} short",
@@ -44,6 +45,7 @@ export const gaps = defineNamespace({
   },
   nl: {
     fill: "Invullen",
+    review: "Bekijken",
     fullyCrewed: "De komende {{count}} dagen volledig bemand",
     showAll: "Toon alle {{count}} waarschuwingen",
     missing: "{{count}} te weinig",
@@ -85,6 +87,7 @@ export const gaps = defineNamespace({
   },
   de: {
     fill: "Besetzen",
+    review: "Prüfen",
     fullyCrewed: "Die nächsten {{count}} Tage sind voll besetzt",
     showAll: "Alle {{count}} Warnungen anzeigen",
     missing: "{{count}} zu wenig",
