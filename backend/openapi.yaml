@@ -572,6 +572,158 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /api/bunker-readings:
+    get:
+      operationId: bunker_readings_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: vesselId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - bunker-readings
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedBunkerReadingList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: bunker_readings_create
+      tags:
+      - bunker-readings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BunkerReadingRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BunkerReading'
+          description: ''
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BunkerReading'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/bunker-readings/{id}:
+    get:
+      operationId: bunker_readings_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - bunker-readings
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BunkerReading'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: bunker_readings_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - bunker-readings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedBunkerReadingRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BunkerReading'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: bunker_readings_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - bunker-readings
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/bunker-status:
+    get:
+      operationId: bunker_status_retrieve
+      description: The latest level and 30-day consumption of each vessel that the
+        user may read.
+      tags:
+      - bunker-status
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FleetBunkerStatus'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /api/calendar-feed:
     get:
       operationId: calendar_feed_retrieve
@@ -1760,6 +1912,333 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /api/tasks:
+    get:
+      operationId: tasks_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: isOverdue
+        schema:
+          type: boolean
+      - in: query
+        name: isUnfinished
+        schema:
+          type: boolean
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - done
+          - in_progress
+          - open
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        description: The assignee.
+      - in: query
+        name: vesselId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - tasks
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTaskList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: tasks_create
+      tags:
+      - tasks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewTaskRequest'
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/NewTaskRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+          description: ''
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/tasks/{id}:
+    get:
+      operationId: tasks_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - tasks
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: tasks_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - tasks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTaskRequest'
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/PatchedTaskRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: tasks_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - tasks
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/tasks/{id}/comments:
+    post:
+      operationId: tasks_comments_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - tasks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TaskEventRequest'
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/TaskEventRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaskEvent'
+          description: ''
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaskEvent'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/tasks/{id}/events:
+    get:
+      operationId: tasks_events_retrieve
+      description: The comments and status changes of a task, oldest first.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - tasks
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaskHistory'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/tasks/{id}/photos:
+    post:
+      operationId: tasks_photos_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - tasks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewTaskPhotosRequest'
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/NewTaskPhotosRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/tasks/{id}/photos/{photo}:
+    get:
+      operationId: tasks_photos_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      - in: path
+        name: photo
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      - in: query
+        name: variant
+        schema:
+          enum:
+          - original
+          - preview
+          - thumbnail
+          type: string
+          default: original
+          minLength: 1
+      tags:
+      - tasks
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+            image/png:
+              schema:
+                type: string
+                format: binary
+            image/heic:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: tasks_photos_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      - in: path
+        name: photo
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - tasks
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /api/users:
     get:
       operationId: users_list
@@ -2114,6 +2593,41 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/vessels/{id}/bunker-summary:
+    get:
+      operationId: vessels_bunker_summary_retrieve
+      description: Readings and consumption, oldest first. The default period is the
+        last 90 days.
+      parameters:
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date-time
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - vessels
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BunkerSummary'
+          description: ''
         default:
           $ref: '#/components/responses/Error'
   /api/vessels/{id}/candidates:
@@ -2809,6 +3323,169 @@ components:
       - minCaptains
       - minCrew
       - name
+    BunkerInterval:
+      type: object
+      properties:
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        litresPerDay:
+          type: number
+          format: double
+          nullable: true
+        isRefuel:
+          type: boolean
+      required:
+      - end
+      - isRefuel
+      - litresPerDay
+      - start
+    BunkerReading:
+      type: object
+      description: |-
+        Base of a resource's serializer. List `*RECORD_FIELDS` in `Meta.fields`.
+
+        The viewset consumes `client_id` and `updated_at`; neither reaches `create` or `update`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        companyId:
+          type: string
+          format: uuid
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+        vesselId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+          readOnly: true
+        levelLitres:
+          type: integer
+          maximum: 2000000
+          minimum: 0
+        counterReading:
+          type: integer
+          maximum: 999999999
+          minimum: 0
+          nullable: true
+        takenAt:
+          type: string
+          format: date-time
+        isBackDated:
+          type: boolean
+          readOnly: true
+      required:
+      - companyId
+      - counterReading
+      - createdAt
+      - id
+      - isBackDated
+      - levelLitres
+      - takenAt
+      - updatedAt
+      - userId
+      - vesselId
+    BunkerReadingRequest:
+      type: object
+      description: |-
+        Base of a resource's serializer. List `*RECORD_FIELDS` in `Meta.fields`.
+
+        The viewset consumes `client_id` and `updated_at`; neither reaches `create` or `update`.
+      properties:
+        clientId:
+          type: string
+          writeOnly: true
+          minLength: 1
+          maxLength: 100
+        updatedAt:
+          type: string
+          format: date-time
+        vesselId:
+          type: string
+          format: uuid
+        levelLitres:
+          type: integer
+          maximum: 2000000
+          minimum: 0
+        counterReading:
+          type: integer
+          maximum: 999999999
+          minimum: 0
+          nullable: true
+        takenAt:
+          type: string
+          format: date-time
+      required:
+      - levelLitres
+      - vesselId
+    BunkerStatus:
+      type: object
+      properties:
+        averageLitresPerDay:
+          type: number
+          format: double
+          nullable: true
+        emptyAt:
+          type: string
+          format: date-time
+          nullable: true
+        vesselId:
+          type: string
+          format: uuid
+        vesselName:
+          type: string
+        levelLitres:
+          type: integer
+          nullable: true
+        lastBunkerAt:
+          type: string
+          format: date-time
+          nullable: true
+        bunkerReminderDays:
+          type: integer
+        isOverdue:
+          type: boolean
+      required:
+      - averageLitresPerDay
+      - bunkerReminderDays
+      - emptyAt
+      - isOverdue
+      - lastBunkerAt
+      - levelLitres
+      - vesselId
+      - vesselName
+    BunkerSummary:
+      type: object
+      properties:
+        averageLitresPerDay:
+          type: number
+          format: double
+          nullable: true
+        readings:
+          type: array
+          items:
+            $ref: '#/components/schemas/SummaryReading'
+        intervals:
+          type: array
+          items:
+            $ref: '#/components/schemas/BunkerInterval'
+      required:
+      - averageLitresPerDay
+      - intervals
+      - readings
     CalendarFeed:
       type: object
       properties:
@@ -3599,6 +4276,15 @@ components:
       - after
       - before
       - field
+    FleetBunkerStatus:
+      type: object
+      properties:
+        vessels:
+          type: array
+          items:
+            $ref: '#/components/schemas/BunkerStatus'
+      required:
+      - vessels
     Gap:
       type: object
       properties:
@@ -3633,6 +4319,66 @@ components:
       - en
       - de
       type: string
+    NewTaskPhotosRequest:
+      type: object
+      properties:
+        clientId:
+          type: string
+          writeOnly: true
+          minLength: 1
+          maxLength: 100
+        photos:
+          type: array
+          items:
+            type: string
+            format: binary
+            writeOnly: true
+      required:
+      - photos
+    NewTaskRequest:
+      type: object
+      description: Reads the annotations of `TaskViewSet.get_queryset`.
+      properties:
+        clientId:
+          type: string
+          writeOnly: true
+          minLength: 1
+          maxLength: 100
+        updatedAt:
+          type: string
+          format: date-time
+        vesselId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        description:
+          type: string
+          maxLength: 4000
+        photos:
+          type: array
+          items:
+            type: string
+            format: binary
+            writeOnly: true
+        deadline:
+          type: string
+          format: date
+          nullable: true
+        assigneeId:
+          type: string
+          format: uuid
+          nullable: true
+        status:
+          $ref: '#/components/schemas/TaskStatusEnum'
+        reportedAt:
+          type: string
+          format: date-time
+      required:
+      - title
+      - vesselId
     Notification:
       type: object
       description: Needs the reader's `language` and `time_zone` in its context.
@@ -3818,6 +4564,19 @@ components:
         next:
           type: string
           nullable: true
+    PaginatedBunkerReadingList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/BunkerReading'
+        next:
+          type: string
+          nullable: true
     PaginatedCertificateList:
       type: object
       required:
@@ -3893,6 +4652,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/OutOfServicePeriod'
+        next:
+          type: string
+          nullable: true
+    PaginatedTaskList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Task'
         next:
           type: string
           nullable: true
@@ -3986,6 +4758,36 @@ components:
         note:
           type: string
           maxLength: 2000
+    PatchedBunkerReadingRequest:
+      type: object
+      description: |-
+        Base of a resource's serializer. List `*RECORD_FIELDS` in `Meta.fields`.
+
+        The viewset consumes `client_id` and `updated_at`; neither reaches `create` or `update`.
+      properties:
+        clientId:
+          type: string
+          writeOnly: true
+          minLength: 1
+          maxLength: 100
+        updatedAt:
+          type: string
+          format: date-time
+        vesselId:
+          type: string
+          format: uuid
+        levelLitres:
+          type: integer
+          maximum: 2000000
+          minimum: 0
+        counterReading:
+          type: integer
+          maximum: 999999999
+          minimum: 0
+          nullable: true
+        takenAt:
+          type: string
+          format: date-time
     PatchedCertificateRequest:
       type: object
       description: |-
@@ -4100,6 +4902,38 @@ components:
         updatedAt:
           type: string
           format: date-time
+    PatchedTaskRequest:
+      type: object
+      description: Reads the annotations of `TaskViewSet.get_queryset`.
+      properties:
+        clientId:
+          type: string
+          writeOnly: true
+          minLength: 1
+          maxLength: 100
+        updatedAt:
+          type: string
+          format: date-time
+        vesselId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        description:
+          type: string
+          maxLength: 4000
+        deadline:
+          type: string
+          format: date
+          nullable: true
+        assigneeId:
+          type: string
+          format: uuid
+          nullable: true
+        status:
+          $ref: '#/components/schemas/TaskStatusEnum'
     PatchedUserRequest:
       type: object
       description: |-
@@ -4510,6 +5344,180 @@ components:
       required:
       - count
       - totals
+    SummaryReading:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        takenAt:
+          type: string
+          format: date-time
+        levelLitres:
+          type: integer
+        counterReading:
+          type: integer
+          nullable: true
+        isBackDated:
+          type: boolean
+        userName:
+          type: string
+      required:
+      - counterReading
+      - id
+      - isBackDated
+      - levelLitres
+      - takenAt
+      - userName
+    Task:
+      type: object
+      description: Reads the annotations of `TaskViewSet.get_queryset`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        companyId:
+          type: string
+          format: uuid
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+        vesselId:
+          type: string
+          format: uuid
+        vesselName:
+          type: string
+          readOnly: true
+        title:
+          type: string
+          maxLength: 120
+        description:
+          type: string
+          maxLength: 4000
+        photos:
+          type: array
+          items:
+            type: string
+          readOnly: true
+          description: The path of each photo.
+        deadline:
+          type: string
+          format: date
+          nullable: true
+        assigneeId:
+          type: string
+          format: uuid
+          nullable: true
+        assigneeName:
+          type: string
+          readOnly: true
+          nullable: true
+        status:
+          $ref: '#/components/schemas/TaskStatusEnum'
+        isOverdue:
+          type: boolean
+          readOnly: true
+        createdBy:
+          type: string
+          format: uuid
+          readOnly: true
+        createdByName:
+          type: string
+          readOnly: true
+        reportedAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - assigneeId
+      - assigneeName
+      - companyId
+      - createdAt
+      - createdBy
+      - createdByName
+      - deadline
+      - description
+      - id
+      - isOverdue
+      - photos
+      - reportedAt
+      - status
+      - title
+      - updatedAt
+      - vesselId
+      - vesselName
+    TaskEvent:
+      type: object
+      description: |-
+        Base of a resource's serializer. List `*RECORD_FIELDS` in `Meta.fields`.
+
+        The viewset consumes `client_id` and `updated_at`; neither reaches `create` or `update`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        userName:
+          type: string
+          readOnly: true
+        text:
+          type: string
+          maxLength: 2000
+        status:
+          readOnly: true
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/TaskStatusEnum'
+          - $ref: '#/components/schemas/NullEnum'
+      required:
+      - createdAt
+      - id
+      - status
+      - text
+      - userName
+    TaskEventRequest:
+      type: object
+      description: |-
+        Base of a resource's serializer. List `*RECORD_FIELDS` in `Meta.fields`.
+
+        The viewset consumes `client_id` and `updated_at`; neither reaches `create` or `update`.
+      properties:
+        clientId:
+          type: string
+          writeOnly: true
+          minLength: 1
+          maxLength: 100
+        text:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - text
+    TaskHistory:
+      type: object
+      properties:
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/TaskEvent'
+      required:
+      - events
+    TaskStatusEnum:
+      enum:
+      - open
+      - in_progress
+      - done
+      type: string
     UnreadCount:
       type: object
       properties:

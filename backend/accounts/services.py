@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping
 from typing import Any
+from uuid import UUID
 
 from django.utils import timezone
 
@@ -11,6 +12,10 @@ from core.errors import ConflictError
 from core.job_queue import enqueue_after_commit
 from core.live import Audience, close_sockets
 from core.roles import Role
+
+
+def list_office_user_ids() -> list[UUID]:
+    return list(User.objects.filter(role=Role.OFFICE, active=True).values_list("id", flat=True))
 
 
 def invite_user(user: User) -> None:

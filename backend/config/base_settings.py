@@ -114,6 +114,7 @@ SPECTACULAR_SETTINGS = {
         "ExpenseCategoryEnum": "expenses.models.ExpenseCategory",
         "NotificationTypeEnum": "notifications.messages.NotificationType",
         "NotificationTargetEnum": "notifications.messages.NotificationTarget",
+        "TaskStatusEnum": "tasks.models.TaskStatus",
         "RoleOnBoardEnum": "planning.models.RoleOnBoard",
         "AbsenceKindEnum": "planning.models.AbsenceKind",
         "AbsenceStatusEnum": "planning.models.AbsenceStatus",
@@ -163,7 +164,11 @@ OCR_MODEL_DIRECTORY = env.str("OCR_MODEL_DIRECTORY", default=None)
 
 # Dotted paths of idempotent `(company: Company) -> None` functions. Each runs every morning in the
 # company's scope and time zone. Purge jobs also run for a company without a subscription.
-DAILY_JOBS = ["planning.services.certificate_reminders.send_certificate_reminders"]
+DAILY_JOBS = [
+    "bunker.reminders.send_bunker_reminders",
+    "tasks.reminders.send_task_reminders",
+    "planning.services.certificate_reminders.send_certificate_reminders",
+]
 DAILY_PURGE_JOBS = [
     "privacy.retention.purge_expired_records",
     "privacy.retention.purge_orphaned_files",

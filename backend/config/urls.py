@@ -10,6 +10,8 @@ api_patterns: list[URLResolver] = [
     path("", include("expenses.urls")),
     path("", include("privacy.urls")),
     path("", include("planning.urls")),
+    path("", include("bunker.urls")),
+    path("", include("tasks.urls")),
     path("", include("dashboard.urls")),
 ]
 

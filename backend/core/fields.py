@@ -1,6 +1,6 @@
 """Serializer fields that several resources use."""
 
-from datetime import date, datetime
+from datetime import date, datetime, timedelta
 from typing import Any, TypeVar
 
 from django.db import models
@@ -9,6 +9,7 @@ from rest_framework import serializers
 
 ModelT = TypeVar("ModelT", bound=models.Model)
 
+MAX_CLOCK_SKEW = timedelta(minutes=5)
 SUPPORTED_YEARS = range(1970, 2101)
 YEAR_ERROR_MESSAGES = {"date_out_of_range": "The year must be between 1970 and 2100."}
 
@@ -31,6 +32,18 @@ class TimestampField(serializers.DateTimeField):
         if timezone.is_naive(value):
             value = value.replace(tzinfo=self.context["request"].user.company.zone_info)
         return super().enforce_timezone(value)
+
+
+class EntryTimeField(TimestampField):
+    """When a value was entered on a device: in the past, allowing for MAX_CLOCK_SKEW."""
+
+    default_error_messages = {"time_in_future": "The time is more than 5 minutes in the future."}
+
+    def to_internal_value(self, value: datetime | str) -> datetime:
+        entry_time = super().to_internal_value(value)
+        if entry_time > timezone.now() + MAX_CLOCK_SKEW:
+            self.fail("time_in_future")
+        return entry_time
 
 
 class CalendarDateField(serializers.DateField):

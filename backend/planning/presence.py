@@ -7,6 +7,7 @@ from uuid import UUID
 from django.db.models import Q, QuerySet
 
 from accounts.models import User
+from core.errors import ForbiddenError
 from core.roles import Role
 from planning.models import Assignment, OutOfServicePeriod, RoleOnBoard
 
@@ -25,6 +26,13 @@ def find_assignment_at(
     if assignment is None or vessel_id not in (None, assignment.vessel_id):
         return None
     assignment.user = user
+    return assignment
+
+
+def require_assignment_at(user: User, time: datetime, vessel_id: UUID) -> Assignment:
+    assignment = find_assignment_at(user, time, vessel_id)
+    if assignment is None:
+        raise ForbiddenError("not_on_board", "The user has no assignment on vesselId at that time.")
     return assignment
 
 

@@ -6,4 +6,6 @@ SEEDERS = [
     "dev.demo.vessels.seed_vessels",
     "dev.demo.planning.seed_planning",
     "dev.demo.expenses.seed_expenses",
+    "dev.demo.bunker.seed_bunker_readings",
+    "dev.demo.tasks.seed_tasks",
 ]

@@ -1,0 +1,34 @@
+from bunker.tests.factories import BunkerReadingFactory
+from tests.permissions.planning import board_captain, create_assignment
+from tests.permissions.table import Row
+
+
+def board_vessel(tenant):
+    board_captain(tenant)
+    create_assignment(tenant)
+    return tenant.vessel
+
+
+def create_reading(tenant):
+    return BunkerReadingFactory(
+        company=tenant.company, vessel=board_vessel(tenant), user=tenant.captain
+    )
+
+
+def build_reading_body(tenant):
+    return {"vesselId": board_vessel(tenant).id, "levelLitres": 15_000}
+
+
+def build_correction_body(tenant):
+    return {"vesselId": tenant.vessel.id, "levelLitres": 15_000}
+
+
+ROWS = [
+    Row("GET /bunker-readings", 200, 200),
+    Row("POST /bunker-readings", 201, 201, data=build_reading_body),
+    Row("GET /bunker-readings/{id}", 200, 200, target=create_reading),
+    Row("PATCH /bunker-readings/{id}", 200, target=create_reading, data=build_correction_body),
+    Row("DELETE /bunker-readings/{id}", 204, target=create_reading),
+    Row("GET /bunker-status", 200, 200),
+    Row("GET /vessels/{id}/bunker-summary", 200, 200, target=board_vessel),
+]
