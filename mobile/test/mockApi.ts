@@ -69,7 +69,7 @@ function matchRoute(route: string, method: string, path: string) {
 function parseBody(body: RequestInit["body"]): Record<string, unknown> {
   if (!(body instanceof FormData)) return body ? JSON.parse(String(body)) : {};
   return Object.fromEntries(
-    [...body.keys()].map((name) => {
+    [...(body as unknown as Iterable<[string, unknown]>)].map(([name]) => {
       const parts = body.getAll(name);
       return [name, parts.length > 1 ? parts : parts[0]];
     }),

@@ -7,6 +7,7 @@ import { queryClient } from "../src/core/api/queryClient";
 import { i18n } from "../src/core/i18n/i18n";
 import { closeOutbox } from "../src/core/offline/outboxStore";
 import { useSessionStore } from "../src/core/session/session";
+import { resetWebSockets } from "./fakeWebSocket";
 import { resetApi } from "./mockApi";
 
 const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
@@ -26,6 +27,7 @@ queryClient.setDefaultOptions({
 
 beforeEach(async () => {
   resetApi();
+  resetWebSockets();
   useSessionStore.setState({ session: null, endReason: undefined });
   closeOutbox();
   queryClient.clear();

@@ -23,7 +23,7 @@ interface Menu {
 
 export function useMenu(): Menu {
   const { t } = useTranslation("navigation");
-  const { role } = useCurrentUser();
+  const { role, hasAssignments } = useCurrentUser();
   const { tabs } = getAvailableRoutes(role);
   const isOffice = role === "office";
 
@@ -45,7 +45,7 @@ export function useMenu(): Menu {
 
   return {
     roleItems: toItems(isOffice ? OFFICE_TABS : CREW_TABS),
-    sailingItems: toItems(isOffice ? SAILING_TABS : []),
+    sailingItems: toItems(isOffice && hasAssignments ? SAILING_TABS : []),
     bottomItems: toItems(isOffice ? [...OFFICE_PHONE_TABS, "More"] : CREW_TABS),
   };
 }

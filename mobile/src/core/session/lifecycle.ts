@@ -5,12 +5,14 @@ import { reportError } from "../../platform/crashReports";
 import { api } from "../api/client";
 import { queryClient } from "../api/queryClient";
 import { deleteDownloads } from "../files/downloads";
+import { clearPushes } from "../notifications/push";
 import { closeOutbox, discardAllOutboxItems, openOutbox } from "../offline/outboxStore";
 import { deletePersistedQueries, startPersistingQueries } from "../offline/queryPersistence";
 import {
   type Session,
   activateSession,
   endSession,
+  getSession,
   readStoredSession,
   storeSession,
   useSessionStore,
@@ -24,7 +26,7 @@ async function openAccount(session: Session): Promise<void> {
 /** Unsent outbox items stay on the device, for the next session of the same account. */
 async function closeAccount(): Promise<void> {
   closeOutbox();
-  const deletions = [deletePersistedQueries(), deleteDownloads(), clearImageCache()];
+  const deletions = [deletePersistedQueries(), deleteDownloads(), clearImageCache(), clearPushes()];
   queryClient.clear();
   await Promise.all(deletions);
 }
@@ -33,9 +35,16 @@ useSessionStore.subscribe((state, previousState) => {
   if (previousState.session && !state.session) closeAccount().catch(reportError);
 });
 
-export async function restoreSession(): Promise<void> {
-  const session = await readStoredSession();
-  if (session) await openAccount(session);
+let activeRestoration: Promise<void> | undefined;
+
+/** Opens the stored session, once, even when the app and the background task start together. */
+export function restoreSession(): Promise<void> {
+  activeRestoration ??= readStoredSession()
+    .then((session) => (session && !getSession() ? openAccount(session) : undefined))
+    .finally(() => {
+      activeRestoration = undefined;
+    });
+  return activeRestoration;
 }
 
 export async function startSession(session: Session): Promise<void> {

@@ -1,3 +1,18 @@
+import { NotificationsScreen } from "../../screens/notifications/NotificationsScreen";
 import type { RouteDefinition } from "../routeDefinition";
 
-export const notificationsRoutes: RouteDefinition[] = [];
+declare module "../../core/navigation/params" {
+  interface StackParams {
+    Notifications: undefined;
+  }
+}
+
+export const notificationsRoutes: RouteDefinition[] = [
+  {
+    kind: "screen",
+    name: "Notifications",
+    path: "notifications",
+    component: NotificationsScreen,
+    audience: "everyone",
+  },
+];

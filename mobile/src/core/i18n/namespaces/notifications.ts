@@ -1,3 +1,54 @@
 import { defineNamespace } from "../defineNamespace";
 
-export const notifications = defineNamespace({ en: {}, nl: {}, de: {} });
+export const notifications = defineNamespace({
+  en: {
+    title: "Notifications",
+    unread: "Unread",
+    unreadCount: "{{count}} unread",
+    markAllRead: "Mark all as read",
+    open: "Open",
+    emptyTitle: "No notifications yet",
+    emptyMessage: "Schedule changes, tickets, decisions on claims and reminders appear here.",
+    toggleLabel: "Push notifications",
+    toggleHint: "The list in the app is always kept.",
+    permissionNeeded: "This device does not show them yet.",
+    allow: "Allow",
+    blockedInBrowser: "Your browser blocks notifications, so they appear only inside Walboord.",
+    blockedOnPhone: "Your phone blocks notifications from Walboord.",
+    openSettings: "Settings",
+  },
+  nl: {
+    title: "Meldingen",
+    unread: "Ongelezen",
+    unreadCount: "{{count}} ongelezen",
+    markAllRead: "Alles als gelezen markeren",
+    open: "Openen",
+    emptyTitle: "Nog geen meldingen",
+    emptyMessage:
+      "Roosterwijzigingen, tickets, besluiten over declaraties en herinneringen verschijnen hier.",
+    toggleLabel: "Pushmeldingen",
+    toggleHint: "De lijst in de app wordt altijd bijgehouden.",
+    permissionNeeded: "Dit apparaat toont ze nog niet.",
+    allow: "Toestaan",
+    blockedInBrowser: "Je browser blokkeert meldingen, dus je ziet ze alleen in Walboord.",
+    blockedOnPhone: "Je telefoon blokkeert meldingen van Walboord.",
+    openSettings: "Instellingen",
+  },
+  de: {
+    title: "Mitteilungen",
+    unread: "Ungelesen",
+    unreadCount: "{{count}} ungelesen",
+    markAllRead: "Alle als gelesen markieren",
+    open: "Öffnen",
+    emptyTitle: "Noch keine Mitteilungen",
+    emptyMessage:
+      "Dienstplanänderungen, Tickets, Entscheidungen zu Auslagen und Erinnerungen erscheinen hier.",
+    toggleLabel: "Push-Mitteilungen",
+    toggleHint: "Die Liste in der App wird immer geführt.",
+    permissionNeeded: "Dieses Gerät zeigt sie noch nicht an.",
+    allow: "Erlauben",
+    blockedInBrowser: "Ihr Browser blockiert Mitteilungen. Sie erscheinen daher nur in Walboord.",
+    blockedOnPhone: "Ihr Telefon blockiert Mitteilungen von Walboord.",
+    openSettings: "Einstellungen",
+  },
+});
