@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import Trash2 from "lucide-react-native/icons/trash-2";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { getErrorMessage } from "../../core/api/errors";
@@ -14,6 +14,8 @@ export interface Deletion {
   label: string;
   title: string;
   message: string;
+  /** Shown in the confirmation, below `message`. */
+  details?: ReactNode;
   deletedMessage: string;
   onDelete: () => Promise<unknown>;
 }
@@ -23,6 +25,7 @@ export function DeleteButton({
   label,
   title,
   message,
+  details,
   deletedMessage,
   onDelete,
   onDeleted,
@@ -57,7 +60,9 @@ export function DeleteButton({
         error={error ? getErrorMessage(error) : undefined}
         onConfirm={mutate}
         onCancel={() => setIsConfirming(false)}
-      />
+      >
+        {details}
+      </ConfirmDialog>
     </>
   );
 }

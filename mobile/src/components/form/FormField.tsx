@@ -11,11 +11,11 @@ import type { ZodForm } from "./useZodForm";
 /** The action of the Enter key in a single-line field. */
 export const EnterActionContext = createContext<(() => void) | undefined>(undefined);
 
-interface FieldBinding<Value> {
+export interface FieldBinding<Value> {
   value: Value;
   onChange: (value: Value) => void;
-  error: string | undefined;
-  onSubmitEditing: (() => void) | undefined;
+  error?: string;
+  onSubmitEditing?: () => void;
 }
 
 interface FormFieldProps<Input extends FieldValues, Output, Name extends FieldPath<Input>> {

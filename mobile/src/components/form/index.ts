@@ -1,8 +1,9 @@
-export { DeleteButton } from "./DeleteButton";
+export { DeleteButton, type Deletion } from "./DeleteButton";
 export { FormError } from "./FormError";
-export { FormField } from "./FormField";
+export { type FieldBinding, FormField } from "./FormField";
 export { FormLoader } from "./FormLoader";
 export { FormScreen } from "./FormScreen";
+export { dateSchema, timeSchema } from "./schemas";
 export { useDiscardPrompt } from "./useDiscardPrompt";
 export { useFormSubmit } from "./useFormSubmit";
 export { type ZodForm, useZodForm } from "./useZodForm";
