@@ -3971,6 +3971,8 @@ components:
           type: integer
         pendingExpenseCount:
           type: integer
+        overdueTaskCount:
+          type: integer
         vessels:
           type: array
           items:
@@ -3981,6 +3983,7 @@ components:
       - dayCount
       - hasAssignments
       - onBoardCount
+      - overdueTaskCount
       - pendingExpenseCount
       - peopleCount
       - today
@@ -4006,6 +4009,10 @@ components:
           type: string
           format: date-time
           nullable: true
+        isBunkerOverdue:
+          type: boolean
+        openTaskCount:
+          type: integer
         pendingExpenseCount:
           type: integer
         coverage:
@@ -4017,10 +4024,12 @@ components:
       - coverage
       - crewCount
       - id
+      - isBunkerOverdue
       - lastBunkerAt
       - minCaptains
       - minCrew
       - name
+      - openTaskCount
       - pendingExpenseCount
     Device:
       type: object

@@ -4,6 +4,7 @@ from datetime import date, datetime
 from typing import TypedDict
 
 from accounts.models import Company
+from bunker.reminders import has_interval_elapsed
 from core.roles import Role
 from expenses.queries import count_submitted_by_vessel
 from planning.models import Absence, AbsenceStatus, Assignment
@@ -12,6 +13,7 @@ from planning.reads.rows import VesselRow
 from planning.rules.coverage import CoverageKind, CoverageRange, list_coverage_ranges
 from planning.rules.crew_changes import group_crew_changes
 from planning.rules.intervals import DayGrid
+from tasks.queries import count_tasks_by_vessel
 
 CREW_CHANGE_DAY_COUNT = 7
 
@@ -25,6 +27,9 @@ class DashboardVesselPayload(TypedDict):
     crew_count: int
     captain_name: str | None
     last_bunker_at: datetime | None
+    is_bunker_overdue: bool
+    # Tasks that are open or in progress.
+    open_task_count: int
     pending_expense_count: int
     coverage: list[CoverageRange]
 
@@ -41,13 +46,18 @@ class DashboardPayload(TypedDict):
     absence_request_count: int
     # Submitted claims, also those without a vessel.
     pending_expense_count: int
+    overdue_task_count: int
     vessels: list[DashboardVesselPayload]
 
 
 def read_dashboard(company: Company) -> DashboardPayload:
     plan = Plan(get_coverage_window(company))
     expense_counts = count_submitted_by_vessel()
-    vessels = [_describe_vessel(plan, vessel, expense_counts[vessel.id]) for vessel in plan.vessels]
+    task_counts = count_tasks_by_vessel(plan.today)
+    vessels = [
+        _describe_vessel(plan, vessel, expense_counts[vessel.id], task_counts.unfinished[vessel.id])
+        for vessel in plan.vessels
+    ]
     return {
         "today": plan.today,
         "day_count": plan.window.day_count,
@@ -63,17 +73,19 @@ def read_dashboard(company: Company) -> DashboardPayload:
             end_date__gte=plan.today, status=AbsenceStatus.REQUESTED
         ).count(),
         "pending_expense_count": expense_counts.total(),
+        "overdue_task_count": sum(task_counts.overdue[vessel.id] for vessel in plan.vessels),
         "vessels": vessels,
     }
 
 
 def _describe_vessel(
-    plan: Plan, vessel: VesselRow, pending_expense_count: int
+    plan: Plan, vessel: VesselRow, pending_expense_count: int, open_task_count: int
 ) -> DashboardVesselPayload:
     on_board = [
         item for item in plan.crewings[vessel.id].presences if item.start <= plan.now < item.end
     ]
     captain_names = (plan.people[item.user_id].name for item in on_board if item.is_captain)
+    coverage = list_coverage_ranges(plan.coverages[vessel.id], plan.window)
     return {
         "id": vessel.id,
         "name": vessel.name,
@@ -82,9 +94,21 @@ def _describe_vessel(
         "crew_count": len(on_board),
         "captain_name": next(captain_names, None),
         "last_bunker_at": vessel.last_bunker_at,
+        "is_bunker_overdue": _is_bunker_overdue(vessel, coverage, plan.today),
+        "open_task_count": open_task_count,
         "pending_expense_count": pending_expense_count,
-        "coverage": list_coverage_ranges(plan.coverages[vessel.id], plan.window),
+        "coverage": coverage,
     }
+
+
+def _is_bunker_overdue(vessel: VesselRow, coverage: list[CoverageRange], today: date) -> bool:
+    is_out_of_service = any(
+        item["kind"] == CoverageKind.OUT_OF_SERVICE and item["start_date"] == today
+        for item in coverage
+    )
+    return not is_out_of_service and has_interval_elapsed(
+        vessel.last_bunker_at, vessel.created_at, vessel.bunker_reminder_days
+    )
 
 
 def _needs_crew(vessel: DashboardVesselPayload) -> bool:

@@ -52,6 +52,7 @@ class VesselRow(NamedTuple):
     requires_adn: bool
     last_bunker_at: datetime | None
     bunker_reminder_days: int
+    created_at: datetime
 
 
 class PersonRow(NamedTuple):
