@@ -10,6 +10,7 @@ import {
 } from "../../platform/fileStorage";
 import type { LocalFile } from "../../platform/localFile";
 import { type ApiPath, FILE_TRANSFER_TIMEOUT_MS, getApiUrl, sendRequest } from "../api/transport";
+import { createSerialQueue } from "../createSerialQueue";
 import { getSession } from "../session/session";
 
 export interface RemoteFile {
@@ -23,6 +24,7 @@ const DOWNLOAD_DIRECTORY = "downloads";
 const OFFLINE_DIRECTORY = `${DOWNLOAD_DIRECTORY}/offline`;
 const TEMPORARY_DIRECTORY = `${DOWNLOAD_DIRECTORY}/temporary`;
 
+const runSerially = createSerialQueue();
 const useOfflinePaths = create<{ paths: string[] }>(() => ({ paths: [] }));
 
 function getOfflineDirectory({ path }: RemoteFile): string {
@@ -57,25 +59,30 @@ export async function saveRemoteFile(file: RemoteFile): Promise<void> {
   await saveFile(await downloadFile(file, TEMPORARY_DIRECTORY));
 }
 
+async function ensureOfflineCopy(file: RemoteFile): Promise<void> {
+  const directory = getOfflineDirectory(file);
+  if (!(await findStoredFile(directory, file.name))) await downloadFile(file, directory);
+}
+
 /**
  * Makes `files` the set of offline copies: downloads the missing ones and deletes all others.
  * A file that fails to download is left out until the next call.
  */
-export async function keepFilesOffline(files: readonly RemoteFile[]): Promise<void> {
-  const keptDirectories = files.map(getOfflineDirectory);
-  for (const directory of await listStoredDirectories(OFFLINE_DIRECTORY)) {
-    if (!keptDirectories.includes(directory)) await deleteStoredDirectory(directory);
-  }
+export function keepFilesOffline(files: readonly RemoteFile[]): Promise<void> {
+  return runSerially(async () => {
+    const keptDirectories = files.map(getOfflineDirectory);
+    for (const directory of await listStoredDirectories(OFFLINE_DIRECTORY)) {
+      if (!keptDirectories.includes(directory)) await deleteStoredDirectory(directory);
+    }
 
-  const results = await Promise.allSettled(
-    files.map(async (file) => {
-      const directory = getOfflineDirectory(file);
-      if (!(await findStoredFile(directory, file.name))) await downloadFile(file, directory);
-      return file.path;
-    }),
-  );
-  useOfflinePaths.setState({
-    paths: results.flatMap((result) => (result.status === "fulfilled" ? result.value : [])),
+    const paths: string[] = [];
+    for (const file of files) {
+      await ensureOfflineCopy(file).then(
+        () => paths.push(file.path),
+        () => undefined,
+      );
+    }
+    useOfflinePaths.setState({ paths });
   });
 }
 

@@ -11,6 +11,7 @@ import {
 } from "../../platform/notifications";
 import { api, unwrap } from "../api/client";
 import { type AppNotification, fetchUnreadNotifications } from "../api/notifications";
+import { createSerialQueue } from "../createSerialQueue";
 import { i18n } from "../i18n/i18n";
 import { getSession, updateCurrentUser } from "../session/session";
 
@@ -31,19 +32,17 @@ async function readShownIds(): Promise<string[]> {
   return JSON.parse((await AsyncStorage.getItem(SHOWN_IDS_STORAGE_KEY)) ?? "[]");
 }
 
-let lastWrite: Promise<unknown> = Promise.resolve();
+const runSerially = createSerialQueue();
 
-/** Records `notifications` as shown, and returns those that were not yet. Calls run in turn. */
+/** Records `notifications` as shown, and returns those that were not yet. */
 function claimUnshown(notifications: AppNotification[]): Promise<AppNotification[]> {
-  const claim = lastWrite.then(async () => {
+  return runSerially(async () => {
     const shownIds = await readShownIds();
     const unshown = notifications.filter(({ id }) => !shownIds.includes(id));
     const updatedIds = [...unshown.map(({ id }) => id), ...shownIds].slice(0, MAX_SHOWN_IDS);
     await AsyncStorage.setItem(SHOWN_IDS_STORAGE_KEY, JSON.stringify(updatedIds));
     return unshown;
   });
-  lastWrite = claim.catch(() => undefined);
-  return claim;
 }
 
 /** Shows each notification once. Returns false when the system does not allow notifications. */

@@ -8,7 +8,7 @@ import { reportError } from "../../platform/crashReports";
 import { queryClient } from "../api/queryClient";
 
 // Android's AsyncStorage holds 6 MB in all, and cannot read a value above 2 MB.
-export const MAX_CACHE_CHARACTERS = 900_000;
+const MAX_CACHE_CHARACTERS = 900_000;
 const MAX_CACHE_AGE_MS = 90 * 24 * 60 * 60 * 1000;
 
 let stopPersisting: (() => Promise<void>) | undefined;

@@ -1,0 +1,81 @@
+import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
+
+import { buildUser, getRequests, mockApi, page, signInAs } from "../../../test";
+import { buildNotification } from "../../../test/buildNotification";
+import { syncInBackground } from "../offline/backgroundSync";
+import { storeSession } from "../session/session";
+import { registerForPushes, showPushes } from "./push";
+
+const { getDevicePushTokenAsync, getPermissionsAsync, scheduleNotificationAsync } =
+  jest.mocked(Notifications);
+
+function listShownIds() {
+  return scheduleNotificationAsync.mock.calls.map(([request]) => request.identifier);
+}
+
+it("shows a push with what a tap needs, on the Android channel", async () => {
+  await showPushes([buildNotification()]);
+
+  expect(scheduleNotificationAsync).toHaveBeenCalledWith({
+    identifier: "notification-1",
+    content: expect.objectContaining({
+      title: "New assignment",
+      data: { id: "notification-1", target: "assignment", refId: "assignment-1" },
+    }),
+    trigger: Platform.OS === "android" ? { channelId: "default" } : null,
+  });
+});
+
+it("shows nothing without permission", async () => {
+  getPermissionsAsync.mockResolvedValueOnce({ granted: false, canAskAgain: false } as never);
+
+  expect(await showPushes([buildNotification()])).toBe(false);
+  expect(listShownIds()).toEqual([]);
+});
+
+it("shows a push once when it arrives twice at the same time", async () => {
+  await Promise.all([showPushes([buildNotification()]), showPushes([buildNotification()])]);
+
+  expect(listShownIds()).toEqual(["notification-1"]);
+});
+
+it.each([
+  [true, ["older", "newer"]],
+  [false, []],
+])(
+  "with the setting %s, the background task shows %j once",
+  async (notificationsEnabled, expectedIds) => {
+    jest.useFakeTimers();
+    await storeSession({ token: "secret", user: buildUser({ notificationsEnabled }) });
+    mockApi({
+      "GET /notifications": page([
+        buildNotification({ id: "newer" }),
+        buildNotification({ id: "older" }),
+      ]),
+    });
+
+    await syncInBackground();
+    await syncInBackground();
+
+    expect(listShownIds()).toEqual(expectedIds);
+  },
+);
+
+it("adds the device's token to those of the user's other devices", async () => {
+  signInAs();
+  getDevicePushTokenAsync.mockResolvedValueOnce({ type: "ios", data: "this-phone" });
+  mockApi({ "GET /me": buildUser({ pushTokens: ["tablet"] }), "PATCH /me": buildUser() });
+
+  await registerForPushes();
+
+  expect(getRequests("PATCH /me")[0]?.body).toEqual({ pushTokens: ["tablet", "this-phone"] });
+});
+
+it("continues when the platform gives no token", async () => {
+  signInAs();
+
+  await registerForPushes();
+
+  expect(getRequests("PATCH /me")).toEqual([]);
+});
