@@ -18,7 +18,7 @@ def count_tasks_by_vessel(today: date) -> TaskCounts:
     rows = (
         Task.objects.filter(IS_UNFINISHED)
         .values_list("vessel_id")
-        .annotate(Count("vessel_id"), Count("deadline", filter=Q(deadline__lt=today)))
+        .annotate(unfinished=Count("*"), overdue=Count("deadline", filter=Q(deadline__lt=today)))
     )
     counts = TaskCounts(Counter(), Counter())
     for vessel_id, unfinished_count, overdue_count in rows:
