@@ -27,6 +27,7 @@ interface Toast {
   message: string;
   tone?: "success" | "danger";
   action?: { label: string; onPress: () => void };
+  durationMs?: number;
 }
 
 const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
@@ -52,7 +53,8 @@ export function ToastHost(): ReactElement {
     if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.message);
     const isExtended = toast.action !== undefined || toast.tone === "danger";
-    const timer = setTimeout(hideToast, isExtended ? EXTENDED_DURATION_MS : DURATION_MS);
+    const durationMs = toast.durationMs ?? (isExtended ? EXTENDED_DURATION_MS : DURATION_MS);
+    const timer = setTimeout(hideToast, durationMs);
     return () => clearTimeout(timer);
   }, [toast]);
 

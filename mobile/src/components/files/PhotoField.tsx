@@ -1,12 +1,15 @@
+import FileText from "lucide-react-native/icons/file-text";
 import X from "lucide-react-native/icons/x";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 
+import { PDF_MIME_TYPE } from "../../core/files/prepareFile";
 import type { LocalFile } from "../../platform/localFile";
 import { createThemedStyles, radii, sizes, spacing } from "../../theme";
 import { FieldFrame, type FieldProps } from "../../ui/FieldFrame";
 import { Icon } from "../../ui/Icon";
+import { Panel } from "../../ui/Panel";
 import { Row } from "../../ui/Row";
 import { Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
@@ -20,12 +23,14 @@ interface PhotoFieldProps extends FieldProps {
   value: LocalFile[];
   onChange: (photos: LocalFile[]) => void;
   maxCount?: number;
+  allowPdf?: boolean;
 }
 
 export function PhotoField({
   value,
   onChange,
   maxCount = 1,
+  allowPdf,
   hint,
   ...frameProps
 }: PhotoFieldProps): ReactElement {
@@ -34,6 +39,8 @@ export function PhotoField({
   const [viewedIndex, setViewedIndex] = useState<number>();
   const remainingCount = maxCount - value.length;
   const { sources, isPreparing, notice } = useFilePicker({
+    allowPdf,
+    keepOriginal: false,
     maxCount: remainingCount,
     onPick: (photos) => onChange([...value, ...photos]),
   });
@@ -44,12 +51,21 @@ export function PhotoField({
       <Row wrap align="stretch">
         {value.map((photo, index) => (
           <View key={photo.uri}>
-            <Touchable
-              aria-label={t("viewPhoto", { position: index + 1 })}
-              onPress={() => setViewedIndex(index)}
-            >
-              <RemoteImage uri={photo.uri} style={styles.thumbnail} />
-            </Touchable>
+            {photo.mimeType === PDF_MIME_TYPE ? (
+              <Panel gap="xs" align="center" justify="center" style={styles.thumbnail}>
+                <Icon icon={FileText} size="large" color="link" />
+                <Text variant="small" align="center" numberOfLines={2}>
+                  {photo.name}
+                </Text>
+              </Panel>
+            ) : (
+              <Touchable
+                aria-label={t("viewPhoto", { position: index + 1 })}
+                onPress={() => setViewedIndex(index)}
+              >
+                <RemoteImage uri={photo.uri} style={styles.thumbnail} />
+              </Touchable>
+            )}
             <Touchable
               aria-label={t("removePhoto", { position: index + 1 })}
               onPress={() => onChange(value.filter((other) => other !== photo))}

@@ -22,6 +22,8 @@ import { Notice } from "../../ui/Notice";
 
 interface FilePickerOptions {
   allowPdf?: boolean;
+  /** Leaves photos at their full size. The default is `allowPdf`. */
+  keepOriginal?: boolean;
   maxCount?: number;
   onPick: (files: LocalFile[]) => void;
 }
@@ -44,6 +46,7 @@ interface FilePicker {
 
 export function useFilePicker({
   allowPdf = false,
+  keepOriginal,
   maxCount = 1,
   onPick,
 }: FilePickerOptions): FilePicker {
@@ -59,7 +62,7 @@ export function useFilePicker({
       setIsPreparing(true);
       // One at a time, since a decoded photo takes up to 200 MB.
       for (const file of pickedFiles.slice(0, maxCount))
-        files.push(await prepareFile(file, { allowPdf }));
+        files.push(await prepareFile(file, { allowPdf, keepOriginal }));
       if (pickedFiles.length > maxCount) throw new CodedError([{ code: "too_many_files_picked" }]);
     } catch (error) {
       setFailure(error);
@@ -83,9 +86,9 @@ export function useFilePicker({
       return [createSource(t(allowPdf ? "chooseFile" : "choosePhoto"), Upload, pickFromFiles)];
 
     return [
-      ...(allowPdf ? [createSource(t("choosePdf"), FileText, pickFromFiles)] : []),
       createSource(t("takePhoto"), Camera, pickFromCamera),
       createSource(t("choosePhoto"), Images, () => pickFromGallery(maxCount)),
+      ...(allowPdf ? [createSource(t("choosePdf"), FileText, pickFromFiles)] : []),
     ];
   }
 

@@ -5,6 +5,8 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 
+import { addDays, getToday } from "../format/dates";
+import { useCurrentUser } from "../session/session";
 import { api, unwrap, type Schemas } from "./client";
 import { useCursorList, type CursorList } from "./cursorList";
 
@@ -32,6 +34,8 @@ export const PLAN_RESOURCES = [
   "vessels",
 ];
 
+const RECENT_DAY_COUNT = 90;
+
 export const INVALIDATES_ASSIGNMENTS = { invalidates: ["assignments"] };
 
 export function useAssignment(id: string): UseQueryResult<AssignmentDetail> {
@@ -49,6 +53,24 @@ export function useSchedule(): UseQueryResult<AssignmentDetail[]> {
   return useQuery({
     queryKey: ["assignments", "schedule"],
     queryFn: async () => (await unwrap(api.GET("/api/schedule"))).results,
+    meta: { dependsOn: ["vessels"], persist: true },
+  });
+}
+
+/** The signed-in user's assignments within 90 days of today, before or after it. */
+export function useRecentAssignments(): UseQueryResult<Assignment[]> {
+  const userId = useCurrentUser().id;
+  return useQuery({
+    queryKey: ["assignments", "recent"],
+    async queryFn() {
+      const today = getToday();
+      const query = {
+        userId,
+        from: addDays(today, -RECENT_DAY_COUNT),
+        to: addDays(today, RECENT_DAY_COUNT),
+      };
+      return (await unwrap(api.GET("/api/assignments", { params: { query } }))).results;
+    },
     meta: { dependsOn: ["vessels"], persist: true },
   });
 }

@@ -15,11 +15,11 @@ function createFileError(code: string): CodedError {
 
 /**
  * Checks a picked file while the user can still choose another, and downsizes a photo.
- * With `allowPdf` the file is a document, and stays unchanged when it fits the size limit.
+ * With `keepOriginal`, the default for a document, it stays unchanged when it fits the size limit.
  */
 export async function prepareFile(
   { size, ...file }: PickedFile,
-  { allowPdf }: { allowPdf: boolean },
+  { allowPdf, keepOriginal = allowPdf }: { allowPdf: boolean; keepOriginal?: boolean },
 ): Promise<LocalFile> {
   if (size === 0) throw createFileError("file_empty");
 
@@ -35,7 +35,7 @@ export async function prepareFile(
     if (size !== undefined && !isWithinLimit) throw createFileError("file_too_large");
     return file;
   }
-  if (allowPdf && isWithinLimit && IMAGE_MIME_TYPES.includes(file.mimeType)) return file;
+  if (keepOriginal && isWithinLimit && IMAGE_MIME_TYPES.includes(file.mimeType)) return file;
 
   return downsizeImage(file).catch(() => {
     // Most browsers cannot decode HEIC, but the server can.

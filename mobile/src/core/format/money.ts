@@ -1,5 +1,6 @@
 /** Amounts are decimal strings ("42.50"), as in the API. Arithmetic uses integer cents. */
 import { formatNumber, parseWholeNumber } from "./numbers";
+import { formatList } from "./text";
 
 export interface Money {
   amount: string;
@@ -23,6 +24,11 @@ function fromCents(cents: number): string {
 /** "€42.50" */
 export function formatMoney(amount: string, currency: string): string {
   return formatNumber(Number(amount), { style: "currency", currency, minimumFractionDigits: 2 });
+}
+
+/** "€218.40 and CZK 640.00" */
+export function formatTotals(totals: readonly Money[]): string {
+  return formatList(totals.map(({ amount, currency }) => formatMoney(amount, currency)));
 }
 
 /** One total per currency, in order of first occurrence. */
