@@ -1,0 +1,144 @@
+import ListChecks from "lucide-react-native/icons/list-checks";
+import X from "lucide-react-native/icons/x";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { QueryFallback } from "../../components/QueryView";
+import type { Expense } from "../../core/api/expenses";
+import { refetchActiveQueries } from "../../core/api/queryClient";
+import { useAppNavigation } from "../../core/navigation/hooks";
+import { useIsWide } from "../../theme";
+import { Button } from "../../ui/Button";
+import { Checkbox } from "../../ui/Checkbox";
+import { Column } from "../../ui/Column";
+import { List } from "../../ui/List";
+import { RoundButton } from "../../ui/RoundButton";
+import { Row } from "../../ui/Row";
+import { ScreenFrame } from "../../ui/ScreenFrame";
+import { SegmentedControl } from "../../ui/SegmentedControl";
+import { ClaimPane } from "./ClaimPane";
+import { InboxClaimCard } from "./InboxClaimCard";
+import { InboxEmptyView } from "./InboxEmptyView";
+import { InboxFilters } from "./InboxFilters";
+import { PayeeHeader } from "./PayeeHeader";
+import { SelectionBar } from "./SelectionBar";
+import { type Payee, groupByPayee, isPayee } from "./payees";
+import { useClaimActions } from "./useClaimActions";
+import { useClaimSelection } from "./useClaimSelection";
+import { INBOX_STATUSES, type InboxView, useInbox } from "./useInbox";
+
+export function ExpenseInboxScreen(): ReactElement {
+  const { t } = useTranslation("expenses");
+  const navigation = useAppNavigation();
+  const isWide = useIsWide();
+  const { status, filter, changeView, query, expenses, totalsText } = useInbox();
+  const selectableExpenses = status === "submitted" || status === "approved" ? expenses : [];
+  const selection = useClaimSelection(selectableExpenses);
+  const actions = useClaimActions(selection.clear);
+  const [currentId, setCurrentId] = useState<string>();
+
+  const rows = status === "approved" ? groupByPayee(expenses) : expenses;
+  const listedExpenses = rows.filter((row): row is Expense => !isPayee(row));
+  const currentExpense = isWide
+    ? (listedExpenses.find(({ id }) => id === currentId) ?? listedExpenses[0])
+    : undefined;
+  const isFiltered = Boolean(filter.userId ?? filter.vesselId);
+  const hasSelection = selection.expenses.length > 0;
+
+  function showView(change: Partial<InboxView>): void {
+    selection.clear();
+    changeView(change);
+  }
+
+  function renderRow(row: Payee | Expense): ReactElement {
+    if (isPayee(row)) {
+      return <PayeeHeader payee={row} onMarkPaid={() => actions.markPaid(row.expenses)} />;
+    }
+    return (
+      <InboxClaimCard
+        expense={row}
+        isCurrent={row === currentExpense}
+        selection={selection}
+        actions={actions}
+        onOpen={() =>
+          isWide ? setCurrentId(row.id) : navigation.navigate("ClaimDetail", { expenseId: row.id })
+        }
+      />
+    );
+  }
+
+  const statusTabs = (
+    <SegmentedControl
+      label={t("fields.status")}
+      options={INBOX_STATUSES.map((value) => ({ value, label: t(`status.${value}`) }))}
+      value={status}
+      onChange={(value) => showView({ status: value })}
+    />
+  );
+  const filters = <InboxFilters filter={filter} onChange={showView} />;
+  const selectAllCheckbox = selection.isActive && (
+    <Checkbox
+      label={t("inbox.selectAll")}
+      value={selection.isComplete}
+      onChange={selection.toggleAll}
+    />
+  );
+
+  return (
+    <ScreenFrame
+      title={t("title")}
+      subtitle={totalsText}
+      actions={
+        isWide
+          ? filters
+          : selectableExpenses.length > 0 && (
+              <RoundButton
+                icon={selection.isActive ? X : ListChecks}
+                label={t(selection.isActive ? "inbox.stopSelecting" : "inbox.select")}
+                onPress={selection.isActive ? selection.clear : selection.start}
+              />
+            )
+      }
+      toolbar={statusTabs}
+      footer={hasSelection && <SelectionBar selection={selection} actions={actions} />}
+    >
+      <Row grow gap="none" align="stretch">
+        <Column grow>
+          <List
+            key={status}
+            items={rows}
+            getKey={(row) => row.id}
+            renderItem={renderRow}
+            gap={isWide || status === "approved" ? "sm" : "md"}
+            header={selectAllCheckbox || (!isWide && (isFiltered || rows.length > 0) && filters)}
+            empty={
+              <QueryFallback query={query}>
+                <InboxEmptyView
+                  status={status}
+                  isFiltered={isFiltered}
+                  onClearFilters={() => showView({ userId: undefined, vesselId: undefined })}
+                />
+              </QueryFallback>
+            }
+            end={
+              status === "approved" &&
+              rows.filter(isPayee).length > 1 && (
+                <Button
+                  label={t("actions.markAllPaid")}
+                  variant="secondary"
+                  onPress={() => actions.markPaid(expenses)}
+                />
+              )
+            }
+            onRefresh={refetchActiveQueries}
+            onEndReached={query.loadMore}
+          />
+        </Column>
+        {currentExpense && (
+          <ClaimPane expense={currentExpense} actions={actions} hasButtons={!hasSelection} />
+        )}
+      </Row>
+      {actions.dialog}
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { ExpenseFilter } from "../../core/api/expenses";
+import { useUsers } from "../../core/api/users";
+import { useVessels } from "../../core/api/vessels";
+import { FilterButton } from "../../ui/FilterButton";
+import type { SelectOption } from "../../ui/OptionSheet";
+import { Row } from "../../ui/Row";
+
+interface InboxFiltersProps {
+  filter: ExpenseFilter;
+  onChange: (change: ExpenseFilter) => void;
+}
+
+function toOptions(records: readonly { id: string; name: string }[] = []): SelectOption<string>[] {
+  return records.map(({ id, name }) => ({ value: id, label: name }));
+}
+
+export function InboxFilters({ filter, onChange }: InboxFiltersProps): ReactElement {
+  const { t } = useTranslation("expenses");
+  const users = useUsers().data;
+  const vessels = useVessels().data;
+  return (
+    <Row wrap>
+      <FilterButton
+        label={t("fields.person")}
+        allLabel={t("inbox.allPeople")}
+        options={toOptions(users)}
+        value={filter.userId}
+        onChange={(userId) => onChange({ userId })}
+      />
+      <FilterButton
+        label={t("fields.vessel")}
+        allLabel={t("inbox.allVessels")}
+        options={toOptions(vessels)}
+        value={filter.vesselId}
+        onChange={(vesselId) => onChange({ vesselId })}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,72 @@
+import CloudAlert from "lucide-react-native/icons/cloud-alert";
+import CloudUpload from "lucide-react-native/icons/cloud-upload";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { CodedError, getErrorMessage } from "../../core/api/errors";
+import { EURO, type Expense } from "../../core/api/expenses";
+import { PDF_MIME_TYPE } from "../../core/files/prepareFile";
+import { formatMoney } from "../../core/format/money";
+import { useAppNavigation } from "../../core/navigation/hooks";
+import { Card } from "../../ui/Card";
+import { Chip } from "../../ui/Chip";
+import { Notice } from "../../ui/Notice";
+import { ClaimRow } from "./ClaimRow";
+import { StatusChip } from "./StatusChip";
+import type { QueuedClaim } from "./claimOutbox";
+import { describePurchase } from "./claimText";
+import { getReceiptPath } from "./receiptPaths";
+
+export function OwnClaimCard({ expense }: { expense: Expense }): ReactElement {
+  const { t } = useTranslation("expenses");
+  const navigation = useAppNavigation();
+  const { id, reimbursedEur, rejectReason } = expense;
+  return (
+    <Card onPress={() => navigation.navigate("ClaimDetail", { expenseId: id })}>
+      <ClaimRow
+        thumbnail={{ path: getReceiptPath(id, "thumbnail") }}
+        title={expense.note || t(`category.${expense.category}`)}
+        details={[
+          describePurchase(expense),
+          reimbursedEur && t("detail.reimbursedAs", { amount: formatMoney(reimbursedEur, EURO) }),
+        ]}
+        money={expense}
+        trailing={<StatusChip status={expense.status} />}
+      />
+      {rejectReason && <Notice tone="danger" message={rejectReason} />}
+    </Card>
+  );
+}
+
+/** A claim that is still on this device. A failed one opens its form, a queued one the outbox. */
+export function QueuedClaimCard({ claim }: { claim: QueuedClaim }): ReactElement {
+  const { t } = useTranslation(["expenses", "outbox"]);
+  const navigation = useAppNavigation();
+  const { id, payload, status, errors } = claim;
+  const [receipt] = claim.files;
+  const isFailed = status === "failed";
+
+  function openClaim(): void {
+    if (isFailed) navigation.navigate("ClaimForm", { outboxItemId: id });
+    else navigation.navigate("Outbox");
+  }
+
+  return (
+    <Card onPress={openClaim}>
+      <ClaimRow
+        thumbnail={receipt && receipt.mimeType !== PDF_MIME_TYPE ? { uri: receipt.uri } : undefined}
+        title={payload.note || t(`category.${payload.category}`)}
+        details={[describePurchase(payload)]}
+        money={payload}
+        trailing={
+          <Chip
+            tone={isFailed ? "danger" : "warning"}
+            icon={isFailed ? CloudAlert : CloudUpload}
+            label={t(`outbox:status.${status}`)}
+          />
+        }
+      />
+      {isFailed && <Notice tone="danger" message={getErrorMessage(new CodedError(errors))} />}
+    </Card>
+  );
+}

@@ -1,0 +1,74 @@
+/** Holds an approval back while Undo is offered. It lives outside React, so it outlasts the screen. */
+import { focusManager } from "@tanstack/react-query";
+import { create } from "zustand";
+
+import { getErrorMessage } from "../../core/api/errors";
+import { type Expense, approveExpenses } from "../../core/api/expenses";
+import { i18n } from "../../core/i18n/i18n";
+import { confirmBeforeUnload } from "../../platform/browserPage";
+import { playHaptic } from "../../platform/haptics";
+import { showToast } from "../../ui/Toast";
+
+export const UNDO_DELAY_MS = 5000;
+
+const useStore = create<{ ids: string[] }>(() => ({ ids: [] }));
+
+/** Sends the approval that Undo is offered for, if there is one. */
+let sendHeldApproval: (() => Promise<void>) | undefined;
+
+/** The claims whose approval is held or on its way. The server still lists them as submitted. */
+export function usePendingApprovalIds(): string[] {
+  return useStore((state) => state.ids);
+}
+
+export function approveWithUndo(expenses: readonly Expense[]): void {
+  // The new toast replaces the previous one, and with it the previous Undo.
+  void sendHeldApproval?.();
+
+  const ids = expenses.map((expense) => expense.id);
+  const stopConfirmingUnload = confirmBeforeUnload();
+  const timer = setTimeout(send, UNDO_DELAY_MS);
+  // A phone suspends timers in the background, and may then end the app.
+  const unsubscribeFromFocus = focusManager.subscribe((isFocused) => {
+    if (!isFocused) void send();
+  });
+
+  function stopHolding(): void {
+    sendHeldApproval = undefined;
+    clearTimeout(timer);
+    unsubscribeFromFocus();
+  }
+
+  function clearPendingState(): void {
+    stopConfirmingUnload();
+    useStore.setState((state) => ({ ids: state.ids.filter((id) => !ids.includes(id)) }));
+  }
+
+  async function send(): Promise<void> {
+    stopHolding();
+    await approveExpenses(expenses).catch((error: unknown) => {
+      playHaptic("error");
+      const message = i18n.t("expenses:actions.notApproved", { cause: getErrorMessage(error) });
+      showToast({ message, tone: "danger" });
+    });
+    clearPendingState();
+  }
+
+  function undo(): void {
+    if (sendHeldApproval !== send) {
+      showToast({ message: i18n.t("expenses:actions.undoExpired"), tone: "danger" });
+      return;
+    }
+    stopHolding();
+    clearPendingState();
+  }
+
+  sendHeldApproval = send;
+  useStore.setState((state) => ({ ids: [...state.ids, ...ids] }));
+  playHaptic("success");
+  showToast({
+    message: i18n.t("expenses:actions.approved", { count: ids.length }),
+    action: { label: i18n.t("expenses:actions.undo"), onPress: undo },
+    durationMs: UNDO_DELAY_MS,
+  });
+}

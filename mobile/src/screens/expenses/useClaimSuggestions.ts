@@ -1,0 +1,54 @@
+import { useRecentAssignments } from "../../core/api/assignments";
+import { EURO, useOwnExpenses } from "../../core/api/expenses";
+import { addDays, toTimestamp } from "../../core/format/dates";
+import type { SelectOption } from "../../ui/OptionSheet";
+import { claimOutbox } from "./claimOutbox";
+
+export const CURRENCIES = [
+  EURO,
+  "CHF",
+  "PLN",
+  "CZK",
+  "RON",
+  "HUF",
+  "RSD",
+  "UAH",
+  "MDL",
+  "PHP",
+  "GBP",
+  "USD",
+] as const;
+
+interface ClaimSuggestions {
+  /** The currency of the user's latest claim. */
+  currency: string;
+  /** The vessel of the user's assignment on `spentOn`. */
+  vesselId: string | null;
+  vesselOptions: SelectOption<string>[];
+}
+
+function getStartOfDay(date: string): number {
+  return Date.parse(toTimestamp(date, "00:00"));
+}
+
+/** Works offline, from the stored claims and assignments. */
+export function useClaimSuggestions(spentOn: string): ClaimSuggestions {
+  const queuedClaim = claimOutbox.useItems().at(-1);
+  const [latestExpense] = [...(useOwnExpenses().data ?? [])].sort(
+    (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
+  );
+  const assignments = useRecentAssignments().data ?? [];
+  const [dayStart, dayEnd] = [getStartOfDay(spentOn), getStartOfDay(addDays(spentOn, 1))];
+  const assignment = assignments.find(
+    ({ start, end }) => Date.parse(start) < dayEnd && Date.parse(end) > dayStart,
+  );
+  const vesselNames = new Map(
+    assignments.map(({ vesselId, vesselName }) => [vesselId, vesselName]),
+  );
+
+  return {
+    currency: queuedClaim?.payload.currency ?? latestExpense?.currency ?? EURO,
+    vesselId: assignment?.vesselId ?? null,
+    vesselOptions: [...vesselNames].map(([value, label]) => ({ value, label })),
+  };
+}
