@@ -16,7 +16,8 @@ export default defineConfig({
   use: {
     actionTimeout: 15_000,
     baseURL: BASE_URL,
-    launchOptions: { executablePath: findChromium() },
+    // Hinting snaps letters to whole pixels, which no phone does.
+    launchOptions: { executablePath: findChromium(), args: ["--font-render-hinting=none"] },
     locale: "en-GB",
     screenshot: "only-on-failure",
     // Not the company's zone, so a screen that uses the device's zone shows a wrong time.
