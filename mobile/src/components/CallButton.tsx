@@ -14,10 +14,12 @@ function toPhoneUrl(phone: string): string {
 interface CallButtonProps {
   name: string;
   phone: string | null | undefined;
+  /** Drops the fill, for use inside a field. */
+  plain?: boolean;
 }
 
 /** Opens the dialler. Renders nothing without a `phone`. */
-export function CallButton({ name, phone }: CallButtonProps): ReactElement | null {
+export function CallButton({ name, phone, plain }: CallButtonProps): ReactElement | null {
   const { t } = useTranslation("people");
   if (!phone) return null;
 
@@ -27,5 +29,12 @@ export function CallButton({ name, phone }: CallButtonProps): ReactElement | nul
     );
   }
 
-  return <RoundButton icon={Phone} label={t("call", { name })} onPress={() => startCall(phone)} />;
+  return (
+    <RoundButton
+      icon={Phone}
+      variant={plain ? "plain" : "secondary"}
+      label={t("call", { name })}
+      onPress={() => startCall(phone)}
+    />
+  );
 }

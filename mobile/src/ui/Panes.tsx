@@ -7,10 +7,11 @@ import { Row } from "./Row";
 interface PanesProps {
   primary: ReactNode;
   secondary: ReactNode;
+  align?: "flex-start" | "stretch";
 }
 
 /** Two stacks of cards: side by side on a computer, one after the other on a phone. */
-export function Panes({ primary, secondary }: PanesProps): ReactElement {
+export function Panes({ primary, secondary, align = "flex-start" }: PanesProps): ReactElement {
   const isWide = useIsWide();
   if (!isWide) {
     return (
@@ -21,7 +22,7 @@ export function Panes({ primary, secondary }: PanesProps): ReactElement {
     );
   }
   return (
-    <Row gap="lg" align="flex-start">
+    <Row gap="lg" align={align}>
       <Column gap="lg" grow>
         {primary}
       </Column>

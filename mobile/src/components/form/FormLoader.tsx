@@ -1,5 +1,5 @@
 import type { UseQueryResult } from "@tanstack/react-query";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
 import { useAppNavigation } from "../../core/navigation/hooks";
 import { FormFrame } from "../../ui/FormFrame";
@@ -14,10 +14,14 @@ interface FormLoaderProps<Data> {
 /** Mounts an edit form once its record has loaded. A later failure leaves the typed values alone. */
 export function FormLoader<Data>({ title, query, children }: FormLoaderProps<Data>): ReactNode {
   const navigation = useAppNavigation();
-  if (query.data !== undefined) return children(query.data);
+  const [isLoaded, setIsLoaded] = useState(false);
+  // A form reads its values once, so it waits while a cached record is being refetched.
+  if (!isLoaded && query.data !== undefined && !query.isFetching) setIsLoaded(true);
+
+  if (isLoaded && query.data !== undefined) return children(query.data);
   return (
     <FormFrame title={title} onClose={() => navigation.goBack()}>
-      <QueryFallback query={query} />
+      <QueryFallback query={{ ...query, data: undefined }} />
     </FormFrame>
   );
 }

@@ -45,9 +45,9 @@ export function useSaveVessel(
   });
 }
 
-export function useDeleteVessel(id: string): UseMutationResult<unknown, Error, void> {
+export function useDeleteVessel(): UseMutationResult<unknown, Error, string> {
   return useMutation({
-    mutationFn: () => api.DELETE("/api/vessels/{id}", { params: { path: { id } } }),
+    mutationFn: (id) => api.DELETE("/api/vessels/{id}", { params: { path: { id } } }),
     meta: { invalidates: ["vessels"] },
   });
 }

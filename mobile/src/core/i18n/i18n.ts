@@ -19,6 +19,8 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   de: "Deutsch",
 };
 
+export const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+
 const FALLBACK_LANGUAGE = "en";
 
 declare module "i18next" {

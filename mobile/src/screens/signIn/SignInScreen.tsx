@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { LANGUAGES, LANGUAGE_NAMES, getLanguage } from "../../core/i18n/i18n";
+import { LANGUAGE_OPTIONS, getLanguage } from "../../core/i18n/i18n";
 import { createThemedStyles, sizes, spacing, useIsWide } from "../../theme";
 import { BrandMark } from "../../ui/BrandMark";
 import { Column } from "../../ui/Column";
@@ -12,8 +12,6 @@ import { SegmentedControl } from "../../ui/SegmentedControl";
 import { CodeStep } from "./CodeStep";
 import { EmailStep } from "./EmailStep";
 import { ProductPanel } from "./ProductPanel";
-
-const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 /** Keeps the button under the focused field above the keyboard. */
 const KEYBOARD_CLEARANCE = 2 * sizes.control;

@@ -1,3 +1,100 @@
 import { defineNamespace } from "../defineNamespace";
 
-export const settings = defineNamespace({ en: {}, nl: {}, de: {} });
+export const settings = defineNamespace({
+  en: {
+    title: "Settings",
+    language: "Language",
+    languageHint: "For the app, notifications and e-mail.",
+    phone: {
+      title: "My phone number",
+      missing: "Not set",
+      hint: "The office and your shipmates can see it.",
+    },
+    company: {
+      edit: "Edit company",
+      name: "Company name",
+      phone: "Office phone",
+      phoneHint: "Crew can call this number from the app.",
+      timeZone: "Time zone",
+      timeZoneHint: "Everyone sees the plan in this time, wherever they are.",
+    },
+    calendar: {
+      title: "Calendar feed",
+      hint: "Your assignments and flights in your own calendar",
+      subscribe: "Add to my calendar",
+      noApp: "No calendar app opens this link. Copy it and add it in your calendar’s settings.",
+      copy: "Copy link",
+      copied: "Link copied",
+      secret: "Anyone with this link can see your schedule.",
+      reset: "Reset link",
+      resetTitle: "Reset the link?",
+      resetMessage: "The current link stops working. Add the new one to your calendar afterwards.",
+      resetDone: "You have a new link",
+    },
+  },
+  nl: {
+    title: "Instellingen",
+    language: "Taal",
+    languageHint: "Voor de app, meldingen en e-mail.",
+    phone: {
+      title: "Mijn telefoonnummer",
+      missing: "Niet ingevuld",
+      hint: "Kantoor en je collega’s aan boord kunnen het zien.",
+    },
+    company: {
+      edit: "Bedrijf bewerken",
+      name: "Bedrijfsnaam",
+      phone: "Telefoon kantoor",
+      phoneHint: "De bemanning kan dit nummer vanuit de app bellen.",
+      timeZone: "Tijdzone",
+      timeZoneHint: "Iedereen ziet de planning in deze tijd, waar ze ook zijn.",
+    },
+    calendar: {
+      title: "Agendakoppeling",
+      hint: "Je vaarperiodes en vluchten in je eigen agenda",
+      subscribe: "Toevoegen aan mijn agenda",
+      noApp:
+        "Geen agenda-app opent deze link. Kopieer hem en voeg hem toe in de instellingen van je agenda.",
+      copy: "Link kopiëren",
+      copied: "Link gekopieerd",
+      secret: "Iedereen met deze link kan je rooster zien.",
+      reset: "Link vernieuwen",
+      resetTitle: "Link vernieuwen?",
+      resetMessage: "De huidige link werkt dan niet meer. Voeg daarna de nieuwe toe aan je agenda.",
+      resetDone: "Je hebt een nieuwe link",
+    },
+  },
+  de: {
+    title: "Einstellungen",
+    language: "Sprache",
+    languageHint: "Für die App, Mitteilungen und E-Mails.",
+    phone: {
+      title: "Meine Telefonnummer",
+      missing: "Nicht angegeben",
+      hint: "Das Büro und Ihre Kollegen an Bord können sie sehen.",
+    },
+    company: {
+      edit: "Unternehmen bearbeiten",
+      name: "Name des Unternehmens",
+      phone: "Telefon Büro",
+      phoneHint: "Die Besatzung kann diese Nummer aus der App anrufen.",
+      timeZone: "Zeitzone",
+      timeZoneHint: "Alle sehen die Planung in dieser Zeit, wo sie auch sind.",
+    },
+    calendar: {
+      title: "Kalender-Abo",
+      hint: "Ihre Einsätze und Flüge im eigenen Kalender",
+      subscribe: "Zum Kalender hinzufügen",
+      noApp:
+        "Keine Kalender-App öffnet diesen Link. Kopieren Sie ihn und fügen Sie ihn in den Kalendereinstellungen hinzu.",
+      copy: "Link kopieren",
+      copied: "Link kopiert",
+      secret: "Wer diesen Link hat, sieht Ihren Dienstplan.",
+      reset: "Link erneuern",
+      resetTitle: "Link erneuern?",
+      resetMessage:
+        "Der bisherige Link funktioniert dann nicht mehr. Fügen Sie danach den neuen zu Ihrem Kalender hinzu.",
+      resetDone: "Sie haben einen neuen Link",
+    },
+  },
+});

@@ -1,0 +1,22 @@
+import { type UseQueryResult, useQuery } from "@tanstack/react-query";
+
+import type { Assignment } from "./assignments";
+import { api, unwrap } from "./client";
+import { fetchAllPages } from "./cursorList";
+import type { paths } from "./schema";
+
+type AssignmentFilter = NonNullable<paths["/api/assignments"]["get"]["parameters"]["query"]>;
+
+/** Every assignment that matches `filter`, which must bound the result by date or by person. */
+export function useAssignmentList(filter: AssignmentFilter): UseQueryResult<Assignment[]> {
+  return useQuery({
+    queryKey: ["assignments", "list", filter],
+    queryFn: () =>
+      fetchAllPages((cursor) =>
+        unwrap(
+          api.GET("/api/assignments", { params: { query: { ...filter, cursor, pageSize: 500 } } }),
+        ),
+      ),
+    meta: { dependsOn: ["vessels"] },
+  });
+}

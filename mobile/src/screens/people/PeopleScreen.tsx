@@ -1,0 +1,111 @@
+import SearchX from "lucide-react-native/icons/search-x";
+import UserPlus from "lucide-react-native/icons/user-plus";
+import Users from "lucide-react-native/icons/users";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { PersonRow } from "../../components/PersonRow";
+import { QueryFallback } from "../../components/QueryView";
+import { refetchActiveQueries } from "../../core/api/queryClient";
+import { useUsers } from "../../core/api/users";
+import { formatPosition } from "../../core/format/people";
+import { useAppNavigation } from "../../core/navigation/hooks";
+import { useIsWide } from "../../theme";
+import { Button } from "../../ui/Button";
+import { Column } from "../../ui/Column";
+import { Divider } from "../../ui/Divider";
+import { EmptyView } from "../../ui/EmptyView";
+import { ListScreen } from "../../ui/ListScreen";
+import { matchesSearch } from "../../ui/matchesSearch";
+import { RoundButton } from "../../ui/RoundButton";
+import { SearchField } from "../../ui/SearchField";
+import { LeaveRequestsCard } from "./LeaveRequestsCard";
+import { usePeopleTable } from "./usePeopleTable";
+import { useWhereabouts } from "./useWhereabouts";
+
+export function PeopleScreen(): ReactElement {
+  const { t } = useTranslation(["people", "common"]);
+  const navigation = useAppNavigation();
+  const isWide = useIsWide();
+  const query = useUsers();
+  const findWhereabouts = useWhereabouts();
+  const table = usePeopleTable(findWhereabouts);
+  const [searchText, setSearchText] = useState("");
+
+  const everyone = query.data ?? [];
+  const isSearching = searchText.trim() !== "";
+  const people = everyone
+    .filter((person) =>
+      matchesSearch(
+        searchText,
+        person.name,
+        person.email,
+        person.phone,
+        formatPosition(person),
+        findWhereabouts(person)?.label,
+      ),
+    )
+    .sort((first, second) => Number(second.active) - Number(first.active));
+
+  const searchField = (
+    <SearchField label={t("search")} value={searchText} onChange={setSearchText} />
+  );
+  const addAction = {
+    icon: UserPlus,
+    label: t("add"),
+    onPress: () => navigation.navigate("PersonForm"),
+  };
+  const isOnlyPerson = everyone.length === 1 && !isSearching;
+
+  return (
+    <ListScreen
+      title={t("title")}
+      subtitle={
+        query.data && t("personCount", { count: everyone.filter((person) => person.active).length })
+      }
+      actions={
+        isWide ? (
+          <>
+            {searchField}
+            <Button compact {...addAction} />
+          </>
+        ) : (
+          <RoundButton variant="contrast" {...addAction} />
+        )
+      }
+      toolbar={!isWide && searchField}
+      header={!isSearching && <LeaveRequestsCard />}
+      items={people}
+      getKey={(person) => person.id}
+      gap="sm"
+      renderItem={(person, index) => (
+        <Column gap="sm">
+          {index > 0 && <Divider />}
+          <PersonRow person={person} detail={findWhereabouts(person)?.label} />
+        </Column>
+      )}
+      table={table}
+      empty={
+        <QueryFallback query={query}>
+          <EmptyView
+            icon={SearchX}
+            tone="neutral"
+            title={t("common:noResults")}
+            message={t("noMatches", { query: searchText.trim() })}
+          />
+        </QueryFallback>
+      }
+      end={
+        isOnlyPerson && (
+          <EmptyView
+            icon={Users}
+            title={t("emptyTitle")}
+            message={t("emptyMessage")}
+            action={{ ...addAction, label: t("addFirst") }}
+          />
+        )
+      }
+      onRefresh={refetchActiveQueries}
+    />
+  );
+}

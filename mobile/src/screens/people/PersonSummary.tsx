@@ -1,0 +1,99 @@
+import Thermometer from "lucide-react-native/icons/thermometer";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { QueryView } from "../../components/QueryView";
+import type { Schemas } from "../../core/api/client";
+import { type User, useWorkSummary } from "../../core/api/users";
+import { formatPeriod } from "../../core/format/periods";
+import { formatReason } from "../../components/formatReasons";
+import { useAppNavigation } from "../../core/navigation/hooks";
+import { sizes } from "../../theme";
+import { Button } from "../../ui/Button";
+import { Column } from "../../ui/Column";
+import { Divider } from "../../ui/Divider";
+import { Notice } from "../../ui/Notice";
+import { Row } from "../../ui/Row";
+import { Skeleton } from "../../ui/Skeleton";
+import { SummaryCard } from "../../ui/SummaryCard";
+import { Text } from "../../ui/Text";
+import { useWhereabouts } from "./useWhereabouts";
+
+const MAX_WARNING_COUNT = 3;
+
+/** Where a person is now, their days on board, and their nearest rest and certificate warnings. */
+export function PersonSummary({ person }: { person: User }): ReactElement {
+  const { t } = useTranslation("people");
+  const navigation = useAppNavigation();
+  const whereabouts = useWhereabouts()(person);
+  const query = useWorkSummary(person.id);
+  const warnings = query.data?.warnings ?? [];
+
+  return (
+    <>
+      <SummaryCard
+        label={t("now")}
+        headline={whereabouts?.label ?? person.name}
+        caption={whereabouts?.until}
+      >
+        <Divider />
+        <Text variant="label" color="secondary">
+          {t("daysOnBoard")}
+        </Text>
+        <QueryView query={query} skeleton={<Skeleton height={sizes.touchTarget} />}>
+          {({ years }) => (
+            <Row align="flex-start">
+              {years.map((year) => (
+                <YearFigure key={year.year} year={year} />
+              ))}
+            </Row>
+          )}
+        </QueryView>
+        {person.active && (
+          <Button
+            variant="contrast"
+            icon={Thermometer}
+            label={t("absence.reportSick")}
+            onPress={() => navigation.navigate("AbsenceForm", { userId: person.id, kind: "sick" })}
+          />
+        )}
+      </SummaryCard>
+      {warnings.slice(0, MAX_WARNING_COUNT).map((warning) => (
+        <Notice
+          key={`${warning.assignmentId} ${warning.reason.code} ${warning.reason.certificateKind}`}
+          tone="warning"
+          title={formatReason(warning.reason)}
+          message={formatPeriod(warning)}
+          action={{
+            label: t("check"),
+            onPress: () =>
+              // @ts-ignore The planning routes declare this name.
+              navigation.navigate("CrewChangeDetail", { assignmentId: warning.assignmentId }),
+          }}
+        />
+      ))}
+      {warnings.length > MAX_WARNING_COUNT && (
+        <Text variant="caption" color="secondary" align="center">
+          {t("laterWarnings", { count: warnings.length - MAX_WARNING_COUNT })}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function YearFigure({ year }: { year: Schemas["YearOnBoard"] }): ReactElement {
+  const { t } = useTranslation("people");
+  return (
+    <Column grow accessible>
+      <Text variant="caption" color="secondary">
+        {year.year}
+      </Text>
+      <Text variant="heading">{year.sailedDayCount}</Text>
+      {year.plannedDayCount > 0 && (
+        <Text variant="caption" color="secondary">
+          {t("plannedDays", { count: year.plannedDayCount })}
+        </Text>
+      )}
+    </Column>
+  );
+}
