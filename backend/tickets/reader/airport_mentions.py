@@ -16,7 +16,7 @@ from tickets.reader.carriers import CARRIER_NAME_INDEX
 from tickets.reader.labels import LabelledText, Role
 from tickets.reader.layout import Line, Span
 from tickets.reader.mentions import AirportMention, Mention, limit_by_ocr
-from tickets.reader.text import PhraseIndex, split_words
+from tickets.reader.text import PhraseIndex, fold_text, split_words
 from tickets.reader.vocabulary import AMBIGUOUS_CODES
 
 AIRPORT_ROLES = {
@@ -30,6 +30,7 @@ CODE_PAIR_PATTERN = re.compile(r"\b([A-Z]{3})([A-Z]{3})\b")
 ROUTE_BEFORE_PATTERN = re.compile(r"(?:\b[A-Z]{3}\s?[~>/-]+|\d:\d\d)\s?$")
 ROUTE_AFTER_PATTERN = re.compile(r"\s?(?:[~>/-]+\s?[A-Z]{3}\b|\d?\d:\d\d)")
 GENERIC_NAME_WORDS = {"airport", "international", "the"}
+MIN_MINOR_CITY_LENGTH = 6
 # In line heights.
 MAX_STACKED_GAP = 3.6
 
@@ -52,14 +53,21 @@ class Reference:
 
 @cache
 def build_name_index() -> PhraseIndex[tuple[tuple[str, ...], Evidence]]:
+    """Index the cities of scheduled airports, and of any European airport as a fallback."""
+    airports = load_airports()
+    minor_codes = [
+        code
+        for code, airport in airports.items()
+        if airport.time_zone.startswith("Europe/") and len(airport.city) >= MIN_MINOR_CITY_LENGTH
+    ]
     entries: dict[str, tuple[tuple[str, ...], Evidence]] = {
-        load_airports()[code].city: ((code,), Evidence.CITY)
-        for code in reversed(load_scheduled_codes())
+        fold_text(airports[code].city): ((code,), Evidence.CITY)
+        for code in [*minor_codes, *reversed(load_scheduled_codes())]
     }
     for codes, names in load_city_names().items():
-        entries |= dict.fromkeys(names, (codes, Evidence.CITY))
+        entries |= dict.fromkeys(map(fold_text, names), (codes, Evidence.CITY))
     for code, names in load_airport_names().items():
-        entries |= dict.fromkeys(names, ((code,), Evidence.AIRPORT_NAME))
+        entries |= dict.fromkeys(map(fold_text, names), ((code,), Evidence.AIRPORT_NAME))
     return PhraseIndex(entries)
 
 
@@ -174,11 +182,21 @@ def resolve_city(reference: Reference, specific: Sequence[Reference]) -> Referen
 
 
 def estimate_confidence(reference: Reference) -> float:
-    if len(reference.codes) > 1:
+    is_minor_city = (
+        reference.evidence is Evidence.CITY and reference.codes[0] not in load_scheduled_codes()
+    )
+    if len(reference.codes) > 1 or is_minor_city:
         return 0.6
     if len(reference.evidence) > 1:
         return 0.95
     return limit_by_ocr(0.9 if reference.evidence is Evidence.CODE else 0.85, reference.span)
+
+
+def estimate_strength(reference: Reference) -> float:
+    if reference.evidence is Evidence.CITY:
+        return 0.8 if reference.codes[0] in load_scheduled_codes() else 0.5
+    is_word = reference.evidence is Evidence.CODE and reference.codes[0].lower() in AMBIGUOUS_CODES
+    return 0.8 if is_word else 1.0
 
 
 def find_airports(text: LabelledText, taken: Sequence[Mention]) -> list[AirportMention]:
@@ -189,14 +207,11 @@ def find_airports(text: LabelledText, taken: Sequence[Mention]) -> list[AirportM
     for reference in references:
         resolved = resolve_city(reference, specific)
         role = text.find_role(resolved.span, AIRPORT_ROLES)
-        is_bare_word = (
-            resolved.evidence is Evidence.CODE and resolved.codes[0].lower() in AMBIGUOUS_CODES
-        )
         mentions.append(
             AirportMention(
                 span=resolved.span,
                 role=AIRPORT_ROLES[role] if role else None,
-                strength=0.8 if resolved.evidence is Evidence.CITY or is_bare_word else 1.0,
+                strength=estimate_strength(resolved),
                 code=resolved.codes[0],
                 confidence=estimate_confidence(resolved),
             )

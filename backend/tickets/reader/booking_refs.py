@@ -20,6 +20,7 @@ MAX_WORDS_AFTER_LABEL = 6
 LABEL_SCORES = {Role.BOOKING_REF: 1.0, Role.BOOKING: 0.8}
 UNLABELLED_SCORE = 0.35
 MIN_CERTAIN_SCORE = 0.7
+UNPRONOUNCEABLE_PATTERN = re.compile(r"(?=.*[^AEIOUY]{4})[A-Z]{6}")
 AIRLINE_PATTERN = re.compile(r"airline|check-?in|maatschappij|fluggesellschaft|flygbolag", re.I)
 
 
@@ -70,7 +71,7 @@ def find_booking_ref(text: LabelledText, taken: Sequence[Mention]) -> Field | No
     scores: dict[Span, float] = {}
     for span in spans:
         code = span.folded
-        is_locator = score_shape(code) == 1
+        is_locator = score_shape(code) == 1 or UNPRONOUNCEABLE_PATTERN.fullmatch(code) is not None
         label_score = max(score_labels(text, span), default=UNLABELLED_SCORE * is_locator)
         if label_score and not is_word(code):
             scores[span] = label_score * score_shape(code) + 0.01 * min(counts[code], 3)

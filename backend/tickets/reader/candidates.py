@@ -9,7 +9,7 @@ from dataclasses import dataclass, replace
 from datetime import date
 from functools import cached_property
 from heapq import nlargest
-from itertools import combinations, pairwise
+from itertools import combinations, groupby, pairwise
 from typing import TypeVar
 
 from tickets.reader.durations import DurationFit, fit_duration
@@ -22,9 +22,12 @@ ENDPOINT_POINTS = 2.0
 COMPLETE_LEG_POINTS = 3.0
 LABEL_POINTS = 0.8
 PARALLEL_LAYOUT_POINTS = 1.0
+SAME_LINE_ROUTE_POINTS = 0.5
 DURATION_POINTS = 3.0
 MAX_DURATION_COST = 2.0
 OTHER_TIME_COST = 5.0
+BOARDING_PAIR_COST = 3.0
+OTHER_ROUTE_COST = 4.0
 REVERSED_ROUTE_COST = 1.5
 SKIPPED_FLIGHT_COST = 2.5
 SKIPPED_TIME_COST = 1.5
@@ -35,6 +38,7 @@ HEIGHT_COST = 0.1
 GAP_COST = 0.2
 MAX_FREE_GAP = 4.0
 
+MAX_BOARDING_MINUTES = 50
 AIRPORT_WINDOW = 3
 FLIGHT_WINDOW = 2
 MAX_SEARCH_GAP = 30.0
@@ -66,6 +70,10 @@ class Candidate:
             (self.origin.code, self.destination.code) if self.origin and self.destination else None
         )
 
+    @property
+    def has_certain_flight(self) -> bool:
+        return self.flight is not None and self.flight.is_certain
+
     def fit_duration(self, departure_date: date) -> DurationFit | None:
         if not (self.route and self.departure and self.arrival):
             return None
@@ -89,6 +97,15 @@ def score_layout(candidate: Candidate) -> float:
     score = -HEIGHT_COST * (ys[-1] - ys[0])
     score -= GAP_COST * sum(max(0, below - above - MAX_FREE_GAP) for above, below in pairwise(ys))
     _, origin, destination, departure, arrival = candidate.slots
+    if departure and arrival and arrival.span.line.index < departure.span.line.index:
+        score -= REVERSED_ROUTE_COST
+    if origin and destination:
+        score += SAME_LINE_ROUTE_POINTS * (origin.span.line is destination.span.line)
+    elif (airport := origin or destination) and departure and arrival:
+        is_nearer_departure = airport.span.get_distance(
+            departure.span
+        ) <= airport.span.get_distance(arrival.span)
+        score += LABEL_POINTS * (is_nearer_departure == (airport is origin))
     if origin and destination and departure and arrival:
         departure_offset = origin.span.line.y - departure.span.line.y
         arrival_offset = destination.span.line.y - arrival.span.line.y
@@ -97,6 +114,20 @@ def score_layout(candidate: Candidate) -> float:
         is_reversed = destination.span.right < origin.span.cell.left
         score -= REVERSED_ROUTE_COST * (is_side_by_side and is_reversed)
     return score
+
+
+def score_duration(candidate: Candidate, fit: DurationFit) -> float:
+    points = DURATION_POINTS - 0.5 * fit.error - 2 * max(0, fit.error - 1)
+    if points > -MAX_DURATION_COST:
+        return points
+    departure, arrival = candidate.departure, candidate.arrival
+    is_boarding_pair = (
+        departure is not None
+        and arrival is not None
+        and arrival.role is not Role.ARRIVAL
+        and 0 < arrival.minute_of_day - departure.minute_of_day <= MAX_BOARDING_MINUTES
+    )
+    return -MAX_DURATION_COST - BOARDING_PAIR_COST * is_boarding_pair
 
 
 def get_skip_cost(mention: Mention, candidate: Candidate) -> float:
@@ -119,6 +150,11 @@ class MentionSequence:
         self.mentions = mentions
         self.indexes = {mention: index for index, mention in enumerate(mentions)}
         self._reference_date = reference_date
+        self._line_codes: dict[Mention, list[str]] = {}
+        for _, group in groupby(mentions, key=lambda mention: mention.span.line):
+            neighbours = list(group)
+            codes = [item.code for item in neighbours if isinstance(item, AirportMention)]
+            self._line_codes |= dict.fromkeys(neighbours, codes)
 
     def get_range(self, candidate: Candidate) -> range:
         indexes = [self.indexes[mention] for mention in candidate.mentions]
@@ -133,8 +169,9 @@ class MentionSequence:
         score += score_endpoint(candidate.destination, Role.ARRIVAL)
         score += score_endpoint(candidate.arrival, Role.ARRIVAL)
         if fit := candidate.fit_duration(self._reference_date):
-            misfit = 0.5 * fit.error + 2 * max(0, fit.error - 1)
-            score += max(-MAX_DURATION_COST, DURATION_POINTS - misfit)
+            score += score_duration(candidate, fit)
+        if self._has_other_route(candidate):
+            score -= OTHER_ROUTE_COST
         if candidate.flight and candidate.route and candidate.departure:
             score += COMPLETE_LEG_POINTS
         skipped = (self.mentions[index] for index in self.get_range(candidate))
@@ -159,6 +196,14 @@ class MentionSequence:
             # Fallbacks for when a neighbouring leg takes the flight or the airports.
             yield from candidates[:2]
 
+    def _has_other_route(self, candidate: Candidate) -> bool:
+        """Detect a flight or departure whose line names a route other than the candidate's."""
+        anchors = filter(None, [candidate.flight, candidate.departure])
+        return candidate.route is not None and any(
+            len(set(codes)) > 1 and candidate.route not in combinations(codes, 2)
+            for codes in map(self._line_codes.__getitem__, anchors)
+        )
+
     def _keep_best(self, candidates: Iterable[Candidate], count: int) -> list[Candidate]:
         return nlargest(count, candidates, key=self.score)
 
@@ -171,7 +216,10 @@ class MentionSequence:
                 is_near = departure.span.get_vertical_gap(arrival.span) < MAX_SEARCH_GAP
                 has_flight_time = {departure.role, arrival.role} != {Role.OTHER_TIME}
                 if is_near and has_flight_time and arrival.value != departure.value:
+                    is_reversed = (departure.role, arrival.role) == (Role.ARRIVAL, Role.DEPARTURE)
                     yield Candidate(departure=departure, arrival=arrival)
+                    if is_reversed and arrival is times[index + 1]:
+                        yield Candidate(departure=arrival, arrival=departure)
         for mention in self.mentions:
             if isinstance(mention, FlightMention):
                 yield Candidate(flight=mention)

@@ -14,7 +14,13 @@ from tickets.reader.vocabulary import MONTHS, WEEKDAYS
 DATE_ROLES = (Role.DEPARTURE, Role.ARRIVAL, Role.ISSUE_DATE, Role.OTHER_DATE)
 # Beyond these distances from the reference date, a year is a guess or the date is no flight's.
 MAX_CERTAIN_INFERENCE_DAYS = 120
+MAX_WEEKDAY_INFERENCE_DAYS = 240
 MAX_FLIGHT_DISTANCE_YEARS = 15
+# A reading's cost is its distance from the reference date plus these, all in days.
+WRONG_WEEKDAY_COST = 500
+OTHER_READING_COST = 300
+PRECEDES_ISSUE_COST = 200
+KNOWN_DATE_BONUS = 400
 # Month abbreviations that are also words or airport codes.
 AMBIGUOUS_MONTHS = {"lis", "dub", "led", "gru", "set", "out", "pro", "sie", "des", "gen", "ago"}
 
@@ -23,7 +29,7 @@ END = r"(?!\d|[:.,/]\d)"
 DAY = r"(?P<day>[0-3]?\d)"
 ORDINAL = r"(?:st|nd|rd|th|er|o|~)?"
 MONTH_NAME = rf"(?<![a-z])(?P<month>{'|'.join(sorted(MONTHS, key=len, reverse=True))})(?![a-z])"
-FULL_YEAR = r"(?P<year>(?:19|20)\d\d)(?:(?![\d:])|(?=\d\d:\d\d))"
+FULL_YEAR = r"(?P<year>(?:19|20)\d\d)(?:(?!\d|:\d)|(?=\d\d:\d\d))"
 SHORT_YEAR = rf"(?P<year>\d\d){END}(?! ?(?:h|kg|[ap]m)\b)"
 DAY_AND_MONTH = rf"{START}{DAY}{ORDINAL}[ ./-]{{0,2}}(?:de |of )?{MONTH_NAME}"
 # In order of precedence. `first` and `second` are a day and a month in either order.
@@ -39,10 +45,11 @@ DATE_PATTERNS = [
         rf"{DAY_AND_MONTH}[ .,'/-]{{0,2}}{SHORT_YEAR}",
         DAY_AND_MONTH,
         rf"{MONTH_NAME}\.? ?{DAY}{ORDINAL}{END}(?![a-z])",
-        rf"{START}(?P<first>[0-3]?\d)\. ?(?P<second>[01]?\d)\.(?!\d)",
         rf"{START}(?P<first>[0-3]\d)/(?P<second>[0-3]\d){END}",
     )
 ]
+# `08.05.` could be a time that ends a sentence, so it counts only in a line without a full date.
+DOTTED_DATE_PATTERN = re.compile(rf"{START}(?P<first>[0-3]?\d)\. ?(?P<second>[01]?\d)\.(?!\d)")
 # `18.01` and `18-1` could be times or numbers, so they need a weekday before them.
 BARE_DATE_PATTERN = re.compile(rf"{START}(?P<first>[0-3]?\d)[./-](?P<second>[01]?\d){END}")
 WEEKDAY_BEFORE_PATTERN = re.compile(r"([a-z]+)(?:-feira)?[ .,\t]{0,3}(?:den |der |the )?$")
@@ -98,10 +105,14 @@ def find_printed_dates(line: Line, reference: date) -> Iterator[PrintedDate]:
     if not re.search(r"\d", line.folded):
         return
     text = line.folded.lower()
-    for pattern in [*DATE_PATTERNS, BARE_DATE_PATTERN]:
+    has_full_date = False
+    for pattern in [*DATE_PATTERNS, DOTTED_DATE_PATTERN, BARE_DATE_PATTERN]:
+        if has_full_date and pattern is DOTTED_DATE_PATTERN:
+            continue
         for match in pattern.finditer(text):
             if printed := parse_match(match, line, reference):
                 yield printed
+                has_full_date |= printed.year is not None
                 text = text[: match.start()] + "#" * len(match[0]) + text[match.end() :]
 
 
@@ -129,6 +140,7 @@ def resolve_date(
 ) -> tuple[date, float] | None:
     """Return the most likely date and its confidence."""
     preferred_reading = printed.readings[-1 if prefer_month_first else 0]
+    earliest_date = min(known_dates, default=date.min)
 
     def get_distance(candidate: date) -> int:
         return abs((candidate - reference).days)
@@ -138,9 +150,10 @@ def resolve_date(
         is_other_reading = (candidate.month, candidate.day) != preferred_reading
         return (
             get_distance(candidate)
-            + 500 * has_wrong_weekday
-            + 300 * is_other_reading
-            - 400 * (candidate in known_dates)
+            + WRONG_WEEKDAY_COST * has_wrong_weekday
+            + OTHER_READING_COST * is_other_reading
+            + PRECEDES_ISSUE_COST * (not printed.year and candidate < earliest_date)
+            - KNOWN_DATE_BONUS * (candidate in known_dates)
         )
 
     candidates = sorted(list_candidates(printed, reference), key=get_cost)
@@ -149,8 +162,10 @@ def resolve_date(
     value = candidates[0]
     if printed.weekdays and value.weekday() not in printed.weekdays:
         return value, 0.6
-    if printed.weekdays or value in known_dates:
-        return value, 0.97 if printed.year or value in known_dates else 0.9
+    if value in known_dates or (printed.weekdays and printed.year):
+        return value, 0.97
+    if printed.weekdays:
+        return value, 0.9 if get_distance(value) < MAX_WEEKDAY_INFERENCE_DAYS else 0.7
     other_readings = [other for other in candidates if other.month != value.month]
     if (value.month, value.day) != preferred_reading or any(
         get_distance(other) < get_distance(value) and other >= reference for other in other_readings
@@ -170,6 +185,7 @@ def find_dates(text: LabelledText, reference: date) -> list[DateMention]:
         for printed in printed_dates
         if printed.year and len(printed.readings) == 1
         for candidate in list_candidates(printed, reference)
+        if abs(candidate.year - reference.year) <= 1
     }
     mentions = []
     for printed in printed_dates:

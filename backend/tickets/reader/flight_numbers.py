@@ -11,12 +11,16 @@ from tickets.reader.vocabulary import AMBIGUOUS_CARRIERS
 
 FLIGHT_ROLES = (Role.FLIGHT, Role.CODESHARE, Role.OTHER_NUMBER, Role.BOOKING_REF)
 NUMBER_END = r"(?![A-Za-z0-9]|[:.,]\d| ?(?i:kg|km|cm|min)\b)"
+GDS_CLASS_AND_DATE = r"[A-Z]\s\d\d[A-Z]{3}"
 # The lookahead lets matches overlap: in `KLM KL 1372` and `OK LH 400` the first word is no carrier.
 FLIGHT_PATTERN = re.compile(
     r"(?<![A-Z0-9])(?=(?P<flight>(?P<carrier>[A-Z]{3}|[A-Z][A-Z0-9]|\d[A-Z])"
-    rf"(?P<separator>\)? ?- ?|\)? |\t|)(?P<number>0?\d{{1,4}})){NUMBER_END})"
+    rf"(?P<separator>\)? ?- ?|\)? |\t|)(?P<number>0?\d{{1,4}}))"
+    rf"(?:{NUMBER_END}|{GDS_CLASS_AND_DATE}))"
 )
 BARE_NUMBER_PATTERN = re.compile(rf"[ \t.:#~-]{{1,4}}(?P<number>\d{{2,4}}){NUMBER_END}")
+# The second number in `AF8239 / KL1417` is a codeshare, and in `LH1393, LH992` part of a summary.
+FLIGHT_LIST_PATTERN = re.compile(r"\b[A-Z][A-Z0-9] ?\d{2,4} ?[,/+&(] ?$")
 AIRCRAFT_PATTERN = re.compile(r"A[23][0-8]\d|B7[0-8]\d|E[12][479]\d|Q400|CR[79J]\d*|AT[R47] ?\d+")
 LETTERS_BY_DIGIT = str.maketrans("0158", "OISB")
 
@@ -38,9 +42,16 @@ def estimate_strength(
 ) -> float:
     is_aircraft = AIRCRAFT_PATTERN.fullmatch(match["flight"])
     is_short = len(match["flight"]) < 4
-    if len(carrier) > 2 or role in (Role.OTHER_NUMBER, Role.BOOKING_REF):
-        is_certain = carrier in named_carriers and not is_aircraft and not is_short
-        return 0.8 if is_certain and role is Role.OTHER_NUMBER else 0.0
+    is_booking_ref = (
+        role is Role.BOOKING_REF and len(match["flight"]) == 6 and not match["separator"]
+    )
+    if len(carrier) > 2 or is_booking_ref:
+        return 0.0
+    if role is Role.OTHER_NUMBER:
+        is_long = len(match["number"]) >= 3 or carrier in named_carriers
+        return (
+            0.75 if carrier in CARRIER_NAMES and is_long and not (is_aircraft or is_short) else 0.0
+        )
     if is_aircraft or (is_short and not match["carrier"].isalpha()):
         return 0.5 if role is Role.FLIGHT and carrier in named_carriers else 0.0
     if role is Role.CODESHARE:
@@ -69,6 +80,8 @@ def find_coded_flights(text: LabelledText, named_carriers: set[str]) -> Iterator
             carrier, confidence = resolve_carrier(match["carrier"], span)
             role = text.find_role(span, FLIGHT_ROLES)
             strength = estimate_strength(match, carrier, role, named_carriers)
+            if FLIGHT_LIST_PATTERN.search(span.prefix):
+                strength = min(strength, 0.6)
             if strength and int(match["number"]):
                 yield FlightMention(
                     span=span,

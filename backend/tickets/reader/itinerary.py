@@ -11,7 +11,7 @@ from tickets.reader.mentions import AirportMention, FlightMention, Mention, Time
 
 CONNECTION_POINTS = 0.7
 SAME_SHAPE_POINTS = 1.0
-CONTRADICTION_COST = 6.0
+CONTRADICTION_COST = 10.0
 COLUMN_ORDER_COST = 1.0
 BEAM_WIDTH = 6
 MIN_COLUMN_WIDTH = 8.0

@@ -10,6 +10,7 @@ from tickets.reader.text import PhraseIndex, read_data_groups
 
 # In line heights.
 MAX_STACKED_LABEL_GAP = 3.5
+MAX_CAPTION_GAP = 2.2
 MAX_TABLE_HEIGHT = 45
 MAX_COLUMN_OFFSET = 0.5
 
@@ -37,6 +38,8 @@ class Role(StrEnum):
     LAST_NAME = auto()
     GREETING = auto()
     OTHER_PERSON = auto()
+    # A phrase that contains a label but labels nothing, such as `passenger rights`.
+    IGNORED = auto()
 
 
 LABEL_INDEX = PhraseIndex(
@@ -74,10 +77,11 @@ class LabelledText:
         return [label for labels in self._labels_by_line for label in labels if label.role in roles]
 
     def find_role(self, span: Span, roles: Collection[Role]) -> Role | None:
-        """Return which of `roles` labels `span`: on its left, above it, or in a table header."""
+        """Return which of `roles` labels `span`: beside it, above it, or in a row of captions."""
         return (
             self.find_inline_role(span, roles)
             or self.find_stacked_role(span, roles)
+            or self._find_footer_role(span, roles)
             or self._find_header_role(span, roles)
         )
 
@@ -119,6 +123,20 @@ class LabelledText:
                 cells = [c for c in line.cells if abs(c.left - span.cell.left) < 1]
                 return self._find_nearest_role(cells, span, roles)
         return None
+
+    def _find_footer_role(self, span: Span, roles: Collection[Role]) -> Role | None:
+        """Use a row of captions below `span`, unless values follow it and make it a header."""
+        below = self.lines[span.line.index + 1 : span.line.index + 3]
+        if not below or below[0].y - span.line.y > MAX_CAPTION_GAP or not self.is_header(below[0]):
+            return None
+        if (
+            below[1:]
+            and below[1].y - below[0].y < MAX_STACKED_LABEL_GAP
+            and DIGIT_PATTERN.search(below[1].folded)
+        ):
+            return None
+        cells = [c for c in below[0].cells if c.get_horizontal_gap(span) < MAX_COLUMN_OFFSET]
+        return self._find_nearest_role(cells, span, roles)
 
     def _get_lines_above(self, span: Span, max_gap: float) -> Iterator[Line]:
         for index in range(span.line.index - 1, -1, -1):

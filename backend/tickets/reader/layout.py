@@ -95,6 +95,10 @@ class Span:
     def get_vertical_gap(self, other: "Span") -> float:
         return abs(self.line.y - other.line.y)
 
+    def get_distance(self, other: "Span") -> float:
+        """Count horizontal distance less: related values are often columns apart."""
+        return self.get_vertical_gap(other) + self.get_horizontal_gap(other) / 4
+
     def overlaps(self, other: "Span") -> bool:
         return self.line is other.line and self.start < other.end and other.start < self.end
 

@@ -1,7 +1,7 @@
 """Finds the departure date of each leg of an itinerary."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date
 
 from tickets.reader.candidates import Candidate
@@ -11,6 +11,7 @@ from tickets.reader.labels import Role
 from tickets.reader.mentions import DOUBTFUL_CONFIDENCE, DateMention, Mention
 
 # In line heights.
+MAX_LEVEL_GAP = 0.8
 MAX_CERTAIN_GAP = 12.0
 GUESSED_DATE_CONFIDENCE = 0.3
 
@@ -22,6 +23,9 @@ class LegDate:
     is_year_inferred: bool
     # True if the date is printed for an earlier leg, as a heading over a connection is.
     is_shared: bool = False
+
+    def mark_doubtful(self) -> "LegDate":
+        return replace(self, confidence=min(self.confidence, DOUBTFUL_CONFIDENCE))
 
 
 @dataclass(frozen=True)
@@ -42,6 +46,10 @@ def select_dates(mentions: Sequence[Mention]) -> list[DateMention]:
     return [mention for mention in mentions if isinstance(mention, DateMention)]
 
 
+def is_level(first: Mention, second: Mention) -> bool:
+    return first.span.get_vertical_gap(second.span) < MAX_LEVEL_GAP
+
+
 def list_surroundings(itinerary: Itinerary) -> list[Surroundings]:
     mentions = itinerary.sequence.mentions
     ranges = [itinerary.sequence.get_range(candidate) for candidate in itinerary.candidates]
@@ -50,16 +58,13 @@ def list_surroundings(itinerary: Itinerary) -> list[Surroundings]:
     for index, candidate in enumerate(itinerary.candidates):
         start, stop = ranges[index].start, ranges[index].stop
         next_start = ranges[index + 1].start if index + 1 < len(ranges) else len(mentions)
-        first_span, last_span = mentions[start].span, mentions[stop - 1].span
-        while start > previous_stop and mentions[start - 1].span.get_vertical_gap(first_span) < 0.8:
-            start -= 1
-        while (
-            stop < next_start
-            and mentions[stop].span.get_vertical_gap(last_span) < 0.8
-            and (
-                next_start == len(mentions) or mentions[next_start].span.line is not last_span.line
-            )
+        while start > previous_stop and is_level(
+            mentions[start - 1], mentions[ranges[index].start]
         ):
+            start -= 1
+        last = mentions[stop - 1]
+        is_line_shared = next_start < len(mentions) and is_level(mentions[next_start], last)
+        while stop < next_start and not is_line_shared and is_level(mentions[stop], last):
             stop += 1
         surroundings.append(
             Surroundings(
@@ -116,15 +121,11 @@ def correct_arrival_date(mention: DateMention, item: Surroundings) -> DateMentio
     is_nearer_arrival = (
         departure is not None
         and arrival is not None
-        and get_distance(mention, arrival) < get_distance(mention, departure)
+        and mention.span.get_distance(arrival.span) < mention.span.get_distance(departure.span)
     )
     if not is_nearer_arrival and not item.before:
         return mention
     return next((other for other in previous if other.value == mention.value - offset), mention)
-
-
-def get_distance(first: Mention, second: Mention) -> float:
-    return first.span.get_vertical_gap(second.span) + first.span.get_horizontal_gap(second.span) / 4
 
 
 def find_leg_dates(itinerary: Itinerary, reference_date: date) -> list[LegDate]:

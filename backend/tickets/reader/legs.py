@@ -33,85 +33,105 @@ class DatedLeg:
         return datetime.combine(arrival_date, self.parts.arrival.value)
 
 
+def share_time(first: Candidate, second: Candidate) -> bool:
+    pairs = (first.departure, second.departure), (first.arrival, second.arrival)
+    return any(one and other and one.value == other.value for one, other in pairs)
+
+
+def remove_non_flights(itinerary: Itinerary, reference_date: date) -> Itinerary:
+    """Remove journey summaries, and candidates that only a doubtful flight number supports."""
+    certain = [item for item in itinerary.candidates if item.has_certain_flight]
+
+    def is_flight(candidate: Candidate) -> bool:
+        if candidate.has_certain_flight:
+            return True
+        if any(share_time(candidate, other) for other in certain):
+            return False
+        fit = candidate.fit_duration(reference_date)
+        if fit and fit.error < MAX_FLIGHTLESS_DURATION_ERROR:
+            return True
+        return not certain and all([candidate.flight, candidate.route, candidate.departure])
+
+    return replace(itinerary, candidates=tuple(filter(is_flight, itinerary.candidates)))
+
+
 def is_repeat(leg: DatedLeg, kept: DatedLeg) -> bool:
-    """Detect a second print of `kept`, or a summary of the journey that contains it."""
+    """Detect another print of `kept`, which is at least as complete as `leg`."""
     first, second = leg.parts, kept.parts
-    shares_time = any(
-        one and other and one.value == other.value
-        for one, other in ((first.departure, second.departure), (first.arrival, second.arrival))
+    is_same_day = leg.date.value == kept.date.value or leg.date.is_shared or kept.date.is_shared
+    if not (first.flight and second.flight):
+        has_no_times = not (first.departure and second.departure)
+        return first.route == second.route and (has_no_times or share_time(first, second))
+    if first.flight.value != second.flight.value:
+        return first.route == second.route and is_same_day and share_time(first, second)
+    is_fragment = not first.departure or len(first.mentions) < len(second.mentions)
+    return is_fragment or (first.route == second.route and is_same_day)
+
+
+def merge_repeat(kept: DatedLeg, repeat: DatedLeg) -> DatedLeg:
+    """Fill the gaps of `kept`. Two complete prints with different times mean a schedule change."""
+    first, second = kept.parts, repeat.parts
+    parts = replace(first, flight=first.flight or second.flight)
+    if not first.route and second.route:
+        parts = replace(parts, origin=second.origin, destination=second.destination)
+    leg_date = repeat.date if kept.date.is_shared and not repeat.date.is_shared else kept.date
+    if second.departure and second.arrival and not share_time(first, second):
+        leg_date = leg_date.mark_doubtful()
+    return DatedLeg(parts, leg_date)
+
+
+def merge_repeats(legs: Sequence[DatedLeg]) -> list[DatedLeg]:
+    kept_by_index: dict[int, DatedLeg] = {}
+    by_completeness = sorted(
+        enumerate(legs),
+        key=lambda item: (not item[1].parts.departure, -len(item[1].parts.mentions)),
     )
-    is_same_day = leg.date.value == kept.date.value
-    if first.flight and second.flight and first.flight.value == second.flight.value:
-        is_same_route = not (first.route and second.route) or first.route == second.route
-        is_complete = len(first.mentions) >= len(second.mentions) and first.departure is not None
-        return not is_complete or (is_same_route and (is_same_day or not has_own_date(leg)))
-    if first.flight and first.flight.is_certain:
-        return shares_time and is_same_day and first.route == second.route
-    return shares_time or (first.route == second.route and is_same_day)
+    for index, leg in by_completeness:
+        for kept_index, kept in kept_by_index.items():
+            if is_repeat(leg, kept):
+                kept_by_index[kept_index] = merge_repeat(kept, leg)
+                break
+        else:
+            kept_by_index[index] = leg
+    return [kept_by_index[index] for index in sorted(kept_by_index)]
 
 
-def has_own_date(leg: DatedLeg) -> bool:
-    return not leg.date.is_shared
+def fill_origin(leg: DatedLeg, previous: DatedLeg) -> DatedLeg:
+    """Reuse a stopover that is printed once for both legs."""
+    stopover, destination = previous.parts.destination, leg.parts.destination
+    if leg.parts.origin or not stopover or (destination and destination.code == stopover.code):
+        return leg
+    origin = replace(stopover, confidence=DOUBTFUL_CONFIDENCE)
+    return replace(leg, parts=replace(leg.parts, origin=origin))
 
 
-def is_credible(leg: DatedLeg, has_certain_flight: bool) -> bool:
-    """Without a certain flight number, only a duration that fits marks a leg as a flight."""
-    flight = leg.parts.flight
-    if flight and flight.is_certain:
-        return True
-    fit = leg.parts.fit_duration(leg.date.value)
-    if fit and fit.error < MAX_FLIGHTLESS_DURATION_ERROR:
-        return True
-    return bool(flight and leg.parts.route and leg.parts.departure and not has_certain_flight)
+def is_connection(previous: Candidate, following: Candidate) -> bool:
+    first, second = previous.route, following.route
+    return bool(first and second and first[1] == second[0] and first[0] != second[1])
 
 
-def rank_leg(leg: DatedLeg) -> tuple[float, int, bool]:
-    flight = leg.parts.flight
-    return bool(flight and flight.is_certain), len(leg.parts.mentions), has_own_date(leg)
-
-
-def remove_repeats(legs: Sequence[DatedLeg]) -> list[DatedLeg]:
-    kept: list[DatedLeg] = []
-    for leg in sorted(legs, key=rank_leg, reverse=True):
-        if not any(is_repeat(leg, other) for other in kept):
-            kept.append(leg)
-    return sorted(kept, key=legs.index)
-
-
-def follow_previous_leg(leg: DatedLeg, previous: DatedLeg) -> DatedLeg:
-    """Fill a connection's missing origin, and keep its date after the previous arrival."""
-    if not leg.parts.origin and (stopover := previous.parts.destination):
-        destination = leg.parts.destination
-        if not destination or destination.code != stopover.code:
-            origin = replace(stopover, confidence=DOUBTFUL_CONFIDENCE)
-            leg = replace(leg, parts=replace(leg.parts, origin=origin))
+def follow_previous_date(leg: DatedLeg, previous: DatedLeg) -> LegDate:
+    """Keep an inferred year or a shared date after the previous leg's arrival."""
     arrival_at, departure_at = previous.arrival_at, leg.departure_at
     if not (departure_at and arrival_at):
-        return leg
-    leg_date = leg.date
-    if leg_date.is_year_inferred and arrival_at - departure_at > MIN_YEAR_WRAP:
-        next_year = date(leg_date.value.year + 1, leg_date.value.month, 1)
-        leg_date = replace(leg_date, value=next_year + (leg_date.value.day - 1) * DAY)
-    elif leg_date.is_shared:
-        routes = previous.parts.route, leg.parts.route
-        if (
-            routes[0]
-            and routes[1]
-            and routes[0][1] == routes[1][0]
-            and routes[0][0] != routes[1][1]
-        ):
-            is_next_day = departure_at.time() < arrival_at.time()
-            leg_date = replace(leg_date, value=arrival_at.date() + is_next_day * DAY)
-        else:
-            leg_date = replace(leg_date, confidence=min(leg_date.confidence, DOUBTFUL_CONFIDENCE))
-    return replace(leg, date=leg_date)
+        return leg.date
+    if leg.date.is_year_inferred and arrival_at - departure_at > MIN_YEAR_WRAP:
+        month_start = date(departure_at.year + 1, departure_at.month, 1)
+        return replace(leg.date, value=month_start + (departure_at.day - 1) * DAY)
+    if not leg.date.is_shared:
+        return leg.date
+    if not is_connection(previous.parts, leg.parts):
+        return leg.date.mark_doubtful()
+    is_next_day = departure_at.time() < arrival_at.time()
+    return replace(previous.date, value=arrival_at.date() + is_next_day * DAY)
 
 
 def assemble_legs(itinerary: Itinerary, reference_date: date) -> list[DatedLeg]:
-    legs = list(map(DatedLeg, itinerary.candidates, find_leg_dates(itinerary, reference_date)))
-    has_certain_flight = any(rank_leg(leg)[0] for leg in legs)
-    legs = [leg for leg in legs if is_credible(leg, has_certain_flight)]
-    assembled: list[DatedLeg] = []
-    for leg in remove_repeats(legs):
-        assembled.append(follow_previous_leg(leg, assembled[-1]) if assembled else leg)
-    return assembled
+    itinerary = remove_non_flights(itinerary, reference_date)
+    leg_dates = find_leg_dates(itinerary, reference_date)
+    legs = merge_repeats(list(map(DatedLeg, itinerary.candidates, leg_dates)))
+    for index in range(1, len(legs)):
+        leg = fill_origin(legs[index], legs[index - 1])
+        legs[index] = replace(leg, date=follow_previous_date(leg, legs[index - 1]))
+    has_all_dates = not any(leg.date.is_shared for leg in legs)
+    return sorted(legs, key=lambda leg: leg.date.value) if has_all_dates else legs

@@ -23,6 +23,10 @@ class Mention:
 class TimeMention(Mention):
     value: time
 
+    @property
+    def minute_of_day(self) -> int:
+        return self.value.hour * 60 + self.value.minute
+
 
 @dataclass(frozen=True, eq=False, kw_only=True)
 class DateMention(Mention):

@@ -3,14 +3,17 @@
 import re
 
 from tickets.reader.airport_mentions import build_name_index
+from tickets.reader.airports import load_scheduled_codes
 from tickets.reader.carriers import CARRIER_NAME_INDEX
 from tickets.reader.text import fold_text, split_words
 from tickets.reader.vocabulary import (
     GIVEN_NAMES,
+    MONTHS,
     NAME_PARTICLES,
     NON_NAME_WORDS,
     PASSENGER_TYPES,
     TITLES,
+    WEEKDAYS,
 )
 
 MAX_WORD_COUNT = 6
@@ -35,9 +38,11 @@ def take_name_words(text: str) -> list[str]:
     words: list[str] = []
     for word in re.findall(r"[^\s.]+", text):
         normalized = normalize_word(word)
-        if normalized in MARKERS:
+        if normalized in MARKERS and (len(word) > 1 or not words):
             if words:
                 break
+        elif len(words) >= 2 and normalized in NON_NAME_WORDS:
+            break
         elif word[0].isupper() or normalized in NAME_PARTICLES:
             words.append(word)
         else:
@@ -52,7 +57,8 @@ def split_name(text: str) -> list[str]:
     first_part, *other_parts = re.split(r"[/,]", text)
     words = take_name_words(first_part)
     is_surname = sum(normalize_word(word) not in NAME_PARTICLES for word in words) == 1
-    if other_parts and words and (is_surname or text[len(first_part)] == "/"):
+    is_whole_part = bool(words) and first_part.rstrip().endswith(words[-1])
+    if other_parts and is_whole_part and (is_surname or text[len(first_part)] == "/"):
         given_names = take_name_words(ATTACHED_TITLE_PATTERN.sub("", other_parts[0].strip()))
         return [*given_names, *words]
     return words
@@ -65,12 +71,15 @@ def is_name(words: list[str]) -> bool:
     if any(part in NON_NAME_WORDS for word in significant for part in split_words(word)):
         return False
     folded = fold_text(" ".join(words))
-    if has_given_name(folded):
-        return True
-    is_code_list = all(len(word) <= 3 and word.isupper() for word in significant)
-    airport_length = sum(end - start for start, end, _ in build_name_index().find_all(folded))
-    is_carrier = any(CARRIER_NAME_INDEX.find_all(folded))
-    return not (is_code_list or is_carrier or airport_length > len(folded) * 0.6)
+    other_text = folded
+    for start, end, _ in build_name_index().find_all(folded):
+        other_text = other_text.replace(folded[start:end], "")
+    is_route_or_date = all(
+        word in load_scheduled_codes() or word.lower() in MONTHS or word.lower() in WEEKDAYS
+        for word in re.findall(r"\w+", other_text)
+    )
+    is_carrier = any(CARRIER_NAME_INDEX.find_all(folded)) and not has_given_name(folded)
+    return not (is_route_or_date or is_carrier)
 
 
 def has_given_name(name: str) -> bool:

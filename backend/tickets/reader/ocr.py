@@ -26,6 +26,8 @@ MODEL_FILE_NAMES = {
     "Rec": "PP-OCRv6_rec_small.onnx",
 }
 MAX_SIDE_PIXELS = 2000
+# The detector enlarges the shorter side to 736 pixels, so a narrow image would exhaust memory.
+MAX_ASPECT_RATIO = 2.7
 MIN_TEXT_SCORE = 0.5
 ORIENTATION_SAMPLE_SIZE = 12
 # The detector pads its boxes; this is the fraction of a box's height that is text.
@@ -57,10 +59,13 @@ def get_engine(model_directory: str | None) -> RapidOCR:
 
 
 def convert_to_pixels(image: Image.Image) -> NDArray[np.uint8]:
-    """Return BGR pixels, scaled down to the detector's input size."""
+    """Return BGR pixels, scaled down and padded to the detector's input size."""
     scale = min(1.0, MAX_SIDE_PIXELS / max(image.size))
     size = (max(1, round(image.width * scale)), max(1, round(image.height * scale)))
-    return np.ascontiguousarray(np.asarray(image.resize(size))[:, :, ::-1])
+    min_side = math.ceil(max(size) / MAX_ASPECT_RATIO)
+    padded = Image.new("RGB", (max(size[0], min_side), max(size[1], min_side)), "white")
+    padded.paste(image.resize(size))
+    return np.ascontiguousarray(np.asarray(padded)[:, :, ::-1])
 
 
 def estimate_text_angle(boxes: Boxes) -> float:

@@ -15,10 +15,11 @@ from tickets.reader.layout import Word, build_lines
 from tickets.reader.legs import assemble_legs
 from tickets.reader.passengers import find_passengers
 from tickets.reader.times import find_times
+from tickets.reader.wrapping import complete_wrapped_values
 
 
 def parse_ticket(pages: Iterable[Sequence[Word]], reference_date: date) -> TicketReading:
-    text = LabelledText(build_lines(pages))
+    text = LabelledText(complete_wrapped_values(build_lines(pages)))
     dates = find_dates(text, reference_date)
     flights = find_flights(text, dates)
     airports = find_airports(text, [*dates, *flights])

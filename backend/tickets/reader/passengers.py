@@ -1,29 +1,35 @@
 """Finds the passengers' names."""
 
 import re
+from collections import Counter
 from collections.abc import Iterator
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from tickets.reader.interface import CONFIDENCE_THRESHOLD, Field
 from tickets.reader.labels import LABEL_INDEX, Label, LabelledText, Role
 from tickets.reader.layout import Span
-from tickets.reader.mentions import limit_by_ocr
+from tickets.reader.mentions import DOUBTFUL_CONFIDENCE, limit_by_ocr
 from tickets.reader.names import MARKERS, has_given_name, parse_name
 from tickets.reader.text import fold_text, split_words
 from tickets.reader.vocabulary import PASSENGER_TYPES, TITLES
 
-TITLE_PATTERN = re.compile(rf"\b(?:{'|'.join(TITLES)})\b\.? ?(?=\S)", re.IGNORECASE)
+TITLE_PATTERN = re.compile(rf"\b(?=\w\w)(?:{'|'.join(TITLES)})\b\.? ?(?=\S)", re.IGNORECASE)
 TRAILING_MARKER_PATTERN = re.compile(
     rf"\w[ ,(-]+(?:mr|mrs|ms|{'|'.join(PASSENGER_TYPES)})\b", re.IGNORECASE
 )
-GDS_NAME_PATTERN = re.compile(r"[A-Z][A-Z' -]+ ?/ ?[A-Z][A-Z -]+")
+GDS_NAME_PATTERN = re.compile(r"\b[A-Z][A-Z' -]+/ ?[A-Z][A-Z -]+(?![A-Za-z0-9])")
 LABEL_END_PATTERN = re.compile(r"(?:\([a-z]{1,3}\))?[\s\d:.#/)-]*")
+LIST_SEPARATOR = r"[,;&]| (?:and|en|und|och|og|et|i|a|si) "
+LIST_ITEM_PATTERN = re.compile(rf"[A-Z](?:(?!{LIST_SEPARATOR}).)+")
+TICKET_NUMBER_PATTERN = re.compile(r"\b\d{3}[- ]?\d{10}\b")
 NAME_ROLES = (Role.PASSENGER, Role.NAME)
 # In line heights.
 MAX_LIST_HEIGHT = 25.0
 MAX_FIRST_ENTRY_GAP = 7.0
 MAX_LIST_INDENT = 8.0
 MAX_PASSENGER_COUNT = 12
+# Any cell of capitalised words. The most repeated one is offered if nothing else is found.
+GUESS_CONFIDENCE = 0.3
 
 
 @dataclass(frozen=True)
@@ -54,13 +60,19 @@ def get_text_after(span: Span) -> Span | None:
 
 
 def find_inline_names(label: Label, confidence: float) -> Iterator[NameMention]:
-    if value := get_text_after(label.span):
-        for part in re.finditer(r"[^,;&]+(?:, ?[^,;& ]+(?= *$))?", value.folded):
-            yield from read_name(
-                Span(value.line, value.start + part.start(), value.start + part.end()), confidence
-            )
-        if not parse_name(value.text.split(",")[0]):
-            yield from read_name(value, confidence)
+    value = get_text_after(label.span)
+    if not value:
+        return
+    listed = [
+        mention
+        for item in LIST_ITEM_PATTERN.finditer(value.folded)
+        for mention in read_name(
+            Span(value.line, value.start + item.start(), value.start + item.end()), confidence
+        )
+    ]
+    # In `Smith, Jane Mary` the comma is inside one name.
+    is_list = bool(listed) and listed[0].span.start == value.start
+    yield from listed if is_list else read_name(value, confidence)
 
 
 def find_listed_names(text: LabelledText, label: Label) -> Iterator[NameMention]:
@@ -100,7 +112,10 @@ def find_split_names(text: LabelledText) -> Iterator[NameMention]:
 
     def list_values(label: Label) -> list[Span]:
         beside = get_text_after(label.span)
-        if beside and not any(LABEL_INDEX.find_all(beside.folded)):
+        is_table = (
+            len(text.get_line_labels(label.span.line)) > 1 and ":" not in label.span.line.text
+        )
+        if beside and not is_table:
             return [beside]
         return list(text.get_cells_below(label.span, MAX_FIRST_ENTRY_GAP))
 
@@ -117,16 +132,17 @@ def find_unlabelled_names(cell: Span) -> Iterator[NameMention]:
     for match in TITLE_PATTERN.finditer(cell.folded):
         if match[0][0].isupper() or match.start() > 0:
             yield from read_name(Span(cell.line, cell.start + match.start(), cell.end), 0.85)
-    if TRAILING_MARKER_PATTERN.search(cell.folded):
+    if TRAILING_MARKER_PATTERN.search(cell.folded) or TICKET_NUMBER_PATTERN.search(cell.line.text):
         yield from read_name(cell, 0.85)
     for match in GDS_NAME_PATTERN.finditer(cell.folded):
         span = Span(cell.line, cell.start + match.start(), cell.start + match.end())
         is_marked = match[0].lower().rstrip().endswith(tuple(MARKERS)) or has_given_name(match[0])
         yield from read_name(span, 0.9 if is_marked else 0.5)
-    if cell.folded.count(" ") < 5:
-        for mention in read_name(cell, 0.6):
-            if has_given_name(mention.name):
-                yield mention
+    for mention in read_name(cell, GUESS_CONFIDENCE):
+        if has_given_name(mention.name) and cell.folded.count(" ") < 5:
+            yield replace(mention, confidence=0.6)
+        elif len(mention.name) == len(cell.text):
+            yield mention
 
 
 def find_name_mentions(text: LabelledText) -> Iterator[NameMention]:
@@ -141,17 +157,34 @@ def find_name_mentions(text: LabelledText) -> Iterator[NameMention]:
             yield from find_unlabelled_names(cell)
 
 
+def select_likely(mentions: list[NameMention]) -> list[NameMention]:
+    """Drop the weaker guesses from `mentions`, which are sorted by falling confidence."""
+    if not mentions or mentions[0].confidence <= GUESS_CONFIDENCE:
+        return mentions[:1]
+    if mentions[0].confidence < CONFIDENCE_THRESHOLD:
+        return [mention for mention in mentions if mention.confidence > GUESS_CONFIDENCE]
+    # Relatives share a surname.
+    best_words = set(split_words(mentions[0].name))
+    return [
+        mention
+        for mention in mentions
+        if mention.confidence > DOUBTFUL_CONFIDENCE
+        or (mention.confidence > GUESS_CONFIDENCE and best_words & set(split_words(mention.name)))
+    ]
+
+
 def find_passengers(text: LabelledText) -> list[Field]:
-    """Return each name once, in reading order. Weak guesses count only if nothing better does."""
+    """Return each name once, in reading order."""
+    mentions = list(find_name_mentions(text))
+    counts = Counter(mention.name for mention in mentions)
+    mentions.sort(key=lambda mention: (-mention.confidence, -counts[mention.name]))
     best_by_words: dict[frozenset[str], NameMention] = {}
-    for mention in sorted(find_name_mentions(text), key=lambda mention: -mention.confidence):
+    for mention in mentions:
         words = frozenset(split_words(mention.name))
         role = text.find_inline_role(mention.span, (Role.OTHER_PERSON, Role.PASSENGER))
         is_variant = any(words <= other or other <= words for other in best_by_words)
         if role is not Role.OTHER_PERSON and not is_variant:
             best_by_words[words] = mention
-    mentions = list(best_by_words.values())[:MAX_PASSENGER_COUNT]
-    if mentions and mentions[0].confidence >= CONFIDENCE_THRESHOLD:
-        mentions = [mention for mention in mentions if mention.confidence > 0.7]
-    mentions.sort(key=lambda mention: (mention.span.line.index, mention.span.start))
-    return [Field(item.name, limit_by_ocr(item.confidence, item.span)) for item in mentions]
+    likely = select_likely(list(best_by_words.values()))[:MAX_PASSENGER_COUNT]
+    likely.sort(key=lambda mention: (mention.span.line.index, mention.span.start))
+    return [Field(item.name, limit_by_ocr(item.confidence, item.span)) for item in likely]
