@@ -15,14 +15,24 @@ from core.tenancy import company_scope
 from notifications.models import Notification
 from privacy.registry import get_subject_field_name, list_company_models
 
-# The company's own records outlive the person: each stays, with these fields cleared. Every other
-# record about the person is deleted, with its files.
+# A test requires every model that can hold personal data to be in one of these two collections.
+DELETED_RECORDS = {
+    "accounts.DeviceToken",
+    "accounts.SignInCode",
+    "core.IdempotencyKey",
+    "notifications.Notification",
+    "planning.Absence",
+    "planning.CalendarFeed",
+    "planning.Certificate",
+}
+# The company's own records outlive the person: each stays, with these fields cleared.
 RETAINED_RECORDS: dict[str, dict[str, object]] = {
     "bunker.BunkerReading": {},
     "core.ChangeRecord": {"changes": []},
     # Bookkeeping law requires the amounts and receipts.
     "expenses.Expense": {"note": ""},
     "planning.Assignment": {"note": ""},
+    "tasks.Task": {},
     "tasks.TaskEvent": {},
 }
 RETAINED_USER_FIELDS = {"id", "company", "created_at", "role", "active", "deactivated_at"}
@@ -38,10 +48,10 @@ def anonymize_user(user: User) -> None:
     for model in list_company_models():
         if subject_name := get_subject_field_name(model):
             records = model.objects.filter(**{subject_name: user})
-            if model._meta.label in RETAINED_RECORDS:
-                records.update(**RETAINED_RECORDS[model._meta.label])
-            else:
+            if model._meta.label in DELETED_RECORDS:
                 records.delete()
+            else:
+                records.update(**RETAINED_RECORDS[model._meta.label])
     Notification.objects.filter(params__person=user.name).delete()
 
     for field in User._meta.fields:

@@ -1,23 +1,15 @@
 """Runs every route of the permission table as every role and as another company."""
 
-import pkgutil
-from importlib import import_module
-
 import pytest
 from django.apps import apps
 from drf_spectacular.generators import EndpointEnumerator
 
 from core.models import CompanyOwnedModel
 from core.roles import Role
-from tests import permissions
-from tests.permissions.table import Tenant
+from tests.permissions.table import Tenant, collect_rows
 from tests.support import create_client
 
-ROWS = [
-    row
-    for module in pkgutil.iter_modules(permissions.__path__, "tests.permissions.")
-    for row in getattr(import_module(module.name), "ROWS", [])
-]
+ROWS = collect_rows()
 PRIVATE_ROWS = [row for row in ROWS if not row.is_public]
 
 

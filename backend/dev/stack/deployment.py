@@ -102,8 +102,9 @@ class Deployment:
     def list_mail(self, recipient: str) -> list[dict[str, str]]:
         return list(httpx.get(f"http://{HOST}:{self._inbox_port}/{recipient}").json())
 
-    def sign_in(self, port: int, email: str) -> httpx.Client:
+    def sign_in(self, port: int, email: str, headers: dict[str, str] | None = None) -> httpx.Client:
         client = create_api_client(port)
+        client.headers.update(headers)
         client.post("/auth/request-code", json={"email": email}).raise_for_status()
         code = next(mail["code"] for mail in reversed(self.list_mail(email)) if mail["code"])
         response = client.post("/auth/verify", json={"email": email, "code": code})

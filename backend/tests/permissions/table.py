@@ -1,10 +1,13 @@
+import pkgutil
 from collections.abc import Callable
 from dataclasses import dataclass, field
+from importlib import import_module
 from typing import Any
 
 from accounts.tests.factories import CompanyFactory, UserFactory
 from core.roles import Role
 from fleet.tests.factories import VesselFactory
+from tests import permissions
 
 
 class Tenant:
@@ -41,12 +44,26 @@ class Row:
     def method(self):
         return self.route.split()[0]
 
-    def build_path(self, tenant):
-        path = "/api" + self.route.split()[1]
+    @property
+    def path_template(self):
+        return "/api" + self.route.split()[1]
+
+    def build_path_values(self, tenant):
         target = self.target(tenant) if self.target else {}
-        return path.format(**target if isinstance(target, dict) else {"id": target.id})
+        return target if isinstance(target, dict) else {"id": target.id}
+
+    def build_path(self, tenant):
+        return self.path_template.format(**self.build_path_values(tenant))
 
     def send_request(self, client, path, data):
         if self.method == "GET":
             return client.get(path, data)
         return getattr(client, self.method.lower())(path, data, format=self.format)
+
+
+def collect_rows():
+    return [
+        row
+        for module in pkgutil.iter_modules(permissions.__path__, "tests.permissions.")
+        for row in getattr(import_module(module.name), "ROWS", [])
+    ]
