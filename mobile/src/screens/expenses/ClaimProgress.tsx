@@ -4,9 +4,10 @@ import Check from "lucide-react-native/icons/check";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import Send from "lucide-react-native/icons/send";
 import X from "lucide-react-native/icons/x";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ChangeHistoryButton } from "../../components/history/ChangeHistoryButton";
 import type { Expense } from "../../core/api/expenses";
 import { formatDateTime } from "../../core/format/dates";
 import type { Tone } from "../../theme";
@@ -19,14 +20,16 @@ interface StepProps {
   tone: Tone;
   title: string;
   time?: string;
+  action?: ReactNode;
 }
 
-function Step({ icon, tone, title, time }: StepProps): ReactElement {
+function Step({ icon, tone, title, time, action }: StepProps): ReactElement {
   return (
     <ListRow
       leading={<IconTile icon={icon} tone={tone} />}
       title={title}
       subtitle={time && formatDateTime(time)}
+      action={action}
     />
   );
 }
@@ -38,7 +41,13 @@ export function ClaimProgress({ expense }: { expense: Expense }): ReactElement {
   const isRejected = status === "rejected";
   return (
     <Card gap="xs">
-      <Step icon={Send} tone="info" title={t("detail.submitted")} time={createdAt} />
+      <Step
+        icon={Send}
+        tone="info"
+        title={t("detail.submitted")}
+        time={createdAt}
+        action={<ChangeHistoryButton recordId={expense.id} />}
+      />
       {status === "submitted" && (
         <Step icon={Hourglass} tone="neutral" title={t("detail.awaitingDecision")} />
       )}
