@@ -51,7 +51,7 @@ class DashboardPayload(TypedDict):
 
 
 def read_dashboard(company: Company) -> DashboardPayload:
-    plan = Plan(get_coverage_window(company))
+    plan = Plan(get_coverage_window(company), coverage_only=True)
     expense_counts = count_submitted_by_vessel()
     task_counts = count_tasks_by_vessel(plan.today)
     vessels = [
@@ -65,7 +65,7 @@ def read_dashboard(company: Company) -> DashboardPayload:
             person.deactivated_at is None and person.role != Role.OFFICE
             for person in plan.people.values()
         ),
-        "has_assignments": bool(plan.assignments) or Assignment.objects.exists(),
+        "has_assignments": bool(plan.presences) or Assignment.objects.exists(),
         "on_board_count": sum(vessel["crew_count"] for vessel in vessels),
         "crew_change_count": _count_crew_changes(plan),
         "vessels_needing_crew_count": sum(map(_needs_crew, vessels)),
@@ -118,5 +118,5 @@ def _needs_crew(vessel: DashboardVesselPayload) -> bool:
 
 def _count_crew_changes(plan: Plan) -> int:
     week = DayGrid(plan.today, CREW_CHANGE_DAY_COUNT, plan.window.time_zone)
-    assignments = (row for row in plan.assignments if row.start < week.interval.end)
-    return len(group_crew_changes(assignments, week.interval, week.time_zone))
+    presences = (row for row in plan.presences if row.start < week.interval.end)
+    return len(group_crew_changes(presences, week.interval, week.time_zone))

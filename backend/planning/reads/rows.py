@@ -1,12 +1,20 @@
 """Loads plain rows. Ids arrive as text and instants as timestamps, which need no conversion."""
 
 from collections import defaultdict
+from collections.abc import Iterable
 from datetime import UTC, date, datetime, tzinfo
 from functools import lru_cache
-from typing import Any, NamedTuple
+from typing import Any, NamedTuple, TypeVar
 
-from django.db.models import BooleanField, ExpressionWrapper, FloatField, Func, Max, Q, TextField
-from django.db.models.functions import Cast
+from django.db.models import (
+    BooleanField,
+    FloatField,
+    Func,
+    Max,
+    Model,
+    QuerySet,
+    TextField,
+)
 
 from accounts.models import Rank, User
 from core.roles import Role
@@ -22,8 +30,11 @@ from planning.models import (
     RoleOnBoard,
 )
 from planning.rules.crew_changes import AssignmentRow, CrewChangeKey
+from planning.rules.crewing import Presence
 from planning.rules.eligibility import CertificateExpiry
 from planning.rules.intervals import DayGrid, Interval, Timestamp, get_date_interval
+
+ModelT = TypeVar("ModelT", bound=Model)
 
 
 class Epoch(Func):
@@ -31,8 +42,26 @@ class Epoch(Func):
     output_field = FloatField()
 
 
-def select_text(name: str) -> Cast:
-    return Cast(name, TextField())
+class Text(Func):
+    template = "%(expressions)s::text"
+    output_field = TextField()
+
+
+class IsSet(Func):
+    template = "(%(expressions)s IS NOT NULL)"
+    output_field = BooleanField()
+
+
+class IsCaptain(Func):
+    template = f"(%(expressions)s = '{RoleOnBoard.CAPTAIN}')"
+    output_field = BooleanField()
+
+
+def select_related_fields(records: QuerySet[ModelT], *paths: str) -> QuerySet[ModelT]:
+    """Join the related records, but load only the fields in `paths`, such as "user__name"."""
+    own_fields = [field.name for field in records.model._meta.fields]
+    relations = {path.split("__")[0] for path in paths}
+    return records.select_related(*relations).only(*own_fields, *paths)
 
 
 @lru_cache(maxsize=4096)
@@ -77,14 +106,12 @@ class AbsenceRow(NamedTuple):
 
 def load_vessels(**filters: Any) -> list[VesselRow]:
     vessels = Vessel.objects.filter(archived=False, **filters).order_by("name")
-    return list(
-        map(VesselRow._make, vessels.values_list(select_text("id"), *VesselRow._fields[1:]))
-    )
+    return list(map(VesselRow._make, vessels.values_list(Text("id"), *VesselRow._fields[1:])))
 
 
 def load_vessel_names() -> dict[str, str]:
     """Return the names by id, including those of archived vessels."""
-    return dict(Vessel.objects.values_list(select_text("id"), "name"))
+    return dict(Vessel.objects.values_list(Text("id"), "name"))
 
 
 def load_people(**filters: Any) -> dict[str, PersonRow]:
@@ -92,30 +119,34 @@ def load_people(**filters: Any) -> dict[str, PersonRow]:
     rows = (
         User.objects.filter(**filters)
         .order_by("name")
-        .values_list(select_text("id"), Epoch("deactivated_at"), *PersonRow._fields[2:])
+        .values_list(Text("id"), Epoch("deactivated_at"), *PersonRow._fields[2:])
     )
     return {row[0]: PersonRow._make(row) for row in rows}
 
 
+def load_presences(window: Interval, **filters: Any) -> list[Presence]:
+    """Like `load_assignments`, with only the columns that coverage and eligibility need."""
+    return list(map(Presence._make, _select_assignments(window, filters)))
+
+
 def load_assignments(window: Interval, **filters: Any) -> list[AssignmentRow]:
     """Return the assignments that overlap `window`, ordered by start."""
-    rows = (
-        Assignment.objects.filter(
-            end__gt=to_datetime(window.start), start__lt=to_datetime(window.end), **filters
-        )
-        .order_by("start")
-        .values_list(
-            Epoch("start"),
-            Epoch("end"),
-            select_text("user_id"),
-            ExpressionWrapper(Q(role_on_board=RoleOnBoard.CAPTAIN), BooleanField()),
-            select_text("vessel_id"),
-            select_text("id"),
-            Epoch("updated_at"),
-            ExpressionWrapper(Q(acknowledged_at__isnull=False), BooleanField()),
-        )
+    columns = (Text("id"), Epoch("updated_at"), IsSet("acknowledged_at"))
+    return list(map(AssignmentRow._make, _select_assignments(window, filters, *columns)))
+
+
+def _select_assignments(window: Interval, filters: dict[str, Any], *columns: Func) -> Iterable[Any]:
+    assignments = Assignment.objects.filter(
+        end__gt=to_datetime(window.start), start__lt=to_datetime(window.end), **filters
     )
-    return list(map(AssignmentRow._make, rows))
+    return assignments.order_by("start").values_list(
+        Epoch("start"),
+        Epoch("end"),
+        Text("user_id"),
+        IsCaptain("role_on_board"),
+        Text("vessel_id"),
+        *columns,
+    )
 
 
 def load_absences(grid: DayGrid, **filters: Any) -> list[AbsenceRow]:
@@ -128,7 +159,7 @@ def load_absences(grid: DayGrid, **filters: Any) -> list[AbsenceRow]:
             **filters,
         )
         .order_by("start_date")
-        .values_list(select_text("id"), select_text("user_id"), *AbsenceRow._fields[2:])
+        .values_list(Text("id"), Text("user_id"), *AbsenceRow._fields[2:])
     )
     return list(map(AbsenceRow._make, rows))
 
@@ -148,7 +179,7 @@ def load_out_of_service_intervals(grid: DayGrid) -> dict[str, list[Interval]]:
     """Return the out-of-service intervals that overlap `grid`, by vessel id."""
     rows = OutOfServicePeriod.objects.filter(
         end_date__gte=grid.start_date, start_date__lte=grid.end_date
-    ).values_list(select_text("vessel_id"), "start_date", "end_date")
+    ).values_list(Text("vessel_id"), "start_date", "end_date")
     intervals = defaultdict(list)
     for vessel_id, start_date, end_date in rows:
         intervals[vessel_id].append(get_date_interval(start_date, end_date, grid.time_zone))
@@ -164,7 +195,7 @@ def load_certificate_expiries(
         .values("user_id", "kind", "name")
         .annotate(last_day=Max("expires_on"))
         .filter(last_day__lt=expires_before)
-        .values_list(select_text("user_id"), "kind", "last_day", "name")
+        .values_list(Text("user_id"), "kind", "last_day", "name")
         .order_by("last_day")
     )
     expiries = defaultdict(list)
@@ -177,5 +208,5 @@ def load_certificate_expiries(
 def load_locations(grid: DayGrid, **filters: Any) -> dict[CrewChangeKey, str]:
     rows = CrewChangeLocation.objects.filter(
         date__range=(grid.start_date, grid.end_date), **filters
-    ).values_list("date", select_text("vessel_id"), "location")
+    ).values_list("date", Text("vessel_id"), "location")
     return {CrewChangeKey(day, vessel_id): location for day, vessel_id, location in rows}

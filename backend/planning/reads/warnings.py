@@ -77,7 +77,7 @@ def list_assignment_warnings(
     ]
     dismissed_codes = dict(
         Assignment.objects.filter(id__in={row.id for row, _ in found}).values_list(
-            rows.select_text("id"), "dismissed_warnings"
+            rows.Text("id"), "dismissed_warnings"
         )
     )
     return [

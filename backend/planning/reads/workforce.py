@@ -23,7 +23,7 @@ class Workforce:
     def __init__(self, window: DayGrid, **familiarity_filters: Any) -> None:
         time_zone = window.time_zone
         self.rows = rows.load_people()
-        self._assignments = rows.load_assignments(window.interval.widen(REST_CONTEXT_DAYS))
+        self._assignments = rows.load_presences(window.interval.widen(REST_CONTEXT_DAYS))
         absences = rows.group_approved_absences(rows.load_absences(window), time_zone)
         expiries = rows.load_certificate_expiries(time_zone, window.end_date)
         vessel_counts = _load_vessel_counts(**familiarity_filters)

@@ -45,7 +45,7 @@ def count_people_per_day(presences: Iterable[Presence], grid: DayGrid) -> list[i
     """Count each person once for every day they overlap. `presences` is sorted by start."""
     changes = [0] * (grid.day_count + 1)
     counted_until: dict[str, int] = {}
-    for start, end, user_id, _ in presences:
+    for start, end, user_id, _, _ in presences:
         days = grid.get_day_indexes(start, end)
         first_index = max(days.start, counted_until.get(user_id, 0))
         if first_index < days.stop:
@@ -95,9 +95,9 @@ def compute_coverage(crewing: Crewing, grid: DayGrid) -> Coverage:
 
 def _get_adn_presences(crewing: Crewing) -> list[Presence]:
     return [
-        Presence(start, min(end, crewing.adn_expiries[user_id]), user_id, is_captain)
-        for start, end, user_id, is_captain in crewing.presences
-        if start < crewing.adn_expiries.get(user_id, start)
+        item._replace(end=min(item.end, crewing.adn_expiries[item.user_id]))
+        for item in crewing.presences
+        if item.start < crewing.adn_expiries.get(item.user_id, item.start)
     ]
 
 

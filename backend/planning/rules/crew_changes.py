@@ -4,12 +4,15 @@ from collections import defaultdict
 from collections.abc import Iterable, Mapping
 from dataclasses import dataclass, field
 from datetime import date, tzinfo
-from typing import NamedTuple
+from typing import Generic, NamedTuple, TypeVar
 
+from planning.rules.crewing import Presence
 from planning.rules.intervals import Interval, Timestamp, get_local_date
 
 
 class AssignmentRow(NamedTuple):
+    """It begins with the fields of a Presence."""
+
     start: Timestamp
     end: Timestamp
     user_id: str
@@ -24,20 +27,23 @@ class AssignmentRow(NamedTuple):
         return Interval(self.start, self.end)
 
 
+RowT = TypeVar("RowT", AssignmentRow, Presence)
+
+
 class CrewChangeKey(NamedTuple):
     date: date
     vessel_id: str
 
 
 @dataclass(slots=True)
-class CrewChange:
-    leavers: list[AssignmentRow] = field(default_factory=list)
-    joiners: list[AssignmentRow] = field(default_factory=list)
+class CrewChange(Generic[RowT]):
+    leavers: list[RowT] = field(default_factory=list)
+    joiners: list[RowT] = field(default_factory=list)
 
 
 def group_crew_changes(
-    assignments: Iterable[AssignmentRow], window: Interval, time_zone: tzinfo
-) -> dict[CrewChangeKey, CrewChange]:
+    assignments: Iterable[RowT], window: Interval, time_zone: tzinfo
+) -> dict[CrewChangeKey, CrewChange[RowT]]:
     """Group the starts and ends within `window` by day and vessel, in date order.
 
     A person whose next assignment on the vessel starts as the previous one ends stays on board.
@@ -45,13 +51,13 @@ def group_crew_changes(
     rows = list(assignments)
     starts = {(row.vessel_id, row.user_id, row.start) for row in rows}
     ends = {(row.vessel_id, row.user_id, row.end) for row in rows}
-    changes: dict[CrewChangeKey, CrewChange] = defaultdict(CrewChange)
+    changes: dict[CrewChangeKey, CrewChange[RowT]] = defaultdict(CrewChange)
 
-    def is_change(row: AssignmentRow, time: Timestamp) -> bool:
+    def is_change(row: RowT, time: Timestamp) -> bool:
         key = (row.vessel_id, row.user_id, time)
         return window.start <= time < window.end and not (key in starts and key in ends)
 
-    def get_change(row: AssignmentRow, time: Timestamp) -> CrewChange:
+    def get_change(row: RowT, time: Timestamp) -> CrewChange[RowT]:
         return changes[CrewChangeKey(get_local_date(time, time_zone), row.vessel_id)]
 
     for row in rows:
@@ -63,7 +69,7 @@ def group_crew_changes(
 
 
 def pair_reliefs(
-    change: CrewChange, ranks: Mapping[str, str | None]
+    change: CrewChange[AssignmentRow], ranks: Mapping[str, str | None]
 ) -> dict[AssignmentRow, AssignmentRow]:
     """Map leavers to joiners of the same role, preferring equal ranks and then close times."""
     options = sorted(

@@ -8,12 +8,13 @@ from planning.rules.intervals import Interval, Timestamp
 
 
 class Presence(NamedTuple):
-    """Time that a person counts as on board: an assignment less absences and deactivation."""
+    """An assignment, or the part of it in which the person is neither absent nor deactivated."""
 
     start: Timestamp
     end: Timestamp
     user_id: str
     is_captain: bool
+    vessel_id: str
 
 
 @dataclass(slots=True)
@@ -46,7 +47,7 @@ def count_vacancies(crewing: Crewing, person_count: int, captain_count: int) -> 
 def find_shortages(crewing: Crewing, window: Interval) -> list[Shortage]:
     """Return the shortages within `window` at exact times, in order."""
     events = [(window.end, 0, 0)]
-    for start, end, _, is_captain in crewing.presences:
+    for start, end, _, is_captain, _ in crewing.presences:
         events += ((start, 1, is_captain), (end, -1, -is_captain))
     events.sort()
 

@@ -16,8 +16,8 @@ from planning.rules.intervals import (
 MAX_CONSECUTIVE_DAYS = 31
 
 # Days around an assignment in which other assignments can affect its rest: the longest permitted
-# period and the rest that it earns, with a margin for periods that exceed the limit.
-REST_CONTEXT_DAYS = 60
+# period and the rest that it earns, with a small margin.
+REST_CONTEXT_DAYS = 45
 
 # A daylight saving transition makes whole local days one hour longer or shorter.
 DST_TOLERANCE_SECONDS = SECONDS_PER_HOUR

@@ -15,6 +15,7 @@ from core.roles import ALL_ROLES
 from core.views import CompanyModelViewSet
 from planning.filters import AbsenceFilter
 from planning.models import Absence, AbsenceKind, AbsenceStatus
+from planning.reads.rows import select_related_fields
 from planning.serializers.absences import (
     AbsenceApprovalSerializer,
     AbsenceOutcomeSerializer,
@@ -50,7 +51,7 @@ class AbsenceViewSet(CompanyModelViewSet[Absence]):
     vacated_positions: Sequence[VacatedPositionPayload] = ()
 
     def get_queryset(self) -> QuerySet[Absence]:
-        absences = super().get_queryset().select_related("user")
+        absences = select_related_fields(super().get_queryset(), "user__name")
         return absences if self.user.is_office else absences.filter(user=self.user)
 
     def lock_object(self) -> Absence:

@@ -27,6 +27,7 @@ from planning.reads.assignment_details import (
     list_shipmates,
     list_warning_reasons,
 )
+from planning.reads.rows import select_related_fields
 from planning.serializers.assignments import (
     AcknowledgementSerializer,
     AssignmentDetailSerializer,
@@ -39,6 +40,14 @@ from planning.serializers.assignments import (
 from planning.serializers.queries import parse_body, parse_query
 from planning.services.assignments import RESOURCE, copy_assignment, lock_plan, save_assignments
 from planning.services.rotations import list_following, update_following
+
+RELATED_FIELDS = (
+    "vessel__name",
+    "user__name",
+    "user__phone",
+    "user__travels_by_air",
+    "user__deactivated_at",
+)
 
 
 def serialize_with_details(assignments: Sequence[Assignment], user: User) -> list[dict[str, Any]]:
@@ -60,7 +69,7 @@ class AssignmentViewSet(CompanyModelViewSet[Assignment]):
     roles_by_action = dict.fromkeys(["list", "retrieve", "shipmates", "acknowledge"], ALL_ROLES)
 
     def get_queryset(self) -> QuerySet[Assignment]:
-        assignments = super().get_queryset().select_related("user", "vessel")
+        assignments = select_related_fields(super().get_queryset(), *RELATED_FIELDS)
         return assignments if self.user.is_office else assignments.filter(user=self.user)
 
     def list(self, request: Request, *args: Any, **kwargs: Any) -> Response:
@@ -152,5 +161,5 @@ class ScheduleView(CompanyView):
     def get(self, request: Request) -> Response:
         """The signed-in user's current and future assignments, in order."""
         assignments = Assignment.objects.filter(user=self.user, end__gt=timezone.now())
-        ordered = list(assignments.select_related("user", "vessel").order_by("end"))
+        ordered = list(select_related_fields(assignments, *RELATED_FIELDS).order_by("end"))
         return Response({"results": serialize_with_details(ordered, self.user)})

@@ -8,6 +8,7 @@ from core.views import CompanyModelViewSet
 from files.views import StoredFileMixin, file_response_schema, serve_file
 from planning.filters import CertificateFilter
 from planning.models import Certificate
+from planning.reads.rows import select_related_fields
 from planning.serializers.certificates import CertificateSerializer
 
 
@@ -20,7 +21,9 @@ class CertificateViewSet(StoredFileMixin, CompanyModelViewSet[Certificate]):
     roles_by_action = dict.fromkeys(["list", "retrieve", "scan"], ALL_ROLES)
 
     def get_queryset(self) -> QuerySet[Certificate]:
-        certificates = super().get_queryset().select_related("user", "scan")
+        certificates = select_related_fields(
+            super().get_queryset(), "user__name", "scan__content_type"
+        )
         return certificates if self.user.is_office else certificates.filter(user=self.user)
 
     @file_response_schema

@@ -38,7 +38,7 @@ class CoverageView(CompanyView):
     @extend_schema(responses=describe_payload(CoveragePayload))
     def get(self, request: Request, pk: UUID) -> Response:
         """The crew count and warnings of each of the next 60 days."""
-        plan = Plan(get_coverage_window(self.user.company), pk)
+        plan = Plan(get_coverage_window(self.user.company), pk, coverage_only=True)
         return Response(
             CoveragePayload(days=list_coverage_days(plan.crewings[str(pk)], plan.window))
         )

@@ -21,7 +21,9 @@ def build_interval(start_day, end_day, start_hour=12, end_hour=12):
 
 
 def build_presence(user_id, *times, **hours):
-    return Presence(*build_interval(*times, **hours), user_id, user_id.startswith("captain"))
+    return Presence(
+        *build_interval(*times, **hours), user_id, user_id.startswith("captain"), "vessel"
+    )
 
 
 def build_crewing(min_crew, *presences, **options):

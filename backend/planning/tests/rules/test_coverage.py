@@ -138,7 +138,7 @@ def generate_crewings(draw):
     for index in range(draw(st.integers(0, 5))):
         times = sorted(draw(st.lists(st.sampled_from(HOURS), max_size=6)))
         presences += [
-            Presence(start, end, f"user-{index}", draw(st.booleans()))
+            Presence(start, end, f"user-{index}", draw(st.booleans()), "vessel")
             for start, end in zip(times[::2], times[1::2], strict=False)
             if start < end
         ]
@@ -180,7 +180,7 @@ def test_coverage_equals_hour_by_hour_evaluation(crewing):
 def test_filling_every_gap_clears_the_day_rule_warnings(crewing):
     gaps = find_gaps(compute_coverage(crewing, AUTUMN.extend(1, 1)), [], AUTUMN.interval)
     reliefs = [
-        Presence(gap.start, gap.end, f"relief-{index}", gap.is_captain)
+        Presence(gap.start, gap.end, f"relief-{index}", gap.is_captain, "vessel")
         for index, gap in enumerate(gaps)
     ]
 
