@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useShipmates, type Shipmate } from "../core/api/assignments";
+import { formatPosition } from "../core/format/people";
 import { formatPeriod } from "../core/format/periods";
 import { sizes } from "../theme";
 import { Avatar } from "../ui/Avatar";
@@ -35,14 +36,12 @@ export function ShipmatesCard({ assignmentId }: { assignmentId: string }): React
 }
 
 function ShipmateRow({ name, phone, rank, roleOnBoard, start, end }: Shipmate): ReactElement {
-  const { t } = useTranslation(["common", "people"]);
-  const role =
-    rank && roleOnBoard === "crew" ? t(`people:ranks.${rank}`) : t(`roles.${roleOnBoard}`);
+  const position = formatPosition({ role: roleOnBoard, rank });
   return (
     <ListRow
       leading={<Avatar name={name} />}
       title={name}
-      subtitle={`${role} · ${formatPeriod({ start, end })}`}
+      subtitle={`${position} · ${formatPeriod({ start, end })}`}
       action={<CallButton name={name} phone={phone} />}
     />
   );

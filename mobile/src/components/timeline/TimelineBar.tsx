@@ -81,7 +81,7 @@ export function TimelineBar({ bar, isRaised, children }: TimelineBarProps): Reac
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => {
+const useStyles = createThemedStyles(({ colors, isDark }) => {
   const outline = { borderWidth: sizes.border, borderStyle: "dashed" } as const;
   const { danger, warning, info, neutral } = colors.tones;
   return {
@@ -103,7 +103,7 @@ const useStyles = createThemedStyles(({ colors }) => {
       paddingRight: spacing.xs,
     },
     iconOnly: { alignItems: "center" },
-    captain: { backgroundColor: colors.text },
+    captain: { backgroundColor: isDark ? neutral.text : colors.text },
     crew: { backgroundColor: info.background },
     gap: { ...outline, backgroundColor: danger.background, borderColor: danger.solid },
     handoverGap: { ...outline, backgroundColor: warning.background, borderColor: warning.solid },

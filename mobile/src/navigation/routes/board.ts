@@ -1,3 +1,20 @@
+import { PlanningScreen } from "../../screens/planning/board/PlanningScreen";
+import { RotationFormScreen } from "../../screens/planning/rotation/RotationFormScreen";
 import type { RouteDefinition } from "../routeDefinition";
 
-export const boardRoutes: RouteDefinition[] = [];
+declare module "../../core/navigation/params" {
+  interface StackParams {
+    RotationForm: { vesselId?: string } | undefined;
+  }
+}
+
+export const boardRoutes: RouteDefinition[] = [
+  { kind: "tab", name: "Planning", component: PlanningScreen },
+  {
+    kind: "form",
+    name: "RotationForm",
+    path: "rotations/new",
+    component: RotationFormScreen,
+    audience: "office",
+  },
+];

@@ -7,6 +7,7 @@ export const planning = defineNamespace({
     minimumCrew: "minimum crew {{count}}",
     editVessel: "Edit vessel",
     addAssignment: "Add assignment",
+    currentCrew: { title: "Planned on board now", until: "{{role}} · until {{date}}" },
     fields: {
       vessel: "Vessel",
       person: "Person",
@@ -38,6 +39,8 @@ export const planning = defineNamespace({
       duration: "Duration",
       dayCount_one: "{{count}} day",
       dayCount_other: "{{count}} days",
+      openPerson: "Profile",
+      reportSick: "Report sick",
       dismiss: "Dismiss",
     },
     errors: {
@@ -60,6 +63,7 @@ export const planning = defineNamespace({
     minimumCrew: "minimumbemanning {{count}}",
     editVessel: "Schip bewerken",
     addAssignment: "Vaarperiode toevoegen",
+    currentCrew: { title: "Nu ingepland aan boord", until: "{{role}} · tot {{date}}" },
     fields: {
       vessel: "Schip",
       person: "Persoon",
@@ -91,6 +95,8 @@ export const planning = defineNamespace({
       duration: "Duur",
       dayCount_one: "{{count}} dag",
       dayCount_other: "{{count}} dagen",
+      openPerson: "Profiel",
+      reportSick: "Ziek melden",
       dismiss: "Negeren",
     },
     errors: {
@@ -113,6 +119,7 @@ export const planning = defineNamespace({
     minimumCrew: "Mindestbesatzung {{count}}",
     editVessel: "Schiff bearbeiten",
     addAssignment: "Einsatz hinzufügen",
+    currentCrew: { title: "Jetzt an Bord eingeplant", until: "{{role}} · bis {{date}}" },
     fields: {
       vessel: "Schiff",
       person: "Person",
@@ -145,6 +152,8 @@ export const planning = defineNamespace({
       duration: "Dauer",
       dayCount_one: "{{count}} Tag",
       dayCount_other: "{{count}} Tage",
+      openPerson: "Profil",
+      reportSick: "Krank melden",
       dismiss: "Ausblenden",
     },
     errors: {

@@ -4,7 +4,6 @@ export const schedule = defineNamespace({
   en: {
     title: "Schedule",
     views: { label: "Period", upcoming: "Upcoming", past: "Past" },
-    onBoard: "On board",
     later: "Later",
     assignment: "Assignment",
     showAll: "Show all {{count}}",
@@ -27,7 +26,6 @@ export const schedule = defineNamespace({
   nl: {
     title: "Rooster",
     views: { label: "Periode", upcoming: "Komend", past: "Afgelopen" },
-    onBoard: "Aan boord",
     later: "Daarna",
     assignment: "Vaarperiode",
     showAll: "Toon alle {{count}}",
@@ -53,7 +51,6 @@ export const schedule = defineNamespace({
   de: {
     title: "Dienstplan",
     views: { label: "Zeitraum", upcoming: "Anstehend", past: "Vergangen" },
-    onBoard: "An Bord",
     later: "Danach",
     assignment: "Einsatz",
     showAll: "Alle {{count}} anzeigen",

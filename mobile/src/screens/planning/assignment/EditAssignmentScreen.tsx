@@ -1,0 +1,53 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { FormField, FormLoader, FormScreen, useZodForm } from "../../../components/form";
+import { useAssignment, useUpdateAssignment, type Assignment } from "../../../core/api/assignments";
+import { useAppNavigation, useRouteParams } from "../../../core/navigation/hooks";
+import { Button } from "../../../ui/Button";
+import { ScopeField } from "../fields";
+import { useAssignmentDeletion } from "../useAssignmentDeletion";
+import { AssignmentFields } from "./AssignmentFields";
+import { assignmentSchema, toAssignmentValues } from "./assignmentSchema";
+
+export function EditAssignmentScreen(): ReactElement {
+  const { t } = useTranslation("planning");
+  const query = useAssignment(useRouteParams<"EditAssignment">().assignmentId);
+  return (
+    <FormLoader title={t("form.editTitle")} query={query}>
+      {(assignment) => <EditAssignmentForm assignment={assignment} />}
+    </FormLoader>
+  );
+}
+
+function EditAssignmentForm({ assignment }: { assignment: Assignment }): ReactElement {
+  const { t } = useTranslation("planning");
+  const navigation = useAppNavigation();
+  const latestValues = toAssignmentValues(assignment);
+  const form = useZodForm(assignmentSchema, latestValues);
+  const deletion = useAssignmentDeletion(assignment);
+  const update = useUpdateAssignment();
+  return (
+    <FormScreen
+      form={form}
+      title={t("form.editTitle")}
+      subtitle={assignment.userName}
+      deletion={deletion}
+      latestValues={latestValues}
+      onSubmit={(values) => update.mutateAsync({ id: assignment.id, ...values })}
+    >
+      {assignment.rotationId !== null && (
+        <FormField form={form} name="scope">
+          {(field) => <ScopeField {...field} />}
+        </FormField>
+      )}
+      <AssignmentFields form={form} assignment={assignment} />
+      <Button
+        label={t("form.details")}
+        variant="secondary"
+        compact
+        onPress={() => navigation.popTo("CrewChangeDetail", { assignmentId: assignment.id })}
+      />
+    </FormScreen>
+  );
+}

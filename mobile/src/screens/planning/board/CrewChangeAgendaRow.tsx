@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+
+import { CrewChangeActions } from "../../../components/crewChanges/CrewChangeActions";
+import { ParticipantList } from "../../../components/crewChanges/ParticipantList";
+import type { CrewChange } from "../../../core/api/crewChanges";
+import { formatRelativeDay, formatWeekdayDate } from "../../../core/format/dates";
+import { Card } from "../../../ui/Card";
+import { CardHeader } from "../../../ui/CardHeader";
+import { Column } from "../../../ui/Column";
+import { Row } from "../../../ui/Row";
+
+/** A crew change on a computer: the day, who boards and who leaves, side by side. */
+export function CrewChangeAgendaRow({ crewChange }: { crewChange: CrewChange }): ReactElement {
+  const { vesselId, vesselName, date, location, joiners, leavers } = crewChange;
+  const title = `${formatWeekdayDate(date)} · ${vesselName}`;
+  return (
+    <Card aria-label={title}>
+      <Row gap="xxxl" align="flex-start">
+        <Column gap="md" grow>
+          <CardHeader title={title} subtitle={formatRelativeDay(date)} />
+          <CrewChangeActions vesselId={vesselId} date={date} location={location} />
+        </Column>
+        <Column grow>
+          <ParticipantList participants={joiners} direction="boards" />
+        </Column>
+        <Column grow>
+          <ParticipantList participants={leavers} direction="leaves" />
+        </Column>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,63 @@
+import Plus from "lucide-react-native/icons/plus";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { DAYS_PER_WEEK } from "../../../components/timeline/timeScale";
+import { addDays, formatDateRange, getToday } from "../../../core/format/dates";
+import { useAppNavigation } from "../../../core/navigation/hooks";
+import { useIsWide } from "../../../theme";
+import { Button } from "../../../ui/Button";
+import { RoundButton } from "../../../ui/RoundButton";
+import { ScreenFrame } from "../../../ui/ScreenFrame";
+import { RotationButton } from "../rotation/RotationButton";
+import { useBoardSettings } from "./boardSettings";
+import { BoardTimeline } from "./BoardTimeline";
+import { BoardToolbar } from "./BoardToolbar";
+import { CrewChangeAgenda } from "./CrewChangeAgenda";
+
+export function PlanningScreen(): ReactElement {
+  const { t } = useTranslation(["board", "planning"]);
+  const navigation = useAppNavigation();
+  const isWide = useIsWide();
+  const [settings, changeSettings] = useBoardSettings();
+  const [searchText, setSearchText] = useState("");
+  const { view, weekCount, weekOffset } = settings;
+  const startDate = addDays(getToday(), weekOffset * DAYS_PER_WEEK);
+  const dayWindow = { startDate, dayCount: weekCount * DAYS_PER_WEEK };
+  const addButton = {
+    icon: Plus,
+    label: t("planning:addAssignment"),
+    onPress: () => navigation.navigate("AssignmentForm"),
+  };
+
+  return (
+    <ScreenFrame
+      title={t("title")}
+      subtitle={formatDateRange(startDate, addDays(startDate, dayWindow.dayCount - 1))}
+      actions={
+        <>
+          <RotationButton />
+          {isWide ? (
+            <Button compact {...addButton} />
+          ) : (
+            <RoundButton variant="contrast" {...addButton} />
+          )}
+        </>
+      }
+      toolbar={
+        <BoardToolbar
+          settings={settings}
+          onChange={changeSettings}
+          searchText={searchText}
+          onSearch={setSearchText}
+        />
+      }
+    >
+      {view === "changes" ? (
+        <CrewChangeAgenda dayWindow={dayWindow} searchText={searchText} />
+      ) : (
+        <BoardTimeline view={view} dayWindow={dayWindow} searchText={searchText} />
+      )}
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,57 @@
+import Thermometer from "lucide-react-native/icons/thermometer";
+import User from "lucide-react-native/icons/user";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { AssignmentFigures } from "../../../components/AssignmentFigures";
+import { CallButton } from "../../../components/CallButton";
+import type { AssignmentDetail } from "../../../core/api/assignments";
+import { hasEnded } from "../../../core/format/periods";
+import { useAppNavigation } from "../../../core/navigation/hooks";
+import { Button } from "../../../ui/Button";
+import { Chip } from "../../../ui/Chip";
+import { Row } from "../../../ui/Row";
+import { SummaryCard } from "../../../ui/SummaryCard";
+
+export function AssignedPersonCard({ assignment }: { assignment: AssignmentDetail }): ReactElement {
+  const { t } = useTranslation(["planning", "common", "rotations"]);
+  const navigation = useAppNavigation();
+  const { userId, userName, userPhone, roleOnBoard, rotationId } = assignment;
+  const isAcknowledged = assignment.acknowledgedAt !== null;
+  const facts = [t(`common:roles.${roleOnBoard}`), rotationId && t("rotations:action")];
+  return (
+    <SummaryCard
+      label={facts.filter(Boolean).join(" · ")}
+      headline={userName}
+      badge={
+        <Chip
+          tone={isAcknowledged ? "success" : "warning"}
+          label={t(isAcknowledged ? "detail.confirmed" : "detail.unconfirmed")}
+        />
+      }
+      action={<CallButton name={userName} phone={userPhone} />}
+    >
+      <AssignmentFigures period={assignment} />
+      <Row wrap>
+        <Button
+          label={t("detail.openPerson")}
+          icon={User}
+          variant="secondary"
+          compact
+          grow
+          onPress={() => navigation.navigate("PersonDetail", { userId })}
+        />
+        {!hasEnded(assignment) && (
+          <Button
+            label={t("detail.reportSick")}
+            icon={Thermometer}
+            variant="secondary"
+            compact
+            grow
+            onPress={() => navigation.navigate("AbsenceForm", { userId, kind: "sick" })}
+          />
+        )}
+      </Row>
+    </SummaryCard>
+  );
+}

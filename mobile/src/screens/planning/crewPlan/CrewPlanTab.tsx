@@ -1,0 +1,65 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { CrewChangeCard } from "../../../components/crewChanges/CrewChangeCard";
+import { QueryView } from "../../../components/QueryView";
+import { VesselFrame } from "../../../components/VesselFrame";
+import { useVesselPlan } from "../../../core/api/plans";
+import { refetchActiveQueries } from "../../../core/api/queryClient";
+import { useAppNavigation } from "../../../core/navigation/hooks";
+import { useIsWide } from "../../../theme";
+import { Panes } from "../../../ui/Panes";
+import { ScrollBody } from "../../../ui/ScrollBody";
+import { CollapsedList } from "../../../ui/CollapsedList";
+import { RotationButton } from "../rotation/RotationButton";
+import { CrewPlanTimeline } from "./CrewPlanTimeline";
+import { CurrentCrewCard } from "./CurrentCrewCard";
+import { PlanNotices } from "./PlanNotices";
+
+const INITIAL_CREW_CHANGE_COUNT = 4;
+
+export function CrewPlanTab({ vesselId }: { vesselId: string }): ReactElement {
+  const { t } = useTranslation(["planning", "crewChanges"]);
+  const navigation = useAppNavigation();
+  const isWide = useIsWide();
+  const query = useVesselPlan(vesselId);
+  return (
+    <VesselFrame
+      vesselId={vesselId}
+      tab="crew"
+      mainAction={{
+        label: t("addAssignment"),
+        onPress: () => navigation.navigate("AssignmentForm", { vesselId }),
+      }}
+      secondaryAction={<RotationButton vesselId={vesselId} />}
+    >
+      <ScrollBody onRefresh={refetchActiveQueries}>
+        <QueryView query={query}>
+          {(plan) => (
+            <>
+              <CrewPlanTimeline plan={plan} />
+              <Panes
+                primary={
+                  <>
+                    <PlanNotices plan={plan} />
+                    {isWide && <CurrentCrewCard plan={plan} />}
+                  </>
+                }
+                secondary={
+                  <CollapsedList
+                    initialCount={INITIAL_CREW_CHANGE_COUNT}
+                    expandLabel={t("crewChanges:showAll", { count: plan.crewChanges.length })}
+                  >
+                    {plan.crewChanges.map((crewChange) => (
+                      <CrewChangeCard key={crewChange.date} crewChange={crewChange} />
+                    ))}
+                  </CollapsedList>
+                }
+              />
+            </>
+          )}
+        </QueryView>
+      </ScrollBody>
+    </VesselFrame>
+  );
+}

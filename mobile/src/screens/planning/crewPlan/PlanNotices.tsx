@@ -1,0 +1,56 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { VesselPlan } from "../../../core/api/plans";
+import { formatPeriod } from "../../../core/format/periods";
+import { useAppNavigation } from "../../../core/navigation/hooks";
+import { useIsWide } from "../../../theme";
+import { Column } from "../../../ui/Column";
+import { Notice } from "../../../ui/Notice";
+import { CollapsedList } from "../../../ui/CollapsedList";
+import { formatReason } from "../../../components/formatReasons";
+import { CoverageNotice } from "./CoverageNotice";
+import { listCoverageWarnings } from "./coverageWarnings";
+
+const INITIAL_NOTICE_COUNTS = { phone: 4, computer: 8 };
+
+/** The coverage warnings by date, then the rest and certificate warnings. */
+export function PlanNotices({ plan }: { plan: VesselPlan }): ReactElement {
+  const { t } = useTranslation("gaps");
+  const navigation = useAppNavigation();
+  const initialCount = INITIAL_NOTICE_COUNTS[useIsWide() ? "computer" : "phone"];
+  const coverageNotices = listCoverageWarnings(plan.vessel).map(({ range, gap }) => (
+    <CoverageNotice
+      key={`${range.kind}-${range.startDate}`}
+      vesselId={plan.vessel.id}
+      range={range}
+      gap={gap}
+    />
+  ));
+  const assignmentNotices = plan.warnings.map(({ assignmentId, ...warning }, index) => (
+    <Notice
+      key={index}
+      tone="warning"
+      title={`${warning.userName}, ${formatPeriod(warning)}`}
+      message={formatReason(warning.reason)}
+      action={{
+        label: t("review"),
+        onPress: () => navigation.navigate("CrewChangeDetail", { assignmentId }),
+      }}
+    />
+  ));
+  const notices = [...coverageNotices, ...assignmentNotices];
+  return (
+    <Column gap="sm">
+      {coverageNotices.length === 0 && (
+        <Notice tone="success" title={t("fullyCrewed", { count: plan.dayCount })} />
+      )}
+      <CollapsedList
+        initialCount={initialCount}
+        expandLabel={t("showAll", { count: notices.length })}
+      >
+        {notices}
+      </CollapsedList>
+    </Column>
+  );
+}

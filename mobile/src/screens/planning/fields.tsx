@@ -1,0 +1,25 @@
+/** Fields and rules that the planning forms share. */
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+
+import type { FieldBinding } from "../../components/form";
+import type { EditScope, RoleOnBoard } from "../../core/api/assignments";
+import { ChoiceField } from "../../ui/ChoiceField";
+
+export const DEFAULT_CHANGE_TIME = "12:00";
+
+export const roleSchema = z.enum(["captain", "crew"]);
+export const scopeSchema = z.enum(["this", "following"]);
+
+export function RoleField(field: FieldBinding<RoleOnBoard>): ReactElement {
+  const { t } = useTranslation(["planning", "common"]);
+  const options = roleSchema.options.map((value) => ({ value, label: t(`common:roles.${value}`) }));
+  return <ChoiceField label={t("fields.role")} options={options} {...field} />;
+}
+
+export function ScopeField(field: FieldBinding<EditScope>): ReactElement {
+  const { t } = useTranslation("planning");
+  const options = scopeSchema.options.map((value) => ({ value, label: t(`scope.${value}`) }));
+  return <ChoiceField label={t("scope.label")} options={options} {...field} />;
+}

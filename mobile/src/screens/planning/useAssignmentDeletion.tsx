@@ -1,0 +1,34 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { Deletion } from "../../components/form";
+import { useDeleteAssignment, type Assignment, type EditScope } from "../../core/api/assignments";
+import { formatPeriod } from "../../core/format/periods";
+import { useAppNavigation } from "../../core/navigation/hooks";
+import { ScopeField } from "./fields";
+
+/** The confirmation of a `DeleteButton`. Afterwards it closes every screen of the assignment. */
+export function useAssignmentDeletion(
+  assignment: Assignment,
+): Deletion & { onDeleted: () => void } {
+  const { t } = useTranslation("planning");
+  const navigation = useAppNavigation();
+  const deletion = useDeleteAssignment();
+  const [scope, setScope] = useState<EditScope>("this");
+  const { id, userName, vesselName, rotationId } = assignment;
+
+  function closeScreens(): void {
+    const isAboveDetail = navigation.getState().routes.at(-2)?.name === "CrewChangeDetail";
+    navigation.pop(isAboveDetail ? 2 : 1);
+  }
+
+  return {
+    label: t("deletion.action"),
+    title: t("deletion.title"),
+    message: t("deletion.message", { userName, vesselName, dates: formatPeriod(assignment) }),
+    details: rotationId !== null && <ScopeField value={scope} onChange={setScope} />,
+    deletedMessage: t("deletion.done"),
+    onDelete: () => deletion.mutateAsync({ id, scope }),
+    onDeleted: closeScreens,
+  };
+}
