@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { shareAsync } from "expo-sharing";
 
 import { errorResponse, getRequests, mockApi, renderScreen } from "../../../test";
@@ -19,8 +19,12 @@ function renderCard(overrides: Partial<User> = {}) {
   return renderScreen(<PersonalDataCard user={user as User} />);
 }
 
-function pressButton(name: string | RegExp) {
+function pressButton(name: RegExp) {
   fireEvent.press(screen.getByRole("button", { name }));
+}
+
+function confirmDialog(title: string, name: string) {
+  fireEvent.press(within(screen.getByLabelText(title)).getByRole("button", { name }));
 }
 
 it("signs the person out everywhere after confirmation", async () => {
@@ -28,8 +32,7 @@ it("signs the person out everywhere after confirmation", async () => {
   await renderCard();
 
   pressButton(/Sign out everywhere/);
-  expect(screen.getByText("Sign Jan Smit out everywhere?")).toBeOnTheScreen();
-  pressButton("Sign out everywhere");
+  confirmDialog("Sign Jan Smit out everywhere?", "Sign out everywhere");
 
   expect(await screen.findByText("Signed out on every device")).toBeOnTheScreen();
   expect(getRequests("POST /users/user-2/sign-out")).toHaveLength(1);
@@ -59,7 +62,7 @@ it("anonymises a deactivated person after confirmation", async () => {
   await renderCard({ active: false });
 
   pressButton(/Anonymise/);
-  pressButton("Anonymise");
+  confirmDialog("Anonymise Jan Smit?", "Anonymise");
 
   expect(await screen.findByText("Person anonymised")).toBeOnTheScreen();
 });
@@ -69,7 +72,7 @@ it("shows a refusal in the confirmation", async () => {
   await renderCard({ active: false });
 
   pressButton(/Anonymise/);
-  pressButton("Anonymise");
+  confirmDialog("Anonymise Jan Smit?", "Anonymise");
 
   expect(await screen.findByText("Deactivate this person first.")).toBeOnTheScreen();
 });
