@@ -43,7 +43,7 @@ class TaskViewSet(StoredFileMixin, CompanyModelViewSet[Task]):
     serializer_class = TaskSerializer
     filterset_class = TaskFilter
     roles = ALL_ROLES
-    roles_by_action = {"destroy": OFFICE_ONLY, "delete_photo": OFFICE_ONLY}
+    roles_by_action = {"destroy": OFFICE_ONLY}
 
     @property
     def ordering(self) -> Sequence[str]:  # type: ignore[override]
@@ -92,7 +92,7 @@ class TaskViewSet(StoredFileMixin, CompanyModelViewSet[Task]):
         serializer.instance = task
 
     def check_object_permissions(self, request: Request, obj: Task) -> None:
-        if self.action in ("partial_update", "add_photos"):
+        if self.action in ("partial_update", "add_photos", "delete_photo"):
             check_update_permission(self.user)
         elif self.action == "add_comment":
             check_comment_permission(self.user, obj)

@@ -47,5 +47,5 @@ ROWS = [
         format="multipart",
     ),
     Row("GET /tasks/{id}/photos/{photo}", 200, 200, 200, target=create_photo),
-    Row("DELETE /tasks/{id}/photos/{photo}", 204, target=create_photo),
+    Row("DELETE /tasks/{id}/photos/{photo}", 204, 204, target=create_photo),
 ]

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 
+import type { ApiPath } from "../../core/api/transport";
 import { PDF_MIME_TYPE } from "../../core/files/prepareFile";
 import type { LocalFile } from "../../platform/localFile";
 import { createThemedStyles, radii, sizes, spacing } from "../../theme";
@@ -14,26 +15,35 @@ import { Row } from "../../ui/Row";
 import { Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
 import { ImageViewer } from "./ImageViewer";
-import { RemoteImage } from "./RemoteImage";
+import { type ImageLocation, RemoteImage } from "./RemoteImage";
 import { useFilePicker } from "./useFilePicker";
 
 const TILE_SIZE = 2 * sizes.control;
 
-interface PhotoFieldProps extends FieldProps {
-  value: LocalFile[];
-  onChange: (photos: LocalFile[]) => void;
+/** A photo that the server already has, in the edit form of its record. */
+interface StoredPhoto {
+  path: ApiPath;
+}
+
+interface PhotoFieldProps<Photo> extends FieldProps {
+  value: Photo[];
+  onChange: (photos: (NoInfer<Photo> | LocalFile)[]) => void;
   maxCount?: number;
   allowPdf?: boolean;
 }
 
-export function PhotoField({
+function getLocation(photo: LocalFile | StoredPhoto): ImageLocation {
+  return "uri" in photo ? { uri: photo.uri } : { path: photo.path };
+}
+
+export function PhotoField<Photo extends LocalFile | StoredPhoto>({
   value,
   onChange,
   maxCount = 1,
   allowPdf,
   hint,
   ...frameProps
-}: PhotoFieldProps): ReactElement {
+}: PhotoFieldProps<Photo>): ReactElement {
   const { t } = useTranslation("files");
   const styles = useStyles();
   const [viewedIndex, setViewedIndex] = useState<number>();
@@ -49,9 +59,9 @@ export function PhotoField({
   return (
     <FieldFrame {...frameProps} hint={isAtLimit ? t("photoLimit", { maxCount }) : hint}>
       <Row wrap align="stretch">
-        {value.map((photo, index) => (
-          <View key={photo.uri}>
-            {photo.mimeType === PDF_MIME_TYPE ? (
+        {value.map((photo: LocalFile | StoredPhoto, index) => (
+          <View key={"uri" in photo ? photo.uri : photo.path}>
+            {"uri" in photo && photo.mimeType === PDF_MIME_TYPE ? (
               <Panel gap="xs" align="center" justify="center" style={styles.thumbnail}>
                 <Icon icon={FileText} size="large" color="link" />
                 <Text variant="small" align="center" numberOfLines={2}>
@@ -63,7 +73,7 @@ export function PhotoField({
                 aria-label={t("viewPhoto", { position: index + 1 })}
                 onPress={() => setViewedIndex(index)}
               >
-                <RemoteImage uri={photo.uri} style={styles.thumbnail} />
+                <RemoteImage {...getLocation(photo)} style={styles.thumbnail} />
               </Touchable>
             )}
             <Touchable
@@ -101,7 +111,7 @@ export function PhotoField({
       {viewedIndex !== undefined && (
         <ImageViewer
           title={frameProps.label}
-          images={value.map(({ uri }) => ({ uri }))}
+          images={value.map(getLocation)}
           initialIndex={viewedIndex}
           onClose={() => setViewedIndex(undefined)}
         />

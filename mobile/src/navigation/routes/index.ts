@@ -4,6 +4,7 @@ export { crewHomeRoutes } from "./crewHome";
 export { expensesRoutes } from "./expenses";
 export { fleetRoutes } from "./fleet";
 export { notificationsRoutes } from "./notifications";
+export { onBoardRoutes } from "./onBoard";
 export { outboxRoutes } from "./outbox";
 export { peopleRoutes } from "./people";
 export { planningRoutes } from "./planning";

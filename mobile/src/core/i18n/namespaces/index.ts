@@ -11,6 +11,7 @@ export { gaps } from "./gaps";
 export { history } from "./history";
 export { navigation } from "./navigation";
 export { notifications } from "./notifications";
+export { onBoard } from "./onBoard";
 export { outbox } from "./outbox";
 export { people } from "./people";
 export { planning } from "./planning";

@@ -1,0 +1,62 @@
+import { defineNamespace } from "../defineNamespace";
+
+export const onBoard = defineNamespace({
+  en: {
+    title: "On board",
+    until: "{{role}} · until {{day}}",
+    noTasks: "No open tasks on this vessel.",
+    allTasks: "All tasks",
+    bunkerOverview: "Overview",
+    ashore: "You are ashore",
+    boardsNext: "You board {{vessel}} on {{day}} at {{time}}.",
+    nothingPlanned:
+      "No assignment is planned yet. Once you are on board, you see your shipmates and tasks here.",
+    openSchedule: "Open schedule",
+    moreTasks: "More tasks",
+    markDone: "Mark as done: {{title}}",
+    markedDone: "Task done",
+    undo: "Undo",
+    notOnBoard: "You are not on board",
+    notCaptain: "Only the captain enters the level",
+    callOffice: "This follows your schedule. Call the office if it is wrong.",
+  },
+  nl: {
+    title: "Aan boord",
+    until: "{{role}} · tot {{day}}",
+    noTasks: "Geen open taken op dit schip.",
+    allTasks: "Alle taken",
+    bunkerOverview: "Overzicht",
+    ashore: "Je bent aan wal",
+    boardsNext: "Je gaat {{day}} om {{time}} aan boord van {{vessel}}.",
+    nothingPlanned:
+      "Er is nog geen vaarperiode gepland. Aan boord zie je hier de bemanning en de taken.",
+    openSchedule: "Rooster openen",
+    moreTasks: "Meer taken",
+    markDone: "Markeren als klaar: {{title}}",
+    markedDone: "Taak klaar",
+    undo: "Ongedaan maken",
+    notOnBoard: "Je bent niet aan boord",
+    notCaptain: "Alleen de kapitein voert de stand in",
+    callOffice: "Dit volgt uit je rooster. Bel kantoor als dat niet klopt.",
+  },
+  de: {
+    title: "An Bord",
+    until: "{{role}} · bis {{day}}",
+    noTasks: "Keine offenen Aufgaben auf diesem Schiff.",
+    allTasks: "Alle Aufgaben",
+    bunkerOverview: "Übersicht",
+    ashore: "Sie sind an Land",
+    boardsNext: "Sie gehen am {{day}} um {{time}} an Bord von {{vessel}}.",
+    nothingPlanned:
+      "Noch ist kein Einsatz geplant. An Bord sehen Sie hier die Besatzung und die Aufgaben.",
+    openSchedule: "Dienstplan öffnen",
+    moreTasks: "Weitere Aufgaben",
+    markDone: "Als erledigt markieren: {{title}}",
+    markedDone: "Aufgabe erledigt",
+    undo: "Rückgängig",
+    notOnBoard: "Sie sind nicht an Bord",
+    notCaptain: "Nur der Schiffsführer gibt den Stand ein",
+    callOffice:
+      "Das richtet sich nach Ihrem Dienstplan. Rufen Sie das Büro an, wenn er nicht stimmt.",
+  },
+});

@@ -1,0 +1,45 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { mockApi, renderScreen } from "../../../test";
+import { buildBunkerStatus, freezeDate } from "../../../test/onBoard";
+import { FleetBunkerScreen } from "./FleetBunkerScreen";
+
+const loreley = buildBunkerStatus({
+  vesselId: "vessel-2",
+  vesselName: "Loreley",
+  levelLitres: 5_900,
+  isOverdue: false,
+  emptyAt: "2027-01-15T12:00:00Z",
+});
+
+beforeEach(freezeDate);
+
+it.each([false, true])("lists each vessel's figures and opens it (wide: %s)", async (isWide) => {
+  mockApi({ "GET /bunker-status": { vessels: [loreley, buildBunkerStatus()] } });
+  const { navigations } = await renderScreen(<FleetBunkerScreen />, { isWide });
+
+  const row = await screen.findByRole("button", { name: /Rijnstroom/ });
+  fireEvent.press(row);
+
+  for (const text of [/18,400 L/, /892 L/, /4 days ago/]) expect(row).toHaveTextContent(text);
+  expect(navigations).toEqual([
+    { name: "VesselDetail", params: { vesselId: "vessel-1", tab: "bunker" } },
+  ]);
+});
+
+it("says how many readings are overdue and who runs out first", async () => {
+  mockApi({ "GET /bunker-status": { vessels: [buildBunkerStatus(), loreley] } });
+
+  await renderScreen(<FleetBunkerScreen />);
+
+  expect(await screen.findByText("1 reading is overdue")).toBeVisible();
+  expect(screen.getByText("First to refuel: Loreley, by 15 Jan")).toBeVisible();
+});
+
+it("offers to add a vessel to an empty fleet", async () => {
+  mockApi({ "GET /bunker-status": { vessels: [] } });
+
+  await renderScreen(<FleetBunkerScreen />);
+
+  expect(await screen.findByRole("button", { name: "Add vessel" })).toBeVisible();
+});

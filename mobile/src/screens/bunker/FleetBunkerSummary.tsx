@@ -1,0 +1,43 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { BunkerStatus } from "../../core/api/bunker";
+import { formatDate } from "../../core/format/dates";
+import { formatLitres } from "../../core/format/numbers";
+import { Figures } from "../../ui/Figures";
+import { SummaryCard } from "../../ui/SummaryCard";
+
+export function FleetBunkerSummary({ statuses }: { statuses: BunkerStatus[] }): ReactElement {
+  const { t } = useTranslation("bunker");
+  const overdueCount = statuses.filter((status) => status.isOverdue).length;
+  const [firstEmpty] = statuses
+    .flatMap(({ vesselName, emptyAt }) => (emptyAt ? [{ vesselName, emptyAt }] : []))
+    .sort((first, second) => Date.parse(first.emptyAt) - Date.parse(second.emptyAt));
+
+  function formatTotal(field: "levelLitres" | "averageLitresPerDay"): string {
+    return formatLitres(statuses.reduce((total, status) => total + (status[field] ?? 0), 0));
+  }
+
+  return (
+    <SummaryCard
+      label={t("fleet.label")}
+      headline={
+        overdueCount > 0 ? t("fleet.overdue", { count: overdueCount }) : t("fleet.upToDate")
+      }
+      caption={
+        firstEmpty &&
+        t("fleet.firstEmpty", {
+          vessel: firstEmpty.vesselName,
+          day: formatDate(firstEmpty.emptyAt),
+        })
+      }
+    >
+      <Figures
+        items={[
+          { label: t("fleet.totalLevel"), value: formatTotal("levelLitres") },
+          { label: t("perDay"), value: formatTotal("averageLitresPerDay") },
+        ]}
+      />
+    </SummaryCard>
+  );
+}

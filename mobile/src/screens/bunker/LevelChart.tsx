@@ -1,0 +1,126 @@
+import dayjs from "dayjs";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { LineChart, type lineDataItem } from "react-native-gifted-charts";
+
+import type { BunkerSummary } from "../../core/api/bunker";
+import { formatDate } from "../../core/format/dates";
+import { formatNumber } from "../../core/format/numbers";
+import { createThemedStyles, radii, spacing, typography, useIsWide, useTheme } from "../../theme";
+import { Row } from "../../ui/Row";
+import { Text } from "../../ui/Text";
+import { buildLevelAxis } from "./levelAxis";
+
+const PHONE_PLOT_HEIGHT = 130;
+const WIDE_PLOT_HEIGHT = 240;
+const AXIS_LABEL_WIDTH = 34;
+const LINE_THICKNESS = 2;
+const MARKER_RADIUS = 5;
+const AREA_OPACITY = 0.12;
+const LITRES_PER_THOUSAND = 1000;
+
+/** The level over time, with a marker at each refuel. `summary` has readings at two or more times. */
+export function LevelChart({ summary }: { summary: BunkerSummary }): ReactElement {
+  const { t } = useTranslation("bunker");
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const plotHeight = useIsWide() ? WIDE_PLOT_HEIGHT : PHONE_PLOT_HEIGHT;
+  const [width, setWidth] = useState(0);
+
+  const { readings, intervals } = summary;
+  const times = readings.map((reading) => dayjs(reading.takenAt).valueOf());
+  const [startTime, endTime] = [Math.min(...times), Math.max(...times)];
+  const points: lineDataItem[] = readings.map((reading, index) => ({
+    x: times[index],
+    value: reading.levelLitres,
+    hideDataPoint: !intervals[index - 1]?.isRefuel,
+    // An absent label would print `x`. The axis labels below are evenly spaced instead.
+    label: "",
+  }));
+  const axis = buildLevelAxis(Math.max(...readings.map((reading) => reading.levelLitres)));
+  const plotWidth = width - AXIS_LABEL_WIDTH;
+  const lineColor = colors.tones.info.solid;
+
+  function formatAxisLabel(label: string): string {
+    const litres = Number(label);
+    if (litres < LITRES_PER_THOUSAND) return formatNumber(litres);
+    return t("overview.thousands", { value: formatNumber(litres / LITRES_PER_THOUSAND) });
+  }
+
+  return (
+    <View
+      role="img"
+      accessible
+      aria-label={t("overview.chart", { start: formatDate(startTime), end: formatDate(endTime) })}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
+      <View style={[styles.plot, { height: plotHeight + spacing.xxl }]}>
+        {plotWidth > 0 && (
+          <LineChart
+            // The library keeps its path in state and misses some changes of scale.
+            key={[width, startTime, endTime, axis.stepLitres].join()}
+            data={points}
+            width={plotWidth}
+            height={plotHeight}
+            xScale={(plotWidth - 2 * MARKER_RADIUS) / (endTime - startTime)}
+            initialSpacing={MARKER_RADIUS}
+            endSpacing={0}
+            disableScroll
+            areaChart
+            color={lineColor}
+            thickness={LINE_THICKNESS}
+            startFillColor={lineColor}
+            endFillColor={lineColor}
+            startOpacity={AREA_OPACITY}
+            endOpacity={AREA_OPACITY}
+            dataPointsColor={colors.tones.success.text}
+            dataPointsRadius={MARKER_RADIUS}
+            noOfSections={axis.sectionCount}
+            stepValue={axis.stepLitres}
+            maxValue={axis.stepLitres * axis.sectionCount}
+            formatYLabel={formatAxisLabel}
+            yAxisLabelWidth={AXIS_LABEL_WIDTH}
+            yAxisTextStyle={styles.axisLabel}
+            yAxisThickness={0}
+            xAxisColor={colors.border}
+            rulesType="solid"
+            rulesColor={colors.border}
+          />
+        )}
+      </View>
+      <Row justify="space-between" style={styles.timeAxis}>
+        {[startTime, (startTime + endTime) / 2, endTime].map((time) => (
+          <Text key={time} variant="tiny" color="secondary">
+            {formatDate(time)}
+          </Text>
+        ))}
+      </Row>
+    </View>
+  );
+}
+
+export function RefuelLegend(): ReactElement {
+  const { t } = useTranslation("bunker");
+  const styles = useStyles();
+  return (
+    <Row gap="xs">
+      <View style={styles.marker} />
+      <Text variant="small" color="success">
+        {t("refuel")}
+      </Text>
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  plot: { overflow: "hidden", pointerEvents: "none" },
+  axisLabel: { ...typography.tiny, color: colors.textSecondary },
+  timeAxis: { paddingLeft: AXIS_LABEL_WIDTH },
+  marker: {
+    width: 2 * MARKER_RADIUS,
+    height: 2 * MARKER_RADIUS,
+    borderRadius: radii.pill,
+    backgroundColor: colors.tones.success.text,
+  },
+}));
