@@ -40,7 +40,6 @@ export function SetupGuide({ dashboard }: { dashboard: Dashboard }): ReactElemen
       name: "assignment",
       icon: CalendarDays,
       isDone: dashboard.hasAssignments,
-      // @ts-ignore The planning routes declare this name.
       start: () => navigation.navigate("AssignmentForm", { vesselId }),
     },
   ] as const;

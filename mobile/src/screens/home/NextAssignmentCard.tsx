@@ -34,7 +34,6 @@ export function NextAssignmentCard({
           title={assignment.vesselName}
           subtitle={`${formatPeriod(assignment)} · ${t(`common:roles.${assignment.roleOnBoard}`)}`}
           trailing={<Chip label={formatRelativeDay(assignment.start)} tone="info" />}
-          // @ts-ignore The planning routes declare this name.
           onPress={() => navigation.navigate("AssignmentDetail", { assignmentId: assignment.id })}
         />
       </Panel>

@@ -19,7 +19,6 @@ export function AssignmentsCard({ person }: { person: User }): ReactElement {
   const count = query.data?.length ?? 0;
   const addAction = {
     label: t("assignments.add"),
-    // @ts-ignore The planning routes declare this name.
     onPress: () => navigation.navigate("AssignmentForm", { userId: person.id }),
   };
 
@@ -35,7 +34,6 @@ export function AssignmentsCard({ person }: { person: User }): ReactElement {
         <AssignmentRow
           key={assignment.id}
           assignment={assignment}
-          // @ts-ignore The planning routes declare this name.
           onPress={() => navigation.navigate("CrewChangeDetail", { assignmentId: assignment.id })}
         />
       )}

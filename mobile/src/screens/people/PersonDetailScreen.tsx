@@ -16,6 +16,7 @@ import { AccessCard } from "./AccessCard";
 import { AssignmentsCard } from "./AssignmentsCard";
 import { CertificatesCard } from "./CertificatesCard";
 import { DetailsCard } from "./DetailsCard";
+import { PersonalDataCard } from "./PersonalDataCard";
 import { PersonSummary } from "./PersonSummary";
 
 export function PersonDetailScreen(): ReactElement {
@@ -60,6 +61,7 @@ export function PersonDetailScreen(): ReactElement {
                 <CertificatesCard person={person} />
                 <DetailsCard person={person} />
                 {!person.anonymizedAt && <AccessCard person={person} />}
+                <PersonalDataCard user={person} />
               </>
             }
           />

@@ -67,7 +67,6 @@ export function PersonSummary({ person }: { person: User }): ReactElement {
           action={{
             label: t("check"),
             onPress: () =>
-              // @ts-ignore The planning routes declare this name.
               navigation.navigate("CrewChangeDetail", { assignmentId: warning.assignmentId }),
           }}
         />

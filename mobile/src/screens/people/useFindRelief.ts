@@ -9,7 +9,6 @@ export function useFindRelief(): (outcome: AbsenceOutcome) => void {
     if (!position) return navigation.goBack();
 
     const { vesselId, roleOnBoard, start, end } = position;
-    // @ts-ignore The planning routes declare this name.
     navigation.replace("GapCandidates", { vesselId, roleOnBoard, start, end });
   };
 }

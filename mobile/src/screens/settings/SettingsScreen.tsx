@@ -9,6 +9,7 @@ import { Panes } from "../../ui/Panes";
 import { Screen } from "../../ui/Screen";
 import { CalendarFeedCard } from "./CalendarFeedCard";
 import { CompanyCard } from "./CompanyCard";
+import { DevicesCard } from "./DevicesCard";
 import { PreferencesCard } from "./PreferencesCard";
 import { ProfileCard } from "./ProfileCard";
 
@@ -29,6 +30,7 @@ export function SettingsScreen(): ReactElement {
         secondary={
           <>
             <CompanyCard />
+            <DevicesCard />
             <Button
               variant="secondary"
               icon={LogOut}

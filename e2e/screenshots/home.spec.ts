@@ -1,0 +1,37 @@
+import { createUser } from "../support/companies";
+import { DEMO_LOGINS } from "../support/demoLogins";
+import { expect, test } from "../support/fixtures";
+import { captureScreen } from "../support/screens";
+import { signIn } from "../support/session";
+
+test("Crew Home on board, with leave and certificates", async ({ page }) => {
+  await signIn(page, DEMO_LOGINS.captain);
+  await expect(page.getByText(/^Day \d+ of/)).toBeVisible();
+  await captureScreen(page, "home-on-board");
+
+  await page.getByRole("button", { name: "My leave" }).click();
+  await expect(page.getByText("Approved", { exact: true })).toBeVisible();
+  await captureScreen(page, "my-leave");
+
+  await page.goto("/my-certificates");
+  await expect(page.getByText("Radar certificate")).toBeVisible();
+  await captureScreen(page, "my-certificates");
+});
+
+test("Crew Home ashore", async ({ page }) => {
+  await signIn(page, DEMO_LOGINS.crew);
+  await expect(page.getByText("Next assignment")).toBeVisible();
+  await captureScreen(page, "home-ashore");
+});
+
+test("Crew Home and Settings of a new crew member", async ({ page, office }) => {
+  const crew = await createUser(office, { name: "Carla Crew" });
+  await crew.api.POST("/api/calendar-feed");
+  await signIn(page, crew.email);
+  await expect(page.getByText("Nothing planned yet")).toBeVisible();
+  await captureScreen(page, "home-empty");
+
+  await page.goto("/settings");
+  await expect(page.getByText("Add to my calendar")).toBeVisible();
+  await captureScreen(page, "settings");
+});
