@@ -2,12 +2,15 @@ import os
 from typing import Any, cast
 
 from channels.routing import ProtocolTypeRouter, URLRouter
+from django.conf import settings
 from django.core.asgi import get_asgi_application
 from django.urls import path
 
+from core.request_queue import limit_concurrency
+
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
-http_application = get_asgi_application()
+http_application = limit_concurrency(get_asgi_application(), settings.MAX_ACTIVE_REQUESTS)
 
 # The consumer imports models, which get_asgi_application() must load first.
 from notifications.consumers import LiveConsumer  # noqa: E402

@@ -68,7 +68,9 @@ CONTENT_SECURITY_POLICY = {
     "frame-ancestors": ["'none'"],
 }
 
-DATABASE_POOL_SIZE = env.int("DATABASE_POOL_SIZE", default=10)
+MAX_ACTIVE_REQUESTS = env.int("MAX_ACTIVE_REQUESTS", default=8)
+# One connection for each active request, and two for the access checks of websockets.
+DATABASE_POOL_SIZE = MAX_ACTIVE_REQUESTS + 2
 EMAIL_TIMEOUT = 10
 
 REST_FRAMEWORK = {

@@ -7,6 +7,8 @@ import environ
 DATABASE_TIMEOUT_SECONDS = 5
 # redis-py closes an idle websocket unless this exceeds the layer's 5-second blocking read.
 CHANNEL_SOCKET_TIMEOUT_SECONDS = 15
+# All sockets of a process share one queue in Redis, which drops messages above its capacity.
+CHANNEL_CAPACITY = 10_000
 
 
 def build_databases(database_url: str, pool_size: int) -> dict[str, Any]:
@@ -22,9 +24,8 @@ def build_databases(database_url: str, pool_size: int) -> dict[str, Any]:
 
 def build_channel_layers(redis_url: str) -> dict[str, Any]:
     host = {"address": redis_url, "socket_timeout": CHANNEL_SOCKET_TIMEOUT_SECONDS}
-    return {
-        "default": {"BACKEND": "channels_redis.core.RedisChannelLayer", "CONFIG": {"hosts": [host]}}
-    }
+    config = {"hosts": [host], "capacity": CHANNEL_CAPACITY}
+    return {"default": {"BACKEND": "channels_redis.core.RedisChannelLayer", "CONFIG": config}}
 
 
 def build_email_settings(email_url: str) -> dict[str, Any]:

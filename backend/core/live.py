@@ -14,7 +14,7 @@ from redis import RedisError
 
 logger = logging.getLogger(__name__)
 
-SEND_TIMEOUT_SECONDS = 1
+SEND_TIMEOUT_SECONDS = 3
 
 
 @dataclass(frozen=True)
