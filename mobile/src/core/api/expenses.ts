@@ -114,7 +114,7 @@ export function useSetEuroAmount({
   });
 }
 
-/** Settles once the lists show the outcome, which after a failure is someone else's change. */
+/** Resolves once the lists show the outcome. */
 async function sendInBatches(
   expenses: readonly Expense[],
   sendBatch: (ids: string[]) => Promise<unknown>,
@@ -124,9 +124,11 @@ async function sendInBatches(
     for (let start = 0; start < ids.length; start += MAX_BATCH_SIZE) {
       await sendBatch(ids.slice(start, start + MAX_BATCH_SIZE));
     }
-  } finally {
-    await invalidateResources([RESOURCE]);
+  } catch (error) {
+    void invalidateResources([RESOURCE]);
+    throw error;
   }
+  await invalidateResources([RESOURCE]);
 }
 
 export function approveExpenses(expenses: readonly Expense[]): Promise<void> {

@@ -15,8 +15,8 @@ interface ClaimRowProps {
   /** Absent for a PDF that the server has not previewed yet. */
   thumbnail: ImageLocation | undefined;
   title: string;
-  /** Lines under the title. Empty ones are left out. */
-  details: readonly (string | null | false)[];
+  subtitle: string;
+  detail?: string | null;
   money: Money;
   /** Shown under the amount. */
   trailing?: ReactNode;
@@ -26,7 +26,8 @@ interface ClaimRowProps {
 export function ClaimRow({
   thumbnail,
   title,
-  details,
+  subtitle,
+  detail,
   money,
   trailing,
 }: ClaimRowProps): ReactElement {
@@ -41,9 +42,9 @@ export function ClaimRow({
         <Text variant="subheading" numberOfLines={2}>
           {title}
         </Text>
-        {details.filter(Boolean).map((detail, index) => (
+        {[subtitle, detail].filter(Boolean).map((line, index) => (
           <Text key={index} variant="caption" color="secondary" numberOfLines={2}>
-            {detail}
+            {line}
           </Text>
         ))}
       </Column>

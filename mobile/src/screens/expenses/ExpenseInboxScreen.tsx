@@ -1,6 +1,6 @@
 import ListChecks from "lucide-react-native/icons/list-checks";
 import X from "lucide-react-native/icons/x";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { QueryFallback } from "../../components/QueryView";
@@ -25,6 +25,7 @@ import { SelectionBar } from "./SelectionBar";
 import { type Payee, groupByPayee, isPayee } from "./payees";
 import { useClaimActions } from "./useClaimActions";
 import { useClaimSelection } from "./useClaimSelection";
+import { useCurrentClaim } from "./useCurrentClaim";
 import { INBOX_STATUSES, type InboxView, useInbox } from "./useInbox";
 
 export function ExpenseInboxScreen(): ReactElement {
@@ -35,13 +36,10 @@ export function ExpenseInboxScreen(): ReactElement {
   const selectableExpenses = status === "submitted" || status === "approved" ? expenses : [];
   const selection = useClaimSelection(selectableExpenses);
   const actions = useClaimActions(selection.clear);
-  const [currentId, setCurrentId] = useState<string>();
 
   const rows = status === "approved" ? groupByPayee(expenses) : expenses;
   const listedExpenses = rows.filter((row): row is Expense => !isPayee(row));
-  const currentExpense = isWide
-    ? (listedExpenses.find(({ id }) => id === currentId) ?? listedExpenses[0])
-    : undefined;
+  const [currentExpense, showClaim] = useCurrentClaim(isWide ? listedExpenses : [], status);
   const isFiltered = Boolean(filter.userId ?? filter.vesselId);
   const hasSelection = selection.expenses.length > 0;
 
@@ -61,7 +59,7 @@ export function ExpenseInboxScreen(): ReactElement {
         selection={selection}
         actions={actions}
         onOpen={() =>
-          isWide ? setCurrentId(row.id) : navigation.navigate("ClaimDetail", { expenseId: row.id })
+          isWide ? showClaim(row) : navigation.navigate("ClaimDetail", { expenseId: row.id })
         }
       />
     );
@@ -89,17 +87,25 @@ export function ExpenseInboxScreen(): ReactElement {
       title={t("title")}
       subtitle={totalsText}
       actions={
-        isWide
-          ? filters
-          : selectableExpenses.length > 0 && (
-              <RoundButton
-                icon={selection.isActive ? X : ListChecks}
-                label={t(selection.isActive ? "inbox.stopSelecting" : "inbox.select")}
-                onPress={selection.isActive ? selection.clear : selection.start}
-              />
-            )
+        !isWide &&
+        selectableExpenses.length > 0 && (
+          <RoundButton
+            icon={selection.isActive ? X : ListChecks}
+            label={t(selection.isActive ? "inbox.stopSelecting" : "inbox.select")}
+            onPress={selection.isActive ? selection.clear : selection.start}
+          />
+        )
       }
-      toolbar={statusTabs}
+      toolbar={
+        isWide ? (
+          <Row gap="lg" justify="space-between" wrap>
+            {statusTabs}
+            {filters}
+          </Row>
+        ) : (
+          statusTabs
+        )
+      }
       footer={hasSelection && <SelectionBar selection={selection} actions={actions} />}
     >
       <Row grow gap="none" align="stretch">

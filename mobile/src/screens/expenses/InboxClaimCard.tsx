@@ -15,7 +15,7 @@ import { TextLink } from "../../ui/TextLink";
 import { Touchable } from "../../ui/Touchable";
 import { ClaimRow } from "./ClaimRow";
 import { StatusButtons } from "./StatusButtons";
-import { describeLastStep, describePurchase } from "./claimText";
+import { describeContent, describeLastStep, describePurchase } from "./claimText";
 import { getReceiptPath } from "./receiptPaths";
 import type { ClaimActions } from "./useClaimActions";
 import type { ClaimSelection } from "./useClaimSelection";
@@ -45,6 +45,14 @@ export function InboxClaimCard({
   const isDuplicate = expense.duplicateId !== null && (isApproved || status === "submitted");
   const needsEuroAmount = isApproved && expense.currency !== EURO && !reimbursedEur;
   const isSelectingByTouch = selection.isActive && !isWide;
+  // Approved claims are listed under the name of their submitter.
+  const texts = isApproved
+    ? describeContent(expense)
+    : {
+        title: userName,
+        subtitle: describePurchase(expense),
+        detail: expense.rejectReason ?? note,
+      };
   const lastStep = describeLastStep(expense);
 
   return (
@@ -59,15 +67,14 @@ export function InboxClaimCard({
           />
         )}
         <Touchable
+          feedback="highlight"
           onPress={isSelectingByTouch ? () => selection.toggle(expense) : onOpen}
           style={styles.summary}
         >
           <Column gap="sm">
             <ClaimRow
               thumbnail={{ path: getReceiptPath(id, "thumbnail") }}
-              // Approved claims stand under the name of their submitter.
-              title={isApproved ? note || t(`category.${expense.category}`) : userName}
-              details={[describePurchase(expense), !isApproved && (expense.rejectReason ?? note)]}
+              {...texts}
               money={expense}
               trailing={
                 reimbursedEur && (

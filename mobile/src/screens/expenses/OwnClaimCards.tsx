@@ -1,5 +1,6 @@
 import CloudAlert from "lucide-react-native/icons/cloud-alert";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -10,11 +11,11 @@ import { formatMoney } from "../../core/format/money";
 import { useAppNavigation } from "../../core/navigation/hooks";
 import { Card } from "../../ui/Card";
 import { Chip } from "../../ui/Chip";
-import { Notice } from "../../ui/Notice";
+import { IconLabel } from "../../ui/IconLabel";
 import { ClaimRow } from "./ClaimRow";
 import { StatusChip } from "./StatusChip";
 import type { QueuedClaim } from "./claimOutbox";
-import { describePurchase } from "./claimText";
+import { describeContent } from "./claimText";
 import { getReceiptPath } from "./receiptPaths";
 
 export function OwnClaimCard({ expense }: { expense: Expense }): ReactElement {
@@ -25,22 +26,21 @@ export function OwnClaimCard({ expense }: { expense: Expense }): ReactElement {
     <Card onPress={() => navigation.navigate("ClaimDetail", { expenseId: id })}>
       <ClaimRow
         thumbnail={{ path: getReceiptPath(id, "thumbnail") }}
-        title={expense.note || t(`category.${expense.category}`)}
-        details={[
-          describePurchase(expense),
-          reimbursedEur && t("detail.reimbursedAs", { amount: formatMoney(reimbursedEur, EURO) }),
-        ]}
+        {...describeContent(expense)}
+        detail={
+          reimbursedEur && t("detail.reimbursedAs", { amount: formatMoney(reimbursedEur, EURO) })
+        }
         money={expense}
         trailing={<StatusChip status={expense.status} />}
       />
-      {rejectReason && <Notice tone="danger" message={rejectReason} />}
+      {rejectReason && <IconLabel icon={TriangleAlert} tone="danger" label={rejectReason} />}
     </Card>
   );
 }
 
 /** A claim that is still on this device. A failed one opens its form, a queued one the outbox. */
 export function QueuedClaimCard({ claim }: { claim: QueuedClaim }): ReactElement {
-  const { t } = useTranslation(["expenses", "outbox"]);
+  const { t } = useTranslation("outbox");
   const navigation = useAppNavigation();
   const { id, payload, status, errors } = claim;
   const [receipt] = claim.files;
@@ -55,18 +55,23 @@ export function QueuedClaimCard({ claim }: { claim: QueuedClaim }): ReactElement
     <Card onPress={openClaim}>
       <ClaimRow
         thumbnail={receipt && receipt.mimeType !== PDF_MIME_TYPE ? { uri: receipt.uri } : undefined}
-        title={payload.note || t(`category.${payload.category}`)}
-        details={[describePurchase(payload)]}
+        {...describeContent(payload)}
         money={payload}
         trailing={
           <Chip
             tone={isFailed ? "danger" : "warning"}
             icon={isFailed ? CloudAlert : CloudUpload}
-            label={t(`outbox:status.${status}`)}
+            label={t(`status.${status}`)}
           />
         }
       />
-      {isFailed && <Notice tone="danger" message={getErrorMessage(new CodedError(errors))} />}
+      {isFailed && (
+        <IconLabel
+          icon={TriangleAlert}
+          tone="danger"
+          label={getErrorMessage(new CodedError(errors))}
+        />
+      )}
     </Card>
   );
 }

@@ -15,7 +15,7 @@ import { Column } from "../../ui/Column";
 import { Touchable } from "../../ui/Touchable";
 import { getReceiptPath } from "./receiptPaths";
 
-const MIN_HEIGHT = 6 * sizes.control;
+const MIN_HEIGHT = 8 * sizes.control;
 
 /** The receipt, as high as its parent allows. A tap opens it full screen. */
 export function ReceiptView({ expense }: { expense: Expense }): ReactElement {
@@ -30,7 +30,7 @@ export function ReceiptView({ expense }: { expense: Expense }): ReactElement {
 
   return (
     <Column gap="sm" style={styles.fill}>
-      <Touchable onPress={() => setIsViewerOpen(true)} style={styles.fill}>
+      <Touchable feedback="highlight" onPress={() => setIsViewerOpen(true)} style={styles.fill}>
         <RemoteImage path={path} contentFit="contain" style={[styles.fill, styles.image]} />
         <View style={styles.hint}>
           <Chip icon={Maximize} label={t("detail.viewReceipt")} />

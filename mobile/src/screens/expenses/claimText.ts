@@ -8,13 +8,29 @@ export function describePurchase(claim: Pick<Expense, "category" | "spentOn">): 
   return `${i18n.t(`expenses:category.${claim.category}`)} · ${formatDate(claim.spentOn)}`;
 }
 
+/** A claim's title and subtitle where the submitter is known: its note, or else its category. */
+export function describeContent(claim: Pick<Expense, "category" | "spentOn" | "note">): {
+  title: string;
+  subtitle: string;
+} {
+  if (claim.note) return { title: claim.note, subtitle: describePurchase(claim) };
+  return {
+    title: i18n.t(`expenses:category.${claim.category}`),
+    subtitle: formatDate(claim.spentOn),
+  };
+}
+
 /** What the office pays: the recorded euro amount, or else the amount claimed. */
 export function getPayout({ amount, currency, reimbursedEur }: Expense): Money {
   return reimbursedEur ? { amount: reimbursedEur, currency: EURO } : { amount, currency };
 }
 
 export function formatPayouts(expenses: readonly Expense[]): string {
-  return formatTotals(sumByCurrency(expenses.map(getPayout)));
+  const totals = sumByCurrency(expenses.map(getPayout));
+  return formatTotals([
+    ...totals.filter(({ currency }) => currency === EURO),
+    ...totals.filter(({ currency }) => currency !== EURO),
+  ]);
 }
 
 /** "Andrei Popescu · €42.50", or "3 claims · €218.40" for several people. */

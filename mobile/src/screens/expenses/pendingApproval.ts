@@ -10,11 +10,13 @@ import { playHaptic } from "../../platform/haptics";
 import { showToast } from "../../ui/Toast";
 
 export const UNDO_DELAY_MS = 5000;
+const DOUBLE_TAP_MS = 400;
 
 const useStore = create<{ ids: string[] }>(() => ({ ids: [] }));
 
 /** Sends the approval that Undo is offered for, if there is one. */
 let sendHeldApproval: (() => Promise<void>) | undefined;
+let heldSince = 0;
 
 /** The claims whose approval is held or on its way. The server still lists them as submitted. */
 export function usePendingApprovalIds(): string[] {
@@ -22,6 +24,8 @@ export function usePendingApprovalIds(): string[] {
 }
 
 export function approveWithUndo(expenses: readonly Expense[]): void {
+  // The next claim's button moves under the finger, so a double tap would approve that one too.
+  if (sendHeldApproval && Date.now() - heldSince < DOUBLE_TAP_MS) return;
   // The new toast replaces the previous one, and with it the previous Undo.
   void sendHeldApproval?.();
 
@@ -64,6 +68,7 @@ export function approveWithUndo(expenses: readonly Expense[]): void {
   }
 
   sendHeldApproval = send;
+  heldSince = Date.now();
   useStore.setState((state) => ({ ids: [...state.ids, ...ids] }));
   playHaptic("success");
   showToast({
