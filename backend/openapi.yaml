@@ -4125,6 +4125,10 @@ components:
           allOf:
           - $ref: '#/components/schemas/ExpenseStatusEnum'
           readOnly: true
+        statusChangedAt:
+          type: string
+          format: date-time
+          readOnly: true
         rejectReason:
           type: string
           readOnly: true
@@ -4178,6 +4182,7 @@ components:
       - rejectReason
       - spentOn
       - status
+      - statusChangedAt
       - updatedAt
       - userId
       - userName

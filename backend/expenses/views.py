@@ -1,7 +1,8 @@
+from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import QuerySet, UUIDField, Value
 from django.http import HttpResponse
 from django_filters import rest_framework as filters
 from drf_spectacular.utils import extend_schema, extend_schema_view
@@ -23,6 +24,8 @@ from expenses.serializers import (
     ExpenseSummarySerializer,
     ReimbursementSerializer,
     RejectionSerializer,
+    represent_list_row,
+    select_list_rows,
 )
 from files.services import store_file
 from files.views import StoredFileMixin, file_response_schema, serve_file
@@ -48,10 +51,16 @@ class ExpenseViewSet(StoredFileMixin, CompanyModelViewSet[Expense]):
 
     def get_queryset(self) -> QuerySet[Expense]:
         expenses = queries.annotate_names(self._get_visible_expenses())
-        return queries.annotate_duplicates(expenses) if self.user.is_office else expenses
+        if self.user.is_office:
+            return queries.annotate_duplicates(expenses)
+        return expenses.annotate(duplicate_id=Value(None, UUIDField()))
 
     def get_serializer_class(self) -> type[BaseSerializer[Expense]]:
         return ReimbursementSerializer if self.action == "partial_update" else ExpenseSerializer
+
+    def list(self, request: Request, *args: Any, **kwargs: Any) -> Response:
+        rows = self.paginate_queryset(select_list_rows(self.filter_queryset(self.get_queryset())))
+        return self.get_paginated_response([represent_list_row(row) for row in rows or []])
 
     def perform_create(self, serializer: BaseSerializer[Expense]) -> None:
         serializer.save(user=self.user, receipt=store_file(serializer.validated_data["receipt"]))
@@ -124,7 +133,7 @@ class ExpenseViewSet(StoredFileMixin, CompanyModelViewSet[Expense]):
         return Response(self.serialize_record(expense_id))
 
     def _move_batch(
-        self, transition: services.Transition, ids: list[UUID], reason: str | None = None
+        self, transition: services.Transition, ids: Sequence[UUID], reason: str | None = None
     ) -> Response:
         services.apply_transition(self.user, ids, transition, reason)
         return Response(status=status.HTTP_204_NO_CONTENT)

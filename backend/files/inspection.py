@@ -1,6 +1,7 @@
 """Identifies an upload by its content, enforces the limits and decodes its first page."""
 
 import io
+import struct
 import threading
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -15,9 +16,22 @@ MAX_FILE_BYTES = 10 * 1024 * 1024
 MAX_PIXEL_COUNT = 100_000_000
 MAX_PAGE_COUNT = 30
 PREVIEW_EDGE_PIXELS = 2400
+# Pillow and libheif have no common error class for malformed pixels or metadata.
+DECODING_ERRORS = (
+    OSError,
+    EOFError,
+    LookupError,
+    RuntimeError,
+    SyntaxError,
+    TypeError,
+    ValueError,
+    struct.error,
+)
 
 # PDFium is not thread-safe, and daphne runs views in several threads.
 pdfium_lock = threading.Lock()
+# An image at the pixel limit takes 400 MB to decode.
+_decoder_slots = threading.BoundedSemaphore(2)
 
 pillow_heif.register_heif_opener()
 Image.MAX_IMAGE_PIXELS = MAX_PIXEL_COUNT
@@ -50,7 +64,8 @@ def inspect_file(content: bytes) -> InspectedFile:
     validate_file_size(len(content))
     content_type = detect_content_type(content)
     decode = _render_first_pdf_page if content_type is ContentType.PDF else _decode_image
-    return InspectedFile(content_type, decode(content))
+    with _decoder_slots:
+        return InspectedFile(content_type, decode(content))
 
 
 def validate_file_size(byte_count: int) -> None:
@@ -78,16 +93,26 @@ def _decode_image(content: bytes) -> Image.Image:
         "file_too_many_pixels", f"The image exceeds {MAX_PIXEL_COUNT} pixels."
     )
     try:
-        image = Image.open(io.BytesIO(content), formats=["JPEG", "PNG", "HEIF"])
+        image: Image.Image = Image.open(io.BytesIO(content), formats=["JPEG", "PNG", "HEIF"])
         # Pillow only warns until the image has twice MAX_IMAGE_PIXELS.
         if image.width * image.height > MAX_PIXEL_COUNT:
             raise too_many_pixels
+        image = _convert_for_resampling(image)
         image.thumbnail((PREVIEW_EDGE_PIXELS, PREVIEW_EDGE_PIXELS), reducing_gap=1.0)
         return ImageOps.exif_transpose(image)
     except Image.DecompressionBombError as error:
         raise too_many_pixels from error
-    except (OSError, EOFError, RuntimeError, SyntaxError, ValueError) as error:
+    except DECODING_ERRORS as error:
         raise InvalidFileError("file_corrupt", "The image cannot be decoded.") from error
+
+
+def _convert_for_resampling(image: Image.Image) -> Image.Image:
+    """Pillow resizes these modes, which scanners write, without smoothing or not at all."""
+    if image.mode == "I;16":
+        # convert() clips 16-bit samples instead of scaling them.
+        return image.point(lambda sample: sample / 256).convert("L")
+    target_mode = {"1": "L", "P": "RGBA"}.get(image.mode)
+    return image.convert(target_mode) if target_mode else image
 
 
 def _render_first_pdf_page(content: bytes) -> Image.Image:

@@ -11,9 +11,6 @@ JPEG_QUALITY = 82
 def encode_preview(image: Image.Image) -> bytes:
     # A new canvas has no EXIF, XMP or comment, and replaces transparency with white.
     canvas = Image.new("RGB", image.size, "white")
-    if image.mode == "I;16":
-        # convert() clips 16-bit samples instead of scaling them.
-        image = image.point(lambda sample: sample / 256)
     foreground = image.convert("RGBA")
     canvas.paste(foreground, mask=foreground)
     output = io.BytesIO()

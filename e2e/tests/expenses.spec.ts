@@ -12,7 +12,6 @@ import {
 import { expect, test } from "../support/fixtures";
 import { signIn } from "../support/session";
 
-
 const CREW = { name: "Andrei Popescu" };
 
 function getButton(page: Page, name: string | RegExp) {
@@ -163,9 +162,7 @@ test.describe("on a computer", () => {
     await page.getByText("Settings").click();
 
     expect((await listClaims(crew))[0].status).toBe("submitted");
-    await expect
-      .poll(async () => (await listClaims(crew))[0].status)
-      .toBe("approved");
+    await expect.poll(async () => (await listClaims(crew))[0].status).toBe("approved");
   });
 
   test("month end pays a person's claims in euros in one go", async ({ page, office }) => {

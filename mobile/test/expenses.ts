@@ -19,6 +19,7 @@ export function buildExpense(overrides: Partial<Expense> = {}): Expense {
     receiptUrl: "/api/expenses/expense-1/receipt",
     receiptIsPdf: false,
     status: "submitted",
+    statusChangedAt: "2027-01-09T12:00:00Z",
     rejectReason: null,
     decidedBy: null,
     decidedByName: null,

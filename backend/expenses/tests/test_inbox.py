@@ -15,6 +15,18 @@ def get_duplicate_id(client, claim):
     return client.get(f"/api/expenses/{claim.id}").json()["duplicateId"]
 
 
+@pytest.mark.parametrize("client_name", ["office_client", "crew_client"])
+def test_list_row_equals_the_record(request, client_name, crew, office, vessel):
+    client = request.getfixturevalue(client_name)
+    claim = ExpenseFactory(
+        user=crew, vessel=vessel, reimbursed_eur="2", decided_by=office, decided_at=timezone.now()
+    )
+
+    results = client.get("/api/expenses").json()["results"]
+
+    assert results == [client.get(f"/api/expenses/{claim.id}").json()]
+
+
 def test_filters_combine(office_client, crew, vessel):
     match = ExpenseFactory(user=crew, vessel=vessel)
     ExpenseFactory(user=crew, vessel=vessel, status="paid")

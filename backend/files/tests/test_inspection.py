@@ -7,7 +7,7 @@ from files.inspection import (
     InvalidFileError,
     inspect_file,
 )
-from files.tests.samples import build_image, build_pdf
+from files.tests.samples import build_camera_photo, build_image, build_pdf
 
 
 @pytest.mark.parametrize(
@@ -24,6 +24,13 @@ def test_type_comes_from_content(content, expected_type):
     assert inspect_file(content).content_type == expected_type
 
 
+def build_photo_with_malformed_exif():
+    content = bytearray(build_camera_photo())
+    orientation_count_offset = 47
+    content[orientation_count_offset] = 213
+    return bytes(content)
+
+
 INVALID_FILES = {
     "empty": (b"", "file_empty"),
     "text": (b"Dinner, 42.50", "file_type_unsupported"),
@@ -32,6 +39,7 @@ INVALID_FILES = {
     "truncated jpeg": (build_image("JPEG", size=(600, 400))[:900], "file_corrupt"),
     "truncated png": (build_image("PNG", size=(600, 400))[:200], "file_corrupt"),
     "truncated heic": (build_image("HEIF")[:-20], "file_corrupt"),
+    "malformed exif": (build_photo_with_malformed_exif(), "file_corrupt"),
     "truncated pdf": (build_pdf()[:200], "file_corrupt"),
     "encrypted pdf": (build_pdf(password="secret"), "file_encrypted"),
     "31 pages": (build_pdf(page_count=31), "file_too_many_pages"),

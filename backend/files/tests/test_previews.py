@@ -33,9 +33,18 @@ def test_transparent_pixels_become_white():
 
 
 def test_16_bit_scan_keeps_its_grey_level():
-    preview = open_preview(build_image("PNG", mode="I;16", color=32768))
+    preview = open_preview(build_image("PNG", (5000, 20), mode="I;16", color=32768))
 
     assert preview.getpixel((0, 0)) == (128, 128, 128)
+
+
+@pytest.mark.parametrize(
+    ("image_format", "mode"), [("PNG", "1"), ("PNG", "P"), ("PNG", "LA"), ("JPEG", "CMYK")]
+)
+def test_scanner_colour_modes_have_a_preview(image_format, mode):
+    preview = open_preview(build_image(image_format, (5000, 50), mode=mode))
+
+    assert (preview.mode, preview.size) == ("RGB", (2400, 24))
 
 
 def test_one_pixel_high_image_has_a_thumbnail():

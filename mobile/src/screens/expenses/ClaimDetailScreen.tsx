@@ -1,18 +1,16 @@
 import Trash from "lucide-react-native/icons/trash";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ConfirmedAction } from "../../components/ConfirmedAction";
 import { QueryView } from "../../components/QueryView";
-import { getErrorMessage } from "../../core/api/errors";
 import { useDeleteExpense, useExpense } from "../../core/api/expenses";
 import { refetchActiveQueries } from "../../core/api/queryClient";
 import { useAppNavigation, useRouteParams } from "../../core/navigation/hooks";
 import { useCurrentUser } from "../../core/session/session";
-import { ConfirmDialog } from "../../ui/ConfirmDialog";
 import { Panes } from "../../ui/Panes";
 import { RoundButton } from "../../ui/RoundButton";
 import { Screen } from "../../ui/Screen";
-import { showToast } from "../../ui/Toast";
 import { ClaimOverview } from "./ClaimOverview";
 import { ClaimProgress } from "./ClaimProgress";
 import { ReceiptView } from "./ReceiptView";
@@ -29,22 +27,16 @@ export function ClaimDetailScreen(): ReactElement {
   const deletion = useDeleteExpense(expenseId);
   const actions = useClaimActions(navigation.goBack);
   const isApprovalPending = usePendingApprovalIds().includes(expenseId);
-  const [isDeleting, setIsDeleting] = useState(false);
 
   const isOffice = user.role === "office";
   // After an error the claim may be gone, so it gets no actions.
   const claim = query.error || isApprovalPending ? undefined : query.data;
   const isOpen = claim?.status === "submitted" || claim?.status === "approved";
-  const canDelete = claim?.status === "submitted" && claim.userId === user.id;
-
-  function deleteClaim(): void {
-    deletion.mutate(undefined, {
-      onSuccess() {
-        showToast({ message: t("detail.deleted") });
-        navigation.goBack();
-      },
-    });
-  }
+  // The confirmation stays mounted to report its outcome, although the claim has changed by then.
+  const canDelete =
+    (claim?.status === "submitted" && claim.userId === user.id) ||
+    deletion.isPending ||
+    deletion.isError;
 
   return (
     <Screen
@@ -53,11 +45,18 @@ export function ClaimDetailScreen(): ReactElement {
       onRefresh={refetchActiveQueries}
       actions={
         canDelete && (
-          <RoundButton
-            icon={Trash}
-            label={t("detail.delete")}
-            onPress={() => setIsDeleting(true)}
-          />
+          <ConfirmedAction
+            title={t("detail.deleteTitle")}
+            message={t("detail.deleteMessage")}
+            confirmLabel={t("common:delete")}
+            successMessage={t("detail.deleted")}
+            onConfirm={deletion.mutateAsync}
+            onSuccess={navigation.goBack}
+          >
+            {(openConfirmation) => (
+              <RoundButton icon={Trash} label={t("detail.delete")} onPress={openConfirmation} />
+            )}
+          </ConfirmedAction>
         )
       }
       footer={isOffice && isOpen && <StatusButtons expenses={[claim]} actions={actions} />}
@@ -79,17 +78,6 @@ export function ClaimDetailScreen(): ReactElement {
         )}
       </QueryView>
       {actions.dialog}
-      <ConfirmDialog
-        isOpen={isDeleting}
-        title={t("detail.deleteTitle")}
-        message={t("detail.deleteMessage")}
-        confirmLabel={t("common:delete")}
-        isDestructive
-        isLoading={deletion.isPending}
-        error={deletion.error ? getErrorMessage(deletion.error) : undefined}
-        onConfirm={deleteClaim}
-        onCancel={() => setIsDeleting(false)}
-      />
     </Screen>
   );
 }
