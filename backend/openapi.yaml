@@ -1535,6 +1535,143 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /api/gap-fills:
+    post:
+      operationId: gap_fills_create
+      description: Start the solver on the gaps of the next 60 days. It saves no assignment.
+      tags:
+      - gap-fills
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GapFillStartRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GapFill'
+          description: ''
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GapFill'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/gap-fills/{id}:
+    get:
+      operationId: gap_fills_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - gap-fills
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GapFill'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/gap-fills/{id}/apply:
+    post:
+      operationId: gap_fills_apply_create
+      description: Save the chosen proposals, or refuse with `proposals_outdated`
+        and save none.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - gap-fills
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GapFillApplicationRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GapFill'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/gap-fills/{id}/cancel:
+    post:
+      operationId: gap_fills_cancel_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - gap-fills
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GapFill'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/gap-fills/{id}/coverage:
+    get:
+      operationId: gap_fills_coverage_retrieve
+      description: The coverage of each vessel with a gap, now and with the proposals.
+      parameters:
+      - in: query
+        name: excluded
+        schema:
+          type: array
+          items:
+            type: integer
+            minimum: 0
+        description: The indexes of the proposals to leave out.
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - gap-fills
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CoverageComparison'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /api/health:
     get:
       operationId: health_retrieve
@@ -3785,6 +3922,28 @@ components:
             $ref: '#/components/schemas/CoverageDay'
       required:
       - days
+    CoverageComparison:
+      type: object
+      properties:
+        startDate:
+          type: string
+          format: date
+        dayCount:
+          type: integer
+        warningDaysBefore:
+          type: integer
+        warningDaysAfter:
+          type: integer
+        vessels:
+          type: array
+          items:
+            $ref: '#/components/schemas/VesselComparison'
+      required:
+      - dayCount
+      - startDate
+      - vessels
+      - warningDaysAfter
+      - warningDaysBefore
     CoverageDay:
       type: object
       properties:
@@ -4317,6 +4476,70 @@ components:
       - isHandover
       - roleOnBoard
       - start
+    GapFill:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/GapFillStatusEnum'
+        progress:
+          type: number
+          format: double
+        coveredShare:
+          type: number
+          format: double
+        isOptimal:
+          type: boolean
+        proposals:
+          type: array
+          items:
+            $ref: '#/components/schemas/Proposal'
+        openGaps:
+          type: array
+          items:
+            $ref: '#/components/schemas/OpenGap'
+      required:
+      - coveredShare
+      - id
+      - isOptimal
+      - openGaps
+      - progress
+      - proposals
+      - status
+    GapFillApplicationRequest:
+      type: object
+      properties:
+        proposalIndexes:
+          type: array
+          items:
+            type: integer
+            minimum: 0
+      required:
+      - proposalIndexes
+    GapFillStartRequest:
+      type: object
+      properties:
+        clientId:
+          type: string
+          writeOnly: true
+          minLength: 1
+          maxLength: 100
+        vesselId:
+          type: string
+          format: uuid
+          description: The fleet by default.
+    GapFillStatusEnum:
+      enum:
+      - queued
+      - running
+      - done
+      - applied
+      - cancelled
+      - failed
+      - unavailable
+      type: string
     Health:
       type: object
       properties:
@@ -4478,6 +4701,39 @@ components:
     NullEnum:
       enum:
       - null
+    Obstacle:
+      type: object
+      properties:
+        code:
+          $ref: '#/components/schemas/ReasonCodeEnum'
+        peopleCount:
+          type: integer
+      required:
+      - code
+      - peopleCount
+    OpenGap:
+      type: object
+      properties:
+        vesselId:
+          type: string
+        roleOnBoard:
+          $ref: '#/components/schemas/RoleOnBoardEnum'
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        obstacles:
+          type: array
+          items:
+            $ref: '#/components/schemas/Obstacle'
+      required:
+      - end
+      - obstacles
+      - roleOnBoard
+      - start
+      - vesselId
     OutOfServicePeriod:
       type: object
       description: |-
@@ -5106,6 +5362,38 @@ components:
       - phone
       - pushTokens
       - role
+    Proposal:
+      type: object
+      properties:
+        vesselId:
+          type: string
+        roleOnBoard:
+          $ref: '#/components/schemas/RoleOnBoardEnum'
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        index:
+          type: integer
+        userId:
+          type: string
+        userName:
+          type: string
+        reasons:
+          type: array
+          items:
+            $ref: '#/components/schemas/Reason'
+      required:
+      - end
+      - index
+      - reasons
+      - roleOnBoard
+      - start
+      - userId
+      - userName
+      - vesselId
     RankEnum:
       enum:
       - helmsman
@@ -5788,6 +6076,26 @@ components:
       - registrationNo
       - requiresAdn
       - updatedAt
+    VesselComparison:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        before:
+          type: array
+          items:
+            $ref: '#/components/schemas/CoverageRange'
+        after:
+          type: array
+          items:
+            $ref: '#/components/schemas/CoverageRange'
+      required:
+      - after
+      - before
+      - id
+      - name
     VesselPlan:
       type: object
       properties:

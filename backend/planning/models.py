@@ -2,6 +2,7 @@ from datetime import tzinfo
 
 from django.contrib.postgres.constraints import ExclusionConstraint
 from django.contrib.postgres.fields import ArrayField, DateTimeRangeField, RangeOperators
+from django.core.serializers.json import DjangoJSONEncoder
 from django.db import models
 from django.db.models import F, Func, Q
 
@@ -157,3 +158,27 @@ class CalendarFeed(CompanyOwnedModel):
     """Exists while the user's feed is enabled. Its URL holds the signed id."""
 
     user = models.OneToOneField(User, on_delete=models.CASCADE, related_name="calendar_feed")
+
+
+class GapFillStatus(models.TextChoices):
+    QUEUED = "queued"
+    RUNNING = "running"
+    DONE = "done"
+    APPLIED = "applied"
+    CANCELLED = "cancelled"
+    FAILED = "failed"
+    # No worker took the job in time.
+    UNAVAILABLE = "unavailable"
+
+
+class GapFill(CompanyOwnedModel):
+    """One run of the gap solver, for `vessel` or the fleet. It is purged after a day."""
+
+    vessel = models.ForeignKey(Vessel, on_delete=models.CASCADE, related_name="+", null=True)
+    status = models.CharField(max_length=12, choices=GapFillStatus, default=GapFillStatus.QUEUED)
+    time_limit_seconds = models.PositiveSmallIntegerField()
+    started_at = models.DateTimeField(null=True)
+    # The share of the vacant time that the best plan so far covers.
+    covered_share = models.FloatField(default=0)
+    # A `planning.gap_filling.results.StoredResult`. It names people by id only.
+    result = models.JSONField(null=True, encoder=DjangoJSONEncoder)

@@ -7,6 +7,7 @@ from planning.views import (
     calendar_feed,
     certificates,
     crew_changes,
+    gap_fills,
     out_of_service,
     plans,
     rotations,
@@ -16,6 +17,7 @@ router = SimpleRouter(trailing_slash=False)
 router.register("assignments", assignments.AssignmentViewSet)
 router.register("absences", absences.AbsenceViewSet)
 router.register("certificates", certificates.CertificateViewSet)
+router.register("gap-fills", gap_fills.GapFillViewSet)
 router.register("out-of-service-periods", out_of_service.OutOfServicePeriodViewSet)
 
 urlpatterns = [

@@ -32,6 +32,8 @@ RETAINED_RECORDS: dict[str, dict[str, object]] = {
     # Bookkeeping law requires the amounts and receipts.
     "expenses.Expense": {"note": ""},
     "planning.Assignment": {"note": ""},
+    # It holds ids only, and is purged after a day.
+    "planning.GapFill": {},
     "tasks.Task": {},
     "tasks.TaskEvent": {},
 }

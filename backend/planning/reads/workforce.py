@@ -11,7 +11,7 @@ from core.roles import Role
 from planning.models import Assignment
 from planning.reads import rows
 from planning.rules.eligibility import Person, Position
-from planning.rules.intervals import DayGrid, Interval, get_day_start
+from planning.rules.intervals import DayGrid, Interval, Timestamp, get_day_start
 from planning.rules.rest import REST_CONTEXT_DAYS
 
 FAMILIARITY_PERIOD = timedelta(days=730)
@@ -56,6 +56,14 @@ class Workforce:
         self._leaver_ranks = {
             (row.vessel_id, row.end, row.is_captain): self.rows[row.user_id].rank
             for row in self._assignments
+        }
+
+    def list_existing_changes(self) -> set[tuple[str, str, Timestamp]]:
+        """Return the user id, vessel id and time of every start and end of an assignment."""
+        return {
+            (row.user_id, row.vessel_id, time)
+            for row in self._assignments
+            for time in (row.start, row.end)
         }
 
     def build_position(self, vessel_id: str, interval: Interval, is_captain: bool) -> Position:

@@ -5,7 +5,7 @@ from django.utils import timezone
 
 from accounts.tests.factories import CompanyOwnedFactory, UserFactory
 from fleet.tests.factories import VesselFactory
-from planning.models import Absence, Assignment, Certificate, OutOfServicePeriod
+from planning.models import Absence, Assignment, Certificate, GapFill, OutOfServicePeriod
 
 SAME_COMPANY = factory.SelfAttribute("..company")
 
@@ -56,3 +56,10 @@ class CertificateFactory(CompanyOwnedFactory):
     user = factory.SubFactory(UserFactory, company=SAME_COMPANY)
     kind = "medical"
     expires_on = factory.LazyAttribute(lambda item: item.company.get_today() + timedelta(days=365))
+
+
+class GapFillFactory(CompanyOwnedFactory):
+    class Meta:
+        model = GapFill
+
+    time_limit_seconds = 10

@@ -1,0 +1,1 @@
+"""Runs the solver on the stored plan, presents its proposals and applies them."""

@@ -1,0 +1,30 @@
+from datetime import datetime, time
+from uuid import UUID
+
+from accounts.models import Company
+from planning.reads.plan import Plan, get_coverage_window
+from planning.reads.workforce import Workforce
+from planning.solver.problem import Problem
+
+CHANGE_TIME = time(12)
+
+
+def load_plan(company: Company, vessel_id: UUID | None) -> Plan:
+    return Plan(get_coverage_window(company), vessel_id, coverage_only=True)
+
+
+def load_problem(plan: Plan) -> Problem:
+    window = plan.window
+    workforce = Workforce(window)
+    return Problem(
+        people={person.id: person for person in workforce.people},
+        gaps=[
+            workforce.build_position(vessel_id, gap.interval, gap.is_captain)
+            for vessel_id, gaps in plan.gaps.items()
+            for gap in gaps
+        ],
+        change_times=[
+            datetime.combine(day, CHANGE_TIME, window.time_zone).timestamp() for day in window.dates
+        ],
+        existing_changes=workforce.list_existing_changes(),
+    )
