@@ -42,7 +42,7 @@ export const navigation = defineNamespace({
       Fleet: "Flotte",
       Planning: "Planung",
       ExpenseInbox: "Auslagen",
-      People: "Personal",
+      People: "Personen",
       FleetBunker: "Bunker",
       FleetTasks: "Aufgaben",
       Home: "Start",

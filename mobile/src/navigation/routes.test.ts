@@ -1,0 +1,43 @@
+import { getStateFromPath } from "@react-navigation/native";
+
+import type { AppNotification } from "../core/api/notifications";
+import { getAvailableRoutes } from "./availableRoutes";
+import { getNotificationAction } from "./getNotificationAction";
+import { createLinking } from "./linking";
+
+jest.mock("expo-linking", () => ({ createURL: () => "walboord://" }));
+
+function listRouteNames(url: string, role: "office" | "crew") {
+  return getStateFromPath(url, createLinking(role).config)?.routes.map((route) => route.name);
+}
+
+function getActionPayload(target: AppNotification["target"], role: "office" | "captain") {
+  return getNotificationAction({ id: "notification-1", target, refId: "ref-1" }, role).payload;
+}
+
+it.each(getAvailableRoutes("office").stack)(
+  "opens $name over the tabs at $path",
+  ({ name, path }) => {
+    const url = path.replace(/:\w+\??/g, "value-1");
+
+    expect(listRouteNames(url, "office")).toEqual(["Tabs", name]);
+  },
+);
+
+it.each(["/vessels/vessel-1", "/people", "/person-form"])("gives crew no route at %s", (url) => {
+  expect(listRouteNames(url, "crew")).toBeUndefined();
+});
+
+it.each([
+  ["expense", "captain", { name: "ClaimDetail", params: { expenseId: "ref-1" } }],
+  ["schedule", "captain", { name: "Tabs", params: { screen: "Schedule" } }],
+  ["vessel_bunker", "captain", { name: "QuickBunker", params: { vesselId: "ref-1" } }],
+  [
+    "vessel_bunker",
+    "office",
+    { name: "VesselDetail", params: { vesselId: "ref-1", tab: "bunker" } },
+  ],
+  ["person", "captain", { name: "Notifications" }],
+] as const)("routes a notification about %s for the role %s", (target, role, expectedPayload) => {
+  expect(getActionPayload(target, role)).toMatchObject(expectedPayload);
+});
