@@ -9,3 +9,5 @@ export function resetLocation(): void {}
 export function confirmBeforeUnload(): () => void {
   return () => undefined;
 }
+
+export function setTooltip(_element: unknown, _text: string): void {}

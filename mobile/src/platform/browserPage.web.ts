@@ -11,3 +11,8 @@ export function confirmBeforeUnload(): () => void {
   window.addEventListener("beforeunload", preventUnload);
   return () => window.removeEventListener("beforeunload", preventUnload);
 }
+
+/** Shows `text` on hover. react-native-web does not forward the `title` attribute. */
+export function setTooltip(element: unknown, text: string): void {
+  if (element instanceof HTMLElement) element.title = text;
+}

@@ -18,14 +18,13 @@ interface DraggableBarProps {
 }
 
 /** A bar that moves by its middle and resizes by its ends, showing the dates it would get. */
-export function DraggableBar({ bar, onPeriodChange }: DraggableBarProps): ReactElement | null {
+export function DraggableBar({ bar, onPeriodChange }: DraggableBarProps): ReactElement {
   const { scale, dayWidth } = useTimeline();
   const [mode, setMode] = useState<DragMode>("move");
   const [dayDistance, setDayDistance] = useState(0);
   const [droppedPeriod, setDroppedPeriod] = useState<Period | null>(null);
   const [hasDragged, setHasDragged] = useState(false);
   const span = getDaySpan(scale, bar);
-  if (!span) return null;
 
   async function dropBar(translation: number): Promise<void> {
     const period = snapDraggedPeriod(bar, mode, translation / dayWidth);

@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactElement } from "react";
 import { View } from "react-native";
 
 import type { Period } from "../../core/format/periods";
+import { setTooltip } from "../../platform/browserPage";
 import { createThemedStyles, radii, sizes, spacing, type ForegroundColor } from "../../theme";
 import { Icon } from "../../ui/Icon";
 import { Text } from "../../ui/Text";
@@ -41,18 +42,21 @@ interface TimelineBarProps extends PropsWithChildren {
 }
 
 /** A button in its lane, from the hour `bar` starts to the hour it ends. */
-export function TimelineBar({ bar, isRaised, children }: TimelineBarProps): ReactElement | null {
+export function TimelineBar({ bar, isRaised, children }: TimelineBarProps): ReactElement {
   const styles = useStyles();
   const { scale, dayWidth, startInset } = useTimeline();
   const span = getDaySpan(scale, bar);
-  if (!span) return null;
 
   const left = span.startOffset * dayWidth;
   const width = Math.max(timelineSizes.minBarWidth, span.endOffset * dayWidth - left);
   const color = FOREGROUNDS[bar.variant];
   const isLabelled = width >= timelineSizes.minLabelledBarWidth;
   return (
-    <View collapsable={false} style={[styles.slot, isRaised && styles.raised, { left, width }]}>
+    <View
+      ref={(element) => setTooltip(element, bar.description)}
+      collapsable={false}
+      style={[styles.slot, isRaised && styles.raised, { left, width }]}
+    >
       <Touchable aria-label={bar.description} onPress={bar.onPress} style={styles.target}>
         <View style={[styles.shape, styles[bar.variant]]}>
           {isLabelled ? (
@@ -94,7 +98,14 @@ const useStyles = createThemedStyles(({ colors, isDark }) => {
       borderRadius: radii.sm,
       outlineOffset: -sizes.focusBorder,
     },
-    shape: { flex: 1, justifyContent: "center", borderRadius: radii.sm, overflow: "hidden" },
+    shape: {
+      // A drag captures the pointer on its target, so the target must not be a label that unmounts.
+      pointerEvents: "none",
+      flex: 1,
+      justifyContent: "center",
+      borderRadius: radii.sm,
+      overflow: "hidden",
+    },
     label: {
       flexDirection: "row",
       alignItems: "center",

@@ -2,12 +2,14 @@ import { useMemo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { toZonedTime } from "../../core/format/dates";
-import { createThemedStyles } from "../../theme";
+import { useNow } from "../../core/useNow";
+import { createThemedStyles, opacities, sizes, useIsWide } from "../../theme";
 import { useTimeline } from "./TimelineViewport";
+import { getDayOffset } from "./timeScale";
 
 const WEEKEND_DAYS = [0, 6];
 
-/** Shades the weekends behind the siblings that follow it. */
+/** Shades the weekends and marks the current time, behind the siblings that follow it. */
 export function TimelineGrid(): ReactElement {
   const styles = useStyles();
   const { scale, dayWidth, startInset } = useTimeline();
@@ -18,6 +20,9 @@ export function TimelineGrid(): ReactElement {
       ),
     [scale],
   );
+  // On a phone the line would strike through the row titles.
+  const hasTitleColumn = useIsWide();
+  const nowOffset = getDayOffset(scale, useNow());
   return (
     <View style={StyleSheet.absoluteFill}>
       {weekendIndexes.map((index) => (
@@ -26,10 +31,21 @@ export function TimelineGrid(): ReactElement {
           style={[styles.weekend, { left: startInset + index * dayWidth, width: dayWidth }]}
         />
       ))}
+      {hasTitleColumn && nowOffset > 0 && nowOffset < scale.dates.length && (
+        <View style={[styles.now, { left: startInset + nowOffset * dayWidth }]} />
+      )}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   weekend: { position: "absolute", top: 0, bottom: 0, backgroundColor: colors.hover },
+  now: {
+    position: "absolute",
+    top: 0,
+    bottom: 0,
+    width: sizes.border,
+    opacity: opacities.disabled,
+    backgroundColor: colors.accent,
+  },
 }));

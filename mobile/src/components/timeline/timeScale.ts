@@ -40,17 +40,13 @@ export function getDayOffset({ dates, dayBoundaries }: TimeScale, time: number):
   return endIndex - 1 + (time - dayStart) / (dayEnd - dayStart);
 }
 
-/** Returns null when `period` lies outside the scale. */
-export function getDaySpan(scale: TimeScale, period: Period): DaySpan | null {
+/** A period outside the scale has an empty span at the nearer edge. */
+export function getDaySpan(scale: TimeScale, period: Period): DaySpan {
   const start = Date.parse(period.start);
   const end = Date.parse(period.end);
-  const startOffset = getDayOffset(scale, start);
-  const endOffset = getDayOffset(scale, end);
-  if (endOffset <= startOffset) return null;
-
   return {
-    startOffset,
-    endOffset,
+    startOffset: getDayOffset(scale, start),
+    endOffset: getDayOffset(scale, end),
     isStartVisible: scale.dayBoundaries.some((boundary) => boundary <= start),
     isEndVisible: scale.dayBoundaries.some((boundary) => boundary >= end),
   };

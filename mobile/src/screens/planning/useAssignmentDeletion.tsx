@@ -1,7 +1,6 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { Deletion } from "../../components/form";
+import type { Deletion, FieldBinding } from "../../components/form";
 import { useDeleteAssignment, type Assignment, type EditScope } from "../../core/api/assignments";
 import { formatPeriod } from "../../core/format/periods";
 import { useAppNavigation } from "../../core/navigation/hooks";
@@ -10,11 +9,11 @@ import { ScopeField } from "./fields";
 /** The confirmation of a `DeleteButton`. Afterwards it closes every screen of the assignment. */
 export function useAssignmentDeletion(
   assignment: Assignment,
+  scope: FieldBinding<EditScope>,
 ): Deletion & { onDeleted: () => void } {
   const { t } = useTranslation("planning");
   const navigation = useAppNavigation();
   const deletion = useDeleteAssignment();
-  const [scope, setScope] = useState<EditScope>("this");
   const { id, userName, vesselName, rotationId } = assignment;
 
   function closeScreens(): void {
@@ -26,9 +25,9 @@ export function useAssignmentDeletion(
     label: t("deletion.action"),
     title: t("deletion.title"),
     message: t("deletion.message", { userName, vesselName, dates: formatPeriod(assignment) }),
-    details: rotationId !== null && <ScopeField value={scope} onChange={setScope} />,
+    details: rotationId !== null && <ScopeField value={scope.value} onChange={scope.onChange} />,
     deletedMessage: t("deletion.done"),
-    onDelete: () => deletion.mutateAsync({ id, scope }),
+    onDelete: () => deletion.mutateAsync({ id, scope: scope.value }),
     onDeleted: closeScreens,
   };
 }

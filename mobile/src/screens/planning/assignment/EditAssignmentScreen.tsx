@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
+import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { FormField, FormLoader, FormScreen, useZodForm } from "../../../components/form";
+import { FormLoader, FormScreen, useZodForm } from "../../../components/form";
 import { useAssignment, useUpdateAssignment, type Assignment } from "../../../core/api/assignments";
 import { useAppNavigation, useRouteParams } from "../../../core/navigation/hooks";
 import { Button } from "../../../ui/Button";
@@ -25,7 +26,8 @@ function EditAssignmentForm({ assignment }: { assignment: Assignment }): ReactEl
   const navigation = useAppNavigation();
   const latestValues = toAssignmentValues(assignment);
   const form = useZodForm(assignmentSchema, latestValues);
-  const deletion = useAssignmentDeletion(assignment);
+  const { field: scope } = useController({ control: form.control, name: "scope" });
+  const deletion = useAssignmentDeletion(assignment, scope);
   const update = useUpdateAssignment();
   return (
     <FormScreen
@@ -37,9 +39,7 @@ function EditAssignmentForm({ assignment }: { assignment: Assignment }): ReactEl
       onSubmit={(values) => update.mutateAsync({ id: assignment.id, ...values })}
     >
       {assignment.rotationId !== null && (
-        <FormField form={form} name="scope">
-          {(field) => <ScopeField {...field} />}
-        </FormField>
+        <ScopeField value={scope.value} onChange={scope.onChange} />
       )}
       <AssignmentFields form={form} assignment={assignment} />
       <Button

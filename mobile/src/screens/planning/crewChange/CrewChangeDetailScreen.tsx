@@ -4,15 +4,14 @@ import { useTranslation } from "react-i18next";
 
 import { AssignmentNoteCard } from "../../../components/AssignmentNoteCard";
 import { HandoverCard } from "../../../components/crewChanges/HandoverCard";
-import { DeleteButton } from "../../../components/form";
+import { ChangeHistoryButton } from "../../../components/history/ChangeHistoryButton";
 import { QueryView } from "../../../components/QueryView";
-import { useAssignment, type Assignment } from "../../../core/api/assignments";
+import { useAssignment } from "../../../core/api/assignments";
 import { refetchActiveQueries } from "../../../core/api/queryClient";
 import { useAppNavigation, useRouteParams } from "../../../core/navigation/hooks";
 import { Panes } from "../../../ui/Panes";
 import { RoundButton } from "../../../ui/RoundButton";
 import { Screen } from "../../../ui/Screen";
-import { useAssignmentDeletion } from "../useAssignmentDeletion";
 import { AssignedPersonCard } from "./AssignedPersonCard";
 import { AssignmentWarnings } from "./AssignmentWarnings";
 
@@ -30,7 +29,7 @@ export function CrewChangeDetailScreen(): ReactElement {
       actions={
         query.data && (
           <>
-            <DeleteAssignmentButton assignment={query.data} />
+            <ChangeHistoryButton recordId={assignmentId} />
             <RoundButton
               icon={Pencil}
               label={t("form.editTitle")}
@@ -61,8 +60,4 @@ export function CrewChangeDetailScreen(): ReactElement {
       </QueryView>
     </Screen>
   );
-}
-
-function DeleteAssignmentButton({ assignment }: { assignment: Assignment }): ReactElement {
-  return <DeleteButton {...useAssignmentDeletion(assignment)} />;
 }

@@ -1,0 +1,177 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { State, type PanGesture } from "react-native-gesture-handler";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+
+import { errorResponse, getRequests, mockApi, renderScreen } from "../../../../test";
+import {
+  buildAssignment,
+  buildBoardVessel,
+  buildCrewChange,
+  buildParticipant,
+  getNoon,
+  LORELEY_CONFLICT,
+  pressButton,
+  setPlanningClock,
+} from "../../../../test/planning";
+import { timelineSizes } from "../../../components/timeline/timelineSizes";
+import type { Board } from "../../../core/api/plans";
+import { PlanningScreen } from "./PlanningScreen";
+
+const board: Board = {
+  startDate: "2027-01-11",
+  dayCount: 28,
+  vessels: [
+    buildBoardVessel(),
+    buildBoardVessel({
+      id: "vessel-2",
+      name: "Loreley",
+      coverage: [
+        { kind: "out_of_service", startDate: "2027-01-20", endDate: "2027-01-27", missingCount: 0 },
+      ],
+    }),
+  ],
+  people: [{ id: "pieter", name: "Pieter de Wit", role: "captain", rank: null }],
+  assignments: [buildAssignment()],
+  absences: [
+    {
+      id: "absence-1",
+      userId: "pieter",
+      kind: "leave",
+      status: "requested",
+      startDate: "2027-01-20",
+      endDate: "2027-01-27",
+    },
+  ],
+};
+
+beforeEach(() => {
+  setPlanningClock();
+  mockApi({ "GET /board": board });
+});
+
+it("opens the form of a tapped bar", async () => {
+  const { navigations } = await renderScreen(<PlanningScreen />);
+
+  await pressButton(/^Pieter de Wit, Captain, Rijnstroom/);
+
+  expect(navigations).toEqual([
+    { name: "EditAssignment", params: { assignmentId: "assignment-1" } },
+  ]);
+});
+
+it("shows a period out of service", async () => {
+  await renderScreen(<PlanningScreen />);
+
+  expect(await screen.findByLabelText("Out of service, Loreley, 20 – 27 Jan")).toBeOnTheScreen();
+});
+
+it("shows each person's vessels and absences", async () => {
+  await renderScreen(<PlanningScreen />);
+
+  fireEvent.press(screen.getByRole("tab", { name: "People" }));
+
+  expect(await screen.findByLabelText("Leave requested, 20 – 27 Jan")).toBeOnTheScreen();
+  expect(screen.getByText("Rijnstroom")).toBeOnTheScreen();
+});
+
+it("pages by half of the chosen range", async () => {
+  await renderScreen(<PlanningScreen />, { params: { weekCount: "8" } });
+
+  await pressButton("Later");
+
+  await screen.findByText("8 Feb – 4 Apr");
+  expect(getRequests("GET /board").at(-1)?.query).toEqual({ from: "2027-02-08", days: "56" });
+});
+
+it("falls back to its defaults when the URL holds invalid settings", async () => {
+  await renderScreen(<PlanningScreen />, {
+    params: { view: "x", weekCount: "3", weekOffset: "x" },
+  });
+
+  await screen.findByText("Loreley");
+  expect(getRequests("GET /board")[0]?.query).toEqual({ from: "2027-01-11", days: "14" });
+});
+
+it("finds a vessel by a person on board", async () => {
+  await renderScreen(<PlanningScreen />, { isWide: true });
+  await screen.findByText("Loreley");
+
+  fireEvent.changeText(screen.getByLabelText("Search the plan"), "de wit");
+
+  expect(screen.getByText("Rijnstroom")).toBeOnTheScreen();
+  expect(screen.queryByText("Loreley")).toBeNull();
+});
+
+it("leads an empty company to its first vessel", async () => {
+  mockApi({ "GET /board": { ...board, vessels: [] } });
+  const { navigations } = await renderScreen(<PlanningScreen />);
+
+  await pressButton("Add vessel");
+
+  expect(navigations).toMatchObject([{ name: "VesselForm" }]);
+});
+
+it("offers a retry when the board fails to load", async () => {
+  mockApi({ "GET /board": errorResponse(500) });
+
+  await renderScreen(<PlanningScreen />);
+
+  expect(await screen.findByRole("button", { name: "Try again" })).toBeOnTheScreen();
+});
+
+it("narrows the agenda to crew changes that need attention", async () => {
+  const leavers = [buildParticipant({ hasNoRelief: true })];
+  const results = [buildCrewChange(), buildCrewChange({ date: "2027-01-20", leavers })];
+  mockApi({ "GET /crew-changes": { results } });
+  await renderScreen(<PlanningScreen />, { params: { view: "changes" } });
+  await screen.findByText("Mon 18 Jan · Rijnstroom");
+
+  fireEvent.press(screen.getByRole("checkbox", { name: /need attention/ }));
+
+  expect(screen.getByText("Wed 20 Jan · Rijnstroom")).toBeOnTheScreen();
+  expect(screen.queryByText("Mon 18 Jan · Rijnstroom")).toBeNull();
+});
+
+describe("dragging on a computer", () => {
+  async function dragBar(dayCount: number) {
+    const translationX = dayCount * timelineSizes.pointer.minDayWidth;
+    await renderScreen(<PlanningScreen />, { isWide: true });
+    await screen.findByText("P. de Wit");
+    await act(async () =>
+      fireGestureHandler<PanGesture>(getByGestureTestId("assignment-1"), [
+        { state: State.BEGAN, x: 20 },
+        { state: State.ACTIVE, translationX },
+        { state: State.END, translationX },
+      ]),
+    );
+  }
+
+  it("saves the move, and undoes it on top of the saved version", async () => {
+    mockApi({
+      "PATCH /assignments/:id": ({ body }) => buildAssignment({ ...body, updatedAt: getNoon(11) }),
+    });
+
+    await dragBar(3);
+    await pressButton("Undo");
+
+    await screen.findByText("Change undone");
+    expect(getRequests("PATCH /assignments/:id").map((request) => request.body)).toEqual([
+      { start: getNoon(7), end: getNoon(21), updatedAt: getNoon(1) },
+      { start: getNoon(4), end: getNoon(18), updatedAt: getNoon(11) },
+    ]);
+  });
+
+  it("returns the bar after a refusal", async () => {
+    mockApi({
+      "PATCH /assignments/:id": errorResponse(409, {
+        code: "assignment_overlap",
+        meta: LORELEY_CONFLICT,
+      }),
+    });
+
+    await dragBar(3);
+
+    expect(await screen.findByText(/is already on Loreley/)).toBeOnTheScreen();
+    expect(await screen.findByText("P. de Wit")).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,91 @@
+import { screen } from "@testing-library/react-native";
+
+import { errorResponse, getRequests, mockApi, renderScreen } from "../../../../test";
+import {
+  buildAssignment,
+  buildReason,
+  getNoon,
+  LORELEY_CONFLICT,
+  pressButton,
+  setPlanningClock,
+  VESSEL,
+} from "../../../../test/planning";
+import { GapCandidatesScreen } from "./GapCandidatesScreen";
+
+const vacancy = {
+  vesselId: VESSEL.id,
+  roleOnBoard: "captain",
+  start: getNoon(18),
+  end: getNoon(25),
+};
+const joost = {
+  userId: "joost",
+  name: "Joost Smeets",
+  phone: "+31612345678",
+  reasons: [
+    buildReason({ code: "short_notice", isWarning: true, requiredCount: 10 }),
+    buildReason({ code: "rested", count: 18 }),
+    buildReason({ code: "sailed_here", count: 1 }),
+  ],
+};
+
+function renderCandidates(results = [joost]) {
+  mockApi({
+    "GET /vessels/:id": VESSEL,
+    "GET /vessels/:id/candidates": { eligibleCount: 0, results },
+    "POST /assignments": buildAssignment({ id: "created", userName: joost.name }),
+    "DELETE /assignments/:id": null,
+  });
+  return renderScreen(<GapCandidatesScreen />, { params: vacancy });
+}
+
+beforeEach(setPlanningClock);
+
+it("gives the reasons in words, with Call beside Plan", async () => {
+  await renderCandidates();
+
+  expect(await screen.findByText("Rested 18 days · Sailed here once")).toBeOnTheScreen();
+  expect(screen.getByText("Needs 10 days of notice")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Call Joost Smeets" })).toBeOnTheScreen();
+});
+
+it("plans a candidate for the whole gap in one press", async () => {
+  await renderCandidates();
+
+  await pressButton("Plan Joost Smeets");
+
+  await screen.findByText("Previous screen");
+  expect(getRequests("POST /assignments")).toMatchObject([
+    { body: { ...vacancy, userId: "joost" } },
+  ]);
+});
+
+it("deletes the new assignment on Undo, after the screen has closed", async () => {
+  await renderCandidates();
+  await pressButton("Plan Joost Smeets");
+
+  await pressButton("Undo");
+
+  await screen.findByText("Change undone");
+  expect(getRequests("DELETE /assignments/:id")).toMatchObject([{ params: { id: "created" } }]);
+});
+
+it("stays open and says why when the candidate was planned elsewhere meanwhile", async () => {
+  await renderCandidates();
+  mockApi({
+    "POST /assignments": errorResponse(409, { code: "assignment_overlap", meta: LORELEY_CONFLICT }),
+  });
+
+  await pressButton("Plan Joost Smeets");
+
+  expect(await screen.findByText(/is already on Loreley/)).toBeOnTheScreen();
+});
+
+it("offers the prefilled form when nobody is free", async () => {
+  const { navigations } = await renderCandidates([]);
+  await screen.findByText("Nobody is free for the whole period");
+
+  await pressButton("Other person or dates");
+
+  expect(navigations).toEqual([{ name: "AssignmentForm", params: vacancy }]);
+});

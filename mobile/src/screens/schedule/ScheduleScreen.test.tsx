@@ -1,0 +1,103 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { buildUser, getRequests, mockApi, page, renderScreen } from "../../../test";
+import {
+  buildAssignment,
+  buildCrewChange,
+  buildParticipant,
+  getNoon,
+  pressButton,
+  setPlanningClock,
+} from "../../../test/planning";
+import { ScheduleScreen } from "./ScheduleScreen";
+
+const current = buildAssignment({ roleOnBoard: "crew" });
+const later = buildAssignment({
+  id: "later",
+  vesselName: "Loreley",
+  start: getNoon(25),
+  end: getNoon(31),
+});
+const shipmate = {
+  assignmentId: "other",
+  name: "Karel Novák",
+  phone: "+420123456",
+  rank: null,
+  roleOnBoard: "captain",
+  start: getNoon(4),
+  end: getNoon(25),
+};
+
+function renderSchedule(results = [current, later]) {
+  mockApi({
+    "GET /schedule": { results },
+    "GET /assignments/:id/shipmates": { results: [shipmate] },
+  });
+  return renderScreen(<ScheduleScreen />, { user: buildUser({ id: "pieter", role: "crew" }) });
+}
+
+beforeEach(setPlanningClock);
+
+it("shows the current assignment with its shipmates, and the later ones", async () => {
+  await renderSchedule();
+
+  expect(await screen.findByRole("button", { name: "Call Karel Novák" })).toBeOnTheScreen();
+  expect(screen.getByText("Leaves 12:00")).toBeOnTheScreen();
+  expect(screen.getByText("25 – 31 Jan")).toBeOnTheScreen();
+  expect(getRequests("GET /crew-changes")).toEqual([]);
+});
+
+it("tells someone ashore where they board and whom they relieve", async () => {
+  const relieves = { assignmentId: "other", name: "Karel Novák", phone: "" };
+
+  await renderSchedule([{ ...later, startLocation: "Lobith", relieves }]);
+
+  expect(await screen.findByText("In 14 days")).toBeOnTheScreen();
+  expect(screen.getByText("Lobith")).toBeOnTheScreen();
+  expect(screen.getByText("Relieves Karel Novák")).toBeOnTheScreen();
+});
+
+it("leaves out a stored assignment that has ended since", async () => {
+  await renderSchedule([buildAssignment({ end: getNoon(10) })]);
+
+  expect(await screen.findByText("Nothing planned yet")).toBeOnTheScreen();
+});
+
+it("confirms only the unconfirmed assignments, in the version that was shown", async () => {
+  mockApi({ "POST /assignments/:id/acknowledge": later });
+  await renderSchedule([current, { ...later, acknowledgedAt: null }]);
+
+  await pressButton(/New or changed assignment/);
+
+  await screen.findByText("The office sees that you confirmed");
+  expect(getRequests("POST /assignments/:id/acknowledge")).toMatchObject([
+    { params: { id: "later" }, body: { updatedAt: later.updatedAt } },
+  ]);
+});
+
+it("shows the captain on board the incoming relief and the location, but no Move", async () => {
+  const joiners = [buildParticipant({ userId: "joost", userName: "Joost Smeets", phone: "+316" })];
+  mockApi({ "GET /crew-changes": { results: [buildCrewChange({ joiners, location: "Lobith" })] } });
+  const { navigations } = await renderSchedule([buildAssignment({ roleOnBoard: "captain" })]);
+
+  await pressButton("Change location: Lobith");
+
+  expect(navigations).toMatchObject([
+    { name: "CrewChangeLocation", params: { date: "2027-01-18" } },
+  ]);
+  expect(screen.getByRole("button", { name: "Call Joost Smeets" })).toBeOnTheScreen();
+  expect(screen.queryByText("Move")).toBeNull();
+});
+
+it("lists the user's own past assignments", async () => {
+  mockApi({ "GET /assignments": page([buildAssignment({ end: getNoon(8) })]) });
+  await renderSchedule([]);
+
+  fireEvent.press(screen.getByRole("tab", { name: "Past" }));
+
+  expect(await screen.findByText("4 – 8 Jan")).toBeOnTheScreen();
+  expect(getRequests("GET /assignments")[0]?.query).toEqual({
+    userId: "pieter",
+    isFinished: "true",
+  });
+});
