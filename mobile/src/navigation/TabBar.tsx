@@ -73,5 +73,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.page,
   },
   tab: { flex: 1, alignItems: "center", gap: spacing.xs, paddingVertical: spacing.sm },
-  badge: { position: "absolute", top: spacing.xxs, left: "50%", marginLeft: spacing.xs },
+  badge: { position: "absolute", top: spacing.xxs, left: "50%", marginLeft: spacing.sm },
 }));

@@ -19,9 +19,9 @@ export const sizes = {
   wideBreakpoint: 1024,
 };
 
-export const iconSizes = { small: 14, medium: 18, large: 22, huge: 28 };
+export const iconSizes = { small: 14, medium: 18, control: 20, large: 22, huge: 28 };
 
-export const opacities = { hovered: 0.88, pressed: 0.7, disabled: 0.45 };
+export const opacities = { pressed: 0.7, disabled: 0.45 };
 
 export const shadows = {
   raised: "0 1px 3px rgba(0, 0, 0, 0.14)",

@@ -1,5 +1,6 @@
 import { createContext, useContext, type PropsWithChildren, type ReactElement } from "react";
-import { StyleSheet, useColorScheme } from "react-native";
+import { Appearance, StyleSheet } from "react-native";
+import { create } from "zustand";
 
 import { darkColors, lightColors, type Colors } from "./colors";
 
@@ -11,6 +12,13 @@ export interface Theme {
 const lightTheme: Theme = { isDark: false, colors: lightColors };
 const darkTheme: Theme = { isDark: true, colors: darkColors };
 
+// One subscription for the app. react-native-web's useColorScheme resubscribes on every render
+// and misses a change in between, which leaves a screen partly in each theme.
+const useSystemScheme = create<{ isDark: boolean }>((set) => {
+  Appearance.addChangeListener(({ colorScheme }) => set({ isDark: colorScheme === "dark" }));
+  return { isDark: Appearance.getColorScheme() === "dark" };
+});
+
 const DarkSurfaceContext = createContext(false);
 
 /** Applies the dark theme to `children`, for surfaces that are dark in both colour schemes. */
@@ -20,8 +28,8 @@ export function DarkSurface({ children }: PropsWithChildren): ReactElement {
 
 export function useTheme(): Theme {
   const isOnDarkSurface = useContext(DarkSurfaceContext);
-  const colorScheme = useColorScheme();
-  return isOnDarkSurface || colorScheme === "dark" ? darkTheme : lightTheme;
+  const isSystemDark = useSystemScheme((state) => state.isDark);
+  return isOnDarkSurface || isSystemDark ? darkTheme : lightTheme;
 }
 
 /** Builds one style sheet per theme and returns a hook that selects the active one. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { createThemedStyles, radii, spacing } from "../theme";
+import { createThemedStyles, radii, sizes, spacing } from "../theme";
 import { Text } from "./Text";
 
 const MAX_COUNT = 99;
@@ -21,10 +21,10 @@ export function Badge({ count }: { count: number }): ReactElement | null {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   badge: {
-    minWidth: spacing.xxl,
+    minWidth: spacing.lg + spacing.xxs,
     alignItems: "center",
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xxs,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: sizes.border,
     borderRadius: radii.pill,
     backgroundColor: colors.brand,
   },

@@ -67,6 +67,7 @@ export function Button({
   return (
     <Touchable
       aria-label={accessibleName}
+      feedback={variant === "plain" ? "highlight" : "fade"}
       aria-busy={isLoading}
       disabled={disabled}
       onPress={isLoading ? undefined : onPress}

@@ -1,6 +1,7 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import type { PropsWithChildren, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { createThemedStyles, radii, sizes, spacing } from "../theme";
 import { Column } from "./Column";
@@ -28,7 +29,7 @@ export function FieldFrame({
 }: PropsWithChildren<FieldProps>): ReactElement {
   const { t } = useTranslation("common");
   return (
-    <Column gap="xs" grow={grow}>
+    <Column grow={grow} style={styles.frame}>
       <Row>
         <Text variant="captionStrong" grow>
           {label}
@@ -65,6 +66,10 @@ export function FieldMessage({
     </Text>
   ) : null;
 }
+
+const styles = StyleSheet.create({
+  frame: { gap: spacing.xs + spacing.xxs },
+});
 
 export const useFieldBoxStyles = createThemedStyles(({ colors }) => ({
   box: {

@@ -1,7 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
+import { StyleSheet } from "react-native";
 
-import { sizes, useIsWide } from "../theme";
+import { sizes, spacing, useIsWide } from "../theme";
+import { Column } from "./Column";
 import { Screen } from "./Screen";
 import { Sheet } from "./Sheet";
 
@@ -19,10 +21,26 @@ interface FormFrameProps extends PropsWithChildren {
 export function FormFrame({
   onClose,
   width = sizes.dialogWidth,
+  children,
   ...frameProps
 }: FormFrameProps): ReactElement {
   const isWide = useIsWide();
   const isFocused = useIsFocused();
-  if (isWide) return <Sheet isOpen={isFocused} onClose={onClose} width={width} {...frameProps} />;
-  return <Screen onBack={onClose} gap="lg" {...frameProps} />;
+  if (isWide)
+    return (
+      <Sheet isOpen={isFocused} onClose={onClose} width={width} {...frameProps}>
+        {children}
+      </Sheet>
+    );
+  return (
+    <Screen onBack={onClose} {...frameProps}>
+      <Column gap="lg" style={styles.fields}>
+        {children}
+      </Column>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  fields: { flexGrow: 1, paddingTop: spacing.sm },
+});

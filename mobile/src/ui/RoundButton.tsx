@@ -31,13 +31,14 @@ export function RoundButton({
   return (
     <Touchable
       aria-label={label}
+      feedback={variant === "plain" ? "highlight" : "fade"}
       disabled={disabled}
       onPress={onPress}
       style={[styles.button, fills[variant]]}
     >
       <Icon
         icon={icon}
-        size="large"
+        size="control"
         color={variant === "plain" ? "secondary" : BUTTON_FOREGROUNDS[variant]}
       />
       {hasDot && <View style={styles.dot} />}

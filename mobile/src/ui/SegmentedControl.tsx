@@ -34,10 +34,10 @@ export function SegmentedControl<Value extends string | number>({
             role={isTabList ? "tab" : "radio"}
             aria-selected={isTabList ? isSelected : undefined}
             aria-checked={isTabList ? undefined : isSelected}
-            hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={styles.segment}
           >
+            {isSelected && <View style={styles.selection} />}
             <Text
               variant="captionStrong"
               color={isSelected ? "primary" : "secondary"}
@@ -56,16 +56,25 @@ const useStyles = createThemedStyles(({ colors }) => ({
   track: {
     flexDirection: "row",
     flexWrap: "wrap",
-    padding: spacing.xs,
+    paddingHorizontal: spacing.xs,
     borderRadius: sizes.touchTarget / 2,
     backgroundColor: colors.panel,
   },
   segment: {
     flexGrow: 1,
-    minHeight: sizes.touchTarget - 2 * spacing.xs,
+    minHeight: sizes.touchTarget,
     justifyContent: "center",
     paddingHorizontal: spacing.sm + spacing.xxs,
     borderRadius: radii.pill,
   },
-  selected: { backgroundColor: colors.raised, boxShadow: shadows.raised },
+  selection: {
+    position: "absolute",
+    top: spacing.xs,
+    bottom: spacing.xs,
+    left: 0,
+    right: 0,
+    borderRadius: radii.pill,
+    backgroundColor: colors.raised,
+    boxShadow: shadows.raised,
+  },
 }));

@@ -13,6 +13,9 @@ import { Text } from "./Text";
 
 const TALL_HEIGHT = 640;
 
+/** react-native-web drops `role` from a dialog under another one, which invalidates its ARIA. */
+const WEB_DIALOG_PROPS: object = { accessibilityRole: "dialog" };
+
 interface SheetProps extends PropsWithChildren {
   isOpen: boolean;
   title: string;
@@ -54,6 +57,7 @@ export function Sheet({
     : { paddingBottom: Math.max(insets.bottom, spacing.lg) };
   return (
     <Modal
+      {...WEB_DIALOG_PROPS}
       aria-label={title}
       transparent
       statusBarTranslucent
@@ -129,7 +133,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
   },
   tall: { height: TALL_HEIGHT },
-  header: { paddingHorizontal: spacing.xl, paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  header: { paddingHorizontal: spacing.xl, paddingTop: spacing.lg, paddingBottom: spacing.md },
   content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingVertical: spacing.xs },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.lg },
 }));

@@ -1,12 +1,13 @@
 import type { ReactElement } from "react";
-import { Switch } from "react-native";
+import { Pressable, StyleSheet, Switch } from "react-native";
 
 import { useTheme } from "../theme";
-import { FieldMessage, type FieldProps } from "./FieldFrame";
 import { Column } from "./Column";
+import { FieldMessage, type FieldProps } from "./FieldFrame";
 import { ListRow } from "./ListRow";
+import { Row } from "./Row";
 
-export interface SwitchFieldProps extends Pick<FieldProps, "label" | "hint" | "error"> {
+interface SwitchFieldProps extends Pick<FieldProps, "label" | "hint" | "error"> {
   value: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;
@@ -25,22 +26,31 @@ export function SwitchField({
   const webThumbProps = { activeThumbColor: colors.onBrand };
   return (
     <Column>
-      <ListRow
-        title={label}
-        subtitle={hint}
-        action={
-          <Switch
-            aria-label={label}
-            value={value}
-            disabled={disabled}
-            onValueChange={onChange}
-            trackColor={{ false: colors.fieldBorder, true: colors.brand }}
-            thumbColor={colors.onBrand}
-            {...webThumbProps}
-          />
-        }
-      />
+      <Row gap="md">
+        {/* Extends the touch target. Keyboards and screen readers use the switch itself. */}
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={disabled ? undefined : () => onChange(!value)}
+          style={styles.text}
+        >
+          <ListRow title={label} subtitle={hint} />
+        </Pressable>
+        <Switch
+          aria-label={label}
+          value={value}
+          disabled={disabled}
+          onValueChange={onChange}
+          trackColor={{ false: colors.fieldBorder, true: colors.brand }}
+          thumbColor={colors.onBrand}
+          {...webThumbProps}
+        />
+      </Row>
       <FieldMessage error={error} />
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  text: { flex: 1 },
+});

@@ -100,7 +100,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: "center",
     gap: spacing.lg,
     paddingHorizontal: spacing.xl,
-    paddingVertical: spacing.md + spacing.xxs,
+    paddingVertical: spacing.lg,
     outlineOffset: -sizes.focusBorder,
   },
   actions: { marginRight: spacing.xl },

@@ -52,7 +52,7 @@ export function Text({
 const variantStyles = StyleSheet.create(typography);
 
 const styles = StyleSheet.create({
-  grow: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  grow: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   tabular: { fontVariant: ["tabular-nums"] },
 });

@@ -20,7 +20,7 @@ export function TextLink({
   ...touchableProps
 }: TextLinkProps): ReactElement {
   return (
-    <Touchable style={styles.link} {...touchableProps}>
+    <Touchable feedback="highlight" style={styles.link} {...touchableProps}>
       <Text variant="captionStrong" color={color}>
         {label}
       </Text>

@@ -50,9 +50,9 @@ export function Touchable({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isDark }) => ({
   focusRing: { outlineColor: colors.link, outlineOffset: 2 },
-  fadeHovered: { opacity: opacities.hovered },
+  fadeHovered: { filter: isDark ? "brightness(0.9)" : "brightness(0.95)" },
   fadePressed: { opacity: opacities.pressed },
   highlightHovered: { backgroundColor: colors.hover },
   highlightPressed: { backgroundColor: colors.panel },

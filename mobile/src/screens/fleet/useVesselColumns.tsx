@@ -33,14 +33,22 @@ export function useVesselColumns(horizon: Horizon): TableDefinition<DashboardVes
     {
       title: t("columns.tasks"),
       renderCell: (vessel) => (
-        <IconLabel icon={Wrench} label={formatNumber(vessel.openTaskCount)} />
+        <IconLabel
+          icon={Wrench}
+          label={formatNumber(vessel.openTaskCount)}
+          description={t("taskCount", { count: vessel.openTaskCount })}
+        />
       ),
     },
     {
       title: t("columns.claims"),
       flex: 1.2,
       renderCell: (vessel) => (
-        <IconLabel icon={ReceiptText} label={formatNumber(vessel.pendingExpenseCount)} />
+        <IconLabel
+          icon={ReceiptText}
+          label={formatNumber(vessel.pendingExpenseCount)}
+          description={t("claimCount", { count: vessel.pendingExpenseCount })}
+        />
       ),
     },
   ];

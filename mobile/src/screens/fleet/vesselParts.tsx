@@ -70,10 +70,12 @@ export function VesselCoverage({
 
 export function LastBunker({ vessel }: VesselProps): ReactElement {
   const { t } = useTranslation("fleet");
+  const label = vessel.lastBunkerAt ? formatRelativeDay(vessel.lastBunkerAt) : t("noReading");
   return (
     <IconLabel
       icon={Fuel}
-      label={vessel.lastBunkerAt ? formatRelativeDay(vessel.lastBunkerAt) : t("noReading")}
+      label={label}
+      description={`${t(vessel.isBunkerOverdue ? "bunkerOverdue" : "columns.lastBunker")}: ${label}`}
       tone={vessel.isBunkerOverdue ? "danger" : "neutral"}
     />
   );

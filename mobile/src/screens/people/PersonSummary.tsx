@@ -21,13 +21,21 @@ import { useWhereabouts } from "./useWhereabouts";
 
 const MAX_WARNING_COUNT = 3;
 
+/** An expiring certificate warns on every later assignment; the first of those is enough here. */
+function listFirstOccurrences(
+  warnings: Schemas["AssignmentWarning"][],
+): Schemas["AssignmentWarning"][] {
+  const texts = warnings.map(({ reason }) => formatReason(reason));
+  return warnings.filter(({ reason }, index) => texts.indexOf(formatReason(reason)) === index);
+}
+
 /** Where a person is now, their days on board, and their nearest rest and certificate warnings. */
 export function PersonSummary({ person }: { person: User }): ReactElement {
   const { t } = useTranslation("people");
   const navigation = useAppNavigation();
   const whereabouts = useWhereabouts()(person);
   const query = useWorkSummary(person.id);
-  const warnings = query.data?.warnings ?? [];
+  const warnings = listFirstOccurrences(query.data?.warnings ?? []);
 
   return (
     <>
@@ -60,10 +68,10 @@ export function PersonSummary({ person }: { person: User }): ReactElement {
       </SummaryCard>
       {warnings.slice(0, MAX_WARNING_COUNT).map((warning) => (
         <Notice
-          key={`${warning.assignmentId} ${warning.reason.code} ${warning.reason.certificateKind}`}
+          key={formatReason(warning.reason)}
           tone="warning"
           title={formatReason(warning.reason)}
-          message={formatPeriod(warning)}
+          message={t("warningPeriod", { dates: formatPeriod(warning) })}
           action={{
             label: t("check"),
             onPress: () =>

@@ -58,12 +58,12 @@ export const fleet = defineNamespace({
       },
       people: {
         title: "Your people",
-        description: "Captains and crew, with or without e-mail.",
+        description: "The captains and crew that you plan.",
         action: "Add your first person",
       },
       assignment: {
         title: "The first assignment",
-        description: "You see at once on which days crew is missing.",
+        description: "See at once where crew is missing.",
         action: "Plan the first assignment",
       },
     },
@@ -102,6 +102,7 @@ export const fleet = defineNamespace({
         "This vessel has current or future assignments. Delete or move them first.",
       captains_exceed_crew: "This cannot be more than the minimum crew.",
     },
+    bunkerOverdue: "Bunker reading overdue",
   },
   nl: {
     title: "Vloot",
@@ -160,12 +161,12 @@ export const fleet = defineNamespace({
       },
       people: {
         title: "Je mensen",
-        description: "Kapiteins en bemanning, met of zonder e-mail.",
+        description: "De kapiteins en bemanning die je inplant.",
         action: "Voeg de eerste persoon toe",
       },
       assignment: {
         title: "De eerste vaarperiode",
-        description: "Je ziet meteen op welke dagen er bemanning ontbreekt.",
+        description: "Zie meteen waar bemanning ontbreekt.",
         action: "Plan de eerste vaarperiode",
       },
     },
@@ -205,6 +206,7 @@ export const fleet = defineNamespace({
         "Dit schip heeft lopende of toekomstige vaarperiodes. Verwijder of verplaats die eerst.",
       captains_exceed_crew: "Dit kan niet meer zijn dan de minimumbemanning.",
     },
+    bunkerOverdue: "Bunkerstand te laat",
   },
   de: {
     title: "Flotte",
@@ -254,7 +256,7 @@ export const fleet = defineNamespace({
     claimCount_one: "{{count}} Auslage",
     claimCount_other: "{{count}} Auslagen",
     guide: {
-      title: "Richten Sie Ihre Flotte ein",
+      title: "Flotte einrichten",
       progress: "{{doneCount}} von {{stepCount}} Schritten erledigt",
       vessel: {
         title: "Ihr erstes Schiff",
@@ -263,12 +265,12 @@ export const fleet = defineNamespace({
       },
       people: {
         title: "Ihre Besatzung",
-        description: "Schiffsführer und Besatzung, mit oder ohne E-Mail.",
+        description: "Alle, die Sie einplanen möchten.",
         action: "Erste Person hinzufügen",
       },
       assignment: {
         title: "Der erste Einsatz",
-        description: "Sie sehen sofort, an welchen Tagen Besatzung fehlt.",
+        description: "Sehen Sie sofort, wo Besatzung fehlt.",
         action: "Ersten Einsatz planen",
       },
     },
@@ -308,5 +310,6 @@ export const fleet = defineNamespace({
         "Dieses Schiff hat laufende oder künftige Einsätze. Löschen oder verschieben Sie diese zuerst.",
       captains_exceed_crew: "Das darf nicht mehr als die Mindestbesatzung sein.",
     },
+    bunkerOverdue: "Bunkerstand überfällig",
   },
 });

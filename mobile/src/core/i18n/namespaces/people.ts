@@ -74,7 +74,7 @@ export const people = defineNamespace({
       showAll: "Show all {{count}}",
     },
     access: {
-      title: "Access",
+      title: "Account",
       states: {
         canSignIn: "Signs in with a code by e-mail",
         noEmail: "Cannot sign in without an e-mail address",
@@ -172,6 +172,7 @@ export const people = defineNamespace({
       absence_already_decided: "The office has already decided on this request.",
       absence_not_requestable: "You can only request leave for yourself.",
     },
+    warningPeriod: "Assignment of {{dates}}",
   },
   nl: {
     call: "{{name}} bellen",
@@ -246,7 +247,7 @@ export const people = defineNamespace({
       showAll: "Toon alle {{count}}",
     },
     access: {
-      title: "Toegang",
+      title: "Account",
       states: {
         canSignIn: "Logt in met een code per e-mail",
         noEmail: "Kan zonder e-mailadres niet inloggen",
@@ -344,6 +345,7 @@ export const people = defineNamespace({
       absence_already_decided: "Kantoor heeft al over deze aanvraag beslist.",
       absence_not_requestable: "Je kunt alleen verlof voor jezelf aanvragen.",
     },
+    warningPeriod: "Vaarperiode van {{dates}}",
   },
   de: {
     call: "{{name}} anrufen",
@@ -363,7 +365,7 @@ export const people = defineNamespace({
       radar: "Radarpatent",
       other: "Sonstiges Zeugnis",
     },
-    title: "Personen",
+    title: "Personal",
     person: "Person",
     personCount_one: "{{count}} Person",
     personCount_other: "{{count}} Personen",
@@ -418,7 +420,7 @@ export const people = defineNamespace({
       showAll: "Alle {{count}} anzeigen",
     },
     access: {
-      title: "Zugang",
+      title: "Konto",
       states: {
         canSignIn: "Meldet sich mit einem Code per E-Mail an",
         noEmail: "Kann sich ohne E-Mail-Adresse nicht anmelden",
@@ -519,5 +521,6 @@ export const people = defineNamespace({
       absence_already_decided: "Das Büro hat über diesen Antrag bereits entschieden.",
       absence_not_requestable: "Sie können Urlaub nur für sich selbst beantragen.",
     },
+    warningPeriod: "Einsatz {{dates}}",
   },
 });
