@@ -21,11 +21,11 @@ from core.errors import ConflictError
 from core.live import Audience, publish_event
 from core.roles import ALL_ROLES
 from core.views import (
+    ColumnListMixin,
     CompanyView,
     CompanyViewSet,
     CreateMixin,
     DestroyMixin,
-    ReadMixin,
     UpdateMixin,
 )
 
@@ -59,7 +59,7 @@ class OwnCompanyView(CompanyView, RetrieveUpdateAPIView[Company]):
         publish_event("company", company.id, Audience.for_company(company.id))
 
 
-class UserViewSet(ReadMixin[User], CreateMixin[User], UpdateMixin[User]):
+class UserViewSet(ColumnListMixin[User], CreateMixin[User], UpdateMixin[User]):
     queryset = User.objects.none()
     resource = "users"
     serializer_class = UserSerializer

@@ -177,6 +177,16 @@ class ReadMixin(mixins.ListModelMixin, mixins.RetrieveModelMixin, CompanyViewSet
     pass
 
 
+class ColumnListMixin(ReadMixin[RecordT]):
+    """Lists plain rows, which is several times faster, for a serializer that only names columns."""
+
+    def list(self, request: Request, *args: Any, **kwargs: Any) -> Response:
+        field_names = cast(Any, self.serializer_class).Meta.fields
+        columns = [name for name in field_names if name != "client_id"]
+        rows = self.filter_queryset(self.get_queryset()).values(*columns)
+        return self.get_paginated_response(self.paginate_queryset(rows))
+
+
 class CompanyModelViewSet(
     ReadMixin[RecordT], CreateMixin[RecordT], UpdateMixin[RecordT], DestroyMixin[RecordT]
 ):

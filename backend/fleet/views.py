@@ -3,12 +3,12 @@ from django.utils import timezone
 
 from core.errors import ConflictError
 from core.roles import ALL_ROLES
-from core.views import CompanyModelViewSet
+from core.views import ColumnListMixin, CompanyModelViewSet
 from fleet.models import Vessel
 from fleet.serializers import VesselSerializer
 
 
-class VesselViewSet(CompanyModelViewSet[Vessel]):
+class VesselViewSet(ColumnListMixin[Vessel], CompanyModelViewSet[Vessel]):
     queryset = Vessel.objects.none()
     resource = "vessels"
     serializer_class = VesselSerializer

@@ -118,6 +118,13 @@ def test_failure_after_a_write_rolls_it_back(office_client, monkeypatch, live_me
     assert (Vessel.objects.count(), live_messages) == (0, [])
 
 
+@pytest.mark.parametrize("path", ["/api/vessels", "/api/users"])
+def test_list_row_equals_the_single_record(office_client, vessel, path):
+    [row] = office_client.get(path).json()["results"]
+
+    assert row == office_client.get(f"{path}/{row['id']}").json()
+
+
 def test_cursor_pages_cover_records_with_equal_names_once(office_client):
     expected_ids = sorted(str(vessel.id) for vessel in VesselFactory.create_batch(5, name="Maria"))
     listed_ids, url = [], "/api/vessels?pageSize=2"
