@@ -1,13 +1,11 @@
 """Sentry, without request bodies, local variables, job arguments or personal data."""
 
-from typing import TYPE_CHECKING, Any
+from typing import Any
 
 import sentry_sdk
+from sentry_sdk.types import Event, Hint
 
 from core.log_formatting import REDACTED, format_redacted_message
-
-if TYPE_CHECKING:
-    from sentry_sdk.types import Event, Hint
 
 
 def start_crash_reports(dsn: str, **options: Any) -> None:
@@ -30,7 +28,7 @@ def start_crash_reports(dsn: str, **options: Any) -> None:
     )
 
 
-def _redact_event(event: "Event", hint: "Hint") -> "Event":
+def _redact_event(event: Event, hint: Hint) -> Event:
     """Apply the log's rules to what `data_collection` does not cover."""
     # `transaction` still names the route or the job.
     event.pop("request", None)
