@@ -1,4 +1,5 @@
 from datetime import UTC, datetime
+from uuid import uuid4
 
 import pytest
 import time_machine
@@ -119,3 +120,15 @@ def test_command_runs_every_company_at_any_hour_and_names_failures():
         call_command("run_daily_jobs")
 
     assert list_vessel_names(healthy_company) == ["2027-05-10"]
+
+
+def test_command_can_be_limited_to_one_company(company, other_company):
+    call_command("run_daily_jobs", f"--company-id={company.id}")
+
+    assert len(list_vessel_names(company)) == 1
+    assert list_vessel_names(other_company) == []
+
+
+def test_command_refuses_an_unknown_company():
+    with pytest.raises(CommandError, match="No company has the id"):
+        call_command("run_daily_jobs", f"--company-id={uuid4()}")

@@ -28,6 +28,8 @@ interface FormScreenProps<Input extends FieldValues, Output, Result> extends Pro
   /** Adds a delete button. Its `onDeleted` replaces going back. */
   deletion?: Deletion & { onDeleted?: () => void };
   width?: number;
+  /** Pass false when every field is always in view, so that an error does not move the layout. */
+  summarizesErrors?: boolean;
   /** The edited record as it is now on the server, including its `updatedAt`. */
   latestValues?: NoInfer<Input>;
   onSubmit: (values: Output) => Promise<Result>;
@@ -45,6 +47,7 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
   onSaved,
   actions,
   deletion,
+  summarizesErrors = true,
   children,
   ...frameProps
 }: FormScreenProps<Input, Output, Result>): ReactElement {
@@ -87,7 +90,8 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
 
   const { submit, isSubmitting, error } = useFormSubmit(form, save);
   // A field with an error may be scrolled out of view.
-  const fieldErrorSummary = Object.keys(errors).length > 0 ? t("form.checkFields") : undefined;
+  const fieldErrorSummary =
+    summarizesErrors && Object.keys(errors).length > 0 ? t("form.checkFields") : undefined;
 
   return (
     <FormFrame

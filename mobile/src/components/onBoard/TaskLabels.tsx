@@ -4,7 +4,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import UserRound from "lucide-react-native/icons/user-round";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import type { Task, TaskStatus } from "../../core/api/tasks";
 import { formatDate } from "../../core/format/dates";
@@ -12,7 +12,6 @@ import { formatShortName } from "../../core/format/text";
 import { type Tone, spacing } from "../../theme";
 import { Chip } from "../../ui/Chip";
 import { IconLabel } from "../../ui/IconLabel";
-import { Row } from "../../ui/Row";
 
 const STATUS_TONES: Record<TaskStatus, Tone> = {
   open: "neutral",
@@ -44,14 +43,16 @@ export function TaskFacts({ task }: { task: Task }): ReactElement | null {
   const { deadline, assigneeName, photos } = task;
   if (!deadline && !assigneeName && photos.length === 0) return null;
   return (
-    <Row wrap gap="xs" style={styles.facts}>
+    <View style={styles.facts}>
       <DeadlineLabel task={task} />
       {assigneeName && <IconLabel icon={UserRound} label={formatShortName(assigneeName)} />}
       {photos.length > 0 && (
         <IconLabel icon={Images} label={t("photoCount", { count: photos.length })} />
       )}
-    </Row>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ facts: { columnGap: spacing.md } });
+const styles = StyleSheet.create({
+  facts: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.md, rowGap: spacing.xs },
+});

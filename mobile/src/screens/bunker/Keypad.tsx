@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { playHaptic } from "../../platform/haptics";
-import { createThemedStyles, radii, sizes } from "../../theme";
+import { createThemedStyles, radii, sizes, spacing } from "../../theme";
 import { Column } from "../../ui/Column";
 import { Icon } from "../../ui/Icon";
 import { Row } from "../../ui/Row";
@@ -11,6 +11,7 @@ import { Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
 
 const DELETE_KEY = "delete";
+const MAX_KEY_HEIGHT = 1.6 * sizes.control;
 const KEY_ROWS = [
   ["1", "2", "3"],
   ["4", "5", "6"],
@@ -55,7 +56,7 @@ export function Keypad({ digits, onChange }: KeypadProps): ReactElement {
   }
 
   return (
-    <Column gap="sm" justify="flex-end" style={styles.keypad}>
+    <Column gap="sm" style={styles.keypad}>
       {KEY_ROWS.map((keys) => (
         <Row key={keys.join()} align="stretch" style={styles.row}>
           {keys.map(renderKey)}
@@ -66,8 +67,8 @@ export function Keypad({ digits, onChange }: KeypadProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  keypad: { flexGrow: 3 },
-  row: { flexGrow: 1, minHeight: sizes.control, maxHeight: 1.6 * sizes.control },
+  keypad: { flexGrow: 3, maxHeight: KEY_ROWS.length * (MAX_KEY_HEIGHT + spacing.sm) },
+  row: { flexGrow: 1, minHeight: sizes.control },
   key: {
     flex: 1,
     alignItems: "center",

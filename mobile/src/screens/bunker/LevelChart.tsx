@@ -35,8 +35,8 @@ export function LevelChart({ summary }: { summary: BunkerSummary }): ReactElemen
     x: times[index],
     value: reading.levelLitres,
     hideDataPoint: !intervals[index - 1]?.isRefuel,
-    // An absent label would print `x`. The axis labels below are evenly spaced instead.
-    label: "",
+    // The default label is `x`. The dates under the plot are evenly spaced instead.
+    labelComponent: () => null,
   }));
   const axis = buildLevelAxis(Math.max(...readings.map((reading) => reading.levelLitres)));
   const plotWidth = width - AXIS_LABEL_WIDTH;

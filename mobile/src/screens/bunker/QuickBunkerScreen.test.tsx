@@ -33,7 +33,7 @@ async function renderQuickBunker(params?: object) {
 }
 
 async function saveReading() {
-  press("Save");
+  press(/^Save/);
   await screen.findByText("Previous screen");
   return getOutboxItems().map((item) => item.payload);
 }

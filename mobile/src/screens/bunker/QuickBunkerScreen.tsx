@@ -82,6 +82,8 @@ function QuickBunkerForm({ vessel, failedItem }: QuickBunkerFormProps): ReactEle
       title={t("bunkerLevel")}
       subtitle={vessel.name}
       width={sizes.narrowDialogWidth}
+      summarizesErrors={false}
+      submitLabel={isOnline ? undefined : t("quick.saveOffline")}
       savedMessage={t(isOnline ? "quick.saved" : "quick.savedOffline", {
         litres: formatLitres(levelLitres ?? 0),
       })}

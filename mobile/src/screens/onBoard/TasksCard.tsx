@@ -1,4 +1,4 @@
-import Check from "lucide-react-native/icons/check";
+import Circle from "lucide-react-native/icons/circle";
 import Wrench from "lucide-react-native/icons/wrench";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -68,15 +68,16 @@ export function TasksCard({
               <Text color="secondary">{t("noTasks")}</Text>
             )}
             {tasks.slice(0, MAX_ROW_COUNT).map((task) => (
-              <Row key={task.id} gap="md">
-                <TaskRow task={task} />
+              <Row key={task.id} gap="xs" style={canUpdate && styles.checkableRow}>
                 {canUpdate && (
                   <RoundButton
-                    icon={Check}
+                    icon={Circle}
+                    variant="plain"
                     label={t("markDone", { title: task.title })}
                     onPress={() => void markDone(task).catch(showErrorToast)}
                   />
                 )}
+                <TaskRow task={task} />
               </Row>
             ))}
             {tasks.length > MAX_ROW_COUNT && (
@@ -106,6 +107,8 @@ function TaskRow({ task }: { task: Task }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // Aligns the circle, which is smaller than its touch target, with the card's icon tile.
+  checkableRow: { marginLeft: -spacing.xs },
   row: {
     flex: 1,
     justifyContent: "center",

@@ -32,16 +32,29 @@ export function TaskFilters({ filter, offersVessels, onChange }: TaskFiltersProp
   const isOffice = useCurrentUser().role === "office";
   const { data: users = [] } = useUsers({ enabled: isOffice });
   const { data: vessels = [] } = useVessels();
+  const viewOptions = VIEWS.map((view) => ({ value: view, label: t(`list.views.${view}`) }));
+  // A second segmented control directly under the vessel's tabs would look like part of them.
+  const isUnderTabs = isOffice && !offersVessels;
   return (
     <Row wrap>
-      <View style={isWide ? styles.wideViews : styles.phoneViews}>
-        <SegmentedControl
+      {isUnderTabs ? (
+        <FilterButton
           label={t("list.show")}
-          options={VIEWS.map((view) => ({ value: view, label: t(`list.views.${view}`) }))}
-          value={filter.view}
-          onChange={(view) => onChange({ view })}
+          allLabel={t("list.views.unfinished")}
+          options={viewOptions.slice(1)}
+          value={filter.view === "unfinished" ? undefined : filter.view}
+          onChange={(view = "unfinished") => onChange({ view })}
         />
-      </View>
+      ) : (
+        <View style={isWide ? styles.wideViews : styles.phoneViews}>
+          <SegmentedControl
+            label={t("list.show")}
+            options={viewOptions}
+            value={filter.view}
+            onChange={(view) => onChange({ view })}
+          />
+        </View>
+      )}
       {offersVessels && (
         <FilterButton
           label={t("fields.vessel")}

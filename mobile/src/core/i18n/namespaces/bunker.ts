@@ -33,6 +33,7 @@ export const bunker = defineNamespace({
       deleteDigit: "Delete last digit",
       saved: "{{litres}} saved",
       savedOffline: "{{litres}} saved. We send it when you have a signal.",
+      saveOffline: "Save and send later",
     },
     validation: {
       levelRequired: "Enter the level in litres.",
@@ -121,6 +122,7 @@ export const bunker = defineNamespace({
       deleteDigit: "Laatste cijfer wissen",
       saved: "{{litres}} opgeslagen",
       savedOffline: "{{litres}} opgeslagen. We versturen het zodra je bereik hebt.",
+      saveOffline: "Opslaan en later versturen",
     },
     validation: {
       levelRequired: "Vul de stand in liters in.",
@@ -210,6 +212,7 @@ export const bunker = defineNamespace({
       deleteDigit: "Letzte Ziffer löschen",
       saved: "{{litres}} gespeichert",
       savedOffline: "{{litres}} gespeichert. Wir senden es, sobald Sie Empfang haben.",
+      saveOffline: "Speichern und später senden",
     },
     validation: {
       levelRequired: "Geben Sie den Stand in Litern ein.",

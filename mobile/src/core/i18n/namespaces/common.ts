@@ -155,7 +155,8 @@ export const common = defineNamespace({
       staleRestored: "Ihre Änderungen stehen wieder im Formular. Prüfen und speichern Sie erneut.",
       restore: "Meine Fassung",
     },
-    litres: "{{value}} l",
+    // A lower-case "l" after digits reads as a 1 in this typeface.
+    litres: "{{value}} L",
     listPair: "{{first}} und {{last}}",
   },
 });
