@@ -71,9 +71,9 @@ class ExpenseSerializer(RecordSerializer[Expense]):
 def select_list_rows(expenses: QuerySet[Expense]) -> QuerySet[Expense, dict[str, Any]]:
     """Read the fields of ExpenseSerializer as plain rows, for `represent_list_row`."""
     computed_fields = {"client_id", "receipt", "receipt_url"}
-    return expenses.values(
-        *(name for name in ExpenseSerializer.Meta.fields if name not in computed_fields)
-    )
+    field_names = [name for name in ExpenseSerializer.Meta.fields if name not in computed_fields]
+    rows: QuerySet[Expense, dict[str, Any]] = expenses.values(*field_names)
+    return rows
 
 
 def represent_list_row(row: dict[str, Any]) -> dict[str, Any]:
