@@ -125,6 +125,7 @@ SPECTACULAR_SETTINGS = {
         "ConflictCodeEnum": "planning.reads.conflicts.ConflictCode",
         "CoverageKindEnum": "planning.rules.coverage.CoverageKind",
         "ReasonCodeEnum": "planning.rules.eligibility.ReasonCode",
+        "GapFillStatusEnum": "planning.models.GapFillStatus",
     },
     "POSTPROCESSING_HOOKS": [
         "drf_spectacular.contrib.djangorestframework_camel_case.camelize_serializer_fields",
@@ -172,6 +173,7 @@ DAILY_JOBS = [
     "planning.services.certificate_reminders.send_certificate_reminders",
 ]
 DAILY_PURGE_JOBS = [
+    "planning.gap_filling.lifecycle.purge_gap_fills",
     "privacy.retention.purge_expired_records",
     "privacy.retention.purge_orphaned_files",
 ]

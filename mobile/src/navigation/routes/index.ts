@@ -2,6 +2,7 @@ export { boardRoutes } from "./board";
 export { bunkerRoutes } from "./bunker";
 export { crewHomeRoutes } from "./crewHome";
 export { expensesRoutes } from "./expenses";
+export { fillGapsRoutes } from "./fillGaps";
 export { fleetRoutes } from "./fleet";
 export { notificationsRoutes } from "./notifications";
 export { onBoardRoutes } from "./onBoard";

@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { findFirstShortage } from "../../components/coverage";
+import { FillGapsButton } from "../../components/FillGapsButton";
 import type { Dashboard, DashboardVessel } from "../../core/api/dashboard";
 import { formatDateRange } from "../../core/format/dates";
 import { formatNumber } from "../../core/format/numbers";
@@ -52,6 +53,8 @@ export function FleetSummary({ dashboard, mostUrgentVessel }: FleetSummaryProps)
     headline: count > 0 ? t("summary.needCrew", { count }) : t("summary.allCrewed"),
   };
 
+  const fillGapsButton = count > 0 && <FillGapsButton variant="contrast" />;
+
   if (!isWide) {
     return (
       <SummaryCard {...heading}>
@@ -66,6 +69,7 @@ export function FleetSummary({ dashboard, mostUrgentVessel }: FleetSummaryProps)
             { label: t("summary.toApprove"), value: formatNumber(dashboard.pendingExpenseCount) },
           ]}
         />
+        {fillGapsButton}
       </SummaryCard>
     );
   }
@@ -74,6 +78,7 @@ export function FleetSummary({ dashboard, mostUrgentVessel }: FleetSummaryProps)
       <SummaryCard
         {...heading}
         caption={describeFirstShortage(mostUrgentVessel)}
+        action={fillGapsButton}
         style={styles.summary}
       />
       <CountCard

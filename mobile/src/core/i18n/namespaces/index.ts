@@ -6,6 +6,7 @@ export { crewHome } from "./crewHome";
 export { errors } from "./errors";
 export { expenses } from "./expenses";
 export { files } from "./files";
+export { fillGaps } from "./fillGaps";
 export { fleet } from "./fleet";
 export { gaps } from "./gaps";
 export { history } from "./history";

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { FillGapsButton } from "../../../components/FillGapsButton";
 import type { VesselPlan } from "../../../core/api/plans";
 import { formatPeriod } from "../../../core/format/periods";
 import { useAppNavigation } from "../../../core/navigation/hooks";
@@ -51,6 +52,7 @@ export function PlanNotices({ plan }: { plan: VesselPlan }): ReactElement {
       >
         {notices}
       </CollapsedList>
+      {plan.vessel.gaps.length > 0 && <FillGapsButton vesselId={plan.vessel.id} />}
     </Column>
   );
 }

@@ -1,0 +1,53 @@
+import Check from "lucide-react-native/icons/check";
+import { useEffect, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useCancelGapFill, type GapFill } from "../../core/api/gapFills";
+import { formatNumber } from "../../core/format/numbers";
+import { useAppNavigation } from "../../core/navigation/hooks";
+import { Button } from "../../ui/Button";
+import { Card } from "../../ui/Card";
+import { CardHeader } from "../../ui/CardHeader";
+import { IconLabel } from "../../ui/IconLabel";
+import { ProgressBar } from "../../ui/ProgressBar";
+import { SummaryCard } from "../../ui/SummaryCard";
+import { StatusFrame } from "./StatusFrame";
+
+const RULES = ["availability", "rest", "certificates", "priorities"] as const;
+
+/** Leaving the screen by any means cancels the run. `gapFill` is absent until it is created. */
+export function SearchProgress({ gapFill }: { gapFill?: GapFill }): ReactElement {
+  const { t } = useTranslation(["fillGaps", "common"]);
+  const navigation = useAppNavigation();
+  const { mutate: cancelRun } = useCancelGapFill();
+  const id = gapFill?.id;
+  const coveredShare = gapFill?.coveredShare ?? 0;
+
+  useEffect(
+    () => (id ? navigation.addListener("beforeRemove", () => cancelRun(id)) : undefined),
+    [navigation, cancelRun, id],
+  );
+
+  return (
+    <StatusFrame>
+      <SummaryCard
+        label={t("progress.label")}
+        headline={t("progress.headline")}
+        caption={
+          gapFill?.status === "running"
+            ? t("progress.best", { share: formatNumber(coveredShare, { style: "percent" }) })
+            : t("progress.waiting")
+        }
+      >
+        <ProgressBar label={t("progress.headline")} fraction={gapFill?.progress ?? 0} />
+      </SummaryCard>
+      <Card>
+        <CardHeader title={t("rules.title")} />
+        {RULES.map((rule) => (
+          <IconLabel key={rule} icon={Check} label={t(`rules.${rule}`)} />
+        ))}
+      </Card>
+      <Button label={t("common:cancel")} variant="secondary" onPress={() => navigation.goBack()} />
+    </StatusFrame>
+  );
+}
