@@ -29,6 +29,7 @@ CODE_PATTERN = re.compile(r"(?<![A-Z])[A-Z]{3}(?![A-Za-z])")
 CODE_PAIR_PATTERN = re.compile(r"\b([A-Z]{3})([A-Z]{3})\b")
 ROUTE_BEFORE_PATTERN = re.compile(r"(?:\b[A-Z]{3}\s?[~>/-]+|\d:\d\d)\s?$")
 ROUTE_AFTER_PATTERN = re.compile(r"\s?(?:[~>/-]+\s?[A-Z]{3}\b|\d?\d:\d\d)")
+GENERIC_NAME_PATTERN = re.compile(r"( (International|Intl|Regional|Airport))+$")
 GENERIC_NAME_WORDS = {"airport", "international", "the"}
 MIN_MINOR_CITY_LENGTH = 6
 # In line heights.
@@ -53,7 +54,7 @@ class Reference:
 
 @cache
 def build_name_index() -> PhraseIndex[tuple[tuple[str, ...], Evidence]]:
-    """Index the cities of scheduled airports, and of any European airport as a fallback."""
+    """Index scheduled airports by city and name, and other European ones by city."""
     airports = load_airports()
     minor_codes = [
         code
@@ -64,6 +65,10 @@ def build_name_index() -> PhraseIndex[tuple[tuple[str, ...], Evidence]]:
         fold_text(airports[code].city): ((code,), Evidence.CITY)
         for code in [*minor_codes, *reversed(load_scheduled_codes())]
     }
+    for code in load_scheduled_codes():
+        name = GENERIC_NAME_PATTERN.sub("", fold_text(airports[code].name))
+        if " " in name and split_words(airports[code].city)[0] not in split_words(name):
+            entries[name] = (code,), Evidence.AIRPORT_NAME
     for codes, names in load_city_names().items():
         entries |= dict.fromkeys(map(fold_text, names), (codes, Evidence.CITY))
     for code, names in load_airport_names().items():
@@ -101,10 +106,10 @@ def find_names(line: Line) -> Iterator[Reference]:
 def is_code_certain(span: Span) -> bool:
     code = span.folded
     is_bracketed = span.prefix.endswith(("(", "[")) and span.suffix.startswith((")", "]"))
-    is_in_route = ROUTE_BEFORE_PATTERN.search(span.prefix) or ROUTE_AFTER_PATTERN.match(span.suffix)
+    has_route = ROUTE_BEFORE_PATTERN.search(span.prefix) or ROUTE_AFTER_PATTERN.match(span.suffix)
     is_word = code.lower() in AMBIGUOUS_CODES
     if code in load_scheduled_codes():
-        return bool(not is_word or is_bracketed or is_in_route or span.cell.folded == code)
+        return bool(not is_word or is_bracketed or has_route or span.cell.folded == code)
     city_words = split_words(load_airports()[code].city)
     is_named = bool(city_words) and city_words[0] in split_words(span.cell.folded.replace(code, ""))
     return not is_word and (is_bracketed or is_named)
@@ -121,12 +126,21 @@ def find_codes(line: Line) -> Iterator[Reference]:
                 yield Reference(Span(line, *match.span(group)), (match[group],), Evidence.CODE)
 
 
+def is_in_route(reference: Reference) -> bool:
+    """Detect `Cluj - Munich`, which is a heading rather than the caption of one airport."""
+    cell = reference.span.cell
+    cities = {name.codes for name in find_names(cell.line) if name.span.overlaps(cell)}
+    return any(set(reference.codes).isdisjoint(codes) for codes in cities)
+
+
 def are_adjacent(first: Reference, second: Reference) -> bool:
     if first.span.line is second.span.line:
         between = first.span.line.folded[first.span.end : second.span.start]
         return len(split_words(between)) <= 4 and between.count("\t") <= 1
     return (
-        first.span.get_vertical_gap(second.span) < MAX_STACKED_GAP
+        not is_in_route(first)
+        and not is_in_route(second)
+        and first.span.get_vertical_gap(second.span) < MAX_STACKED_GAP
         and first.span.cell.get_horizontal_gap(second.span.cell) < 1
     )
 

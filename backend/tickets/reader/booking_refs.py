@@ -15,7 +15,7 @@ from tickets.reader.vocabulary import MONTHS, NON_NAME_WORDS, WEEKDAYS
 CODE_PATTERN = re.compile(r"(?<![A-Z0-9@.+])[A-Z0-9]{5,13}(?![A-Za-z0-9@]|[-/.,]\d|/[A-Z]{3})")
 RECORD_LOCATOR_LENGTH = 6
 # In line heights.
-MAX_GAP_BELOW_LABEL = 5.0
+MAX_GAP_BELOW_LABEL = 8.0
 MAX_WORDS_AFTER_LABEL = 6
 LABEL_SCORES = {Role.BOOKING_REF: 1.0, Role.BOOKING: 0.8}
 UNLABELLED_SCORE = 0.35

@@ -28,7 +28,8 @@ MAX_DURATION_COST = 2.0
 OTHER_TIME_COST = 5.0
 BOARDING_PAIR_COST = 3.0
 OTHER_ROUTE_COST = 4.0
-REVERSED_ROUTE_COST = 1.5
+REVERSED_TIMES_COST = 1.0
+REVERSED_ROUTE_COST = 3.0
 SKIPPED_FLIGHT_COST = 2.5
 SKIPPED_TIME_COST = 1.5
 SKIPPED_AIRPORT_COST = 0.8
@@ -97,8 +98,8 @@ def score_layout(candidate: Candidate) -> float:
     score = -HEIGHT_COST * (ys[-1] - ys[0])
     score -= GAP_COST * sum(max(0, below - above - MAX_FREE_GAP) for above, below in pairwise(ys))
     _, origin, destination, departure, arrival = candidate.slots
-    if departure and arrival and arrival.span.line.index < departure.span.line.index:
-        score -= REVERSED_ROUTE_COST
+    if departure and arrival and arrival.span.is_left_of(departure.span):
+        score -= REVERSED_TIMES_COST
     if origin and destination:
         score += SAME_LINE_ROUTE_POINTS * (origin.span.line is destination.span.line)
     elif (airport := origin or destination) and departure and arrival:
@@ -110,24 +111,30 @@ def score_layout(candidate: Candidate) -> float:
         departure_offset = origin.span.line.y - departure.span.line.y
         arrival_offset = destination.span.line.y - arrival.span.line.y
         score += PARALLEL_LAYOUT_POINTS * (abs(departure_offset - arrival_offset) < 0.6)
-        is_side_by_side = departure.span.line is arrival.span.line
-        is_reversed = destination.span.right < origin.span.cell.left
-        score -= REVERSED_ROUTE_COST * (is_side_by_side and is_reversed)
+        if departure.span.is_left_of(arrival.span) and destination.span.is_left_of(origin.span):
+            score -= REVERSED_ROUTE_COST
     return score
 
 
-def score_duration(candidate: Candidate, fit: DurationFit) -> float:
-    points = DURATION_POINTS - 0.5 * fit.error - 2 * max(0, fit.error - 1)
-    if points > -MAX_DURATION_COST:
-        return points
+def score_duration(candidate: Candidate, reference_date: date) -> float:
+    """Reward times that fit the route. Two close times that do not are boarding and departure."""
     departure, arrival = candidate.departure, candidate.arrival
-    is_boarding_pair = (
-        departure is not None
-        and arrival is not None
-        and arrival.role is not Role.ARRIVAL
-        and 0 < arrival.minute_of_day - departure.minute_of_day <= MAX_BOARDING_MINUTES
-    )
-    return -MAX_DURATION_COST - BOARDING_PAIR_COST * is_boarding_pair
+    if not (departure and arrival):
+        return 0.0
+    points = 0.0
+    if fit := candidate.fit_duration(reference_date):
+        points = DURATION_POINTS - 0.5 * fit.error - 2 * max(0, fit.error - 1)
+        if points > -MAX_DURATION_COST:
+            return points
+    minutes = arrival.minute_of_day - departure.minute_of_day
+    is_boarding_pair = arrival.role is not Role.ARRIVAL and 0 <= minutes <= MAX_BOARDING_MINUTES
+    return max(points, -MAX_DURATION_COST) - BOARDING_PAIR_COST * is_boarding_pair
+
+
+def may_be_reversed(first: Mention, second: Mention) -> bool:
+    """Tell whether `second` can be the departure end although it follows `first` in the text."""
+    is_labelled = (first.role, second.role) == (Role.ARRIVAL, Role.DEPARTURE)
+    return is_labelled or second.span.is_left_of(first.span)
 
 
 def get_skip_cost(mention: Mention, candidate: Candidate) -> float:
@@ -168,8 +175,7 @@ class MentionSequence:
         score += score_endpoint(candidate.departure, Role.DEPARTURE)
         score += score_endpoint(candidate.destination, Role.ARRIVAL)
         score += score_endpoint(candidate.arrival, Role.ARRIVAL)
-        if fit := candidate.fit_duration(self._reference_date):
-            score += score_duration(candidate, fit)
+        score += score_duration(candidate, self._reference_date)
         if self._has_other_route(candidate):
             score -= OTHER_ROUTE_COST
         if candidate.flight and candidate.route and candidate.departure:
@@ -215,10 +221,9 @@ class MentionSequence:
             for arrival in times[index + 1 : index + 4]:
                 is_near = departure.span.get_vertical_gap(arrival.span) < MAX_SEARCH_GAP
                 has_flight_time = {departure.role, arrival.role} != {Role.OTHER_TIME}
-                if is_near and has_flight_time and arrival.value != departure.value:
-                    is_reversed = (departure.role, arrival.role) == (Role.ARRIVAL, Role.DEPARTURE)
+                if is_near and has_flight_time:
                     yield Candidate(departure=departure, arrival=arrival)
-                    if is_reversed and arrival is times[index + 1]:
+                    if arrival is times[index + 1] and may_be_reversed(departure, arrival):
                         yield Candidate(departure=arrival, arrival=departure)
         for mention in self.mentions:
             if isinstance(mention, FlightMention):
@@ -233,7 +238,7 @@ class MentionSequence:
         for first, second in combinations(airports, 2):
             if first.code != second.code:
                 yield replace(seed, origin=first, destination=second)
-                if first.role is Role.ARRIVAL and second.role is Role.DEPARTURE:
+                if may_be_reversed(first, second):
                     yield replace(seed, origin=second, destination=first)
 
     def _list_nearby(

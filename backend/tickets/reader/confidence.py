@@ -8,7 +8,6 @@ from tickets.reader.labels import Role
 from tickets.reader.legs import DatedLeg
 from tickets.reader.mentions import DOUBTFUL_CONFIDENCE, AirportMention, TimeMention, limit_by_ocr
 
-MAX_FITTING_DURATION_ERROR = 1.3
 FITTING_DURATION_BONUS = 0.04
 UNCHECKED_CONFIDENCE = 0.85
 MISFIT_CONFIDENCE = 0.6
@@ -29,7 +28,7 @@ def create_flight_fields(carrier: str, number: int, confidence: float) -> Leg:
 def rate_leg(leg: DatedLeg) -> Leg:
     parts = leg.parts
     fit = parts.fit_duration(leg.date.value)
-    is_fitting = fit is not None and fit.error <= MAX_FITTING_DURATION_ERROR
+    is_fitting = fit is not None and fit.is_plausible
     if fit and not is_fitting:
         ceiling = MISFIT_CONFIDENCE
     elif not (parts.flight and parts.route):

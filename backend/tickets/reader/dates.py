@@ -22,6 +22,7 @@ OTHER_READING_COST = 300
 PRECEDES_ISSUE_COST = 200
 KNOWN_DATE_BONUS = 400
 # Month abbreviations that are also words or airport codes.
+AIRPORT_CODE_MONTHS = {"LIS", "DUB", "LED", "GRU"}
 AMBIGUOUS_MONTHS = {"lis", "dub", "led", "gru", "set", "out", "pro", "sie", "des", "gen", "ago"}
 
 START = r"(?<!\d)(?<!\d[:.,/])"
@@ -51,7 +52,7 @@ DATE_PATTERNS = [
 # `08.05.` could be a time that ends a sentence, so it counts only in a line without a full date.
 DOTTED_DATE_PATTERN = re.compile(rf"{START}(?P<first>[0-3]?\d)\. ?(?P<second>[01]?\d)\.(?!\d)")
 # `18.01` and `18-1` could be times or numbers, so they need a weekday before them.
-BARE_DATE_PATTERN = re.compile(rf"{START}(?P<first>[0-3]?\d)[./-](?P<second>[01]?\d){END}")
+BARE_DATE_PATTERN = re.compile(rf"{START}(?P<first>[0-3]?\d)[./-](?P<second>[0-3]?\d){END}")
 WEEKDAY_BEFORE_PATTERN = re.compile(r"([a-z]+)(?:-feira)?[ .,\t]{0,3}(?:den |der |the )?$")
 # In `10NOV 2025 2235`, 2025 is the departure time.
 GDS_DATE_AND_TIME_PATTERN = re.compile(r"\d\d[a-z]{3} \d{4}")
@@ -72,7 +73,10 @@ def is_plausible(match: re.Match[str], span: Span, year: int | None, reference: 
     if year is None:
         is_word = groups.get("month") in AMBIGUOUS_MONTHS and " " in span.text
         is_day_first = "day" in groups and match.start("day") < match.start("month")
-        return not is_word or (is_day_first and not span.text.isupper())
+        return not is_word or (
+            is_day_first
+            and match["month"].upper() not in AIRPORT_CODE_MONTHS & set(span.text.split())
+        )
     if GDS_DATE_AND_TIME_PATTERN.fullmatch(match[0]):
         return abs(year - reference.year) <= 1 and not re.match(r"\s\d{4}\b", span.suffix)
     if len(groups["year"]) == 2 and match.string[match.start("year") - 1] == " ":

@@ -9,6 +9,7 @@ from tickets.reader.airports import estimate_flight_duration, load_airports
 
 FIXED_TOLERANCE = timedelta(minutes=25)
 RELATIVE_TOLERANCE = 0.18
+MAX_PLAUSIBLE_ERROR = 1.4
 DAY = timedelta(days=1)
 
 
@@ -18,6 +19,10 @@ class DurationFit:
     day_offset: int
     # The difference from the expected duration, in tolerances: up to 1 is normal.
     error: float
+
+    @property
+    def is_plausible(self) -> bool:
+        return self.error <= MAX_PLAUSIBLE_ERROR
 
 
 @lru_cache(maxsize=4096)

@@ -82,7 +82,8 @@ def find_coded_flights(text: LabelledText, named_carriers: set[str]) -> Iterator
             strength = estimate_strength(match, carrier, role, named_carriers)
             if FLIGHT_LIST_PATTERN.search(span.prefix):
                 strength = min(strength, 0.6)
-            if strength and int(match["number"]):
+            is_meridiem = carrier == "AM" and re.search(r"\d[:.]\d\d ?$", span.prefix)
+            if strength and int(match["number"]) and not is_meridiem:
                 yield FlightMention(
                     span=span,
                     role=role,

@@ -30,16 +30,17 @@ def get_shape(candidate: Candidate, sequence: MentionSequence) -> list[int]:
     return [slot for _, slot in sorted(slots)]
 
 
-def is_contradiction(first: Candidate, second: Candidate) -> bool:
-    """Detect one flight on two routes, or two flights leaving one airport at one time."""
-    if not (first.flight and second.flight and first.route and second.route):
+def is_contradiction(earlier: Candidate, later: Candidate) -> bool:
+    """Detect one flight on two routes, or a journey summary that took its first leg's flight."""
+    if not (earlier.flight and later.route):
         return False
-    if first.flight.value == second.flight.value:
-        return first.route != second.route
+    if later.flight and earlier.flight.value == later.flight.value:
+        return earlier.route not in (None, later.route)
     return (
-        first.departure is not None
-        and second.departure is not None
-        and (first.route[0], first.departure.value) == (second.route[0], second.departure.value)
+        earlier.departure is not None
+        and later.departure is not None
+        and earlier.departure.value == later.departure.value
+        and (later.flight is None or later.route[0] in (earlier.route or later.route))
     )
 
 

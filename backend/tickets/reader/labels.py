@@ -15,6 +15,7 @@ MAX_TABLE_HEIGHT = 45
 MAX_COLUMN_OFFSET = 0.5
 
 MAX_WORDS_AFTER_LABEL = 4
+MAX_CAPTION_WORD_COUNT = 4
 MIN_HEADER_LABEL_COUNT = 3
 DIGIT_PATTERN = re.compile(r"\d")
 
@@ -38,6 +39,8 @@ class Role(StrEnum):
     LAST_NAME = auto()
     GREETING = auto()
     OTHER_PERSON = auto()
+    OLD_SCHEDULE = auto()
+    NEW_SCHEDULE = auto()
     # A phrase that contains a label but labels nothing, such as `passenger rights`.
     IGNORED = auto()
 
@@ -55,6 +58,12 @@ LABEL_INDEX = PhraseIndex(
 class Label:
     span: Span
     role: Role
+
+
+def is_caption(cell: Span) -> bool:
+    """Accept a few words without digits, in each language of a bilingual caption."""
+    word_counts = [len(part.split()) for part in cell.folded.split("/")]
+    return max(word_counts) <= MAX_CAPTION_WORD_COUNT and not DIGIT_PATTERN.search(cell.folded)
 
 
 class LabelledText:
@@ -102,8 +111,7 @@ class LabelledText:
             cells = [c for c in line.cells if c.get_horizontal_gap(span) < MAX_COLUMN_OFFSET]
             if cells:
                 cell = max(cells, key=lambda c: min(c.right, span.right) - max(c.left, span.left))
-                is_caption = not DIGIT_PATTERN.search(cell.folded) and cell.folded.count(" ") < 8
-                return self._find_nearest_role([cell], span, roles) if is_caption else None
+                return self._find_nearest_role([cell], span, roles) if is_caption(cell) else None
         return None
 
     def get_cells_below(self, span: Span, max_gap: float) -> Iterator[Span]:
@@ -111,6 +119,22 @@ class LabelledText:
             if line.y - span.line.y > max_gap:
                 return
             yield from (c for c in line.cells if c.get_horizontal_gap(span) < MAX_COLUMN_OFFSET)
+
+    def find_superseded_lines(self) -> set[Line]:
+        """Return the lines under an old-schedule heading, if there is also a new one."""
+        roles_by_line = {
+            label.span.line: label.role
+            for label in self.get_labels(Role.OLD_SCHEDULE, Role.NEW_SCHEDULE)
+            if is_caption(label.span.cell) and len(label.span.line.cells) == 1
+        }
+        if len(set(roles_by_line.values())) < 2:
+            return set()
+        superseded, role = set(), Role.NEW_SCHEDULE
+        for line in self.lines:
+            role = roles_by_line.get(line, role)
+            if role is Role.OLD_SCHEDULE:
+                superseded.add(line)
+        return superseded
 
     def is_header(self, line: Line) -> bool:
         labelled_cells = {label.span.cell for label in self.get_line_labels(line)}

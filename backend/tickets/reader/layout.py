@@ -16,7 +16,10 @@ CELL_SEPARATOR = "\t"
 # Both are fractions of the word height.
 MIN_CELL_GAP = 0.9
 MAX_LINE_OFFSET = 0.45
+# In line heights.
 PAGE_GAP = 2.0
+MIN_COLUMN_GAP = 4.0
+MAX_COLUMN_STAGGER = 8.5
 
 
 @dataclass(frozen=True)
@@ -99,6 +102,13 @@ class Span:
         """Count horizontal distance less: related values are often columns apart."""
         return self.get_vertical_gap(other) + self.get_horizontal_gap(other) / 4
 
+    def is_left_of(self, other: "Span") -> bool:
+        """Detect the left one of two columns, which need not start on the same line."""
+        if self.line is other.line:
+            return self.start < other.start
+        is_near = self.get_vertical_gap(other) < MAX_COLUMN_STAGGER
+        return is_near and other.cell.left - self.cell.right > MIN_COLUMN_GAP
+
     def overlaps(self, other: "Span") -> bool:
         return self.line is other.line and self.start < other.end and other.start < self.end
 
@@ -132,13 +142,19 @@ def join_words(row: Sequence[Word], index: int, y: float, unit: float) -> Line:
     return Line(index, y, text, tuple(edges), tuple(confidences))
 
 
+def get_row_y(row: Sequence[Word]) -> float:
+    return median(word.y for word in row)
+
+
 def build_lines(pages: Iterable[Sequence[Word]]) -> list[Line]:
     lines: list[Line] = []
     for words in filter(None, pages):
         unit = median(word.height for word in words)
-        page_y = lines[-1].y + PAGE_GAP if lines else 0.0
-        top = min(word.y for word in words)
-        for row in group_rows(words):
-            y = page_y + (median(word.y for word in row) - top) / unit
+        y = lines[-1].y + PAGE_GAP if lines else 0.0
+        rows = group_rows(words)
+        for above, row in zip([rows[0], *rows], rows, strict=False):
+            # Large print has large line spacing, which must not count as distance.
+            local_unit = max(unit, median(word.height for word in [*above, *row]))
+            y += (get_row_y(row) - get_row_y(above)) / local_unit
             lines.append(join_words(row, len(lines), y, unit))
     return lines

@@ -93,6 +93,12 @@ def are_dates_below(surroundings: Sequence[Surroundings]) -> bool:
 
 def choose_mention(item: Surroundings, are_below: bool) -> DateMention | None:
     if item.inside:
+        first_two = item.inside[:2]
+        if (
+            first_two[-1].span.is_left_of(first_two[0].span)
+            and first_two[-1].value < first_two[0].value
+        ):
+            return first_two[-1]
         return min(item.inside, key=lambda mention: mention.role is not Role.DEPARTURE)
     if are_below or not item.earlier:
         return item.after[0] if item.after else None

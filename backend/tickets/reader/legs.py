@@ -7,10 +7,10 @@ from datetime import date, datetime, timedelta
 from tickets.reader.candidates import Candidate
 from tickets.reader.durations import DAY
 from tickets.reader.itinerary import Itinerary
+from tickets.reader.labels import Role
 from tickets.reader.leg_dates import LegDate, find_leg_dates, get_day_offset
 from tickets.reader.mentions import DOUBTFUL_CONFIDENCE
 
-MAX_FLIGHTLESS_DURATION_ERROR = 1.5
 MIN_YEAR_WRAP = timedelta(days=60)
 
 
@@ -38,6 +38,11 @@ def share_time(first: Candidate, second: Candidate) -> bool:
     return any(one and other and one.value == other.value for one, other in pairs)
 
 
+def is_plausible(candidate: Candidate, departure_date: date) -> bool:
+    fit = candidate.fit_duration(departure_date)
+    return fit is not None and fit.is_plausible
+
+
 def remove_non_flights(itinerary: Itinerary, reference_date: date) -> Itinerary:
     """Remove journey summaries, and candidates that only a doubtful flight number supports."""
     certain = [item for item in itinerary.candidates if item.has_certain_flight]
@@ -47,8 +52,7 @@ def remove_non_flights(itinerary: Itinerary, reference_date: date) -> Itinerary:
             return True
         if any(share_time(candidate, other) for other in certain):
             return False
-        fit = candidate.fit_duration(reference_date)
-        if fit and fit.error < MAX_FLIGHTLESS_DURATION_ERROR:
+        if is_plausible(candidate, reference_date):
             return True
         return not certain and all([candidate.flight, candidate.route, candidate.departure])
 
@@ -64,8 +68,9 @@ def is_repeat(leg: DatedLeg, kept: DatedLeg) -> bool:
         return first.route == second.route and (has_no_times or share_time(first, second))
     if first.flight.value != second.flight.value:
         return first.route == second.route and is_same_day and share_time(first, second)
-    is_fragment = not first.departure or len(first.mentions) < len(second.mentions)
-    return is_fragment or (first.route == second.route and is_same_day)
+    if share_time(first, second) and is_same_day:
+        return True
+    return not is_plausible(first, leg.date.value) or (first.route == second.route and is_same_day)
 
 
 def merge_repeat(kept: DatedLeg, repeat: DatedLeg) -> DatedLeg:
@@ -75,18 +80,20 @@ def merge_repeat(kept: DatedLeg, repeat: DatedLeg) -> DatedLeg:
     if not first.route and second.route:
         parts = replace(parts, origin=second.origin, destination=second.destination)
     leg_date = repeat.date if kept.date.is_shared and not repeat.date.is_shared else kept.date
-    if second.departure and second.arrival and not share_time(first, second):
+    if is_plausible(second, repeat.date.value) and not share_time(first, second):
         leg_date = leg_date.mark_doubtful()
     return DatedLeg(parts, leg_date)
 
 
+def rank_leg(leg: DatedLeg) -> tuple[bool, int, int]:
+    """Sort the most complete and plausible print of a flight first."""
+    fit = leg.parts.fit_duration(leg.date.value)
+    return not leg.parts.departure, -len(leg.parts.mentions), round(fit.error) if fit else 0
+
+
 def merge_repeats(legs: Sequence[DatedLeg]) -> list[DatedLeg]:
     kept_by_index: dict[int, DatedLeg] = {}
-    by_completeness = sorted(
-        enumerate(legs),
-        key=lambda item: (not item[1].parts.departure, -len(item[1].parts.mentions)),
-    )
-    for index, leg in by_completeness:
+    for index, leg in sorted(enumerate(legs), key=lambda item: rank_leg(item[1])):
         for kept_index, kept in kept_by_index.items():
             if is_repeat(leg, kept):
                 kept_by_index[kept_index] = merge_repeat(kept, leg)
@@ -96,13 +103,24 @@ def merge_repeats(legs: Sequence[DatedLeg]) -> list[DatedLeg]:
     return [kept_by_index[index] for index in sorted(kept_by_index)]
 
 
-def fill_origin(leg: DatedLeg, previous: DatedLeg) -> DatedLeg:
-    """Reuse a stopover that is printed once for both legs."""
-    stopover, destination = previous.parts.destination, leg.parts.destination
-    if leg.parts.origin or not stopover or (destination and destination.code == stopover.code):
-        return leg
-    origin = replace(stopover, confidence=DOUBTFUL_CONFIDENCE)
-    return replace(leg, parts=replace(leg.parts, origin=origin))
+def share_stopover(first: Candidate, second: Candidate) -> tuple[Candidate, Candidate]:
+    """Give both legs a stopover that is printed once, with or without its times."""
+    airports = [
+        airport
+        for airport in (first.origin, first.destination, second.origin, second.destination)
+        if airport
+    ]
+    if len(airports) != 3 or not first.origin or len({airport.code for airport in airports}) != 3:
+        return first, second
+    _, stopover, destination = airports
+    doubtful_stopover = replace(stopover, confidence=DOUBTFUL_CONFIDENCE)
+    only_time = second.departure if not (first.arrival or second.arrival) else None
+    if only_time and only_time.role is not Role.DEPARTURE:
+        second = replace(second, departure=None, arrival=only_time)
+    return (
+        replace(first, destination=first.destination or doubtful_stopover),
+        replace(second, origin=doubtful_stopover, destination=destination),
+    )
 
 
 def is_connection(previous: Candidate, following: Candidate) -> bool:
@@ -131,7 +149,9 @@ def assemble_legs(itinerary: Itinerary, reference_date: date) -> list[DatedLeg]:
     leg_dates = find_leg_dates(itinerary, reference_date)
     legs = merge_repeats(list(map(DatedLeg, itinerary.candidates, leg_dates)))
     for index in range(1, len(legs)):
-        leg = fill_origin(legs[index], legs[index - 1])
-        legs[index] = replace(leg, date=follow_previous_date(leg, legs[index - 1]))
+        previous_parts, parts = share_stopover(legs[index - 1].parts, legs[index].parts)
+        previous = legs[index - 1] = replace(legs[index - 1], parts=previous_parts)
+        leg = replace(legs[index], parts=parts)
+        legs[index] = replace(leg, date=follow_previous_date(leg, previous))
     has_all_dates = not any(leg.date.is_shared for leg in legs)
     return sorted(legs, key=lambda leg: leg.date.value) if has_all_dates else legs

@@ -7,6 +7,7 @@ from tickets.reader.airports import load_scheduled_codes
 from tickets.reader.carriers import CARRIER_NAME_INDEX
 from tickets.reader.text import fold_text, split_words
 from tickets.reader.vocabulary import (
+    AMBIGUOUS_SURNAMES,
     GIVEN_NAMES,
     MONTHS,
     NAME_PARTICLES,
@@ -49,6 +50,9 @@ def take_name_words(text: str) -> list[str]:
             break
     while words and words[-1].islower():
         words.pop()
+    # An avatar prints the initials before the name.
+    if len(words) > 2 and words[0] == (words[1][0] + words[-1][0]).upper():
+        return words[1:]
     return words
 
 
@@ -64,13 +68,16 @@ def split_name(text: str) -> list[str]:
     return words
 
 
-def is_name(words: list[str]) -> bool:
+def is_name(words: list[str], has_title: bool) -> bool:
     significant = [word for word in words if normalize_word(word) not in NAME_PARTICLES]
     if len(significant) < 2 or len(words) > MAX_WORD_COUNT or max(map(len, significant)) < 3:
         return False
-    if any(part in NON_NAME_WORDS for word in significant for part in split_words(word)):
-        return False
     folded = fold_text(" ".join(words))
+    ticket_words = NON_NAME_WORDS.intersection(split_words(" ".join(significant)))
+    if ticket_words - AMBIGUOUS_SURNAMES or (
+        ticket_words and not (has_title or has_given_name(folded))
+    ):
+        return False
     other_text = folded
     for start, end, _ in build_name_index().find_all(folded):
         other_text = other_text.replace(folded[start:end], "")
@@ -91,9 +98,11 @@ def parse_name(text: str) -> str | None:
     match = NAME_RUN_PATTERN.search(text)
     if not match or match.start() > 5 or text[match.end() :].startswith((":", "@")):
         return None
+    if text.startswith("(") and text.endswith(")"):
+        return None
     # In `Jane Smith KL1372` the letters before the digits belong to the next value.
     is_cut = text[match.end() : match.end() + 1].isdigit() and not match[0].endswith(" ")
     words = split_name(match[0].rpartition(" ")[0] if is_cut else match[0])
-    if not is_name(words):
+    if not is_name(words, has_title=not TITLES.isdisjoint(split_words(match[0]))):
         return None
     return " ".join(format_word(word, index == 0) for index, word in enumerate(words))

@@ -51,7 +51,6 @@ def get_engine(model_directory: str | None) -> RapidOCR:
     paths = {f"{step}.model_path": str(directory / name) for step, name in MODEL_FILE_NAMES.items()}
     options = {
         "Global.log_level": "error",
-        "Global.return_word_box": True,
         # Padding would shift the detected boxes relative to the image.
         "Global.use_vertical_padding": False,
     }
@@ -143,6 +142,7 @@ def recognize_page(image: Image.Image, model_directory: str | None) -> OcrPage:
     if is_upside_down(engine, pixels, order_corners(boxes, angle)):
         angle += math.pi
     boxes = order_corners(boxes, angle)
+    engine.return_word_box = True
     result = engine.recognize_txt(engine.crop_text_regions(pixels, boxes))
     upright_boxes = remove_perspective(rotate_boxes(boxes, angle))
     words = [

@@ -25,7 +25,13 @@ def parse_ticket(pages: Iterable[Sequence[Word]], reference_date: date) -> Ticke
     airports = find_airports(text, [*dates, *flights])
     times = find_times(text, [*dates, *flights, *airports])
     flight_dates = [item for item in dates if item.role not in (Role.ISSUE_DATE, Role.OTHER_DATE)]
-    itinerary = choose_itinerary([*flight_dates, *flights, *airports, *times], reference_date)
+    superseded_lines = text.find_superseded_lines()
+    mentions = [
+        mention
+        for mention in (*flight_dates, *flights, *airports, *times)
+        if mention.span.line not in superseded_lines
+    ]
+    itinerary = choose_itinerary(mentions, reference_date)
     legs = assemble_legs(itinerary, reference_date)
     used_flights = {leg.parts.flight.value for leg in legs if leg.parts.flight}
     taken = [*dates, *(flight for flight in flights if flight.value in used_flights)]

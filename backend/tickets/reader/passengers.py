@@ -7,29 +7,34 @@ from dataclasses import dataclass, replace
 
 from tickets.reader.interface import CONFIDENCE_THRESHOLD, Field
 from tickets.reader.labels import LABEL_INDEX, Label, LabelledText, Role
-from tickets.reader.layout import Span
+from tickets.reader.layout import CELL_SEPARATOR, Span
 from tickets.reader.mentions import DOUBTFUL_CONFIDENCE, limit_by_ocr
 from tickets.reader.names import MARKERS, has_given_name, parse_name
 from tickets.reader.text import fold_text, split_words
-from tickets.reader.vocabulary import PASSENGER_TYPES, TITLES
+from tickets.reader.vocabulary import NAME_PARTICLES, PASSENGER_TYPES, TITLES
 
 TITLE_PATTERN = re.compile(rf"\b(?=\w\w)(?:{'|'.join(TITLES)})\b\.? ?(?=\S)", re.IGNORECASE)
 TRAILING_MARKER_PATTERN = re.compile(
     rf"\w[ ,(-]+(?:mr|mrs|ms|{'|'.join(PASSENGER_TYPES)})\b", re.IGNORECASE
 )
 GDS_NAME_PATTERN = re.compile(r"\b[A-Z][A-Z' -]+/ ?[A-Z][A-Z -]+(?![A-Za-z0-9])")
-LABEL_END_PATTERN = re.compile(r"(?:\([a-z]{1,3}\))?[\s\d:.#/)-]*")
+LABEL_END_PATTERN = re.compile(r"(?:\([a-z]{1,3}\))?[\s\d:.,#/)-]*")
 LIST_SEPARATOR = r"[,;&]| (?:and|en|und|och|og|et|i|a|si) "
 LIST_ITEM_PATTERN = re.compile(rf"[A-Z](?:(?!{LIST_SEPARATOR}).)+")
-TICKET_NUMBER_PATTERN = re.compile(r"\b\d{3}[- ]?\d{10}\b")
+TICKET_NUMBER_PATTERN = re.compile(r"\t\D{0,20}\d{3}[- ]?\d{10}\b")
 NAME_ROLES = (Role.PASSENGER, Role.NAME)
 # In line heights.
 MAX_LIST_HEIGHT = 25.0
-MAX_FIRST_ENTRY_GAP = 7.0
+MAX_FIRST_ENTRY_GAP = 9.0
+MAX_CERTAIN_ENTRY_GAP = 4.0
+MAX_ALIGNMENT_OFFSET = 1.5
 MAX_LIST_INDENT = 8.0
+
+MAX_HEADING_WORD_COUNT = 7
 MAX_PASSENGER_COUNT = 12
 # Any cell of capitalised words. The most repeated one is offered if nothing else is found.
 GUESS_CONFIDENCE = 0.3
+GIVEN_NAME_CONFIDENCE = 0.6
 
 
 @dataclass(frozen=True)
@@ -39,14 +44,15 @@ class NameMention:
     confidence: float
 
 
+def starts_with_label(text: str) -> bool:
+    """Ignore origin labels: `Van` and `De la` also start surnames."""
+    labels = LABEL_INDEX.find_all(fold_text(text))
+    return any(start == 0 and role is not Role.ORIGIN for start, _, role in labels)
+
+
 def read_name(span: Span, confidence: float) -> Iterator[NameMention]:
-    name = parse_name(span.text)
-    # `Van` is a label in Dutch, but it also starts surnames.
-    starts_with_label = any(
-        start == 0 and role is not Role.ORIGIN
-        for start, _, role in LABEL_INDEX.find_all(fold_text(name or ""))
-    )
-    if name and not starts_with_label:
+    name = parse_name(span.text.replace(CELL_SEPARATOR, " "))
+    if name and not (starts_with_label(name) or starts_with_label(span.text)):
         yield NameMention(span, name, confidence)
 
 
@@ -63,6 +69,9 @@ def find_inline_names(label: Label, confidence: float) -> Iterator[NameMention]:
     value = get_text_after(label.span)
     if not value:
         return
+    is_lower_case = value.text.islower() and value.prefix.rstrip().endswith(":")
+    if is_lower_case and label.role in NAME_ROLES and (name := parse_name(value.text.title())):
+        yield NameMention(value, name, DOUBTFUL_CONFIDENCE)
     listed = [
         mention
         for item in LIST_ITEM_PATTERN.finditer(value.folded)
@@ -75,36 +84,38 @@ def find_inline_names(label: Label, confidence: float) -> Iterator[NameMention]:
     yield from listed if is_list else read_name(value, confidence)
 
 
+def is_aligned(first: Span, second: Span) -> bool:
+    return abs(first.left - second.left) < MAX_ALIGNMENT_OFFSET
+
+
+def is_under_heading(cell: Span, heading: Span) -> bool:
+    return cell.get_horizontal_gap(heading) < 1 or 0 < cell.left - heading.left < MAX_LIST_INDENT
+
+
+def rate_list_entry(cell: Span, name: str, heading: Span, first: Span | None) -> float:
+    gap = cell.get_vertical_gap(heading)
+    if has_given_name(name) or (first is None and gap < MAX_CERTAIN_ENTRY_GAP):
+        return 0.9
+    is_like_first = first is None or cell.text.isupper() == first.text.isupper()
+    return 0.75 if is_like_first and gap < MAX_FIRST_ENTRY_GAP else 0.4
+
+
 def find_listed_names(text: LabelledText, label: Label) -> Iterator[NameMention]:
     """Yield the names in the column below a heading, or below the first name beside it."""
     heading = label.span.cell
-    inline = next(find_inline_names(label, 0), None)
-    first = inline.span if inline else None
-    if not inline and len(split_words(heading.folded)) > 7:
+    first = next((mention.span for mention in find_inline_names(label, 0)), None)
+    if not first and len(split_words(heading.folded)) > MAX_HEADING_WORD_COUNT:
         return
     for line in text.lines[heading.line.index + 1 :]:
-        gap = line.y - heading.line.y
-        if gap > (MAX_LIST_HEIGHT if first else MAX_FIRST_ENTRY_GAP):
+        max_gap = MAX_LIST_HEIGHT if first else MAX_FIRST_ENTRY_GAP
+        if line.y - heading.line.y > max_gap or (first and text.is_header(line)):
             return
         for cell in line.cells:
-            is_aligned = (
-                abs(cell.left - first.left) < 1.5
-                if first
-                else cell.get_horizontal_gap(heading) < 1
-                or 0 < cell.left - heading.left < MAX_LIST_INDENT
-            )
-            if not is_aligned:
-                continue
-            for mention in read_name(cell, 0.9 if not first and gap < 4 else 0.75):
-                is_like_first = first is None or cell.text.isupper() == first.text.isupper()
-                is_next_row = first is None or (is_like_first and gap < MAX_FIRST_ENTRY_GAP)
-                if has_given_name(mention.name):
-                    yield NameMention(cell, mention.name, 0.9)
-                elif is_next_row:
-                    yield mention
-                else:
-                    yield NameMention(cell, mention.name, 0.4)
-                first = first or cell
+            if is_aligned(cell, first) if first else is_under_heading(cell, heading):
+                for mention in read_name(cell, 0):
+                    confidence = rate_list_entry(cell, mention.name, heading, first)
+                    yield replace(mention, confidence=confidence)
+                    first = first or cell
 
 
 def find_split_names(text: LabelledText) -> Iterator[NameMention]:
@@ -128,11 +139,34 @@ def find_split_names(text: LabelledText) -> Iterator[NameMention]:
             yield NameMention(given, name, 0.85)
 
 
+def find_name_across_cells(span: Span) -> Iterator[NameMention]:
+    """Yield a name whose parts follow a title or label in one cell each."""
+    cells = [cell for cell in span.line.cells if cell.start >= span.end][:2]
+    if len(cells) == 2 and not parse_name(cells[0].text):
+        yield from read_name(Span(span.line, cells[0].start, cells[1].end), 0.75)
+
+
+def find_wrapped_name(text: LabelledText, label: Label) -> Iterator[NameMention]:
+    """Yield a name that a narrow column breaks into one word a line."""
+    cells = list(text.get_cells_below(label.span.cell, MAX_FIRST_ENTRY_GAP))[:2]
+    joined = " ".join(cell.text for cell in cells)
+    is_wrapped = len(cells) == 2 and not parse_name(cells[0].text)
+    if (
+        is_wrapped
+        and not any(LABEL_INDEX.find_all(fold_text(joined)))
+        and (name := parse_name(joined))
+    ):
+        yield NameMention(cells[0], name, 0.5)
+
+
 def find_unlabelled_names(cell: Span) -> Iterator[NameMention]:
+    if cell.folded.lower().rstrip(".") in TITLES:
+        yield from find_name_across_cells(cell)
     for match in TITLE_PATTERN.finditer(cell.folded):
         if match[0][0].isupper() or match.start() > 0:
             yield from read_name(Span(cell.line, cell.start + match.start(), cell.end), 0.85)
-    if TRAILING_MARKER_PATTERN.search(cell.folded) or TICKET_NUMBER_PATTERN.search(cell.line.text):
+    precedes_ticket_number = cell.start == 0 and TICKET_NUMBER_PATTERN.match(cell.suffix)
+    if TRAILING_MARKER_PATTERN.search(cell.folded) or precedes_ticket_number:
         yield from read_name(cell, 0.85)
     for match in GDS_NAME_PATTERN.finditer(cell.folded):
         span = Span(cell.line, cell.start + match.start(), cell.start + match.end())
@@ -140,7 +174,7 @@ def find_unlabelled_names(cell: Span) -> Iterator[NameMention]:
         yield from read_name(span, 0.9 if is_marked else 0.5)
     for mention in read_name(cell, GUESS_CONFIDENCE):
         if has_given_name(mention.name) and cell.folded.count(" ") < 5:
-            yield replace(mention, confidence=0.6)
+            yield replace(mention, confidence=GIVEN_NAME_CONFIDENCE)
         elif len(mention.name) == len(cell.text):
             yield mention
 
@@ -149,6 +183,7 @@ def find_name_mentions(text: LabelledText) -> Iterator[NameMention]:
     for label in text.get_labels(*NAME_ROLES):
         yield from find_inline_names(label, 0.92 if label.role is Role.PASSENGER else 0.85)
         yield from find_listed_names(text, label)
+        yield from find_wrapped_name(text, label)
     for label in text.get_labels(Role.GREETING):
         yield from find_inline_names(label, 0.65)
     yield from find_split_names(text)
@@ -157,20 +192,25 @@ def find_name_mentions(text: LabelledText) -> Iterator[NameMention]:
             yield from find_unlabelled_names(cell)
 
 
+def is_fellow_passenger(mention: NameMention, best: NameMention) -> bool:
+    """Accept a weak guess that stands in the column of `best` or shares a name with it."""
+    if mention.confidence > DOUBTFUL_CONFIDENCE:
+        return True
+    if mention.confidence >= GIVEN_NAME_CONFIDENCE and is_aligned(
+        mention.span.cell, best.span.cell
+    ):
+        return True
+    shared_words = set(split_words(best.name)) & set(split_words(mention.name))
+    return mention.confidence > GUESS_CONFIDENCE and bool(shared_words - NAME_PARTICLES)
+
+
 def select_likely(mentions: list[NameMention]) -> list[NameMention]:
     """Drop the weaker guesses from `mentions`, which are sorted by falling confidence."""
     if not mentions or mentions[0].confidence <= GUESS_CONFIDENCE:
         return mentions[:1]
     if mentions[0].confidence < CONFIDENCE_THRESHOLD:
         return [mention for mention in mentions if mention.confidence > GUESS_CONFIDENCE]
-    # Relatives share a surname.
-    best_words = set(split_words(mentions[0].name))
-    return [
-        mention
-        for mention in mentions
-        if mention.confidence > DOUBTFUL_CONFIDENCE
-        or (mention.confidence > GUESS_CONFIDENCE and best_words & set(split_words(mention.name)))
-    ]
+    return [mention for mention in mentions if is_fellow_passenger(mention, mentions[0])]
 
 
 def find_passengers(text: LabelledText) -> list[Field]:

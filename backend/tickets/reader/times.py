@@ -42,7 +42,10 @@ def is_quantity(span: Span) -> bool:
 def is_separate_number(match: re.Match[str], span: Span) -> bool:
     """Accept `1905` and `705P` only as a whole word."""
     has_all_digits = len(match["hour"]) == 2 or match["meridiem"] or match["letter"]
-    return bool(has_all_digits) and not (
+    is_in_phone_number = re.search(r"\b\d{3} $", match.string[: span.start]) or re.match(
+        r" \d{3}\b", match.string[span.end :]
+    )
+    return bool(has_all_digits and not is_in_phone_number) and not (
         re.search(r"[A-Za-z/#]$|\d{5}-$", span.prefix) or re.match(r"[A-Za-z/]", span.suffix)
     )
 

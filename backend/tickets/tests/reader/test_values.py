@@ -103,6 +103,10 @@ def test_airport_is_read(text, expected):
         ("Pasager: Ștefan Țăranu", ["Ștefan Țăranu"]),
         ("Passenger: Sean O'Neill-Byrne", ["Sean O'Neill-Byrne"]),
         ("Booked by: Mr Jan Visser\nPassenger: Ion Popescu", ["Ion Popescu"]),
+        ("Hello, John Doe", ["John Doe"]),
+        ("Passenger: Ms Ida Gold", ["Ida Gold"]),
+        ("Passenger: ion popescu", ["Ion Popescu"]),
+        ("Passenger\nZbigniew\nKowalczyk", ["Zbigniew Kowalczyk"]),
         ("Passenger\nBaggage Allowance", []),
     ],
 )
