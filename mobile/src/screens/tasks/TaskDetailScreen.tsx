@@ -44,7 +44,7 @@ export function TaskDetailScreen(): ReactElement {
       onBack={() => navigation.goBack()}
       onRefresh={refetchActiveQueries}
       actions={
-        query.data && (
+        query.isSuccess && (
           <>
             {canUpdate && (
               <RoundButton
