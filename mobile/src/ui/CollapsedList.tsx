@@ -19,7 +19,7 @@ export function CollapsedList({
   return (
     <>
       {children.slice(0, initialCount)}
-      <Button label={expandLabel} variant="secondary" compact onPress={() => setIsExpanded(true)} />
+      <Button label={expandLabel} variant="plain" compact onPress={() => setIsExpanded(true)} />
     </>
   );
 }

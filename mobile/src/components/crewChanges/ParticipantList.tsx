@@ -13,7 +13,7 @@ import { CallButton } from "../CallButton";
 
 export type Direction = "boards" | "leaves";
 
-interface ParticipantListProps {
+export interface ParticipantListProps {
   participants: CrewChangeParticipant[];
   direction: Direction;
 }

@@ -4,7 +4,14 @@ import { View } from "react-native";
 
 import type { Period } from "../../core/format/periods";
 import { setTooltip } from "../../platform/browserPage";
-import { createThemedStyles, radii, sizes, spacing, type ForegroundColor } from "../../theme";
+import {
+  createThemedStyles,
+  iconSizes,
+  radii,
+  sizes,
+  spacing,
+  type ForegroundColor,
+} from "../../theme";
 import { Icon } from "../../ui/Icon";
 import { Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
@@ -47,15 +54,19 @@ export function TimelineBar({ bar, isRaised, children }: TimelineBarProps): Reac
   const { scale, dayWidth, startInset } = useTimeline();
   const span = getDaySpan(scale, bar);
 
-  const left = span.startOffset * dayWidth;
-  const width = Math.max(timelineSizes.minBarWidth, span.endOffset * dayWidth - left);
+  const exactWidth = (span.endOffset - span.startOffset) * dayWidth;
+  const width = Math.max(timelineSizes.minBarWidth, exactWidth);
+  // A widened bar stays centred on its period and lies above its neighbours.
+  const left = Math.max(0, span.startOffset * dayWidth - (width - exactWidth) / 2);
+  const isOnTop = isRaised || width > exactWidth;
+  const iconWidth = bar.icon ? iconSizes.small + spacing.xs : 0;
+  const isLabelled = width - iconWidth >= timelineSizes.minLabelledBarWidth;
   const color = FOREGROUNDS[bar.variant];
-  const isLabelled = width >= timelineSizes.minLabelledBarWidth;
   return (
     <View
       ref={(element) => setTooltip(element, bar.description)}
       collapsable={false}
-      style={[styles.slot, isRaised && styles.raised, { left, width }]}
+      style={[styles.slot, isOnTop && styles.raised, { left, width }]}
     >
       <Touchable aria-label={bar.description} onPress={bar.onPress} style={styles.target}>
         <View style={[styles.shape, styles[bar.variant]]}>

@@ -1,3 +1,4 @@
+import CalendarDays from "lucide-react-native/icons/calendar-days";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
@@ -29,6 +30,10 @@ export function BoardToolbar({
   const isWide = useIsWide();
   // Half a window, so that a bar near the edge stays in view.
   const stepWeekCount = settings.weekCount / 2;
+  const todayButton = {
+    label: t("common:relative.today"),
+    onPress: () => onChange({ weekOffset: 0 }),
+  };
 
   const viewControl = (
     <SegmentedControl
@@ -56,12 +61,11 @@ export function BoardToolbar({
           label={t("earlier")}
           onPress={() => onChange({ weekOffset: settings.weekOffset - stepWeekCount })}
         />
-        <Button
-          label={t("common:relative.today")}
-          variant="secondary"
-          compact
-          onPress={() => onChange({ weekOffset: 0 })}
-        />
+        {isWide ? (
+          <Button variant="secondary" compact {...todayButton} />
+        ) : (
+          <RoundButton icon={CalendarDays} {...todayButton} />
+        )}
         <RoundButton
           icon={ChevronRight}
           label={t("later")}

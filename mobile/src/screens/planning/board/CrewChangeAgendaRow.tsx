@@ -1,12 +1,16 @@
 import type { ReactElement } from "react";
 
 import { CrewChangeActions } from "../../../components/crewChanges/CrewChangeActions";
-import { ParticipantList } from "../../../components/crewChanges/ParticipantList";
+import {
+  ParticipantList,
+  type ParticipantListProps,
+} from "../../../components/crewChanges/ParticipantList";
 import type { CrewChange } from "../../../core/api/crewChanges";
 import { formatRelativeDay, formatWeekdayDate } from "../../../core/format/dates";
 import { Card } from "../../../ui/Card";
 import { CardHeader } from "../../../ui/CardHeader";
 import { Column } from "../../../ui/Column";
+import { Panel } from "../../../ui/Panel";
 import { Row } from "../../../ui/Row";
 
 /** A crew change on a computer: the day, who boards and who leaves, side by side. */
@@ -15,18 +19,26 @@ export function CrewChangeAgendaRow({ crewChange }: { crewChange: CrewChange }):
   const title = `${formatWeekdayDate(date)} · ${vesselName}`;
   return (
     <Card aria-label={title}>
-      <Row gap="xxxl" align="flex-start">
+      <Row gap="lg" align="flex-start">
         <Column gap="md" grow>
           <CardHeader title={title} subtitle={formatRelativeDay(date)} />
           <CrewChangeActions vesselId={vesselId} date={date} location={location} />
         </Column>
-        <Column grow>
-          <ParticipantList participants={joiners} direction="boards" />
-        </Column>
-        <Column grow>
-          <ParticipantList participants={leavers} direction="leaves" />
-        </Column>
+        <ParticipantPanel participants={joiners} direction="boards" />
+        <ParticipantPanel participants={leavers} direction="leaves" />
       </Row>
     </Card>
+  );
+}
+
+function ParticipantPanel(props: ParticipantListProps): ReactElement {
+  return (
+    <Column grow>
+      {props.participants.length > 0 && (
+        <Panel>
+          <ParticipantList {...props} />
+        </Panel>
+      )}
+    </Column>
   );
 }

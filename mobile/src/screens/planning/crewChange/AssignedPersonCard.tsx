@@ -1,5 +1,3 @@
-import Thermometer from "lucide-react-native/icons/thermometer";
-import User from "lucide-react-native/icons/user";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -35,7 +33,6 @@ export function AssignedPersonCard({ assignment }: { assignment: AssignmentDetai
       <Row wrap>
         <Button
           label={t("detail.openPerson")}
-          icon={User}
           variant="secondary"
           compact
           grow
@@ -44,7 +41,6 @@ export function AssignedPersonCard({ assignment }: { assignment: AssignmentDetai
         {!hasEnded(assignment) && (
           <Button
             label={t("detail.reportSick")}
-            icon={Thermometer}
             variant="secondary"
             compact
             grow

@@ -9,6 +9,8 @@ import type { Tone } from "../../../theme";
 import { Notice } from "../../../ui/Notice";
 import type { CoverageWarning } from "./coverageWarnings";
 
+const NO_BREAK_SPACE = "\u00a0";
+
 interface CoverageNoticeProps extends CoverageWarning {
   vesselId: string;
 }
@@ -16,7 +18,7 @@ interface CoverageNoticeProps extends CoverageWarning {
 export function CoverageNotice({ vesselId, range, gap }: CoverageNoticeProps): ReactElement {
   const { t } = useTranslation(["gaps", "fleet"]);
   const tone = COVERAGE_TONES[range.kind];
-  const dates = formatDateRange(range.startDate, range.endDate);
+  const dates = formatDateRange(range.startDate, range.endDate).replaceAll(" ", NO_BREAK_SPACE);
   const title = `${t(`fleet:coverageKinds.${range.kind}`)} ${dates}`;
   if (!gap) {
     const message = range.kind === "no_adn" ? t("noAdn") : undefined;
