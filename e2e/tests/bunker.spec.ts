@@ -1,3 +1,4 @@
+import { COMPUTER } from "../support/browser";
 import { runManagementCommand, type TestUser } from "../support/companies";
 import { expect, test } from "../support/fixtures";
 import { createCrewedVessel, createReading, pressButtons } from "../support/onBoard";
@@ -80,4 +81,19 @@ test("the office corrects a missing zero and the consumption follows", async ({ 
   await pressButtons(page, "Save");
 
   await expect(page.getByText("Average 1,000 L a day")).toBeVisible();
+});
+
+test("on a computer the level is typed and saved with the keyboard", async ({
+  office,
+  openDevice,
+}) => {
+  const { captain } = await createCrewedVessel(office);
+  const page = await openDevice(captain.email, COMPUTER);
+  await pressButtons(page, "Enter bunker level");
+  await expect(page.getByLabel("Level in litres")).toBeFocused();
+
+  await page.keyboard.type("15.000");
+  await page.keyboard.press("Enter");
+
+  await expect.poll(() => listLevels(office)).toEqual([15_000]);
 });

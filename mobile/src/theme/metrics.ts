@@ -21,7 +21,12 @@ export const sizes = {
 
 export const iconSizes = { small: 14, medium: 18, control: 20, large: 22, huge: 28 };
 
-export const opacities = { pressed: 0.7, disabled: 0.45 };
+export const opacities = {
+  /** For a hidden input: iOS gives a view below 0.01 neither touches nor VoiceOver focus. */
+  invisible: 0.02,
+  pressed: 0.7,
+  disabled: 0.45,
+};
 
 export const shadows = {
   raised: "0 1px 3px rgba(0, 0, 0, 0.14)",

@@ -18,6 +18,7 @@ const AXIS_LABEL_WIDTH = 34;
 const LINE_THICKNESS = 2;
 const MARKER_RADIUS = 5;
 const AREA_OPACITY = 0.12;
+const DATE_ALIGNMENTS = ["left", "center", "right"] as const;
 const LITRES_PER_THOUSAND = 1000;
 
 /** The level over time, with a marker at each refuel. `summary` has readings at two or more times. */
@@ -58,7 +59,7 @@ export function LevelChart({ summary }: { summary: BunkerSummary }): ReactElemen
       <View style={[styles.plot, { height: plotHeight + spacing.xxl }]}>
         {plotWidth > 0 && (
           <LineChart
-            // The library keeps its path in state and misses some changes of scale.
+            // The library memoises its path, so a new scale gets a new instance.
             key={[width, startTime, endTime, axis.stepLitres].join()}
             data={points}
             width={plotWidth}
@@ -89,10 +90,10 @@ export function LevelChart({ summary }: { summary: BunkerSummary }): ReactElemen
           />
         )}
       </View>
-      <Row justify="space-between" style={styles.timeAxis}>
-        {[startTime, (startTime + endTime) / 2, endTime].map((time) => (
-          <Text key={time} variant="tiny" color="secondary">
-            {formatDate(time)}
+      <Row style={styles.timeAxis}>
+        {DATE_ALIGNMENTS.map((align, index) => (
+          <Text key={align} variant="tiny" color="secondary" align={align} grow>
+            {formatDate(startTime + (index / 2) * (endTime - startTime))}
           </Text>
         ))}
       </Row>

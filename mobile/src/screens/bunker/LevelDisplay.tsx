@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput } from "react-native";
 
 import { formatNumber } from "../../core/format/numbers";
-import { typography, useIsWide } from "../../theme";
+import { opacities, useIsWide } from "../../theme";
 import { Row } from "../../ui/Row";
 import { Text } from "../../ui/Text";
 
@@ -56,6 +56,5 @@ export function LevelDisplay({
 
 const styles = StyleSheet.create({
   value: { flexShrink: 1 },
-  // iOS ignores touches on a view without opacity, so only the text is transparent.
-  input: { ...typography.input, color: "transparent", outlineStyle: "solid", outlineWidth: 0 },
+  input: { opacity: opacities.invisible, color: "transparent" },
 });

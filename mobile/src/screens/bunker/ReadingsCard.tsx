@@ -8,6 +8,7 @@ import { formatLitres, formatNumber } from "../../core/format/numbers";
 import { formatShortName } from "../../core/format/text";
 import { useAppNavigation } from "../../core/navigation/hooks";
 import { useCurrentUser } from "../../core/session/session";
+import { useIsWide } from "../../theme";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { CardHeader } from "../../ui/CardHeader";
@@ -68,6 +69,7 @@ function ReadingRow({ reading, interval }: ReadingRowProps): ReactElement {
   const { t } = useTranslation("bunker");
   const navigation = useAppNavigation();
   const isOffice = useCurrentUser().role === "office";
+  const isWide = useIsWide();
   const litresPerDay = interval?.litresPerDay ?? null;
   const lines = [`${formatDateTime(reading.takenAt)} · ${formatShortName(reading.userName)}`];
   if (reading.counterReading !== null) {
@@ -77,7 +79,7 @@ function ReadingRow({ reading, interval }: ReadingRowProps): ReactElement {
   return (
     <ListRow
       title={formatLitres(reading.levelLitres)}
-      subtitle={lines.join("\n")}
+      subtitle={lines.join(isWide ? " · " : "\n")}
       trailing={
         <Column gap="xs" align="flex-end">
           {interval?.isRefuel && <Chip tone="success" label={t("refuel")} />}

@@ -1,4 +1,5 @@
 import Circle from "lucide-react-native/icons/circle";
+import CircleCheck from "lucide-react-native/icons/circle-check";
 import Wrench from "lucide-react-native/icons/wrench";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -40,6 +41,7 @@ export function TasksCard({
     .useItems()
     .filter((item) => item.payload.vesselId === vesselId);
   const setStatus = useSetTaskStatus();
+  const pendingTaskId = setStatus.isPending ? setStatus.variables.task.id : undefined;
   const openAllTasks = (): void => navigation.navigate("OnBoardTasks", { vesselId });
 
   async function markDone(task: Task): Promise<void> {
@@ -71,7 +73,7 @@ export function TasksCard({
               <Row key={task.id} gap="xs" style={canUpdate && styles.checkableRow}>
                 {canUpdate && (
                   <RoundButton
-                    icon={Circle}
+                    icon={task.id === pendingTaskId ? CircleCheck : Circle}
                     variant="plain"
                     label={t("markDone", { title: task.title })}
                     onPress={() => void markDone(task).catch(showErrorToast)}

@@ -1,16 +1,13 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { createThemedStyles, sizes, spacing } from "../../theme";
+import { createThemedStyles, opacities, sizes, spacing } from "../../theme";
 import { BareInput } from "../../ui/BareInput";
 import { useFieldBoxStyles } from "../../ui/FieldFrame";
 import { Row } from "../../ui/Row";
 import { Text } from "../../ui/Text";
 
 export const CODE_LENGTH = 6;
-
-/** iOS sends no touches to a view whose opacity is below 0.01. */
-const INVISIBLE_INPUT_OPACITY = 0.02;
 
 interface CodeInputProps {
   label: string;
@@ -77,5 +74,5 @@ const useStyles = createThemedStyles(() => ({
     justifyContent: "center",
     paddingHorizontal: 0,
   },
-  input: { opacity: INVISIBLE_INPUT_OPACITY, color: "transparent" },
+  input: { opacity: opacities.invisible, color: "transparent" },
 }));
