@@ -65,7 +65,7 @@ test("switching to German translates the screens and outlasts a reload", async (
   await page.getByRole("radio", { name: "Deutsch" }).click();
 
   await expect(page.getByRole("heading", { name: "Einstellungen" })).toBeVisible();
-  await page.getByRole("tab", { name: "Personal" }).click();
+  await page.getByRole("tab", { name: "Personen" }).click();
   await expect(page.getByText("Besatzung · An Land")).toBeVisible();
   await page.getByRole("tab", { name: "Flotte" }).click();
   await page.reload();

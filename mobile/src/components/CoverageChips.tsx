@@ -12,7 +12,7 @@ import { Chip } from "../ui/Chip";
 import { Row } from "../ui/Row";
 import { COVERAGE_TONES, type CoverageKind, type CoverageRange } from "./coverage";
 
-export const COVERAGE_ICONS: Record<CoverageKind, LucideIcon> = {
+const COVERAGE_ICONS: Record<CoverageKind, LucideIcon> = {
   understaffed: TriangleAlert,
   no_captain: TriangleAlert,
   handover_gap: Clock,

@@ -9,7 +9,7 @@ import { Sheet } from "./Sheet";
 import { useDateFormatter, type DateRange } from "./useDateFormatter";
 
 /** Returns `range` after a press on `date`: the first press starts a range, the second ends it. */
-export function selectRangeDay({ startDate, endDate }: DateRange, date: string): DateRange {
+function selectRangeDay({ startDate, endDate }: DateRange, date: string): DateRange {
   const isEndingRange = startDate !== null && endDate === null && date >= startDate;
   return isEndingRange ? { startDate, endDate: date } : { startDate: date, endDate: null };
 }

@@ -1,10 +1,12 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import type { ForegroundColor } from "../theme";
+import { useIsWide, type ForegroundColor } from "../theme";
 import { Column } from "./Column";
 import { Row } from "./Row";
 import { Text } from "./Text";
+
+const WIDE_FIGURE_MAX_WIDTH = 260;
 
 export interface Figure {
   label: string;
@@ -14,10 +16,16 @@ export interface Figure {
 
 /** A row of labelled values. It wraps when long labels or large text leave no room. */
 export function Figures({ items }: { items: readonly Figure[] }): ReactElement {
+  const isWide = useIsWide();
   return (
     <Row gap="md" align="flex-start" wrap>
       {items.map(({ label, value, color }) => (
-        <Column key={label} gap="xxs" style={styles.figure} accessible>
+        <Column
+          key={label}
+          gap="xxs"
+          style={[styles.figure, isWide && styles.wideFigure]}
+          accessible
+        >
           <Text variant="label" color="secondary">
             {label}
           </Text>
@@ -32,4 +40,5 @@ export function Figures({ items }: { items: readonly Figure[] }): ReactElement {
 
 const styles = StyleSheet.create({
   figure: { flexGrow: 1, maxWidth: "100%" },
+  wideFigure: { maxWidth: WIDE_FIGURE_MAX_WIDTH },
 });

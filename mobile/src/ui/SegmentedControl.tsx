@@ -34,6 +34,7 @@ export function SegmentedControl<Value extends string | number>({
             role={isTabList ? "tab" : "radio"}
             aria-selected={isTabList ? isSelected : undefined}
             aria-checked={isTabList ? undefined : isSelected}
+            feedback="highlight"
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >

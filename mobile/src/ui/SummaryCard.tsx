@@ -28,28 +28,36 @@ export function SummaryCard({
   children,
 }: SummaryCardProps): ReactElement {
   const styles = useStyles();
+  const labelText = (
+    <Text variant="label" color="secondary">
+      {label}
+    </Text>
+  );
   return (
     <View style={[styles.card, style]}>
       <DarkSurface>
-        <Row gap="lg">
-          <Column gap="xs" grow>
-            <Row>
-              <Text variant="label" color="secondary" grow>
-                {label}
-              </Text>
+        <Column gap="xs">
+          {badge ? (
+            <Row justify="space-between">
+              {labelText}
               {badge}
             </Row>
-            <Text role="heading" aria-level={2} variant="title">
-              {headline}
-            </Text>
-            {caption ? (
-              <Text variant="caption" color="secondary">
-                {caption}
+          ) : null}
+          <Row gap="lg">
+            <Column gap="xs" grow>
+              {!badge && labelText}
+              <Text role="heading" aria-level={2} variant="title">
+                {headline}
               </Text>
-            ) : null}
-          </Column>
-          {action}
-        </Row>
+              {caption ? (
+                <Text variant="caption" color="secondary">
+                  {caption}
+                </Text>
+              ) : null}
+            </Column>
+            {action}
+          </Row>
+        </Column>
         {children}
       </DarkSurface>
     </View>

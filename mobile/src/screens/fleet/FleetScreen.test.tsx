@@ -91,6 +91,18 @@ it("lists the vessel with the earliest shortage first", async () => {
   expect(names.map((name) => name.props.children)).toEqual(["Rijnstroom", "Loreley"]);
 });
 
+it("mounts only some of 300 vessels", async () => {
+  const vessels = Array.from({ length: 300 }, (_, index) => ({
+    ...LORELEY,
+    id: `vessel-${index}`,
+  }));
+  mockDashboard({ vessels });
+
+  await renderScreen(<FleetScreen />);
+
+  expect((await screen.findAllByText("Loreley")).length).toBeLessThan(30);
+});
+
 it("opens a vessel", async () => {
   mockDashboard();
   const { navigations } = await renderScreen(<FleetScreen />);
@@ -137,9 +149,9 @@ it("says when nothing matches", async () => {
 });
 
 it.each([
-  [{ vessels: [], peopleCount: 1 }, "Add your first vessel", "VesselForm"],
-  [{ vessels: [LORELEY], peopleCount: 1 }, "Add your first person", "PersonForm"],
-  [{ vessels: [LORELEY], peopleCount: 2 }, "Plan the first assignment", "AssignmentForm"],
+  [{ vessels: [], peopleCount: 0 }, "Add your first vessel", "VesselForm"],
+  [{ vessels: [LORELEY], peopleCount: 0 }, "Add your first person", "PersonForm"],
+  [{ vessels: [LORELEY], peopleCount: 1 }, "Plan the first assignment", "AssignmentForm"],
 ])("guides a new company to its next step (%#)", async (company, action, expectedRoute) => {
   mockDashboard({ ...company, hasAssignments: false });
   const { navigations } = await renderScreen(<FleetScreen />);

@@ -29,11 +29,10 @@ export function SetupGuide({ dashboard }: { dashboard: Dashboard }): ReactElemen
       isDone: vesselId !== undefined,
       start: () => navigation.navigate("VesselForm"),
     },
-    // The office user who is signed in is the first person.
     {
       name: "people",
       icon: Users,
-      isDone: dashboard.peopleCount > 1,
+      isDone: dashboard.peopleCount > 0,
       start: () => navigation.navigate("PersonForm"),
     },
     {

@@ -8,17 +8,14 @@ import { PhoneField, phoneSchema } from "../../components/form/PhoneField";
 import { type User, useSaveUser, useUser } from "../../core/api/users";
 import { LANGUAGES, LANGUAGE_OPTIONS, getLanguage, i18n } from "../../core/i18n/i18n";
 import { useRouteParams } from "../../core/navigation/hooks";
-import { Card } from "../../ui/Card";
 import { ChoiceField } from "../../ui/ChoiceField";
-import { RowGroup } from "../../ui/RowGroup";
 import { SelectField } from "../../ui/SelectField";
-import { Stepper } from "../../ui/Stepper";
 import { SwitchField } from "../../ui/SwitchField";
 import { TextField } from "../../ui/TextField";
 
 const ROLES = ["crew", "captain", "office"] as const;
 const RANKS = ["helmsman", "boatman", "deckhand", "apprentice", "engineer"] as const;
-const MAX_NOTICE_DAYS = 90;
+const USUAL_NOTICE_DAYS = [0, 1, 2, 3, 5, 7, 14, 30];
 
 const personSchema = z.object({
   name: z.string().trim().min(1).max(100),
@@ -73,6 +70,9 @@ function PersonForm({ person }: { person?: User }): ReactElement {
 
   const sendsInvitation = !person && email.trim() !== "";
   const roleOptions = ROLES.map((value) => ({ value, label: t(`common:roles.${value}`) }));
+  const noticeOptions = [...new Set([...USUAL_NOTICE_DAYS, person?.noticeDays ?? 0])]
+    .sort((first, second) => first - second)
+    .map((count) => ({ value: count, label: t("dayCount", { count }) }));
   const rankOptions = [
     { value: null, label: t("noRank") },
     ...RANKS.map((value) => ({ value, label: t(`ranks.${value}`) })),
@@ -138,30 +138,21 @@ function PersonForm({ person }: { person?: User }): ReactElement {
           )}
         </FormField>
       )}
-      <Card>
-        <RowGroup>
-          <FormField form={form} name="noticeDays">
-            {(field) => (
-              <Stepper
-                label={t("fields.noticeDays")}
-                hint={t("noticeDaysHint")}
-                min={0}
-                max={MAX_NOTICE_DAYS}
-                {...field}
-              />
-            )}
-          </FormField>
-          <FormField form={form} name="travelsByAir">
-            {(field) => (
-              <SwitchField
-                label={t("fields.travelsByAir")}
-                hint={t("travelsByAirHint")}
-                {...field}
-              />
-            )}
-          </FormField>
-        </RowGroup>
-      </Card>
+      <FormField form={form} name="noticeDays">
+        {(field) => (
+          <SelectField
+            label={t("fields.noticeDays")}
+            hint={t("noticeDaysHint")}
+            options={noticeOptions}
+            {...field}
+          />
+        )}
+      </FormField>
+      <FormField form={form} name="travelsByAir">
+        {(field) => (
+          <SwitchField label={t("fields.travelsByAir")} hint={t("travelsByAirHint")} {...field} />
+        )}
+      </FormField>
     </FormScreen>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { QueryView } from "../../components/QueryView";
 import type { Schemas } from "../../core/api/client";
 import { type User, useWorkSummary } from "../../core/api/users";
+import { formatPosition } from "../../core/format/people";
 import { formatPeriod } from "../../core/format/periods";
 import { formatReason } from "../../components/formatReasons";
 import { useAppNavigation } from "../../core/navigation/hooks";
@@ -41,7 +42,7 @@ export function PersonSummary({ person }: { person: User }): ReactElement {
     <>
       <SummaryCard
         label={t("now")}
-        headline={whereabouts?.label ?? person.name}
+        headline={whereabouts?.label ?? formatPosition(person)}
         caption={whereabouts?.until}
       >
         <Divider />

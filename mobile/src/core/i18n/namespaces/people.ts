@@ -365,7 +365,7 @@ export const people = defineNamespace({
       radar: "Radarpatent",
       other: "Sonstiges Zeugnis",
     },
-    title: "Personal",
+    title: "Personen",
     person: "Person",
     personCount_one: "{{count}} Person",
     personCount_other: "{{count}} Personen",

@@ -4,7 +4,7 @@ export const planning = defineNamespace({
   en: {
     vesselTabs: { label: "Vessel", crew: "Crew plan", bunker: "Bunker", tasks: "Tasks" },
     registration: "ENI {{number}}",
-    minimumCrew: "minimum crew {{count}}",
+    minimumCrew: "min. crew {{count}}",
     editVessel: "Edit vessel",
     addAssignment: "Add assignment",
     currentCrew: { title: "Planned on board now", until: "{{role}} · until {{date}}" },
@@ -60,7 +60,7 @@ export const planning = defineNamespace({
   nl: {
     vesselTabs: { label: "Schip", crew: "Bemanning", bunker: "Bunker", tasks: "Taken" },
     registration: "ENI {{number}}",
-    minimumCrew: "minimumbemanning {{count}}",
+    minimumCrew: "min. bemanning {{count}}",
     editVessel: "Schip bewerken",
     addAssignment: "Vaarperiode toevoegen",
     currentCrew: { title: "Nu ingepland aan boord", until: "{{role}} · tot {{date}}" },
@@ -116,7 +116,7 @@ export const planning = defineNamespace({
   de: {
     vesselTabs: { label: "Schiff", crew: "Besatzung", bunker: "Bunker", tasks: "Aufgaben" },
     registration: "ENI {{number}}",
-    minimumCrew: "Mindestbesatzung {{count}}",
+    minimumCrew: "min. {{count}} Pers.",
     editVessel: "Schiff bearbeiten",
     addAssignment: "Einsatz hinzufügen",
     currentCrew: { title: "Jetzt an Bord eingeplant", until: "{{role}} · bis {{date}}" },

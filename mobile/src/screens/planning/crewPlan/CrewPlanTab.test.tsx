@@ -47,7 +47,7 @@ it("says so when there is no gap", async () => {
   await renderPlan();
 
   expect(await screen.findByText("Fully crewed for the next 60 days")).toBeOnTheScreen();
-  expect(screen.getByText("ENI 02334517 · minimum crew 2")).toBeOnTheScreen();
+  expect(screen.getByText("ENI 02334517 · min. crew 2")).toBeOnTheScreen();
 });
 
 it("opens the crew change of a bar", async () => {
