@@ -3571,6 +3571,9 @@ components:
     BunkerStatus:
       type: object
       properties:
+        levelLitres:
+          type: integer
+          nullable: true
         averageLitresPerDay:
           type: number
           format: double
@@ -3584,9 +3587,6 @@ components:
           format: uuid
         vesselName:
           type: string
-        levelLitres:
-          type: integer
-          nullable: true
         lastBunkerAt:
           type: string
           format: date-time

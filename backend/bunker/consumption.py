@@ -1,7 +1,6 @@
 """Fuel consumption, calculated from level readings."""
 
 from collections.abc import Iterable, Sequence
-from dataclasses import dataclass
 from datetime import datetime, timedelta
 from itertools import pairwise
 from typing import NamedTuple
@@ -15,8 +14,7 @@ class LevelSample(NamedTuple):
     level_litres: int
 
 
-@dataclass(frozen=True, slots=True)
-class Interval:
+class Interval(NamedTuple):
     """The period between two consecutive readings."""
 
     start: datetime
@@ -32,11 +30,12 @@ class Interval:
         return self.consumed_litres < 0
 
     @property
+    def has_rate(self) -> bool:
+        return not self.is_refuel and self.end != self.start
+
+    @property
     def litres_per_day(self) -> float | None:
-        """The consumption rate, or None for a refuel or a zero-length interval."""
-        if self.is_refuel or not self.duration:
-            return None
-        return self.consumed_litres / (self.duration / ONE_DAY)
+        return self.consumed_litres / (self.duration / ONE_DAY) if self.has_rate else None
 
 
 def build_intervals(samples: Iterable[LevelSample]) -> list[Interval]:
@@ -53,7 +52,7 @@ def build_intervals(samples: Iterable[LevelSample]) -> list[Interval]:
 
 def calculate_average_litres_per_day(intervals: Sequence[Interval]) -> float | None:
     """Return total litres over total days, for the `intervals` that have a rate."""
-    rated_intervals = [interval for interval in intervals if interval.litres_per_day is not None]
+    rated_intervals = [interval for interval in intervals if interval.has_rate]
     if not rated_intervals:
         return None
     total_litres = sum(interval.consumed_litres for interval in rated_intervals)

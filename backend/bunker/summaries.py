@@ -1,12 +1,12 @@
 """Reads the readings of a period and derives the figures of the bunker screens."""
 
-from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from datetime import date, datetime, timedelta
 from typing import TypedDict
 from uuid import UUID
 
-from django.db.models import F, OuterRef, QuerySet, Subquery
+from django.contrib.postgres.aggregates import ArrayAgg
+from django.db.models import F, Q, QuerySet
 from django.utils import timezone
 
 from bunker.consumption import (
@@ -46,15 +46,15 @@ class BunkerSummaryPayload(TypedDict):
     intervals: list[BunkerIntervalPayload]
 
 
-class Forecast(TypedDict):
+class FuelFigures(TypedDict):
+    level_litres: int | None
     average_litres_per_day: float | None
     empty_at: datetime | None
 
 
-class BunkerStatusPayload(Forecast):
+class BunkerStatusPayload(FuelFigures):
     vessel_id: UUID
     vessel_name: str
-    level_litres: int | None
     last_bunker_at: datetime | None
     bunker_reminder_days: int
     is_overdue: bool
@@ -102,45 +102,45 @@ def build_summary(
 
 def list_statuses(vessels: QuerySet[Vessel], today: date) -> list[BunkerStatusPayload]:
     """Return each vessel's latest level, with the consumption and forecast of RECENT_PERIOD."""
-    latest_readings = (
-        BunkerReading.objects.filter(vessel=OuterRef("pk")).order_by(*CHRONOLOGICAL_ORDER).reverse()
-    )
-    annotated_vessels = list(
-        vessels.annotate(level_litres=Subquery(latest_readings.values("level_litres")[:1]))
-    )
-    samples_by_vessel = _read_recent_samples([vessel.id for vessel in annotated_vessels])
-    overdue_vessels = set(filter_overdue_vessels(annotated_vessels, today))
+    vessels = vessels.only("name", "last_bunker_at", "created_at", "bunker_reminder_days")
+    overdue_vessels = set(filter_overdue_vessels(vessels, today))
+    samples_by_vessel = _read_recent_samples(vessels)
     return [
         {
             "vessel_id": vessel.id,
             "vessel_name": vessel.name,
-            "level_litres": vessel.level_litres,
             "last_bunker_at": vessel.last_bunker_at,
             "bunker_reminder_days": vessel.bunker_reminder_days,
             "is_overdue": vessel in overdue_vessels,
-            **_build_forecast(samples_by_vessel[vessel.id]),
+            **_build_fuel_figures(samples_by_vessel.get(vessel.id, [])),
         }
-        for vessel in annotated_vessels
+        for vessel in vessels
     ]
 
 
-def _read_recent_samples(vessel_ids: Sequence[UUID]) -> defaultdict[UUID, list[LevelSample]]:
+def _read_recent_samples(vessels: Iterable[Vessel]) -> dict[UUID, list[LevelSample]]:
+    """Return the samples of RECENT_PERIOD, oldest first, or else a vessel's latest one."""
+    period_start = timezone.now() - RECENT_PERIOD
+    condition = Q(vessel_id__in=[vessel.id for vessel in vessels], taken_at__gte=period_start)
+    for vessel in vessels:
+        if vessel.last_bunker_at and vessel.last_bunker_at < period_start:
+            condition |= Q(vessel_id=vessel.id, taken_at=vessel.last_bunker_at)
+    # One row of arrays for each vessel is much faster to load than one row for each reading.
     rows = (
-        BunkerReading.objects.filter(
-            vessel_id__in=vessel_ids, taken_at__gte=timezone.now() - RECENT_PERIOD
+        BunkerReading.objects.filter(condition)
+        .values_list("vessel_id")
+        .annotate(
+            times=ArrayAgg("taken_at", order_by=CHRONOLOGICAL_ORDER),
+            levels=ArrayAgg("level_litres", order_by=CHRONOLOGICAL_ORDER),
         )
-        .order_by(*CHRONOLOGICAL_ORDER)
-        .values_list("vessel_id", "taken_at", "level_litres")
     )
-    samples_by_vessel = defaultdict(list)
-    for vessel_id, taken_at, level_litres in rows:
-        samples_by_vessel[vessel_id].append(LevelSample(taken_at, level_litres))
-    return samples_by_vessel
+    return {vessel_id: list(map(LevelSample, times, levels)) for vessel_id, times, levels in rows}
 
 
-def _build_forecast(samples: Sequence[LevelSample]) -> Forecast:
+def _build_fuel_figures(samples: Sequence[LevelSample]) -> FuelFigures:
     litres_per_day = calculate_average_litres_per_day(build_intervals(samples))
     return {
+        "level_litres": samples[-1].level_litres if samples else None,
         "average_litres_per_day": litres_per_day,
         "empty_at": estimate_empty_at(samples[-1], litres_per_day) if samples else None,
     }

@@ -3,7 +3,7 @@ from datetime import date
 from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import F, OuterRef, QuerySet, Value
+from django.db.models import OuterRef, QuerySet, Subquery, Value
 from django.db.models.functions import Coalesce
 from django.http import HttpResponse
 from django.utils import timezone
@@ -15,6 +15,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.serializers import BaseSerializer
 
+from accounts.models import User
 from core.errors import ForbiddenError
 from core.idempotency import create_once
 from core.live import Audience
@@ -22,6 +23,7 @@ from core.models import ChangeAction
 from core.roles import ALL_ROLES, OFFICE_ONLY
 from core.views import CompanyModelViewSet
 from files.views import StoredFileMixin, file_response_schema, serve_file
+from fleet.models import Vessel
 from planning.presence import get_user_ids_on_board, require_assignment_at
 from tasks import services
 from tasks.access import check_comment_permission, check_update_permission, filter_visible_tasks
@@ -34,6 +36,15 @@ from tasks.serializers import (
     TaskHistorySerializer,
     TaskSerializer,
 )
+
+
+def _select_name(model: type[User | Vessel], id_field: str) -> Subquery:
+    """Select a related name without a join.
+
+    PostgreSQL underestimates a join under row-level security, and then sorts every task of the
+    company instead of reading one page from the index.
+    """
+    return Subquery(model.objects.filter(pk=OuterRef(id_field)).values("name"))
 
 
 @extend_schema_view(create=extend_schema(responses={201: TaskSerializer}))
@@ -64,9 +75,9 @@ class TaskViewSet(StoredFileMixin, CompanyModelViewSet[Task]):
             super()
             .get_queryset()
             .annotate(
-                vessel_name=F("vessel__name"),
-                assignee_name=F("assignee__name"),
-                created_by_name=F("created_by__name"),
+                vessel_name=_select_name(Vessel, "vessel_id"),
+                assignee_name=_select_name(User, "assignee_id"),
+                created_by_name=_select_name(User, "created_by_id"),
                 photo_ids=ArraySubquery(photos.values("id")),
                 is_overdue=build_overdue_condition(self.user.company.get_today()),
                 sort_date=Coalesce("deadline", Value(date.max)),
@@ -75,7 +86,8 @@ class TaskViewSet(StoredFileMixin, CompanyModelViewSet[Task]):
         # `perform_create` judges a create, since the author of a queued report may be ashore.
         if self.action == "create":
             return tasks
-        return filter_visible_tasks(tasks.filter(vessel__archived=False), self.user)
+        archived_vessels = Vessel.objects.filter(archived=True)
+        return filter_visible_tasks(tasks.exclude(vessel__in=archived_vessels), self.user)
 
     def get_audience(self, record: Task) -> Audience:
         user_ids = get_user_ids_on_board(record.vessel_id, timezone.now())
