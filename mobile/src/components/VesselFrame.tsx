@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useVessel } from "../core/api/vessels";
+import { joinFacts, preventLineBreaks } from "../core/format/text";
 import { useAppNavigation } from "../core/navigation/hooks";
 import type { VesselTabName } from "../core/navigation/params";
 import { sizes, useIsWide } from "../theme";
@@ -43,7 +44,7 @@ export function VesselFrame({
 
   const facts = [
     vessel.registrationNo && t("registration", { number: vessel.registrationNo }),
-    t("minimumCrew", { count: vessel.minCrew }),
+    preventLineBreaks(t("minimumCrew", { count: vessel.minCrew })),
   ];
   const buttons = (
     <Row>
@@ -54,7 +55,7 @@ export function VesselFrame({
   return (
     <ScreenFrame
       title={vessel.name}
-      subtitle={facts.filter(Boolean).join(" · ")}
+      subtitle={joinFacts(...facts)}
       actions={
         <>
           <CallButton name={vessel.name} phone={vessel.phone} />

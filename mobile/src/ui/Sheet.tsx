@@ -98,6 +98,8 @@ export function Sheet({
             </Row>
             {scrolls ? (
               <ScrollView
+                // Content without a control must still scroll by keyboard.
+                tabIndex={0}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.content}
               >

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { CrewChangeParticipant } from "../../core/api/crewChanges";
 import { formatTime } from "../../core/format/dates";
+import { joinFacts, preventLineBreaks } from "../../core/format/text";
 import { useAppNavigation } from "../../core/navigation/hooks";
 import { useCurrentUser } from "../../core/session/session";
 import { Avatar } from "../../ui/Avatar";
@@ -47,13 +48,13 @@ function ParticipantRow({ participant, direction }: ParticipantRowProps): ReactE
   const isUnconfirmed = isOffice && direction === "boards" && !participant.isAcknowledged;
   const facts = [
     participant.roleOnBoard === "captain" && t("common:roles.captain"),
-    t(`${direction}At`, { time: formatTime(participant.time) }),
+    preventLineBreaks(t(`${direction}At`, { time: formatTime(participant.time) })),
   ];
   return (
     <ListRow
       leading={<Avatar name={userName} />}
       title={userName}
-      subtitle={facts.filter(Boolean).join(" · ")}
+      subtitle={joinFacts(...facts)}
       trailing={
         <Column gap="xs" align="flex-end">
           {participant.hasNoRelief && <Chip tone="danger" label={t("noRelief")} />}

@@ -12,6 +12,12 @@ import { getDaySpan } from "./timeScale";
 
 const ACTIVATION_DISTANCE = spacing.xs;
 
+interface Grab {
+  mode: DragMode;
+  /** The gesture's own translation starts at its activation, which a fast pointer overshoots. */
+  absoluteX: number;
+}
+
 interface DraggableBarProps {
   bar: Bar;
   onPeriodChange: (period: Period) => Promise<void>;
@@ -20,14 +26,18 @@ interface DraggableBarProps {
 /** A bar that moves by its middle and resizes by its ends, showing the dates it would get. */
 export function DraggableBar({ bar, onPeriodChange }: DraggableBarProps): ReactElement {
   const { scale, dayWidth } = useTimeline();
-  const [mode, setMode] = useState<DragMode>("move");
+  const [grab, setGrab] = useState<Grab>({ mode: "move", absoluteX: 0 });
   const [dayDistance, setDayDistance] = useState(0);
   const [droppedPeriod, setDroppedPeriod] = useState<Period | null>(null);
   const [hasDragged, setHasDragged] = useState(false);
   const span = getDaySpan(scale, bar);
 
-  async function dropBar(translation: number): Promise<void> {
-    const period = snapDraggedPeriod(bar, mode, translation / dayWidth);
+  function getDayDistance(absoluteX: number): number {
+    return Math.round((absoluteX - grab.absoluteX) / dayWidth);
+  }
+
+  async function dropBar(absoluteX: number): Promise<void> {
+    const period = snapDraggedPeriod(bar, grab.mode, getDayDistance(absoluteX));
     if (period === bar) return;
     setDroppedPeriod(period);
     await onPeriodChange(period);
@@ -47,16 +57,21 @@ export function DraggableBar({ bar, onPeriodChange }: DraggableBarProps): ReactE
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onBegin((event) => {
       setHasDragged(false);
-      setMode(getDragMode(span, event.x / dayWidth, timelineSizes.resizeHandleWidth / dayWidth));
+      const mode = getDragMode(
+        span,
+        event.x / dayWidth,
+        timelineSizes.resizeHandleWidth / dayWidth,
+      );
+      setGrab({ mode, absoluteX: event.absoluteX });
     })
     .onStart(() => setHasDragged(true))
-    .onUpdate((event) => setDayDistance(Math.round(event.translationX / dayWidth)))
+    .onUpdate((event) => setDayDistance(getDayDistance(event.absoluteX)))
     .onEnd((event, isCompleted) => {
-      if (isCompleted) void dropBar(event.translationX);
+      if (isCompleted) void dropBar(event.absoluteX);
     })
     .onFinalize(() => setDayDistance(0));
 
-  const period = droppedPeriod ?? snapDraggedPeriod(bar, mode, dayDistance);
+  const period = droppedPeriod ?? snapDraggedPeriod(bar, grab.mode, dayDistance);
   const isDisplaced = period !== bar;
   const label = isDisplaced ? formatPeriod(period) : bar.label;
   return (

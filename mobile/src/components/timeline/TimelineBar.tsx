@@ -69,7 +69,7 @@ export function TimelineBar({ bar, isRaised, children }: TimelineBarProps): Reac
       style={[styles.slot, isOnTop && styles.raised, { left, width }]}
     >
       <Touchable aria-label={bar.description} onPress={bar.onPress} style={styles.target}>
-        <View style={[styles.shape, styles[bar.variant]]}>
+        <View style={[styles.shape, styles[bar.variant], isRaised && styles.outlined]}>
           {isLabelled ? (
             <PinnedView
               left={startInset + left}
@@ -101,6 +101,7 @@ const useStyles = createThemedStyles(({ colors, isDark }) => {
   const { danger, warning, info, neutral } = colors.tones;
   return {
     slot: { position: "absolute", top: 0, bottom: 0 },
+    outlined: { borderWidth: sizes.focusBorder, borderColor: colors.link },
     raised: { zIndex: 1 },
     target: {
       flex: 1,

@@ -22,3 +22,13 @@ export function formatList(items: readonly string[]): string {
   if (items.length < 2) return last;
   return i18n.t("listPair", { first: items.slice(0, -1).join(", "), last });
 }
+
+/** "Captain · Rotation". Empty and false entries are left out. */
+export function joinFacts(...facts: (string | false | null | undefined)[]): string {
+  return facts.filter(Boolean).join(" · ");
+}
+
+/** Keeps a short phrase on one line by giving it no-break spaces. */
+export function preventLineBreaks(phrase: string): string {
+  return phrase.replaceAll(" ", "\u00a0");
+}

@@ -4,7 +4,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useIsWide } from "../../../theme";
+import { sizes, useIsWide } from "../../../theme";
 import { Button } from "../../../ui/Button";
 import { Column } from "../../../ui/Column";
 import { RoundButton } from "../../../ui/RoundButton";
@@ -84,9 +84,9 @@ export function BoardToolbar({
     );
   }
   return (
-    <Row>
+    <Row wrap>
       {viewControl}
-      <Column grow>
+      <Column grow style={{ minWidth: sizes.searchWidth }}>
         <SearchField label={t("search")} value={searchText} onChange={onSearch} />
       </Column>
       {windowControls}

@@ -134,14 +134,14 @@ it("narrows the agenda to crew changes that need attention", async () => {
 
 describe("dragging on a computer", () => {
   async function dragBar(dayCount: number) {
-    const translationX = dayCount * timelineSizes.pointer.minDayWidth;
+    const absoluteX = dayCount * timelineSizes.pointer.minDayWidth;
     await renderScreen(<PlanningScreen />, { isWide: true });
     await screen.findByText("P. de Wit");
     await act(async () =>
       fireGestureHandler<PanGesture>(getByGestureTestId("assignment-1"), [
-        { state: State.BEGAN, x: 20 },
-        { state: State.ACTIVE, translationX },
-        { state: State.END, translationX },
+        { state: State.BEGAN, x: 20, absoluteX: 0 },
+        { state: State.ACTIVE, absoluteX },
+        { state: State.END, absoluteX },
       ]),
     );
   }

@@ -5,6 +5,7 @@ import { AssignmentFigures } from "../../../components/AssignmentFigures";
 import { CallButton } from "../../../components/CallButton";
 import type { AssignmentDetail } from "../../../core/api/assignments";
 import { hasEnded } from "../../../core/format/periods";
+import { joinFacts } from "../../../core/format/text";
 import { useAppNavigation } from "../../../core/navigation/hooks";
 import { Button } from "../../../ui/Button";
 import { Chip } from "../../../ui/Chip";
@@ -19,7 +20,7 @@ export function AssignedPersonCard({ assignment }: { assignment: AssignmentDetai
   const facts = [t(`common:roles.${roleOnBoard}`), rotationId && t("rotations:action")];
   return (
     <SummaryCard
-      label={facts.filter(Boolean).join(" · ")}
+      label={joinFacts(...facts)}
       headline={userName}
       badge={
         <Chip

@@ -4,12 +4,11 @@ import { useTranslation } from "react-i18next";
 import { COVERAGE_TONES } from "../../../components/coverage";
 import { useCandidates, type Vacancy } from "../../../core/api/plans";
 import { formatDateRange } from "../../../core/format/dates";
+import { joinFacts, preventLineBreaks } from "../../../core/format/text";
 import { useAppNavigation } from "../../../core/navigation/hooks";
 import type { Tone } from "../../../theme";
 import { Notice } from "../../../ui/Notice";
 import type { CoverageWarning } from "./coverageWarnings";
-
-const NO_BREAK_SPACE = "\u00a0";
 
 interface CoverageNoticeProps extends CoverageWarning {
   vesselId: string;
@@ -18,7 +17,7 @@ interface CoverageNoticeProps extends CoverageWarning {
 export function CoverageNotice({ vesselId, range, gap }: CoverageNoticeProps): ReactElement {
   const { t } = useTranslation(["gaps", "fleet"]);
   const tone = COVERAGE_TONES[range.kind];
-  const dates = formatDateRange(range.startDate, range.endDate).replaceAll(" ", NO_BREAK_SPACE);
+  const dates = preventLineBreaks(formatDateRange(range.startDate, range.endDate));
   const title = `${t(`fleet:coverageKinds.${range.kind}`)} ${dates}`;
   if (!gap) {
     const message = range.kind === "no_adn" ? t("noAdn") : undefined;
@@ -50,7 +49,7 @@ function GapNotice({ tone, title, shortage, vacancy }: GapNoticeProps): ReactEle
     <Notice
       tone={tone}
       title={title}
-      message={[shortage, options].filter(Boolean).join(" · ")}
+      message={joinFacts(shortage, options)}
       action={{ label: t("fill"), onPress: () => navigation.navigate("GapCandidates", vacancy) }}
     />
   );

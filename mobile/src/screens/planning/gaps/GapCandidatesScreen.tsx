@@ -7,6 +7,7 @@ import { QueryView } from "../../../components/QueryView";
 import { useCandidates } from "../../../core/api/plans";
 import { useVessel } from "../../../core/api/vessels";
 import { formatPeriodWithTimes } from "../../../core/format/periods";
+import { joinFacts } from "../../../core/format/text";
 import { useAppNavigation, useRouteParams } from "../../../core/navigation/hooks";
 import { Button } from "../../../ui/Button";
 import { CollapsedList } from "../../../ui/CollapsedList";
@@ -34,7 +35,7 @@ export function GapCandidatesScreen(): ReactElement {
   return (
     <FormFrame
       title={t(`title.${vacancy.roleOnBoard}`)}
-      subtitle={[vesselName, formatPeriodWithTimes(vacancy)].filter(Boolean).join(" · ")}
+      subtitle={joinFacts(vesselName, formatPeriodWithTimes(vacancy))}
       onClose={() => navigation.goBack()}
       footer={
         <>
