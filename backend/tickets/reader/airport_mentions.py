@@ -26,6 +26,7 @@ AIRPORT_ROLES = {
     Role.DESTINATION: Role.ARRIVAL,
 }
 CODE_PATTERN = re.compile(r"(?<![A-Z])[A-Z]{3}(?![A-Za-z])")
+DATE_OR_TIME_PATTERN = re.compile(r"\d\d[A-Z]{3}|\d:\d\d|\d{4}\s+\d{4}")
 CODE_PAIR_PATTERN = re.compile(r"\b([A-Z]{3})([A-Z]{3})\b")
 ROUTE_BEFORE_PATTERN = re.compile(r"(?:\b[A-Z]{3}\s?[~>/-]+|\d:\d\d)\s?$")
 ROUTE_AFTER_PATTERN = re.compile(r"\s?(?:[~>/-]+\s?[A-Z]{3}\b|\d?\d:\d\d)")
@@ -121,7 +122,10 @@ def find_codes(line: Line) -> Iterator[Reference]:
             span = Span(line, *match.span())
             yield Reference(span, (match[0],), Evidence.CODE, not is_code_certain(span))
     for match in CODE_PAIR_PATTERN.finditer(line.folded):
-        if all(code in load_scheduled_codes() for code in match.groups()):
+        # `FRANCE` in a sentence is a word; `FRANCE` in a cell or beside a date is FRA to NCE.
+        is_whole_cell = Span(line, *match.span()).cell.folded == match[0]
+        is_data = is_whole_cell or DATE_OR_TIME_PATTERN.search(line.folded)
+        if is_data and all(code in load_scheduled_codes() for code in match.groups()):
             for group in (1, 2):
                 yield Reference(Span(line, *match.span(group)), (match[group],), Evidence.CODE)
 

@@ -53,6 +53,8 @@ def score_labels(text: LabelledText, span: Span) -> Iterator[float]:
             word_count = len(re.findall(r"\w+", between))
             if word_count <= MAX_WORDS_AFTER_LABEL:
                 yield score - 0.04 * word_count - 0.1 * max(0, between.count("\t") - 1)
+        elif CODE_PATTERN.search(label.span.line.folded, label.span.end, label.span.cell.end):
+            continue  # The label's own cell holds its value.
         elif 0 < gap < MAX_GAP_BELOW_LABEL and label.span.cell.get_horizontal_gap(span) < 1:
             yield score - 0.04 * gap - 0.25 * (span.cell.text != span.text)
         elif abs(gap) < 2 and span.cell.text == span.text:

@@ -27,7 +27,7 @@ DURATION_POINTS = 3.0
 MAX_DURATION_COST = 2.0
 OTHER_TIME_COST = 5.0
 BOARDING_PAIR_COST = 3.0
-OTHER_ROUTE_COST = 4.0
+OTHER_ROUTE_COST = 8.0
 REVERSED_TIMES_COST = 1.0
 REVERSED_ROUTE_COST = 3.0
 SKIPPED_FLIGHT_COST = 2.5
@@ -38,6 +38,7 @@ SKIPPED_REPEAT_COST = 0.15
 HEIGHT_COST = 0.1
 GAP_COST = 0.2
 MAX_FREE_GAP = 4.0
+MAX_ADJACENT_GAP = 2.0
 
 MAX_BOARDING_MINUTES = 50
 AIRPORT_WINDOW = 3
@@ -162,6 +163,16 @@ class MentionSequence:
             neighbours = list(group)
             codes = [item.code for item in neighbours if isinstance(item, AirportMention)]
             self._line_codes |= dict.fromkeys(neighbours, codes)
+        airports = [item for item in mentions if isinstance(item, AirportMention)]
+        self._adjacent_codes = {
+            time: {
+                airport.code
+                for airport in airports
+                if airport.span.get_vertical_gap(time.span) < MAX_ADJACENT_GAP
+            }
+            for time in mentions
+            if isinstance(time, TimeMention)
+        }
 
     def get_range(self, candidate: Candidate) -> range:
         indexes = [self.indexes[mention] for mention in candidate.mentions]
@@ -177,6 +188,8 @@ class MentionSequence:
         score += score_endpoint(candidate.arrival, Role.ARRIVAL)
         score += score_duration(candidate, self._reference_date)
         if self._has_other_route(candidate):
+            score -= OTHER_ROUTE_COST
+        if self._has_times_of_other_route(candidate):
             score -= OTHER_ROUTE_COST
         if candidate.flight and candidate.route and candidate.departure:
             score += COMPLETE_LEG_POINTS
@@ -209,6 +222,15 @@ class MentionSequence:
             len(set(codes)) > 1 and candidate.route not in combinations(codes, 2)
             for codes in map(self._line_codes.__getitem__, anchors)
         )
+
+    def _has_times_of_other_route(self, candidate: Candidate) -> bool:
+        """Detect a departure that is far from the candidate's origin and adjacent to a route."""
+        departure, origin = candidate.departure, candidate.origin
+        if not (departure and origin and candidate.route):
+            return False
+        adjacent_codes = self._adjacent_codes[departure]
+        is_far = departure.span.get_vertical_gap(origin.span) > MAX_FREE_GAP
+        return is_far and len(adjacent_codes) > 1 and not adjacent_codes >= set(candidate.route)
 
     def _keep_best(self, candidates: Iterable[Candidate], count: int) -> list[Candidate]:
         return nlargest(count, candidates, key=self.score)

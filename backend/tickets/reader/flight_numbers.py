@@ -22,6 +22,7 @@ BARE_NUMBER_PATTERN = re.compile(rf"[ \t.:#~-]{{1,4}}(?P<number>\d{{2,4}}){NUMBE
 # The second number in `AF8239 / KL1417` is a codeshare, and in `LH1393, LH992` part of a summary.
 FLIGHT_LIST_PATTERN = re.compile(r"\b[A-Z][A-Z0-9] ?\d{2,4} ?[,/+&(] ?$")
 AIRCRAFT_PATTERN = re.compile(r"A[23][0-8]\d|B7[0-8]\d|E[12][479]\d|Q400|CR[79J]\d*|AT[R47] ?\d+")
+EMISSIONS_TERM = "CO2"
 LETTERS_BY_DIGIT = str.maketrans("0158", "OISB")
 
 
@@ -45,7 +46,7 @@ def estimate_strength(
     is_booking_ref = (
         role is Role.BOOKING_REF and len(match["flight"]) == 6 and not match["separator"]
     )
-    if len(carrier) > 2 or is_booking_ref:
+    if len(carrier) > 2 or is_booking_ref or match["flight"] == EMISSIONS_TERM:
         return 0.0
     if role is Role.OTHER_NUMBER:
         is_long = len(match["number"]) >= 3 or carrier in named_carriers

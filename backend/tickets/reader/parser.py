@@ -10,6 +10,7 @@ from tickets.reader.dates import find_dates
 from tickets.reader.flight_numbers import find_flights
 from tickets.reader.interface import TicketReading
 from tickets.reader.itinerary import choose_itinerary
+from tickets.reader.journeys import add_journey_times
 from tickets.reader.labels import LabelledText, Role
 from tickets.reader.layout import Word, build_lines
 from tickets.reader.legs import assemble_legs
@@ -32,7 +33,7 @@ def parse_ticket(pages: Iterable[Sequence[Word]], reference_date: date) -> Ticke
         if mention.span.line not in superseded_lines
     ]
     itinerary = choose_itinerary(mentions, reference_date)
-    legs = assemble_legs(itinerary, reference_date)
+    legs = add_journey_times(assemble_legs(itinerary, reference_date), itinerary, reference_date)
     used_flights = {leg.parts.flight.value for leg in legs if leg.parts.flight}
     taken = [*dates, *(flight for flight in flights if flight.value in used_flights)]
     return TicketReading(

@@ -11,7 +11,7 @@ from tickets.reader.layout import CELL_SEPARATOR, Span
 from tickets.reader.mentions import DOUBTFUL_CONFIDENCE, limit_by_ocr
 from tickets.reader.names import MARKERS, has_given_name, parse_name
 from tickets.reader.text import fold_text, split_words
-from tickets.reader.vocabulary import NAME_PARTICLES, PASSENGER_TYPES, TITLES
+from tickets.reader.vocabulary import NAME_PARTICLES, NON_NAME_WORDS, PASSENGER_TYPES, TITLES
 
 TITLE_PATTERN = re.compile(rf"\b(?=\w\w)(?:{'|'.join(TITLES)})\b\.? ?(?=\S)", re.IGNORECASE)
 TRAILING_MARKER_PATTERN = re.compile(
@@ -22,6 +22,7 @@ LABEL_END_PATTERN = re.compile(r"(?:\([a-z]{1,3}\))?[\s\d:.,#/)-]*")
 LIST_SEPARATOR = r"[,;&]| (?:and|en|und|och|og|et|i|a|si) "
 LIST_ITEM_PATTERN = re.compile(rf"[A-Z](?:(?!{LIST_SEPARATOR}).)+")
 TICKET_NUMBER_PATTERN = re.compile(r"\t\D{0,20}\d{3}[- ]?\d{10}\b")
+NAME_PART_PATTERN = re.compile(r"[A-Za-z][A-Za-z' -]+")
 NAME_ROLES = (Role.PASSENGER, Role.NAME)
 # In line heights.
 MAX_LIST_HEIGHT = 25.0
@@ -29,6 +30,7 @@ MAX_FIRST_ENTRY_GAP = 9.0
 MAX_CERTAIN_ENTRY_GAP = 4.0
 MAX_ALIGNMENT_OFFSET = 1.5
 MAX_LIST_INDENT = 8.0
+MAX_NAME_PART_GAP = 8.0
 
 MAX_HEADING_WORD_COUNT = 7
 MAX_PASSENGER_COUNT = 12
@@ -146,6 +148,22 @@ def find_name_across_cells(span: Span) -> Iterator[NameMention]:
         yield from read_name(Span(span.line, cells[0].start, cells[1].end), 0.75)
 
 
+def extend_over_name_cells(span: Span) -> Span:
+    """Extend `span` over the following close cells that hold only further parts of a name."""
+    for cell in (cell for cell in span.line.cells if cell.start >= span.end):
+        words = split_words(cell.folded)
+        is_name_part = (
+            NAME_PART_PATTERN.fullmatch(cell.folded)
+            and cell.get_horizontal_gap(span) < MAX_NAME_PART_GAP
+            and NON_NAME_WORDS.isdisjoint(set(words) - NAME_PARTICLES)
+            and not starts_with_label(cell.text)
+        )
+        if not is_name_part:
+            break
+        span = Span(span.line, span.start, cell.end)
+    return span
+
+
 def find_wrapped_name(text: LabelledText, label: Label) -> Iterator[NameMention]:
     """Yield a name that a narrow column breaks into one word a line."""
     cells = list(text.get_cells_below(label.span.cell, MAX_FIRST_ENTRY_GAP))[:2]
@@ -164,7 +182,11 @@ def find_unlabelled_names(cell: Span) -> Iterator[NameMention]:
         yield from find_name_across_cells(cell)
     for match in TITLE_PATTERN.finditer(cell.folded):
         if match[0][0].isupper() or match.start() > 0:
-            yield from read_name(Span(cell.line, cell.start + match.start(), cell.end), 0.85)
+            span = Span(cell.line, cell.start + match.start(), cell.end)
+            # A title and one word: the other words are in the next cells.
+            yield from read_name(
+                span if parse_name(span.text) else extend_over_name_cells(span), 0.85
+            )
     precedes_ticket_number = cell.start == 0 and TICKET_NUMBER_PATTERN.match(cell.suffix)
     if TRAILING_MARKER_PATTERN.search(cell.folded) or precedes_ticket_number:
         yield from read_name(cell, 0.85)
