@@ -1,0 +1,22 @@
+import { DEMO_LOGINS } from "../support/demoLogins";
+import { expect, test } from "../support/fixtures";
+import { captureScreen } from "../support/screens";
+import { signIn } from "../support/session";
+
+test("notifications", async ({ page }) => {
+  await signIn(page, DEMO_LOGINS.captain);
+  await page.getByRole("button", { name: /^Notifications/ }).click();
+  await expect(page.getByRole("button", { name: "Mark all as read" })).toBeVisible();
+  await captureScreen(page, "notifications");
+});
+
+test("notification states and More", async ({ page, office }) => {
+  await signIn(page, office.email);
+  await page.goto("/notifications");
+  await expect(page.getByText("No notifications yet")).toBeVisible();
+  await captureScreen(page, "notifications-empty");
+
+  await page.goto("/more");
+  await expect(page.getByRole("heading", { name: "More" })).toBeVisible();
+  await captureScreen(page, "more");
+});
