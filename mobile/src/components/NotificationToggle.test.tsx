@@ -1,16 +1,20 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getPermissionsAsync } from "expo-notifications";
-import { Linking } from "react-native";
+import { Linking, Platform } from "react-native";
 
 import { buildUser, mockApi, renderScreen, setOnline } from "../../test";
 import { getSession } from "../core/session/session";
 import { NotificationToggle } from "./NotificationToggle";
 
+function getSwitch() {
+  return screen.getByLabelText("Push notifications");
+}
+
 it("turns pushes off for the account", async () => {
   mockApi({ "PATCH /me": ({ body }) => buildUser(body) });
   await renderScreen(<NotificationToggle />);
 
-  fireEvent(screen.getByRole("switch"), "valueChange", false);
+  fireEvent(getSwitch(), "valueChange", false);
 
   await waitFor(() => expect(getSession()?.user.notificationsEnabled).toBe(false));
 });
@@ -19,10 +23,10 @@ it("stays on and says why while offline", async () => {
   await renderScreen(<NotificationToggle />);
   await setOnline(false);
 
-  fireEvent(screen.getByRole("switch"), "valueChange", false);
+  fireEvent(getSwitch(), "valueChange", false);
 
   expect(await screen.findByText("You are offline")).toBeOnTheScreen();
-  await waitFor(() => expect(screen.getByRole("switch")).toBeChecked());
+  await waitFor(() => expect(getSwitch()).toHaveProp(Platform.OS === "android" ? "on" : "value", true));
 });
 
 it("links to the system settings when the phone blocks notifications", async () => {

@@ -29,12 +29,14 @@ const sources = readdirSync(SOURCE_DIRECTORY, { recursive: true, encoding: "utf8
 /** The string literals that could be keys, as patterns in which each `${...}` matches any word. */
 function listKeyPatterns(source: string) {
   const literals = source.match(/(?<=["`])(?:[\w.:]|\$\{[^}]+\})+(?=["`])/g) ?? [];
-  return literals
-    .map((literal) => literal.split(/\$\{[^}]+\}/))
-    .filter((staticParts) => /\w/.test(staticParts.join("")))
-    .map((staticParts) => staticParts.join("\\w+").replaceAll(".", "\\."))
-    // i18next appends plural and context suffixes itself.
-    .map((pattern) => new RegExp(`^${pattern}(_\\w+)?$`));
+  return (
+    literals
+      .map((literal) => literal.split(/\$\{[^}]+\}/))
+      .filter((staticParts) => /\w/.test(staticParts.join("")))
+      .map((staticParts) => staticParts.join("\\w+").replaceAll(".", "\\."))
+      // i18next appends plural and context suffixes itself.
+      .map((pattern) => new RegExp(`^${pattern}(_\\w+)?$`))
+  );
 }
 
 const sourcePatterns = sources.map((source) => ({ source, patterns: listKeyPatterns(source) }));
@@ -42,7 +44,9 @@ const sourcePatterns = sources.map((source) => ({ source, patterns: listKeyPatte
 function isKeyUsed(namespaceName: string, key: string) {
   return sourcePatterns.some(({ source, patterns }) => {
     const isInScope = namespaceName === "common" || source.includes(`"${namespaceName}"`);
-    return patterns.some((pattern) => pattern.test(`${namespaceName}:${key}`) || (isInScope && pattern.test(key)));
+    return patterns.some(
+      (pattern) => pattern.test(`${namespaceName}:${key}`) || (isInScope && pattern.test(key)),
+    );
   });
 }
 

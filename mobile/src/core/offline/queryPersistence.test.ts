@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
-import { buildUser, mockApi } from "../../../test";
+import { buildUser, getRequests, mockApi, noResponse } from "../../../test";
 import { queryClient } from "../api/queryClient";
 import { restoreSession, signOut, startSession } from "../session/lifecycle";
 import { getSession, readStoredSession, useSessionStore } from "../session/session";
@@ -68,6 +68,15 @@ it("drops the oldest queries when the cache is too large", async () => {
       .getAll()
       .map(({ queryKey }) => queryKey),
   ).toEqual([["newer"]]);
+});
+
+it("signs out without waiting for the server to revoke the token", async () => {
+  mockApi({ "POST /auth/sign-out": noResponse });
+
+  await signOut();
+
+  expect(getSession()).toBeNull();
+  expect(getRequests("POST /auth/sign-out")[0]?.headers.Authorization).toBe("Token secret");
 });
 
 it("leaves nothing behind after sign-out", async () => {

@@ -2,8 +2,9 @@
 import { resetLocation } from "../../platform/browserPage";
 import { clearImageCache } from "../../platform/imageCache";
 import { reportError } from "../../platform/crashReports";
-import { api } from "../api/client";
+import { sendJson } from "../api/client";
 import { queryClient } from "../api/queryClient";
+import { getApiUrl } from "../api/transport";
 import { deleteDownloads } from "../files/downloads";
 import { clearPushes } from "../notifications/push";
 import { closeOutbox, discardAllOutboxItems, openOutbox } from "../offline/outboxStore";
@@ -54,8 +55,8 @@ export async function startSession(session: Session): Promise<void> {
 
 export async function signOut(): Promise<void> {
   await discardAllOutboxItems();
-  // Signing out works offline too; the server then keeps the token until it expires.
-  await api.POST("/api/auth/sign-out").catch(() => undefined);
+  // Not awaited, so that signing out works without a signal. The token then stays until it expires.
+  sendJson(getApiUrl("/api/auth/sign-out"), "POST").catch(() => undefined);
   resetLocation();
   await endSession("signedOut");
 }
