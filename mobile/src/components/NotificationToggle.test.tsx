@@ -26,7 +26,9 @@ it("stays on and says why while offline", async () => {
   fireEvent(getSwitch(), "valueChange", false);
 
   expect(await screen.findByText("You are offline")).toBeOnTheScreen();
-  await waitFor(() => expect(getSwitch()).toHaveProp(Platform.OS === "android" ? "on" : "value", true));
+  await waitFor(() =>
+    expect(getSwitch()).toHaveProp(Platform.OS === "android" ? "on" : "value", true),
+  );
 });
 
 it("links to the system settings when the phone blocks notifications", async () => {
