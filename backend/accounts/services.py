@@ -53,6 +53,9 @@ def sign_out_device(token: DeviceToken) -> None:
 def sign_out_everywhere(user: User) -> None:
     user.device_tokens.all().delete()
     user.sign_in_codes.all().delete()
+    # A lost phone also holds the secret URL of the calendar feed.
+    if hasattr(user, "calendar_feed"):
+        user.calendar_feed.delete()
     user.push_tokens = []
     user.save(update_fields=["push_tokens"])
     close_sockets(Audience.for_users([user.id]))

@@ -16,7 +16,13 @@ def build_databases(database_url: str, pool_size: int) -> dict[str, Any]:
     database["CONN_HEALTH_CHECKS"] = True
     database["OPTIONS"] = {
         "connect_timeout": DATABASE_TIMEOUT_SECONDS,
-        "pool": {"min_size": 1, "max_size": pool_size, "timeout": 2 * DATABASE_TIMEOUT_SECONDS},
+        "pool": {
+            "min_size": 1,
+            "max_size": pool_size,
+            "timeout": DATABASE_TIMEOUT_SECONDS,
+            # The default backs off for minutes, which would outlast the end of an outage.
+            "reconnect_timeout": DATABASE_TIMEOUT_SECONDS,
+        },
         **database.get("OPTIONS", {}),
     }
     return {"default": database}

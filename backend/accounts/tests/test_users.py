@@ -176,6 +176,15 @@ def test_office_signs_a_person_out_everywhere(office_client, crew):
     assert [client.get("/api/me").status_code for client in clients] == [401, 401]
 
 
+def test_sign_out_everywhere_ends_the_calendar_feed(office_client, crew, crew_client):
+    feed_url = crew_client.post("/api/calendar-feed").json()["url"]
+    assert crew_client.get(feed_url).status_code == 200
+
+    office_client.post(f"/api/users/{crew.id}/sign-out")
+
+    assert crew_client.get(feed_url).status_code == 404
+
+
 def test_user_edits_own_preferences_but_not_own_role(crew_client):
     preferences = {"language": "de", "notificationsEnabled": False, "pushTokens": ["device-1"]}
 

@@ -76,5 +76,8 @@ def _seed_events(task: Task, users: dict[str, User]) -> None:
     if task.status != OPEN:
         events.append(TaskEvent(user=task.assignee or task.created_by, status=task.status))
     for index, event in enumerate(events, start=1):
-        event.task, event.created_at = task, task.reported_at + timedelta(days=index, minutes=25 * index)
+        event.task, event.created_at = (
+            task,
+            task.reported_at + timedelta(days=index, minutes=25 * index),
+        )
         event.save()

@@ -3,8 +3,8 @@ import signal
 import socket
 import subprocess
 import time
-from collections.abc import Callable, Sequence
-from contextlib import suppress
+from collections.abc import Callable, Iterator, Sequence
+from contextlib import contextmanager, suppress
 from pathlib import Path
 from typing import Any
 
@@ -65,6 +65,16 @@ class Service:
                 os.killpg(self._process.pid, signal_number)
             self._process.wait()
             self._process = None
+
+    @contextmanager
+    def freeze(self) -> Iterator[None]:
+        """Suspend the process, so that it accepts connections and never answers."""
+        assert self._process is not None, "The service is not running."
+        os.killpg(self._process.pid, signal.SIGSTOP)
+        try:
+            yield
+        finally:
+            os.killpg(self._process.pid, signal.SIGCONT)
 
     def read_log(self) -> str:
         return self.log_path.read_text()

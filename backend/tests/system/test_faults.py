@@ -23,6 +23,8 @@ from tests.system.support import (
 
 pytestmark = system_test
 
+APP_TIMEOUT_SECONDS = 15
+
 
 def count_claims(client, note):
     return [claim["note"] for claim in list_records(client, "/expenses")].count(note)
@@ -52,6 +54,15 @@ def test_attempt_limits_hold_while_redis_is_down(deployment, session):
     assert client.post("/auth/verify", json=address | {"code": codes[-1]}).status_code == 400
 
 
+def test_save_succeeds_before_the_app_times_out_while_redis_is_frozen(deployment, session):
+    person = {"name": "Jan Smit", "email": f"{uuid4()}@example.com", "role": "crew"}
+
+    with deployment.redis.freeze():
+        response = session.client.post("/users", json=person, timeout=APP_TIMEOUT_SECONDS)
+
+    assert response.status_code == 201
+
+
 def test_jobs_and_live_events_resume_when_redis_returns(deployment, port, session):
     deployment.redis.stop()
     invite_person(session.client)
@@ -72,6 +83,16 @@ def test_sign_in_names_the_cause_while_smtp_is_down(deployment, session):
 
     assert (response.status_code, get_errors(response)) == (503, [("mail_unavailable", None)])
     assert session.client.post("/auth/request-code", json=address).status_code == 204
+
+
+def test_request_names_the_cause_while_postgres_is_down(deployment, session):
+    deployment.postgres.stop()
+
+    response = session.client.get("/me", timeout=APP_TIMEOUT_SECONDS)
+    deployment.postgres.start()
+
+    assert (response.status_code, get_errors(response)) == (503, [("database_unavailable", None)])
+    wait_until(lambda: session.client.get("/me").is_success)
 
 
 def test_postgres_crash_loses_and_doubles_no_acknowledged_write(deployment, session):

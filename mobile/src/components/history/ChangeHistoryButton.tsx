@@ -54,7 +54,7 @@ function ChangeList({ recordId, timeZones }: ChangeHistoryProps): ReactElement {
           subtitle={formatDateTime(createdAt)}
         />
         {lines.length > 0 && (
-          <Panel>
+          <Panel gap="sm">
             {lines.map(({ label, before, after }) => (
               <Column key={label}>
                 <Text variant="caption" color="secondary">
