@@ -5444,6 +5444,7 @@ components:
       - same_rank
       - rested
       - extends_period
+      - stays_on_board
       - sailed_here
       - new_to_vessel
       type: string

@@ -24,8 +24,13 @@ test("Fill gaps for the demo fleet", async ({ page }) => {
   await expect(page.getByRole("checkbox").first()).toBeVisible(SOLVER_TIMEOUT);
   await captureScreen(page, "fill-gaps-review");
 
-  const error = { code: "proposals_outdated", meta: { proposals: [{ index: 0, code: "gap_closed" }] } };
-  await page.route("**/apply", (route) => route.fulfill({ status: 409, json: { errors: [error] } }));
+  const error = {
+    code: "proposals_outdated",
+    meta: { proposals: [{ index: 0, code: "gap_closed" }] },
+  };
+  await page.route("**/apply", (route) =>
+    route.fulfill({ status: 409, json: { errors: [error] } }),
+  );
   await page.getByRole("button", { name: /^Apply/ }).click();
   await expect(page.getByText(/stays? short/)).toBeVisible();
   await captureScreen(page, "fill-gaps-outdated");

@@ -26,5 +26,4 @@ def load_problem(plan: Plan) -> Problem:
         change_times=[
             datetime.combine(day, CHANGE_TIME, window.time_zone).timestamp() for day in window.dates
         ],
-        existing_changes=workforce.list_existing_changes(),
     )

@@ -11,7 +11,7 @@ from core.roles import Role
 from planning.models import Assignment
 from planning.reads import rows
 from planning.rules.eligibility import Person, Position
-from planning.rules.intervals import DayGrid, Interval, Timestamp, get_day_start
+from planning.rules.intervals import DayGrid, Interval, get_day_start
 from planning.rules.rest import REST_CONTEXT_DAYS
 
 FAMILIARITY_PERIOD = timedelta(days=730)
@@ -29,8 +29,10 @@ class Workforce:
         vessel_counts = _load_vessel_counts(**familiarity_filters)
 
         intervals = defaultdict(list)
+        crew_changes: dict[str, list[tuple[str, float]]] = defaultdict(list)
         for row in self._assignments:
             intervals[row.user_id].append(Interval(row.start, row.end))
+            crew_changes[row.user_id] += ((row.vessel_id, row.start), (row.vessel_id, row.end))
         sailing_captain_ids = {row.user_id for row in self._assignments if row.is_captain}
         today = timezone.localdate(timezone=time_zone)
         notice_ends = {
@@ -49,6 +51,7 @@ class Workforce:
                 absences=absences.get(row.id, ()),
                 certificates=expiries.get(row.id, ()),
                 vessel_counts=vessel_counts.get(row.id, {}),
+                crew_changes=crew_changes.get(row.id, ()),
             )
             for row in self.rows.values()
             if row.deactivated_at is None and (row.role != Role.OFFICE or row.id in intervals)
@@ -56,14 +59,6 @@ class Workforce:
         self._leaver_ranks = {
             (row.vessel_id, row.end, row.is_captain): self.rows[row.user_id].rank
             for row in self._assignments
-        }
-
-    def list_existing_changes(self) -> set[tuple[str, str, Timestamp]]:
-        """Return the user id, vessel id and time of every start and end of an assignment."""
-        return {
-            (row.user_id, row.vessel_id, time)
-            for row in self._assignments
-            for time in (row.start, row.end)
         }
 
     def build_position(self, vessel_id: str, interval: Interval, is_captain: bool) -> Position:

@@ -3,7 +3,7 @@
 Assignment warnings, the candidate list and the gap solver all use these rules.
 """
 
-from collections.abc import Iterable, Iterator, Mapping, Sequence
+from collections.abc import Collection, Iterable, Iterator, Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import date
 from enum import StrEnum
@@ -31,6 +31,7 @@ class ReasonCode(StrEnum):
     SAME_RANK = "same_rank"
     RESTED = "rested"
     EXTENDS_PERIOD = "extends_period"
+    STAYS_ON_BOARD = "stays_on_board"
     SAILED_HERE = "sailed_here"
     NEW_TO_VESSEL = "new_to_vessel"
 
@@ -67,6 +68,8 @@ class Person:
     certificates: Sequence[CertificateExpiry] = ()
     # The number of recent assignments by vessel id.
     vessel_counts: Mapping[str, int] = field(default_factory=dict)
+    # The vessel id and time of each start and end of `assignments`.
+    crew_changes: Collection[tuple[str, Timestamp]] = ()
 
 
 class Position(NamedTuple):
@@ -139,13 +142,19 @@ def is_eligible(person: Person, position: Position) -> bool:
     return next(iterate_violations(person, position), None) is None
 
 
+def stays_on_board(person: Person, position: Position) -> bool:
+    """Return whether `position` adjoins an assignment of `person` on the same vessel."""
+    return any((position.vessel_id, time) in person.crew_changes for time in position.interval)
+
+
+def bridges_handover(person: Person, position: Position) -> bool:
+    """Return whether `person` need only stay, or board early, for a day at most."""
+    return count_work_days(position.interval) == 1 and stays_on_board(person, position)
+
+
 def _count_days_ashore(person: Person, time: Timestamp) -> int | None:
     ends = [assignment.end for assignment in person.assignments if assignment.end <= time]
     return count_rest_days(max(ends), time) if ends else None
-
-
-def _has_leaver_rank(person: Person, position: Position) -> bool:
-    return bool(position.leaver_rank) and person.rank == position.leaver_rank
 
 
 def describe_candidate(person: Person, position: Position) -> Candidate:
@@ -153,9 +162,11 @@ def describe_candidate(person: Person, position: Position) -> Candidate:
     reasons = list(iterate_violations(person, position))
     lacks_rest = any(reason.code == ReasonCode.SHORT_REST_BEFORE for reason in reasons)
     days_ashore = _count_days_ashore(person, position.interval.start)
-    if _has_leaver_rank(person, position):
+    if stays_on_board(person, position):
+        reasons.append(Reason(ReasonCode.STAYS_ON_BOARD, is_warning=False))
+    elif position.leaver_rank and person.rank == position.leaver_rank:
         reasons.append(Reason(ReasonCode.SAME_RANK, is_warning=False))
-    if days_ashore == 0:
+    if days_ashore == 0 and not stays_on_board(person, position):
         reasons.append(Reason(ReasonCode.EXTENDS_PERIOD, is_warning=False))
     elif days_ashore and not lacks_rest:
         reasons.append(Reason(ReasonCode.RESTED, is_warning=False, count=days_ashore))
@@ -177,11 +188,12 @@ def rank_candidates(people: Iterable[Person], position: Position) -> list[Candid
             not candidate.is_eligible,
             # Captains are scarce, so they come last for a crew position.
             person.is_captain != position.is_captain,
+            not bridges_handover(person, position),
             ReasonCode.SAME_RANK not in codes,
             not codes.isdisjoint(_REST_CODES),
             ReasonCode.SHORT_NOTICE in codes,
             ReasonCode.CERTIFICATE_EXPIRES in codes,
-            ReasonCode.EXTENDS_PERIOD in codes,
+            ReasonCode.EXTENDS_PERIOD in codes or ReasonCode.STAYS_ON_BOARD in codes,
             -person.vessel_counts.get(position.vessel_id, 0),
         )
 

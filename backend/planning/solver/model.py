@@ -12,6 +12,7 @@ from typing import NamedTuple
 
 from ortools.sat.python.cp_model import FEASIBLE, OPTIMAL, CpModel, CpSolver, IntVar, LinearExpr
 
+from planning.rules.eligibility import Position
 from planning.rules.intervals import Interval
 from planning.rules.rest import count_work_days
 from planning.solver.options import Option, Shift
@@ -19,6 +20,7 @@ from planning.solver.problem import (
     Problem,
     Proposal,
     count_hours,
+    rate_familiarity,
     rate_suitability,
 )
 
@@ -65,7 +67,8 @@ class GapModel:
         for user_id, shift, reservation in options:
             takers[shift].append(add_choice(Choice(shift, user_id, None), reservation))
             for gap_index in gaps_by_shift[shift]:
-                if problem.knows_vessel(user_id, problem.gaps[gap_index].vessel_id, shift.interval):
+                position = Position(problem.gaps[gap_index].vessel_id, *shift)
+                if rate_familiarity(problem.people[user_id], position):
                     add_choice(Choice(shift, user_id, gap_index), reservation)
         for shift, taken in takers.items():
             received = [
@@ -108,20 +111,18 @@ class GapModel:
             self._model.add_at_most_one(clique)
 
     def _rate_coverage(self, choice: Choice) -> int:
-        (interval, is_captain), user_id, gap_index = choice
-        if gap_index is None:
+        """Return the weighted hours, less one for the crew change."""
+        if choice.gap_index is None:
             return 0
-        vessel_id = self._problem.gaps[gap_index].vessel_id
-        weight = self._captain_weight if is_captain else self._crew_weight
-        crew_changes = self._problem.count_crew_changes(user_id, vessel_id, interval)
-        return weight * count_hours(interval) - crew_changes
+        weight = self._captain_weight if choice.shift.is_captain else self._crew_weight
+        return weight * count_hours(choice.shift.interval) - 1
 
     def _rate_suitability(self, choice: Choice) -> int:
         shift, user_id, gap_index = choice
         if user_id is None:
             return 0
-        vessel_id = None if gap_index is None else self._problem.gaps[gap_index].vessel_id
-        return rate_suitability(self._problem.people[user_id], vessel_id, shift.is_captain)
+        vessel_id = "" if gap_index is None else self._problem.gaps[gap_index].vessel_id
+        return rate_suitability(self._problem.people[user_id], Position(vessel_id, *shift))
 
     def _build_workload(self) -> tuple[LinearExpr, int]:
         """Return the sum of each person's squared work days, and its upper limit."""

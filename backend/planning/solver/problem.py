@@ -7,13 +7,13 @@ from dataclasses import dataclass
 from functools import cached_property
 from typing import NamedTuple
 
-from planning.rules.eligibility import Person, Position
+from planning.rules.eligibility import Person, Position, bridges_handover
 from planning.rules.intervals import SECONDS_PER_HOUR, Interval, Timestamp, subtract_intervals
 from planning.rules.rest import count_work_days
 
 # A gap is not split this close to its start or end.
 MIN_PART_SECONDS = 12 * SECONDS_PER_HOUR
-MAX_FAMILIARITY = 10
+MAX_FAMILIARITY = 11
 
 
 class Proposal(NamedTuple):
@@ -36,6 +36,7 @@ class Score(NamedTuple):
 
     captain_hours: int
     crew_hours: int
+    # Each proposal is one crew change.
     negated_crew_changes: int
     suitability: int
     negated_workload: int
@@ -56,8 +57,6 @@ class Problem:
     gaps: Sequence[Position]
     # The ascending times at which one proposal can hand over to the next: noon of each day.
     change_times: Sequence[Timestamp]
-    # (user id, vessel id, time) of every start and end of an existing assignment.
-    existing_changes: Collection[tuple[str, str, Timestamp]] = frozenset()
 
     @cached_property
     def existing_work_days(self) -> dict[str, int]:
@@ -85,33 +84,27 @@ class Problem:
             for interval in subtract_intervals(gap.interval, covered[index])
         ]
 
-    def count_crew_changes(self, user_id: str | None, vessel_id: str, interval: Interval) -> int:
-        """Return 0 for a person who stays longer on the vessel or boards earlier, otherwise 1."""
-        return int(
-            all((user_id, vessel_id, time) not in self.existing_changes for time in interval)
-        )
-
-    def knows_vessel(self, user_id: str, vessel_id: str, interval: Interval) -> bool:
-        """Return whether the proposal scores better on this vessel than on an unknown one."""
-        is_familiar = vessel_id in self.people[user_id].vessel_counts
-        return is_familiar or not self.count_crew_changes(user_id, vessel_id, interval)
-
-    def compute_score(self, proposals: Iterable[Proposal]) -> Score:
+    def compute_score(self, proposals: Collection[Proposal]) -> Score:
         hours = {True: 0, False: 0}
-        crew_changes = suitability = 0
+        suitability = 0
         work_days = dict(self.existing_work_days)
-        for user_id, gap_index, interval in proposals:
-            gap = self.gaps[gap_index]
-            hours[gap.is_captain] += count_hours(interval)
-            crew_changes += self.count_crew_changes(user_id, gap.vessel_id, interval)
-            suitability += rate_suitability(self.people[user_id], gap.vessel_id, gap.is_captain)
-            work_days[user_id] += count_work_days(interval)
+        for proposal in proposals:
+            position = self.get_position(proposal)
+            hours[position.is_captain] += count_hours(position.interval)
+            suitability += rate_suitability(self.people[proposal.user_id], position)
+            work_days[proposal.user_id] += count_work_days(position.interval)
         # For a given total, the sum of squares is smallest when the days are spread evenly.
         workload = sum(day_count**2 for day_count in work_days.values())
-        return Score(hours[True], hours[False], -crew_changes, suitability, -workload)
+        return Score(hours[True], hours[False], -len(proposals), suitability, -workload)
 
 
-def rate_suitability(person: Person, vessel_id: str | None, is_captain: bool) -> int:
-    """Rate familiarity with the vessel. A captain in a crew position rates below any other."""
-    familiarity = min(person.vessel_counts.get(vessel_id, 0), MAX_FAMILIARITY) if vessel_id else 0
-    return familiarity - (MAX_FAMILIARITY + 1) * (person.is_captain != is_captain)
+def rate_familiarity(person: Person, position: Position) -> int:
+    if bridges_handover(person, position):
+        return MAX_FAMILIARITY
+    return min(person.vessel_counts.get(position.vessel_id, 0), MAX_FAMILIARITY - 1)
+
+
+def rate_suitability(person: Person, position: Position) -> int:
+    """Rate familiarity with the vessel. A captain in a crew position rates below anyone else."""
+    penalty = MAX_FAMILIARITY + 1 if person.is_captain != position.is_captain else 0
+    return rate_familiarity(person, position) - penalty

@@ -152,7 +152,7 @@ def test_candidates_are_ranked_with_their_reasons(office_client, vessel):
     assert [(item["name"], [r["code"] for r in item["reasons"]]) for item in body["results"]] == [
         (helmsman.name, ["same_rank", "new_to_vessel"]),
         (familiar.name, ["rested", "sailed_here"]),
-        (leaver.name, ["long_period", "same_rank", "extends_period", "sailed_here"]),
         (uncertified.name, ["certificate_expires", "new_to_vessel"]),
         (short_notice.name, ["short_notice", "new_to_vessel"]),
+        (leaver.name, ["long_period", "stays_on_board", "sailed_here"]),
     ]

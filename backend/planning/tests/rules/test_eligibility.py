@@ -71,3 +71,13 @@ def test_candidates_are_ranked_best_first_without_busy_people():
     candidates = rank_candidates([busy, *reversed(expected)], POSITION)
 
     assert [candidate.person for candidate in candidates] == expected
+
+
+@pytest.mark.parametrize(("end_day", "expected"), [(11, "leaver"), (17, "relief")])
+def test_leaver_is_preferred_only_for_a_gap_of_a_day(end_day, expected):
+    leaver = Person(
+        "leaver", assignments=[build_interval(1, 10)], crew_changes=[("vessel", to_timestamp(10))]
+    )
+    position = POSITION._replace(interval=build_interval(10, end_day))
+
+    assert rank_candidates([leaver, Person("relief")], position)[0].person.id == expected

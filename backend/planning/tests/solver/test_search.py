@@ -18,8 +18,8 @@ from planning.tests.rules.builders import build_interval, to_timestamp
 NOONS = [to_timestamp(day) for day in range(1, 61)]
 
 
-def build_problem(people, gaps, **options):
-    return Problem({person.id: person for person in people}, gaps, NOONS, **options)
+def build_problem(people, gaps):
+    return Problem({person.id: person for person in people}, gaps, NOONS)
 
 
 def build_gap(start_day, end_day, is_captain=False, vessel_id="vessel"):
@@ -157,9 +157,9 @@ def test_leaver_stays_for_a_handover_gap_rather_than_someone_boarding():
     leaver = Person("leaver", assignments=[build_interval(1, 10, end_hour=8)])
     relief = Person("relief", vessel_counts={"vessel": 9})
     gap = Position("vessel", build_interval(10, 10, 8, 18), is_captain=False)
-    changes = {("leaver", "vessel", gap.interval.start)}
+    leaver.crew_changes = [("vessel", gap.interval.start)]
 
-    [proposal] = solve(build_problem([relief, leaver], [gap], existing_changes=changes))
+    [proposal] = solve(build_problem([relief, leaver], [gap]))
 
     assert proposal.user_id == "leaver"
 

@@ -16,7 +16,7 @@ const OBSTACLE_CODES = {
 };
 const OBSTACLE_GROUPS = ["away", "rest", "notice", "certificate"] as const;
 
-/** "All 4 captains are on board or absent", "Of 6 captains: 4 on board or absent and 2 need rest" */
+/** "All 4 captains need rest.", "Of 3 captains, 2 need rest and 1 needs more notice." */
 function formatObstacles({ roleOnBoard, obstacles }: OpenGap): string {
   const groups = OBSTACLE_GROUPS.map((group) => ({
     group,
@@ -27,11 +27,17 @@ function formatObstacles({ roleOnBoard, obstacles }: OpenGap): string {
   const count = groups.reduce((sum, group) => sum + group.count, 0);
 
   if (count === 0) return i18n.t(`fillGaps:open.${roleOnBoard}.nobody`);
-  if (groups.every(({ group }) => group === "away")) {
-    return i18n.t(`fillGaps:open.${roleOnBoard}.allAway`, { count });
+  const parts = groups.map((item) => ({
+    count: item.count,
+    text: i18n.t(`fillGaps:open.${item.group}`, { count: item.count }),
+  }));
+  if (parts.length === 1) {
+    return i18n.t(`fillGaps:open.${roleOnBoard}.all`, { count, obstacle: parts[0]?.text ?? "" });
   }
-  const parts = groups.map((item) => i18n.t(`fillGaps:open.${item.group}`, { count: item.count }));
-  return i18n.t(`fillGaps:open.${roleOnBoard}.mixed`, { count, obstacles: formatList(parts) });
+  return i18n.t(`fillGaps:open.${roleOnBoard}.mixed`, {
+    count,
+    obstacles: formatList(parts.map((part) => `${part.count} ${part.text}`)),
+  });
 }
 
 /** Opens the candidates, since a planner may accept a warning that the solver must not. */

@@ -17,8 +17,9 @@ export function ReviewSummary({ gapFill, comparison, selected }: ReviewSummaryPr
   const { t } = useTranslation(["fillGaps", "fleet"]);
   const { dayCount, warningDaysBefore, warningDaysAfter } = comparison;
   const label = t("fleet:nextDays", { count: dayCount });
+  const total = gapFill.proposals.length;
 
-  if (gapFill.proposals.length === 0) {
+  if (total === 0) {
     return (
       <SummaryCard label={label} headline={t("summary.nobody")} caption={t("summary.nobodyHint")} />
     );
@@ -31,7 +32,11 @@ export function ReviewSummary({ gapFill, comparison, selected }: ReviewSummaryPr
           ? t("summary.allFilled")
           : t("summary.daysLeft", { count: warningDaysAfter })
       }
-      caption={t(gapFill.isOptimal ? "summary.optimal" : "summary.bestFound")}
+      caption={
+        selected.length < total
+          ? t("summary.selection", { count: selected.length, total })
+          : t(gapFill.isOptimal ? "summary.optimal" : "summary.bestFound")
+      }
     >
       <Divider />
       <Figures

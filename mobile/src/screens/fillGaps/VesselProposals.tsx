@@ -10,6 +10,7 @@ import type { DayWindow } from "../../core/api/plans";
 import { Card } from "../../ui/Card";
 import { CardHeader } from "../../ui/CardHeader";
 import { Column } from "../../ui/Column";
+import { Panel } from "../../ui/Panel";
 import { Panes } from "../../ui/Panes";
 import { RowGroup } from "../../ui/RowGroup";
 import { Text } from "../../ui/Text";
@@ -53,12 +54,12 @@ export function VesselProposals({
       />
       <Panes
         primary={
-          <>
+          <Panel gap="lg">
             <LabelledCoverage label={t("before")} coverage={vessel.before} dayWindow={dayWindow} />
             {proposals.length > 0 && (
               <LabelledCoverage label={t("after")} coverage={vessel.after} dayWindow={dayWindow} />
             )}
-          </>
+          </Panel>
         }
         secondary={
           <Column gap="sm">
