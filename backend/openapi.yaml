@@ -207,6 +207,33 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /api/airports:
+    get:
+      operationId: airports_retrieve
+      description: Up to ten airports, an exact code and those with scheduled flights
+        first.
+      parameters:
+      - in: query
+        name: search
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 100
+        description: A code, a city or an airport name.
+        required: true
+      tags:
+      - airports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AirportList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /api/assignments:
     get:
       operationId: assignments_list
@@ -2376,6 +2403,294 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /api/tickets:
+    get:
+      operationId: tickets_list
+      parameters:
+      - in: query
+        name: assignmentId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: fromAssignmentId
+        schema:
+          type: string
+          format: uuid
+        description: This assignment and the person's later ones of its rotation.
+      - in: query
+        name: isUpcoming
+        schema:
+          type: boolean
+        description: Until a day after the arrival.
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: vesselId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - tickets
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTicketList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: tickets_create
+      tags:
+      - tickets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TicketCreationRequest'
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/TicketCreationRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ticket'
+          description: ''
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ticket'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/tickets/{id}:
+    get:
+      operationId: tickets_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - tickets
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ticket'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: tickets_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - tickets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTicketEditRequest'
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/PatchedTicketEditRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ticket'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: tickets_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - tickets
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/tickets/{id}/confirm:
+    post:
+      operationId: tickets_confirm_create
+      description: Save one ticket for each leg, sharing the draft's file, and notify
+        the passenger once.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - tickets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ConfirmationRequest'
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ConfirmationRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ConfirmedTickets'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/tickets/{id}/extract:
+    post:
+      operationId: tickets_extract_create
+      description: Start reading a draft's file. Poll the ticket for `extraction`
+        and `suggestion`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - tickets
+      security:
+      - tokenAuth: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ticket'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/tickets/{id}/file:
+    get:
+      operationId: tickets_file_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      - in: query
+        name: variant
+        schema:
+          enum:
+          - original
+          - preview
+          - thumbnail
+          type: string
+          default: original
+          minLength: 1
+      tags:
+      - tickets
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+            image/png:
+              schema:
+                type: string
+                format: binary
+            image/heic:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/tickets/check:
+    post:
+      operationId: tickets_check_create
+      description: The warnings that a flight would get on an assignment. It saves
+        nothing.
+      tags:
+      - tickets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FlightCheckRequest'
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/FlightCheckRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FlightWarnings'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /api/users:
     get:
       operationId: users_list
@@ -3048,6 +3363,31 @@ components:
       - updated
       - deleted
       type: string
+    Airport:
+      type: object
+      properties:
+        code:
+          type: string
+        name:
+          type: string
+        city:
+          type: string
+        timeZone:
+          type: string
+      required:
+      - city
+      - code
+      - name
+      - timeZone
+    AirportList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Airport'
+      required:
+      - results
     Assignment:
       type: object
       description: |-
@@ -3406,11 +3746,17 @@ components:
         updatedAt:
           type: string
           format: date-time
+        ticketMark:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/TicketMarkEnum'
+          - $ref: '#/components/schemas/NullEnum'
       required:
       - end
       - id
       - roleOnBoard
       - start
+      - ticketMark
       - updatedAt
       - userId
       - userName
@@ -3867,6 +4213,26 @@ components:
           maxLength: 64
       required:
       - name
+    ConfirmationRequest:
+      type: object
+      properties:
+        legs:
+          type: array
+          items:
+            $ref: '#/components/schemas/LegRequest'
+          maxItems: 20
+          minItems: 1
+      required:
+      - legs
+    ConfirmedTickets:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Ticket'
+      required:
+      - results
     Conflict:
       type: object
       properties:
@@ -4064,6 +4430,14 @@ components:
     CrewChangeParticipant:
       type: object
       properties:
+        ticketMark:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/TicketMarkEnum'
+          - $ref: '#/components/schemas/NullEnum'
+        flightNo:
+          type: string
+          nullable: true
         assignmentId:
           type: string
         userId:
@@ -4089,10 +4463,12 @@ components:
       required:
       - assignmentId
       - counterpartName
+      - flightNo
       - hasNoRelief
       - isAcknowledged
       - phone
       - roleOnBoard
+      - ticketMark
       - time
       - travelsByAir
       - userId
@@ -4434,6 +4810,13 @@ components:
       - paid
       - rejected
       - submitted
+    ExtractionEnum:
+      enum:
+      - none
+      - pending
+      - done
+      - failed
+      type: string
     FieldChange:
       type: object
       properties:
@@ -4449,6 +4832,11 @@ components:
       - after
       - before
       - field
+    FileTypeEnum:
+      enum:
+      - pdf
+      - image
+      type: string
     FleetBunkerStatus:
       type: object
       properties:
@@ -4458,6 +4846,42 @@ components:
             $ref: '#/components/schemas/BunkerStatus'
       required:
       - vessels
+    FlightCheckRequest:
+      type: object
+      properties:
+        assignmentId:
+          type: string
+          format: uuid
+        passengerName:
+          type: string
+          maxLength: 200
+        departAt:
+          type: string
+          format: date-time
+        arriveAt:
+          type: string
+          format: date-time
+      required:
+      - arriveAt
+      - assignmentId
+      - departAt
+      - passengerName
+    FlightWarningEnum:
+      enum:
+      - reassigned
+      - passenger_differs
+      - lands_after_boarding
+      - departs_before_end
+      type: string
+    FlightWarnings:
+      type: object
+      properties:
+        warnings:
+          type: array
+          items:
+            $ref: '#/components/schemas/FlightWarningEnum'
+      required:
+      - warnings
     Gap:
       type: object
       properties:
@@ -4556,6 +4980,41 @@ components:
       - en
       - de
       type: string
+    LegRequest:
+      type: object
+      properties:
+        airline:
+          type: string
+          maxLength: 100
+        flightNo:
+          type: string
+          minLength: 1
+        fromAirport:
+          type: string
+          minLength: 1
+        toAirport:
+          type: string
+          minLength: 1
+        departAt:
+          type: string
+          format: date-time
+          description: Without an offset, it is local to the airport.
+        arriveAt:
+          type: string
+          format: date-time
+          description: Without an offset, it is local to the airport.
+        bookingRef:
+          type: string
+          maxLength: 30
+        passengerName:
+          type: string
+          maxLength: 200
+      required:
+      - arriveAt
+      - departAt
+      - flightNo
+      - fromAirport
+      - toAirport
     NewTaskPhotosRequest:
       type: object
       properties:
@@ -4938,6 +5397,19 @@ components:
         next:
           type: string
           nullable: true
+    PaginatedTicketList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Ticket'
+        next:
+          type: string
+          nullable: true
     PaginatedUserList:
       type: object
       required:
@@ -5204,6 +5676,38 @@ components:
           nullable: true
         status:
           $ref: '#/components/schemas/TaskStatusEnum'
+    PatchedTicketEditRequest:
+      type: object
+      properties:
+        airline:
+          type: string
+          maxLength: 100
+        flightNo:
+          type: string
+          minLength: 1
+        fromAirport:
+          type: string
+          minLength: 1
+        toAirport:
+          type: string
+          minLength: 1
+        departAt:
+          type: string
+          format: date-time
+          description: Without an offset, it is local to the airport.
+        arriveAt:
+          type: string
+          format: date-time
+          description: Without an offset, it is local to the airport.
+        bookingRef:
+          type: string
+          maxLength: 30
+        passengerName:
+          type: string
+          maxLength: 200
+        updatedAt:
+          type: string
+          format: date-time
     PatchedUserRequest:
       type: object
       description: |-
@@ -5647,6 +6151,86 @@ components:
       required:
       - count
       - totals
+    SuggestedField:
+      type: object
+      properties:
+        value:
+          type: string
+        confidence:
+          type: number
+          format: double
+        needsCheck:
+          type: boolean
+      required:
+      - confidence
+      - needsCheck
+      - value
+    SuggestedLeg:
+      type: object
+      properties:
+        airline:
+          allOf:
+          - $ref: '#/components/schemas/SuggestedField'
+          nullable: true
+        flightNo:
+          allOf:
+          - $ref: '#/components/schemas/SuggestedField'
+          nullable: true
+        fromAirport:
+          allOf:
+          - $ref: '#/components/schemas/SuggestedField'
+          nullable: true
+        toAirport:
+          allOf:
+          - $ref: '#/components/schemas/SuggestedField'
+          nullable: true
+        departLocal:
+          allOf:
+          - $ref: '#/components/schemas/SuggestedField'
+          nullable: true
+        arriveLocal:
+          allOf:
+          - $ref: '#/components/schemas/SuggestedField'
+          nullable: true
+        isPreselected:
+          type: boolean
+      required:
+      - airline
+      - arriveLocal
+      - departLocal
+      - flightNo
+      - fromAirport
+      - isPreselected
+      - toAirport
+    Suggestion:
+      type: object
+      properties:
+        passengerName:
+          allOf:
+          - $ref: '#/components/schemas/SuggestedField'
+          nullable: true
+        passengerNames:
+          type: array
+          items:
+            $ref: '#/components/schemas/SuggestedField'
+        bookingRef:
+          allOf:
+          - $ref: '#/components/schemas/SuggestedField'
+          nullable: true
+        legs:
+          type: array
+          items:
+            $ref: '#/components/schemas/SuggestedLeg'
+        airports:
+          type: array
+          items:
+            $ref: '#/components/schemas/Airport'
+      required:
+      - airports
+      - bookingRef
+      - legs
+      - passengerName
+      - passengerNames
     SummaryReading:
       type: object
       properties:
@@ -5821,6 +6405,214 @@ components:
       - in_progress
       - done
       type: string
+    Ticket:
+      type: object
+      description: |-
+        Base of a resource's serializer. List `*RECORD_FIELDS` in `Meta.fields`.
+
+        The viewset consumes `client_id` and `updated_at`; neither reaches `create` or `update`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        companyId:
+          type: string
+          format: uuid
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+        assignmentId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        userName:
+          type: string
+        status:
+          allOf:
+          - $ref: '#/components/schemas/TicketStatusEnum'
+          readOnly: true
+        fileUrl:
+          type: string
+          nullable: true
+          readOnly: true
+        fileType:
+          nullable: true
+          readOnly: true
+          oneOf:
+          - $ref: '#/components/schemas/FileTypeEnum'
+          - $ref: '#/components/schemas/NullEnum'
+        fileName:
+          type: string
+          nullable: true
+          readOnly: true
+        airline:
+          type: string
+          maxLength: 100
+        flightNo:
+          type: string
+          maxLength: 10
+        fromAirport:
+          type: string
+          maxLength: 3
+        fromCity:
+          type: string
+          readOnly: true
+        fromTimeZone:
+          type: string
+          readOnly: true
+        toAirport:
+          type: string
+          maxLength: 3
+        toCity:
+          type: string
+          readOnly: true
+        toTimeZone:
+          type: string
+          readOnly: true
+        departAt:
+          type: string
+          format: date-time
+          nullable: true
+        arriveAt:
+          type: string
+          format: date-time
+          nullable: true
+        bookingRef:
+          type: string
+          maxLength: 30
+        passengerName:
+          type: string
+          maxLength: 200
+        isInbound:
+          type: boolean
+          readOnly: true
+        extraction:
+          allOf:
+          - $ref: '#/components/schemas/ExtractionEnum'
+          readOnly: true
+        suggestion:
+          allOf:
+          - $ref: '#/components/schemas/Suggestion'
+          nullable: true
+          readOnly: true
+        warnings:
+          type: array
+          items:
+            $ref: '#/components/schemas/FlightWarningEnum'
+          readOnly: true
+          description: Only the office gets these.
+      required:
+      - airline
+      - arriveAt
+      - assignmentId
+      - bookingRef
+      - companyId
+      - createdAt
+      - departAt
+      - extraction
+      - fileName
+      - fileType
+      - fileUrl
+      - flightNo
+      - fromAirport
+      - fromCity
+      - fromTimeZone
+      - id
+      - isInbound
+      - passengerName
+      - status
+      - suggestion
+      - toAirport
+      - toCity
+      - toTimeZone
+      - updatedAt
+      - userId
+      - userName
+      - warnings
+    TicketCreationRequest:
+      type: object
+      description: Without flight values it creates a draft. With them it saves a
+        confirmed ticket.
+      properties:
+        clientId:
+          type: string
+          writeOnly: true
+          minLength: 1
+          maxLength: 100
+        airline:
+          type: string
+          maxLength: 100
+        flightNo:
+          type: string
+          minLength: 1
+        fromAirport:
+          type: string
+          minLength: 1
+        toAirport:
+          type: string
+          minLength: 1
+        departAt:
+          type: string
+          format: date-time
+          description: Without an offset, it is local to the airport.
+        arriveAt:
+          type: string
+          format: date-time
+          description: Without an offset, it is local to the airport.
+        bookingRef:
+          type: string
+          maxLength: 30
+        passengerName:
+          type: string
+          maxLength: 200
+        assignmentId:
+          type: string
+          format: uuid
+        file:
+          type: string
+          format: binary
+          writeOnly: true
+      required:
+      - assignmentId
+    TicketMarkEnum:
+      enum:
+      - attached
+      - warning
+      - missing
+      type: string
+    TicketStatusEnum:
+      enum:
+      - draft
+      - confirmed
+      type: string
+    TicketWarning:
+      type: object
+      properties:
+        assignmentId:
+          type: string
+        userName:
+          type: string
+        flightNo:
+          type: string
+        departAt:
+          type: string
+          format: date-time
+        code:
+          $ref: '#/components/schemas/FlightWarningEnum'
+      required:
+      - assignmentId
+      - code
+      - departAt
+      - flightNo
+      - userName
     UnreadCount:
       type: object
       properties:
@@ -6123,12 +6915,17 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/AssignmentWarning'
+        ticketWarnings:
+          type: array
+          items:
+            $ref: '#/components/schemas/TicketWarning'
       required:
       - absences
       - assignments
       - crewChanges
       - dayCount
       - startDate
+      - ticketWarnings
       - vessel
       - warnings
     VesselRequest:

@@ -126,6 +126,8 @@ SPECTACULAR_SETTINGS = {
         "CoverageKindEnum": "planning.rules.coverage.CoverageKind",
         "ReasonCodeEnum": "planning.rules.eligibility.ReasonCode",
         "GapFillStatusEnum": "planning.models.GapFillStatus",
+        "TicketStatusEnum": "tickets.models.TicketStatus",
+        "FlightWarningEnum": "planning.rules.flights.FlightWarning",
     },
     "POSTPROCESSING_HOOKS": [
         "drf_spectacular.contrib.djangorestframework_camel_case.camelize_serializer_fields",
@@ -178,6 +180,7 @@ DAILY_JOBS = [
 ]
 DAILY_PURGE_JOBS = [
     "planning.gap_filling.lifecycle.purge_gap_fills",
+    "tickets.services.purge_drafts",
     "privacy.retention.purge_expired_records",
     "privacy.retention.purge_orphaned_files",
 ]

@@ -12,6 +12,7 @@ api_patterns: list[URLResolver] = [
     path("", include("planning.urls")),
     path("", include("bunker.urls")),
     path("", include("tasks.urls")),
+    path("", include("tickets.urls")),
     path("", include("dashboard.urls")),
 ]
 

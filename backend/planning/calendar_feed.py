@@ -1,4 +1,4 @@
-"""A person's assignments as an iCalendar feed behind a secret URL."""
+"""A person's assignments and flights as an iCalendar feed behind a secret URL."""
 
 from datetime import datetime, timedelta
 from uuid import UUID
@@ -31,8 +31,9 @@ def parse_feed_token(token: str) -> tuple[UUID, UUID]:
 def render_calendar(user: User) -> bytes:
     calendar = Calendar(version="2.0", prodid="-//Walboord//Schedule//EN")
     calendar.add("x-wr-calname", f"Walboord · {user.company.name}")
+    since = timezone.now() - HISTORY_PERIOD
     with translation.override(user.language):
-        for event in _build_assignment_events(user, timezone.now() - HISTORY_PERIOD):
+        for event in _build_assignment_events(user, since) + _build_flight_events(user, since):
             calendar.add_component(event)
     return bytes(calendar.to_ical())
 
@@ -55,6 +56,21 @@ def _build_assignment_events(user: User, since: datetime) -> list[Event]:
             description=assignment.note or None,
         )
         for assignment, detail in zip(assignments, details, strict=True)
+    ]
+
+
+def _build_flight_events(user: User, since: datetime) -> list[Event]:
+    """The booking reference stays out, because a calendar provider stores the feed."""
+    return [
+        Event.new(
+            uid=ticket.id,
+            stamp=ticket.updated_at,
+            start=ticket.depart_at,
+            end=ticket.arrive_at,
+            summary=f"{ticket.flight_no} {ticket.from_airport} → {ticket.to_airport}",
+            location=ticket.from_airport,
+        )
+        for ticket in user.tickets.filter(status="confirmed", arrive_at__gt=since)
     ]
 
 

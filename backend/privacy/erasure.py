@@ -24,6 +24,7 @@ DELETED_RECORDS = {
     "planning.Absence",
     "planning.CalendarFeed",
     "planning.Certificate",
+    "tickets.Ticket",
 }
 # The company's own records outlive the person: each stays, with these fields cleared.
 RETAINED_RECORDS: dict[str, dict[str, object]] = {

@@ -66,6 +66,8 @@ export function buildParticipant(
     isAcknowledged: true,
     counterpartName: null,
     hasNoRelief: false,
+    ticketMark: null,
+    flightNo: null,
     ...overrides,
   };
 }

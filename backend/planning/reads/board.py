@@ -8,6 +8,7 @@ from accounts.models import Rank
 from core.roles import Role
 from planning.models import AbsenceKind, AbsenceStatus, RoleOnBoard
 from planning.reads.crew_changes import CrewChangePayload, list_crew_changes
+from planning.reads.flights import PlanFlights, TicketMark, TicketWarningPayload
 from planning.reads.plan import Plan
 from planning.reads.rows import VesselRow, to_datetime, to_role_on_board
 from planning.reads.warnings import AssignmentWarningPayload, list_assignment_warnings
@@ -49,6 +50,7 @@ class BoardAssignmentPayload(TypedDict):
     start: datetime
     end: datetime
     updated_at: datetime
+    ticket_mark: TicketMark | None
 
 
 class BoardAbsencePayload(TypedDict):
@@ -76,11 +78,12 @@ class VesselPlanPayload(TimelinePayload):
     vessel: BoardVesselPayload
     crew_changes: list[CrewChangePayload]
     warnings: list[AssignmentWarningPayload]
+    ticket_warnings: list[TicketWarningPayload]
 
 
 def read_board(window: DayGrid) -> BoardPayload:
     plan = Plan(window, margin_days=GAP_MARGIN_DAYS)
-    timeline = _describe_timeline(plan)
+    timeline = _describe_timeline(plan, PlanFlights(plan))
     planned_ids = {assignment["user_id"] for assignment in timeline["assignments"]}
     return {
         **timeline,
@@ -96,15 +99,17 @@ def read_board(window: DayGrid) -> BoardPayload:
 
 def read_vessel_plan(window: DayGrid, vessel_id: UUID) -> VesselPlanPayload:
     plan = Plan(window, vessel_id, GAP_MARGIN_DAYS)
+    flights = PlanFlights(plan)
     return {
-        **_describe_timeline(plan),
+        **_describe_timeline(plan, flights),
         "vessel": _describe_vessel(plan, plan.vessels[0]),
-        "crew_changes": list_crew_changes(plan),
+        "crew_changes": list_crew_changes(plan, flights),
+        "ticket_warnings": flights.list_warnings(),
         "warnings": list_assignment_warnings(plan.people, window, vessel_id=str(vessel_id)),
     }
 
 
-def _describe_timeline(plan: Plan) -> TimelinePayload:
+def _describe_timeline(plan: Plan, flights: PlanFlights) -> TimelinePayload:
     window = plan.window
     window_start, window_end = window.interval
     vessel_ids = {vessel.id for vessel in plan.vessels}
@@ -121,6 +126,7 @@ def _describe_timeline(plan: Plan) -> TimelinePayload:
                 "start": to_datetime(row.start),
                 "end": to_datetime(row.end),
                 "updated_at": to_datetime(row.updated_at),
+                "ticket_mark": flights.get_mark(row),
             }
             for row in plan.assignments
             if row.start < window_end and row.end > window_start and row.vessel_id in vessel_ids

@@ -4,13 +4,14 @@ from datetime import date, datetime
 from typing import TypedDict
 
 from planning.models import RoleOnBoard
+from planning.reads.flights import NO_TICKET_SUMMARY, PlanFlights, TicketSummaryPayload
 from planning.reads.plan import Plan
 from planning.reads.rows import load_locations, to_datetime, to_role_on_board
 from planning.rules.crew_changes import AssignmentRow, group_crew_changes, pair_reliefs
 from planning.rules.intervals import Timestamp
 
 
-class CrewChangeParticipantPayload(TypedDict):
+class CrewChangeParticipantPayload(TicketSummaryPayload):
     assignment_id: str
     user_id: str
     user_name: str
@@ -37,8 +38,11 @@ class CrewChangeListPayload(TypedDict):
     results: list[CrewChangePayload]
 
 
-def list_crew_changes(plan: Plan) -> list[CrewChangePayload]:
-    """Return the crew changes within the window of `plan`, by date and vessel name."""
+def list_crew_changes(plan: Plan, flights: PlanFlights | None) -> list[CrewChangePayload]:
+    """Return the crew changes within the window of `plan`, by date and vessel name.
+
+    Pass `flights` only for the office.
+    """
     vessel_names = {vessel.id: vessel.name for vessel in plan.vessels}
     ranks = {person.id: person.rank for person in plan.people.values()}
     locations = load_locations(plan.window)
@@ -59,11 +63,11 @@ def list_crew_changes(plan: Plan) -> list[CrewChangePayload]:
                 "date": key.date,
                 "location": locations.get(key, ""),
                 "joiners": [
-                    _describe_participant(plan, row, row.start, predecessors.get(row))
+                    _describe_participant(plan, flights, row, row.start, predecessors.get(row))
                     for row in change.joiners
                 ],
                 "leavers": [
-                    _describe_participant(plan, row, row.end, reliefs.get(row))
+                    _describe_participant(plan, flights, row, row.end, reliefs.get(row))
                     for row in change.leavers
                 ],
             }
@@ -72,10 +76,16 @@ def list_crew_changes(plan: Plan) -> list[CrewChangePayload]:
 
 
 def _describe_participant(
-    plan: Plan, row: AssignmentRow, time: Timestamp, counterpart: AssignmentRow | None
+    plan: Plan,
+    flights: PlanFlights | None,
+    row: AssignmentRow,
+    time: Timestamp,
+    counterpart: AssignmentRow | None,
 ) -> CrewChangeParticipantPayload:
     person = plan.people[row.user_id]
+    tickets = flights.summarize_journey(row, time == row.start) if flights else NO_TICKET_SUMMARY
     return {
+        **tickets,
         "assignment_id": row.id,
         "user_id": person.id,
         "user_name": person.name,

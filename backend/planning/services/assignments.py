@@ -17,6 +17,7 @@ from planning.models import Assignment
 from planning.reads.conflicts import Commitments, ConflictPayload
 from planning.rules.intervals import Interval, get_span, subtract_intervals
 from planning.services.assignment_notifications import notify_assignees
+from planning.signals import assignments_deleting
 
 RESOURCE = "assignments"
 BATCH_SIZE = 1000
@@ -61,6 +62,7 @@ def save_assignments(
                 meta=dict(conflict),
             )
 
+    assignments_deleting.send(Assignment, actor=actor, assignments=deleted)
     record_changes(actor, RESOURCE, deleted, ChangeAction.DELETED)
     Assignment.objects.filter(id__in=[item.id for item in deleted]).delete()
     _update_assignments(actor, updated, previous)

@@ -13,6 +13,7 @@ from core.roles import ALL_ROLES
 from core.views import CompanyView
 from planning.presence import find_assignment_at, is_captain
 from planning.reads.crew_changes import CrewChangeListPayload, list_crew_changes
+from planning.reads.flights import PlanFlights
 from planning.reads.plan import Plan
 from planning.serializers.crew_changes import CrewChangeLocationSerializer, CrewChangeMoveSerializer
 from planning.serializers.queries import CrewChangeQuerySerializer, parse_body, parse_query
@@ -41,7 +42,8 @@ class CrewChangeListView(CompanyView):
         query = parse_query(CrewChangeQuerySerializer, request)
         vessel_id = resolve_vessel_id(self.user, query.validated_data.get("vessel_id"))
         plan = Plan(query.get_window(), vessel_id, margin_days=1)
-        return Response(CrewChangeListPayload(results=list_crew_changes(plan)))
+        flights = PlanFlights(plan) if self.user.is_office else None
+        return Response(CrewChangeListPayload(results=list_crew_changes(plan, flights)))
 
 
 class CrewChangeMoveView(CompanyView):

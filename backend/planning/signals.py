@@ -1,0 +1,4 @@
+from django.dispatch import Signal
+
+# Sent with `actor` and `assignments`, just before these are deleted.
+assignments_deleting = Signal()
