@@ -16,7 +16,11 @@ export const sizes = {
   narrowDialogWidth: 420,
   readingWidth: 760,
   searchWidth: 280,
+  minPaneWidth: 440,
+  minTitleWidth: 180,
   wideBreakpoint: 1024,
+  /** The window width that a table with six columns needs beside the sidebar. */
+  denseTableBreakpoint: 1240,
 };
 
 export const iconSizes = { small: 14, medium: 18, control: 20, large: 22, huge: 28 };

@@ -61,9 +61,9 @@ export function ScreenFrame({
     <View style={[styles.screen, safeArea]}>
       <View style={[styles.column, narrow && styles.narrow]}>
         <Column gap="md" style={[styles.header, isWide && styles.wideHeader, gutter]}>
-          <Row gap="md">
+          <Row gap="md" wrap={isWide}>
             {onBack && <RoundButton icon={ChevronLeft} label={t("back")} onPress={onBack} />}
-            <Column grow>
+            <Column grow style={isWide && styles.wideTitle}>
               <Text
                 role="heading"
                 aria-level={1}
@@ -78,7 +78,11 @@ export function ScreenFrame({
                 </Text>
               ) : null}
             </Column>
-            {actions ? <Row>{actions}</Row> : null}
+            {actions ? (
+              <Row wrap={isWide} style={isWide && styles.wideActions}>
+                {actions}
+              </Row>
+            ) : null}
           </Row>
           {banner ?? appBanner}
           {toolbar}
@@ -109,6 +113,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   narrow: { maxWidth: sizes.readingWidth },
   header: { paddingTop: spacing.md, paddingBottom: spacing.sm },
   wideHeader: { paddingTop: spacing.xxl + spacing.xs, paddingBottom: spacing.lg },
+  wideTitle: { minWidth: sizes.minTitleWidth },
+  wideActions: { flexShrink: 1 },
   footer: { gap: spacing.sm, paddingTop: spacing.md, backgroundColor: colors.page },
   wideFooter: { width: "100%", maxWidth: sizes.narrowDialogWidth, alignSelf: "flex-end" },
 }));

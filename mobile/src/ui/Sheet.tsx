@@ -80,6 +80,8 @@ export function Sheet({
           />
           <View
             style={[styles.surface, surfaceStyle, tall && styles.tall]}
+            // Takes the initial focus, so that Enter does not press the first header button.
+            tabIndex={-1}
             onAccessibilityEscape={onClose}
           >
             <Row style={styles.header}>
@@ -122,6 +124,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   centered: { alignItems: "center", justifyContent: "center", padding: spacing.xxxl },
   surface: {
     flexShrink: 1,
+    outlineStyle: "solid",
+    outlineWidth: 0,
     borderTopLeftRadius: radii.lg,
     borderTopRightRadius: radii.lg,
     backgroundColor: colors.card,

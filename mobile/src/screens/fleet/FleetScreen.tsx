@@ -12,7 +12,7 @@ import { type DashboardVessel, useDashboard } from "../../core/api/dashboard";
 import { refetchActiveQueries } from "../../core/api/queryClient";
 import { formatLongDate, getToday } from "../../core/format/dates";
 import { useAppNavigation } from "../../core/navigation/hooks";
-import { useIsWide } from "../../theme";
+import { sizes, useIsWide } from "../../theme";
 import { Button } from "../../ui/Button";
 import { ListScreen } from "../../ui/ListScreen";
 import { matchesSearch } from "../../ui/matchesSearch";
@@ -42,6 +42,7 @@ export function FleetScreen(): ReactElement {
   const { t } = useTranslation(["fleet", "common"]);
   const navigation = useAppNavigation();
   const isWide = useIsWide();
+  const hasRoomForTable = useIsWide(sizes.denseTableBreakpoint);
   const query = useDashboard();
   const [searchText, setSearchText] = useState("");
   const [isSearchOpen, setIsSearchOpen] = useState(false);
@@ -112,7 +113,7 @@ export function FleetScreen(): ReactElement {
       renderItem={(vessel) => (
         <VesselCard vessel={vessel} horizon={horizon} onPress={() => openVessel(vessel)} />
       )}
-      table={{ columns, onRowPress: openVessel }}
+      table={hasRoomForTable ? { columns, onRowPress: openVessel } : undefined}
       empty={<QueryFallback query={query} />}
       end={
         isSearching ? (

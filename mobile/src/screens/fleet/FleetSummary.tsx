@@ -14,7 +14,7 @@ import { formatNumber } from "../../core/format/numbers";
 import { i18n } from "../../core/i18n/i18n";
 import { useOpenTab } from "../../core/navigation/hooks";
 import type { TabName } from "../../core/navigation/params";
-import { type Tone, useIsWide } from "../../theme";
+import { type Tone, sizes, useIsWide } from "../../theme";
 import { Card } from "../../ui/Card";
 import { Column } from "../../ui/Column";
 import { Divider } from "../../ui/Divider";
@@ -74,34 +74,36 @@ export function FleetSummary({ dashboard, mostUrgentVessel }: FleetSummaryProps)
     );
   }
   return (
-    <Row gap="lg" align="stretch">
+    <Row gap="lg" align="stretch" wrap>
       <SummaryCard
         {...heading}
         caption={describeFirstShortage(mostUrgentVessel)}
         action={fillGapsButton}
         style={styles.summary}
       />
-      <CountCard
-        icon={ArrowRightLeft}
-        tone="info"
-        count={dashboard.crewChangeCount}
-        label={t("summary.crewChanges")}
-        tab="Planning"
-      />
-      <CountCard
-        icon={ReceiptText}
-        tone="warning"
-        count={dashboard.pendingExpenseCount}
-        label={t("summary.claimsToApprove")}
-        tab="ExpenseInbox"
-      />
-      <CountCard
-        icon={Wrench}
-        tone="danger"
-        count={dashboard.overdueTaskCount}
-        label={t("summary.tasksOverdue")}
-        tab="FleetTasks"
-      />
+      <Row gap="lg" align="stretch" style={styles.counts}>
+        <CountCard
+          icon={ArrowRightLeft}
+          tone="info"
+          count={dashboard.crewChangeCount}
+          label={t("summary.crewChanges")}
+          tab="Planning"
+        />
+        <CountCard
+          icon={ReceiptText}
+          tone="warning"
+          count={dashboard.pendingExpenseCount}
+          label={t("summary.claimsToApprove")}
+          tab="ExpenseInbox"
+        />
+        <CountCard
+          icon={Wrench}
+          tone="danger"
+          count={dashboard.overdueTaskCount}
+          label={t("summary.tasksOverdue")}
+          tab="FleetTasks"
+        />
+      </Row>
     </Row>
   );
 }
@@ -130,5 +132,6 @@ function CountCard({ icon, tone, count, label, tab }: CountCardProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  summary: { flex: 2.4 },
+  summary: { flexGrow: 1, flexBasis: sizes.minPaneWidth },
+  counts: { flexGrow: 2, flexBasis: sizes.minPaneWidth },
 });

@@ -4,6 +4,7 @@ import Ship from "lucide-react-native/icons/ship";
 import Users from "lucide-react-native/icons/users";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import type { Dashboard } from "../../core/api/dashboard";
 import { useAppNavigation } from "../../core/navigation/hooks";
@@ -50,7 +51,7 @@ export function SetupGuide({ dashboard }: { dashboard: Dashboard }): ReactElemen
     <Panes
       align="stretch"
       primary={
-        <SummaryCard label={progressLabel} headline={t("guide.title")} style={{ flexGrow: 1 }}>
+        <SummaryCard label={progressLabel} headline={t("guide.title")} style={styles.summary}>
           <ProgressBar label={progressLabel} fraction={doneCount / steps.length} />
           {nextStep && (
             <Button
@@ -83,3 +84,7 @@ export function SetupGuide({ dashboard }: { dashboard: Dashboard }): ReactElemen
     />
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { flexGrow: 1 },
+});

@@ -78,7 +78,13 @@ function VesselForm({ vessel }: { vessel?: Vessel }): ReactElement {
     >
       <FormField form={form} name="name">
         {(field) => (
-          <TextField label={t("form.name")} autoCapitalize="words" autoCorrect={false} {...field} />
+          <TextField
+            label={t("form.name")}
+            autoFocus={!vessel}
+            autoCapitalize="words"
+            autoCorrect={false}
+            {...field}
+          />
         )}
       </FormField>
       <FormField form={form} name="registrationNo">

@@ -32,6 +32,7 @@ export function useVesselColumns(horizon: Horizon): TableDefinition<DashboardVes
     },
     {
       title: t("columns.tasks"),
+      flex: 1.2,
       renderCell: (vessel) => (
         <IconLabel
           icon={Wrench}
@@ -42,7 +43,7 @@ export function useVesselColumns(horizon: Horizon): TableDefinition<DashboardVes
     },
     {
       title: t("columns.claims"),
-      flex: 1.2,
+      flex: 1.4,
       renderCell: (vessel) => (
         <IconLabel
           icon={ReceiptText}

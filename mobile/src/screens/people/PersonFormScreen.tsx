@@ -92,6 +92,7 @@ function PersonForm({ person }: { person?: User }): ReactElement {
         {(field) => (
           <TextField
             label={t("fields.name")}
+            autoFocus={!person}
             autoCapitalize="words"
             autoCorrect={false}
             autoComplete="off"
