@@ -15,7 +15,7 @@ from tasks.models import Task, TaskEvent, TaskStatus
 from tasks.services import add_photos
 
 OPEN, IN_PROGRESS, DONE = TaskStatus.OPEN, TaskStatus.IN_PROGRESS, TaskStatus.DONE
-EVA, PIETER, ANDREI = "Eva Bakker", "Pieter de Wit", "Andrei Popescu"
+EVA, PIETER, ANDREI, TOMAS = "Eva Bakker", "Pieter de Wit", "Andrei Popescu", "Tomáš Dvořák"
 LEAK_TITLE, RUST_TITLE = "Cooling water pipe leaks", "Rust on hatch cover 3"
 
 # Vessel, title, status, days until the deadline, assignee, reporter and age in days.
@@ -23,8 +23,8 @@ TASKS = [
     ("Rijnstroom", LEAK_TITLE, IN_PROGRESS, -2, PIETER, PIETER, 6),
     ("Rijnstroom", "Fire extinguisher inspection", OPEN, 1, PIETER, EVA, 12),
     ("Rijnstroom", "Replace forward mooring line", OPEN, 9, ANDREI, EVA, 4),
-    ("Rijnstroom", RUST_TITLE, OPEN, None, None, ANDREI, 1),
-    ("Rijnstroom", "Galley tap drips", OPEN, None, None, ANDREI, 3),
+    ("Rijnstroom", RUST_TITLE, OPEN, None, None, TOMAS, 1),
+    ("Rijnstroom", "Galley tap drips", OPEN, None, None, TOMAS, 2),
     ("Rijnstroom", "Change generator oil", DONE, -5, PIETER, EVA, 14),
     ("Maasvlakte II", "Radar calibration", OPEN, 14, None, EVA, 8),
     ("Maasvlakte II", "Stern light flickers", IN_PROGRESS, 3, "Karel Novák", "Karel Novák", 2),
