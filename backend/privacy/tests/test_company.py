@@ -27,7 +27,7 @@ def test_export_holds_every_record_and_file_of_one_company(
     }
     exported_counts = {label: len(rows) for label, rows in records.items()}
     assert exported_counts == expected_counts | {"accounts.company": 1}
-    assert len(files) == 3
+    assert len(files) == 4
 
 
 def test_export_overwrites_no_file(company, tmp_path):

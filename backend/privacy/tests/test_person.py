@@ -39,9 +39,10 @@ def test_export_holds_own_and_authored_records_with_their_files(office_client, p
         "planning.certificate",
         "tasks.task",
         "tasks.taskphoto",
+        "tickets.ticket",
     }
     assert [user["name"] for user in records["accounts.user"]] == ["Jürgen Krause"]
-    assert len(files) == 3
+    assert len(files) == 4
     assert person.expenses.get().receipt.original.read() in files.values()
 
 
