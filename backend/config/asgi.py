@@ -1,3 +1,4 @@
+import gc
 import os
 from typing import Any, cast
 
@@ -9,6 +10,10 @@ from django.urls import path
 from core.request_queue import limit_concurrency
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
+
+# A large read allocates tens of thousands of acyclic rows. At the default threshold of 700, the
+# garbage collections that they trigger took a third of its time.
+gc.set_threshold(20_000)
 
 http_application = limit_concurrency(get_asgi_application(), settings.MAX_ACTIVE_REQUESTS)
 

@@ -118,5 +118,6 @@ def _needs_crew(vessel: DashboardVesselPayload) -> bool:
 
 def _count_crew_changes(plan: Plan) -> int:
     week = DayGrid(plan.today, CREW_CHANGE_DAY_COUNT, plan.window.time_zone)
-    presences = (row for row in plan.presences if row.start < week.interval.end)
+    start, end = week.interval
+    presences = (row for row in plan.presences if start <= row.start < end or row.end < end)
     return len(group_crew_changes(presences, week.interval, week.time_zone))

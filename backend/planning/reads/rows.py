@@ -41,6 +41,10 @@ class Epoch(Func):
     template = "date_part('epoch', %(expressions)s)"
     output_field = FloatField()
 
+    def get_db_converters(self, connection: Any) -> list[Any]:
+        """The driver returns a float already; Django would convert every value again."""
+        return []
+
 
 class Text(Func):
     template = "%(expressions)s::text"

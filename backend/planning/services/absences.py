@@ -7,8 +7,8 @@ from uuid import UUID
 from django.db import models
 
 from accounts.models import User
+from accounts.services import list_office_user_ids
 from core.errors import ConflictError
-from core.roles import Role
 from notifications.messages import Message
 from notifications.services import notify
 from planning.models import Absence, AbsenceStatus, Assignment, RoleOnBoard
@@ -57,9 +57,8 @@ def reject_overlapping_absence(absence: Absence) -> None:
 
 
 def announce_request(absence: Absence) -> None:
-    office_ids = User.objects.filter(role=Role.OFFICE).values_list("id", flat=True)
     params = {"person": absence.user.name, **_get_date_params(absence)}
-    notify(office_ids, Message.ABSENCE_REQUESTED, absence.user_id, params)
+    notify(list_office_user_ids(), Message.ABSENCE_REQUESTED, absence.user_id, params)
 
 
 def decide_absence(absence: Absence, status: AbsenceStatus) -> bool:

@@ -2,8 +2,8 @@ from datetime import timedelta
 
 from django.db.models import Exists, OuterRef
 
-from accounts.models import Company, User
-from core.roles import Role
+from accounts.models import Company
+from accounts.services import list_office_user_ids
 from notifications.messages import Message
 from notifications.services import notify
 from planning.models import Certificate
@@ -25,7 +25,7 @@ def send_certificate_reminders(company: Company) -> None:
         expires_on__range=(today, today + timedelta(days=max(REMINDER_DAYS))),
         user__active=True,
     )
-    office_ids = set(User.objects.filter(role=Role.OFFICE).values_list("id", flat=True))
+    office_ids = set(list_office_user_ids())
     for certificate in certificates.select_related("user"):
         remaining_days = (certificate.expires_on - today).days
         threshold = min(days for days in REMINDER_DAYS if days >= remaining_days)
