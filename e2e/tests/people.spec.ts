@@ -1,21 +1,7 @@
 import { createEmailAddress, createUser, createVessel } from "../support/companies";
 import { expect, test } from "../support/fixtures";
+import { createAssignment } from "../support/planning";
 import { signIn } from "../support/session";
-
-const DAY_MILLISECONDS = 24 * 60 * 60 * 1000;
-
-async function planFromYesterday(office, user) {
-  const vessel = await createVessel(office);
-  await office.api.POST("/api/assignments", {
-    body: {
-      vesselId: vessel.id,
-      userId: user.id,
-      roleOnBoard: "crew",
-      start: new Date(Date.now() - DAY_MILLISECONDS).toISOString(),
-      end: new Date(Date.now() + 70 * DAY_MILLISECONDS).toISOString(),
-    },
-  });
-}
 
 test("an invited person can sign in", async ({ page, office, openDevice }) => {
   const email = createEmailAddress();
@@ -34,7 +20,7 @@ test("an invited person can sign in", async ({ page, office, openDevice }) => {
 
 test("deactivation lists the affected assignments and can be undone", async ({ page, office }) => {
   const crew = await createUser(office, { name: "Carla Crew" });
-  await planFromYesterday(office, crew);
+  await createAssignment(office, await createVessel(office), crew, [-1, 70]);
   await signIn(page, office.email);
   await page.goto(`/people/${crew.id}`);
 
@@ -53,7 +39,7 @@ test("approved leave splits the assignment and reaches the crew member", async (
   openDevice,
 }) => {
   const crew = await createUser(office, { name: "Carla Crew" });
-  await planFromYesterday(office, crew);
+  await createAssignment(office, await createVessel(office), crew, [-1, 70]);
   const crewPage = await openDevice(crew.email);
   await signIn(page, office.email);
 
@@ -109,7 +95,7 @@ test("the calendar feed stops at its old address after a reset", async ({
   request,
 }) => {
   const crew = await createUser(office, { name: "Carla Crew" });
-  await planFromYesterday(office, crew);
+  await createAssignment(office, await createVessel(office), crew, [-1, 70]);
   await signIn(page, crew.email);
 
   await page.getByRole("tab", { name: "Settings" }).click();

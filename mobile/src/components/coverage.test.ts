@@ -1,6 +1,6 @@
-import { getDayTones } from "./coverage";
+import { type CoverageKind, getDayTones } from "./coverage";
 
-function buildRange(kind, startDate, endDate) {
+function buildRange(kind: CoverageKind, startDate: string, endDate: string) {
   return { kind, startDate, endDate, missingCount: 1 };
 }
 

@@ -2,10 +2,9 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement, ReactNode } from "react";
 
 import type { Tone } from "../theme";
-import { Column } from "./Column";
 import { IconTile } from "./IconTile";
 import { Row } from "./Row";
-import { Text } from "./Text";
+import { TitleBlock } from "./TitleBlock";
 
 interface CardHeaderProps {
   title: string;
@@ -25,16 +24,7 @@ export function CardHeader({
   return (
     <Row gap="md">
       {icon && <IconTile icon={icon} tone={tone} />}
-      <Column grow>
-        <Text role="heading" aria-level={2} variant="subheading">
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="secondary">
-            {subtitle}
-          </Text>
-        ) : null}
-      </Column>
+      <TitleBlock title={title} subtitle={subtitle} variant="subheading" />
       {trailing}
     </Row>
   );

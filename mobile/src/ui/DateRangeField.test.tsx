@@ -11,20 +11,16 @@ function openField(props = {}) {
   return onChange;
 }
 
-function pressDay(name) {
-  fireEvent.press(screen.getByLabelText(name));
-}
-
-function pressButton(name) {
+function pressControl(name: string) {
   fireEvent.press(screen.getByLabelText(name));
 }
 
 it("selects a range across two months", () => {
   const onChange = openField();
 
-  pressDay("Monday 24 May 2027");
-  pressButton("Next month");
-  pressDay("Monday 7 June 2027");
+  pressControl("Monday 24 May 2027");
+  pressControl("Next month");
+  pressControl("Monday 7 June 2027");
   fireEvent.press(screen.getByText("Done"));
 
   expect(onChange).toHaveBeenCalledWith({ startDate: "2027-05-24", endDate: "2027-06-07" });
@@ -33,8 +29,8 @@ it("selects a range across two months", () => {
 it("restarts the range at a day before its start", () => {
   const onChange = openField();
 
-  pressDay("Monday 24 May 2027");
-  pressDay("Monday 17 May 2027");
+  pressControl("Monday 24 May 2027");
+  pressControl("Monday 17 May 2027");
   fireEvent.press(screen.getByText("Done"));
 
   expect(onChange).toHaveBeenCalledWith({ startDate: "2027-05-17", endDate: "2027-05-17" });
@@ -43,8 +39,8 @@ it("restarts the range at a day before its start", () => {
 it("keeps the value when the sheet is closed", () => {
   const onChange = openField();
 
-  pressDay("Monday 24 May 2027");
-  pressButton("Close");
+  pressControl("Monday 24 May 2027");
+  pressControl("Close");
 
   expect(onChange).not.toHaveBeenCalled();
 });

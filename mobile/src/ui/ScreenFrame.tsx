@@ -15,7 +15,7 @@ import { createThemedStyles, sizes, spacing, useGutter, useIsWide } from "../the
 import { Column } from "./Column";
 import { RoundButton } from "./RoundButton";
 import { Row } from "./Row";
-import { Text } from "./Text";
+import { TitleBlock } from "./TitleBlock";
 import { useBottomInset } from "./useBottomInset";
 
 /** A notice for the whole app, shown on every screen that has no `banner` of its own. */
@@ -63,21 +63,14 @@ export function ScreenFrame({
         <Column gap="md" style={[styles.header, isWide && styles.wideHeader, gutter]}>
           <Row gap="md" wrap={isWide}>
             {onBack && <RoundButton icon={ChevronLeft} label={t("back")} onPress={onBack} />}
-            <Column grow style={isWide && styles.wideTitle}>
-              <Text
-                role="heading"
-                aria-level={1}
-                variant={onBack && !isWide ? "heading" : "title"}
-                numberOfLines={2}
-              >
-                {title}
-              </Text>
-              {subtitle ? (
-                <Text variant="caption" color="secondary">
-                  {subtitle}
-                </Text>
-              ) : null}
-            </Column>
+            <TitleBlock
+              title={title}
+              subtitle={subtitle}
+              level={1}
+              variant={onBack && !isWide ? "heading" : "title"}
+              numberOfLines={2}
+              style={isWide && styles.wideTitle}
+            />
             {actions ? (
               <Row wrap={isWide} style={isWide && styles.wideActions}>
                 {actions}

@@ -2,7 +2,7 @@ import { fireEvent, render, screen } from "@testing-library/react-native";
 
 import { SelectField } from "./SelectField";
 
-function openField(optionCount) {
+function openField(optionCount: number) {
   const onChange = jest.fn();
   const options = Array.from({ length: optionCount }, (_, index) => ({
     value: index,

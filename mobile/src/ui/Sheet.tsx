@@ -6,10 +6,9 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createThemedStyles, radii, shadows, sizes, spacing, useIsWide } from "../theme";
-import { Column } from "./Column";
 import { RoundButton } from "./RoundButton";
 import { Row } from "./Row";
-import { Text } from "./Text";
+import { TitleBlock } from "./TitleBlock";
 
 const TALL_HEIGHT = 640;
 
@@ -85,16 +84,7 @@ export function Sheet({
             onAccessibilityEscape={onClose}
           >
             <Row style={styles.header}>
-              <Column grow>
-                <Text role="heading" aria-level={2} variant="heading">
-                  {title}
-                </Text>
-                {subtitle ? (
-                  <Text variant="caption" color="secondary">
-                    {subtitle}
-                  </Text>
-                ) : null}
-              </Column>
+              <TitleBlock title={title} subtitle={subtitle} variant="heading" />
               {actions}
               <RoundButton icon={X} label={t("close")} onPress={onClose} />
             </Row>

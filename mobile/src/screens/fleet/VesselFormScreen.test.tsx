@@ -2,6 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { errorResponse, getRequests, mockApi, page, renderScreen } from "../../../test";
 import { setClockToJanuary } from "../../../test/buildPeople";
+import { chooseDateRange, pressButton } from "../../../test/pressControls";
 import { OutOfServiceFormScreen } from "./OutOfServiceFormScreen";
 import { VesselFormScreen } from "./VesselFormScreen";
 
@@ -15,10 +16,6 @@ const VESSEL = {
   requiresAdn: false,
   updatedAt: "2027-01-02T00:00:00Z",
 };
-
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole("button", { name }));
-}
 
 async function renderEditor() {
   const result = await renderScreen(<VesselFormScreen />, { params: { vesselId: "vessel-1" } });
@@ -110,10 +107,7 @@ describe("an out-of-service period", () => {
     mockApi({ "POST /out-of-service-periods": {} });
     await renderScreen(<OutOfServiceFormScreen />, { params: { vesselId: "vessel-1" } });
 
-    pressButton("First and last day: Choose");
-    fireEvent.press(screen.getByLabelText("Monday 18 January 2027"));
-    fireEvent.press(screen.getByLabelText("Friday 22 January 2027"));
-    fireEvent.press(screen.getByText("Done"));
+    chooseDateRange("First and last day", "Monday 18 January 2027", "Friday 22 January 2027");
     pressButton("Save");
 
     await screen.findByText("Previous screen");

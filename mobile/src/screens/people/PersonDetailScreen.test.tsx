@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 
 import {
   errorResponse,
@@ -33,7 +33,9 @@ async function openDeactivation() {
 }
 
 function getConfirmButton() {
-  return screen.getAllByRole("button", { name: "Deactivate" }).at(-1);
+  return within(screen.getByLabelText("Deactivate Tomáš Dvořák?")).getByRole("button", {
+    name: "Deactivate",
+  });
 }
 
 beforeEach(() => {

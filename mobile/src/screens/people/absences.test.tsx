@@ -15,6 +15,7 @@ import {
   buildPerson,
   setClockToJanuary,
 } from "../../../test/buildPeople";
+import { chooseDateRange, pressButton } from "../../../test/pressControls";
 import { AbsenceFormScreen } from "./AbsenceFormScreen";
 import { LeaveRequestScreen } from "./LeaveRequestScreen";
 import { MyAbsencesScreen } from "./MyAbsencesScreen";
@@ -26,10 +27,6 @@ const VACANCY = {
   start: "2027-01-11T00:00:00+01:00",
   end: "2027-01-18T00:00:00+01:00",
 };
-
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole("button", { name }));
-}
 
 beforeEach(() => {
   setClockToJanuary();
@@ -131,10 +128,7 @@ describe("a crew member", () => {
     mockApi({ "POST /absences": buildAbsence() });
     await renderScreen(<AbsenceFormScreen />, { user: CREW_MEMBER });
 
-    pressButton("First and last day: Choose");
-    fireEvent.press(screen.getByLabelText("Monday 18 January 2027"));
-    fireEvent.press(screen.getByLabelText("Wednesday 20 January 2027"));
-    fireEvent.press(screen.getByText("Done"));
+    chooseDateRange("First and last day", "Monday 18 January 2027", "Wednesday 20 January 2027");
     pressButton("Send request");
 
     await screen.findByText("Request sent to the office");

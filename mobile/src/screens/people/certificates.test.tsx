@@ -3,14 +3,11 @@ import * as DocumentPicker from "expo-document-picker";
 
 import { buildUser, createPhoto, getRequests, mockApi, page, renderScreen } from "../../../test";
 import { buildCertificate, buildPerson, setClockToJanuary } from "../../../test/buildPeople";
+import { pressButton } from "../../../test/pressControls";
 import { CertificateFormScreen } from "./CertificateFormScreen";
 import { MyCertificatesScreen } from "./MyCertificatesScreen";
 
 jest.mock("expo-document-picker");
-
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole("button", { name }));
-}
 
 async function renderEditor() {
   await renderScreen(<CertificateFormScreen />, {
@@ -45,12 +42,10 @@ it("requires an expiry date", async () => {
 
 it("uploads a new certificate with its scan", async () => {
   const { uri, name } = createPhoto("scan.pdf", "%PDF-1.7");
-  jest
-    .mocked(DocumentPicker.getDocumentAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [{ uri, name, mimeType: "application/pdf", size: 8, lastModified: 0 }],
-    });
+  jest.mocked(DocumentPicker.getDocumentAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri, name, mimeType: "application/pdf", size: 8, lastModified: 0 }],
+  });
   await renderScreen(<CertificateFormScreen />, { params: { userId: "person-1" } });
 
   pressButton("Valid until: Choose");

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 
 import {
   buildUser,
@@ -51,7 +51,7 @@ it("lets crew call the company but not edit it", async () => {
 it("shows the calendar link only after the feed is enabled", async () => {
   mockApi({ "POST /calendar-feed": { url: FEED_URL } });
   await renderScreen(<SettingsScreen />);
-  await waitFor(() => expect(screen.getByLabelText("Calendar feed").props.disabled).toBe(false));
+  await waitFor(() => expect(screen.getByLabelText("Calendar feed")).toBeEnabled());
   expect(screen.queryByText("Add to my calendar")).toBeNull();
 
   fireEvent(screen.getByLabelText("Calendar feed"), "valueChange", true);
@@ -65,7 +65,9 @@ it("resets the calendar link after a confirmation", async () => {
   await renderScreen(<SettingsScreen />);
 
   fireEvent.press(await screen.findByRole("button", { name: "Reset link" }));
-  fireEvent.press(screen.getAllByRole("button", { name: "Reset link" }).at(-1));
+  fireEvent.press(
+    within(screen.getByLabelText("Reset the link?")).getByRole("button", { name: "Reset link" }),
+  );
 
   expect(await screen.findByText(newUrl)).toBeOnTheScreen();
 });
