@@ -6602,15 +6602,11 @@ components:
           type: string
         flightNo:
           type: string
-        departAt:
-          type: string
-          format: date-time
         code:
           $ref: '#/components/schemas/FlightWarningEnum'
       required:
       - assignmentId
       - code
-      - departAt
       - flightNo
       - userName
     UnreadCount:

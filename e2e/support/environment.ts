@@ -32,5 +32,6 @@ export const SERVER_ENVIRONMENT = {
 export const FAILING_READER_ENVIRONMENT = {
   ...SERVER_ENVIRONMENT,
   REDIS_URL: replaceUrlPath(REDIS_URL, "/12"),
-  TICKET_READER: "dev.ticket_readers.FailingTicketReader",
+  PUBLIC_URL: FAILING_READER_BASE_URL,
+  TICKET_READER: "dev.tickets.readers.FailingTicketReader",
 };

@@ -7,7 +7,12 @@ import {
   runManagementCommand,
   runProcesses,
 } from "../../scripts/serverProcesses";
-import { API_PORT, SERVER_ENVIRONMENT } from "./environment";
+import {
+  API_PORT,
+  FAILING_READER_API_PORT,
+  FAILING_READER_ENVIRONMENT,
+  SERVER_ENVIRONMENT,
+} from "./environment";
 import { MAIL_PROCESS } from "./mailProcess";
 
 rmSync(SERVER_ENVIRONMENT.MEDIA_ROOT, { recursive: true, force: true });
@@ -19,4 +24,6 @@ runProcesses([
   defineApiProcess("127.0.0.1", API_PORT, SERVER_ENVIRONMENT),
   defineWorkerProcess("default", SERVER_ENVIRONMENT),
   defineWorkerProcess("compute", SERVER_ENVIRONMENT),
+  defineApiProcess("127.0.0.1", FAILING_READER_API_PORT, FAILING_READER_ENVIRONMENT),
+  defineWorkerProcess("compute", FAILING_READER_ENVIRONMENT),
 ]);

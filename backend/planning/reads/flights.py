@@ -1,7 +1,6 @@
 """The tickets of the assignments in a window, as the plan shows them."""
 
 from collections import defaultdict
-from datetime import datetime
 from enum import StrEnum
 from typing import TypedDict
 
@@ -27,7 +26,6 @@ class TicketWarningPayload(TypedDict):
     assignment_id: str
     user_name: str
     flight_no: str
-    depart_at: datetime
     code: FlightWarning
 
 
@@ -77,7 +75,6 @@ class PlanFlights:
                 "assignment_id": row.id,
                 "user_name": self._plan.people[row.user_id].name,
                 "flight_no": flight.flight_no,
-                "depart_at": to_datetime(flight.depart_at),
                 "code": code,
             }
             for row in self._plan.assignments

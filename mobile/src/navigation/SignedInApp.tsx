@@ -12,6 +12,7 @@ import type { StackParamList } from "../core/navigation/params";
 import { OpenNotificationContext } from "../core/notifications/openNotification";
 import { type NotificationLink, notificationLinkSchema } from "../core/notifications/push";
 import { startOutboxSender } from "../core/offline/outboxSender";
+import { useOfflineTickets } from "../core/offline/useOfflineTickets";
 import { useCurrentUser } from "../core/session/session";
 import { subscribeToNotificationTaps } from "../platform/notifications";
 import { useTheme } from "../theme";
@@ -49,6 +50,7 @@ export function SignedInApp(): ReactElement {
   );
 
   useCurrentUserSync();
+  useOfflineTickets();
   useLiveConnection(openNotification);
   useEffect(() => startOutboxSender(), []);
   useEffect(() => {

@@ -11,6 +11,7 @@ import { Chip } from "../../ui/Chip";
 import { Column } from "../../ui/Column";
 import { ListRow } from "../../ui/ListRow";
 import { CallButton } from "../CallButton";
+import { TicketChip } from "../flights/TicketChip";
 
 export type Direction = "boards" | "leaves";
 
@@ -59,6 +60,7 @@ function ParticipantRow({ participant, direction }: ParticipantRowProps): ReactE
         <Column gap="xs" align="flex-end">
           {participant.hasNoRelief && <Chip tone="danger" label={t("noRelief")} />}
           {isUnconfirmed && <Chip tone="warning" label={t("planning:detail.unconfirmed")} />}
+          <TicketChip ticketMark={participant.ticketMark} flightNo={participant.flightNo} />
         </Column>
       }
       action={

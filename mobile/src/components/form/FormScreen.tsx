@@ -32,6 +32,9 @@ interface FormScreenProps<Input extends FieldValues, Output, Result> extends Pro
   summarizesErrors?: boolean;
   /** The edited record as it is now on the server, including its `updatedAt`. */
   latestValues?: NoInfer<Input>;
+  /** Replaces the submit action on every step of a form but the last. */
+  nextStep?: { label: string; onPress: () => void };
+  onInvalid?: () => void;
   onSubmit: (values: Output) => Promise<Result>;
   /** Replaces going back after a save. */
   onSaved?: (result: Result) => void;
@@ -43,6 +46,8 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
   submitLabel,
   savedMessage,
   latestValues,
+  nextStep,
+  onInvalid,
   onSubmit,
   onSaved,
   actions,
@@ -88,7 +93,8 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
     else navigation.goBack();
   }
 
-  const { submit, isSubmitting, error } = useFormSubmit(form, save);
+  const { submit, isSubmitting, error } = useFormSubmit(form, save, onInvalid);
+  const mainAction = nextStep ?? { label: submitLabel ?? t("save"), onPress: submit };
   // A field with an error may be scrolled out of view.
   const fieldErrorSummary =
     summarizesErrors && Object.keys(errors).length > 0 ? t("form.checkFields") : undefined;
@@ -109,11 +115,13 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
             <StaleEditNotice form={form} latestValues={latestValues} ownChanges={refusedChanges} />
           )}
           <FormError error={error ?? fieldErrorSummary} />
-          <Button label={submitLabel ?? t("save")} isLoading={isSubmitting} onPress={submit} />
+          <Button {...mainAction} isLoading={isSubmitting} />
         </>
       }
     >
-      <EnterActionContext value={isWide ? submit : undefined}>{children}</EnterActionContext>
+      <EnterActionContext value={isWide ? mainAction.onPress : undefined}>
+        {children}
+      </EnterActionContext>
       {discardPrompt.dialog}
     </FormFrame>
   );

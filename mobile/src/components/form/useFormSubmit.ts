@@ -29,6 +29,7 @@ function isFieldOf<Input extends FieldValues>(
 export function useFormSubmit<Input extends FieldValues, Output>(
   form: ZodForm<Input, Output>,
   onSubmit: (values: Output) => Promise<unknown>,
+  onInvalid?: () => void,
 ): FormSubmission {
   const { isSubmitting } = useFormState({ control: form.control });
   const [error, setError] = useState<string>();
@@ -55,7 +56,10 @@ export function useFormSubmit<Input extends FieldValues, Output>(
     setError(undefined);
     await form.handleSubmit(
       (values) => onSubmit(values).catch(showFailure),
-      () => playHaptic("error"),
+      () => {
+        playHaptic("error");
+        onInvalid?.();
+      },
     )();
     isInFlight.current = false;
   }

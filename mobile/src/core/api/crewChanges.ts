@@ -22,7 +22,7 @@ export function useCrewChanges(
     queryKey: ["crew-changes", query],
     queryFn: async () =>
       (await unwrap(api.GET("/api/crew-changes", { params: { query } }))).results,
-    meta: { dependsOn: PLAN_RESOURCES },
+    meta: { dependsOn: [...PLAN_RESOURCES, "tickets"] },
   });
 }
 

@@ -32,7 +32,7 @@ export function useBoard({ startDate, dayCount }: DayWindow): UseQueryResult<Boa
     queryFn: () =>
       unwrap(api.GET("/api/board", { params: { query: { from: startDate, days: dayCount } } })),
     placeholderData: keepPreviousData,
-    meta: { dependsOn: PLAN_RESOURCES },
+    meta: { dependsOn: [...PLAN_RESOURCES, "tickets"] },
   });
 }
 
@@ -41,7 +41,7 @@ export function useVesselPlan(id: string): UseQueryResult<VesselPlan> {
   return useQuery({
     queryKey: ["vessel-plan", id],
     queryFn: () => unwrap(api.GET("/api/vessels/{id}/plan", { params: { path: { id } } })),
-    meta: { dependsOn: PLAN_RESOURCES },
+    meta: { dependsOn: [...PLAN_RESOURCES, "tickets"] },
   });
 }
 

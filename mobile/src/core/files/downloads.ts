@@ -86,8 +86,8 @@ export function keepFilesOffline(files: readonly RemoteFile[]): Promise<void> {
   });
 }
 
-export function useIsFileOffline(path: string): boolean {
-  return useOfflinePaths((state) => state.paths.includes(path));
+export function useAreFilesOffline(paths: readonly string[]): boolean {
+  return useOfflinePaths((state) => paths.every((path) => state.paths.includes(path)));
 }
 
 export async function deleteDownloads(): Promise<void> {

@@ -12,3 +12,4 @@ export { planningRoutes } from "./planning";
 export { scheduleRoutes } from "./schedule";
 export { settingsRoutes } from "./settings";
 export { tasksRoutes } from "./tasks";
+export { ticketsRoutes } from "./tickets";

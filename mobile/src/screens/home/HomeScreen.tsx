@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { AcknowledgementNotice } from "../../components/AcknowledgementNotice";
 import { ClaimShortcutCard } from "../../components/ClaimShortcutCard";
+import { NextFlightCard } from "../../components/flights/OwnFlightCards";
 import { LastUpdated } from "../../components/LastUpdated";
 import { NotificationBell } from "../../components/NotificationBell";
 import { QueryView } from "../../components/QueryView";
@@ -43,6 +44,7 @@ export function HomeScreen(): ReactElement {
                   <AshoreCard next={next} />
                 )}
                 <AcknowledgementNotice assignments={assignments} />
+                <NextFlightCard />
                 {next && <NextAssignmentCard assignment={next} />}
               </>
             )}

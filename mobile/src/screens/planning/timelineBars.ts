@@ -1,6 +1,8 @@
 /** Turns plan data into the bars of Crew Plan and the planning board. */
+import Plane from "lucide-react-native/icons/plane";
 import Plus from "lucide-react-native/icons/plus";
 import ShipWheel from "lucide-react-native/icons/ship-wheel";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import UserX from "lucide-react-native/icons/user-x";
 import Wrench from "lucide-react-native/icons/wrench";
 
@@ -70,7 +72,7 @@ function buildAssignmentBar(
   vesselName: string,
   { absences, actions: { openAssignment, changePeriod } }: LaneContext,
 ): RoleBar {
-  const { id, userId, userName, roleOnBoard, start, end } = assignment;
+  const { id, userId, userName, roleOnBoard, start, end, ticketMark } = assignment;
   const isAbsent = absences.some(
     (absence) =>
       absence.userId === userId &&
@@ -83,6 +85,7 @@ function buildAssignmentBar(
     vesselName,
     formatPeriodWithTimes(assignment),
     isAbsent && i18n.t("board:bars.absent"),
+    ticketMark && i18n.t(`tickets:marks.${ticketMark}`),
   ];
   return {
     key: id,
@@ -93,7 +96,11 @@ function buildAssignmentBar(
     label: formatShortName(userName),
     description: facts.filter(Boolean).join(", "),
     icon: roleOnBoard === "captain" ? ShipWheel : undefined,
-    marks: isAbsent ? [UserX] : [],
+    marks: [
+      isAbsent && UserX,
+      ticketMark && Plane,
+      ticketMark === "warning" && TriangleAlert,
+    ].filter((mark) => !!mark),
     onPress: () => openAssignment(assignment),
     onPeriodChange: changePeriod && ((period) => changePeriod(assignment, period)),
   };

@@ -1,9 +1,12 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Deletion, FieldBinding } from "../../components/form";
 import { useDeleteAssignment, type Assignment, type EditScope } from "../../core/api/assignments";
+import { useAssignmentFlights } from "../../core/api/tickets";
 import { formatPeriod } from "../../core/format/periods";
 import { useAppNavigation } from "../../core/navigation/hooks";
+import { Notice } from "../../ui/Notice";
 import { ScopeField } from "./fields";
 
 /** The confirmation of a `DeleteButton`. Afterwards it closes every screen of the assignment. */
@@ -25,9 +28,28 @@ export function useAssignmentDeletion(
     label: t("deletion.action"),
     title: t("deletion.title"),
     message: t("deletion.message", { userName, vesselName, dates: formatPeriod(assignment) }),
-    details: rotationId !== null && <ScopeField value={scope.value} onChange={scope.onChange} />,
+    details: (
+      <>
+        {rotationId !== null && <ScopeField value={scope.value} onChange={scope.onChange} />}
+        <DeletedTicketsNotice assignmentId={id} scope={scope.value} />
+      </>
+    ),
     deletedMessage: t("deletion.done"),
     onDelete: () => deletion.mutateAsync({ id, scope: scope.value }),
     onDeleted: closeScreens,
   };
+}
+
+function DeletedTicketsNotice({
+  assignmentId,
+  scope,
+}: {
+  assignmentId: string;
+  scope: EditScope;
+}): ReactElement | null {
+  const { t } = useTranslation("tickets");
+  const count = useAssignmentFlights(assignmentId, scope).data?.length;
+  if (count === 0) return null;
+  const message = count === undefined ? t("deletedIfAny") : t("deletedWithAssignment", { count });
+  return <Notice tone="warning" message={message} />;
 }

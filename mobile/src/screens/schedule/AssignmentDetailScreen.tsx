@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { AcknowledgementNotice } from "../../components/AcknowledgementNotice";
 import { AssignmentNoteCard } from "../../components/AssignmentNoteCard";
 import { HandoverCard } from "../../components/crewChanges/HandoverCard";
+import { AssignmentFlightsCard } from "../../components/flights/OwnFlightCards";
 import { QueryView } from "../../components/QueryView";
 import { ShipmatesCard } from "../../components/ShipmatesCard";
 import { useAssignment, useSchedule } from "../../core/api/assignments";
@@ -40,6 +41,7 @@ export function AssignmentDetailScreen(): ReactElement {
             }
             secondary={
               <>
+                <AssignmentFlightsCard assignmentId={assignment.id} />
                 <AssignmentNoteCard note={assignment.note} />
                 <ShipmatesCard assignmentId={assignment.id} />
               </>

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { AcknowledgementNotice } from "../../components/AcknowledgementNotice";
 import { HandoverCard } from "../../components/crewChanges/HandoverCard";
+import { UpcomingFlightsCard } from "../../components/flights/OwnFlightCards";
 import { LastUpdated } from "../../components/LastUpdated";
 import { QueryView } from "../../components/QueryView";
 import { ShipmatesCard } from "../../components/ShipmatesCard";
@@ -39,7 +40,12 @@ function Overview({ assignments }: { assignments: AssignmentDetail[] }): ReactEl
   // A stored schedule can hold assignments that ended while the phone was offline.
   const [first, ...later] = assignments.filter((assignment) => !hasEnded(assignment));
   if (!first) {
-    return <EmptyView icon={CalendarDays} title={t("empty.title")} message={t("empty.message")} />;
+    return (
+      <>
+        <UpcomingFlightsCard />
+        <EmptyView icon={CalendarDays} title={t("empty.title")} message={t("empty.message")} />
+      </>
+    );
   }
   const isOnBoard = hasStarted(first);
   return (
@@ -49,6 +55,7 @@ function Overview({ assignments }: { assignments: AssignmentDetail[] }): ReactEl
           <AssignmentSummary assignment={first} />
           <AcknowledgementNotice assignments={[first, ...later]} />
           <HandoverCard assignment={first} direction={isOnBoard ? "leaves" : "boards"} />
+          <UpcomingFlightsCard />
           <AssignmentNoteCard note={first.note} />
           {later.length > 0 && (
             <Card>

@@ -22,3 +22,4 @@ export { schedule } from "./schedule";
 export { settings } from "./settings";
 export { signIn } from "./signIn";
 export { tasks } from "./tasks";
+export { tickets } from "./tickets";

@@ -16,7 +16,11 @@ import { CrewChangeAgendaRow } from "./CrewChangeAgendaRow";
 
 function needsAttention({ joiners, leavers }: CrewChange): boolean {
   return (
-    leavers.some((leaver) => leaver.hasNoRelief) || joiners.some((joiner) => !joiner.isAcknowledged)
+    leavers.some((leaver) => leaver.hasNoRelief) ||
+    joiners.some((joiner) => !joiner.isAcknowledged) ||
+    [...joiners, ...leavers].some(
+      ({ ticketMark }) => ticketMark === "missing" || ticketMark === "warning",
+    )
   );
 }
 

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { AssignmentNoteCard } from "../../../components/AssignmentNoteCard";
 import { HandoverCard } from "../../../components/crewChanges/HandoverCard";
+import { TicketsCard } from "../../../components/flights/TicketsCard";
 import { ChangeHistoryButton } from "../../../components/history/ChangeHistoryButton";
 import { QueryView } from "../../../components/QueryView";
 import { useAssignment } from "../../../core/api/assignments";
@@ -46,6 +47,7 @@ export function CrewChangeDetailScreen(): ReactElement {
               <>
                 <AssignedPersonCard assignment={assignment} />
                 <AssignmentWarnings assignment={assignment} />
+                <TicketsCard assignmentId={assignmentId} />
                 <AssignmentNoteCard note={assignment.note} />
               </>
             }

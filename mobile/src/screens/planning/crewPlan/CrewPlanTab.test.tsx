@@ -35,6 +35,7 @@ function renderPlan(overrides: Partial<VesselPlan> = {}) {
       absences: [],
       crewChanges: [],
       warnings: [],
+      ticketWarnings: [],
       ...overrides,
     },
   });
@@ -117,4 +118,18 @@ it("shows nothing of a vessel that the user may not see", async () => {
 
   expect(await screen.findByText(/you have no access/)).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Add assignment" })).toBeNull();
+});
+
+it("shows which crew changes have a ticket, and a flight that lands too late", async () => {
+  const crewChange = buildCrewChange({
+    joiners: [buildParticipant({ ticketMark: "attached", flightNo: "KL1372" })],
+    leavers: [buildParticipant({ assignmentId: "assignment-2", ticketMark: "missing" })],
+  });
+  const warning = { userName: "Ion Marin", flightNo: "RO361", code: "lands_after_boarding" };
+
+  await renderPlan({ crewChanges: [crewChange], ticketWarnings: [warning] });
+
+  expect(await screen.findByText("KL1372")).toBeOnTheScreen();
+  expect(screen.getByText("No ticket")).toBeOnTheScreen();
+  expect(screen.getByText("The flight lands after boarding time.")).toBeOnTheScreen();
 });

@@ -15,9 +15,9 @@ import { listCoverageWarnings } from "./coverageWarnings";
 
 const INITIAL_NOTICE_COUNTS = { phone: 4, computer: 8 };
 
-/** The coverage warnings by date, then the rest and certificate warnings. */
+/** The coverage warnings by date, then the ticket, rest and certificate warnings. */
 export function PlanNotices({ plan }: { plan: VesselPlan }): ReactElement {
-  const { t } = useTranslation("gaps");
+  const { t } = useTranslation(["gaps", "tickets"]);
   const navigation = useAppNavigation();
   const initialCount = INITIAL_NOTICE_COUNTS[useIsWide() ? "computer" : "phone"];
   const coverageNotices = listCoverageWarnings(plan.vessel).map(({ range, gap }) => (
@@ -28,12 +28,23 @@ export function PlanNotices({ plan }: { plan: VesselPlan }): ReactElement {
       gap={gap}
     />
   ));
-  const assignmentNotices = plan.warnings.map(({ assignmentId, ...warning }, index) => (
+  const assignmentWarnings = [
+    ...plan.ticketWarnings.map(({ assignmentId, userName, flightNo, code }) => ({
+      assignmentId,
+      title: `${userName}, ${flightNo}`,
+      message: t(`tickets:warnings.${code}`),
+    })),
+    ...plan.warnings.map((warning) => ({
+      assignmentId: warning.assignmentId,
+      title: `${warning.userName}, ${formatPeriod(warning)}`,
+      message: formatReason(warning.reason),
+    })),
+  ];
+  const assignmentNotices = assignmentWarnings.map(({ assignmentId, ...texts }, index) => (
     <Notice
       key={index}
       tone="warning"
-      title={`${warning.userName}, ${formatPeriod(warning)}`}
-      message={formatReason(warning.reason)}
+      {...texts}
       action={{
         label: t("review"),
         onPress: () => navigation.navigate("CrewChangeDetail", { assignmentId }),

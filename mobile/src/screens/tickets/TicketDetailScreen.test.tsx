@@ -1,0 +1,26 @@
+import { screen } from "@testing-library/react-native";
+
+import { mockApi, networkFailure, page, renderScreen } from "../../../test";
+import { setPlanningClock } from "../../../test/planning";
+import { buildFlight } from "../../../test/tickets";
+import { TicketDetailScreen } from "./TicketDetailScreen";
+
+beforeEach(setPlanningClock);
+
+it("shows the flight from the user's own list when its request fails", async () => {
+  mockApi({ "GET /tickets": page([buildFlight()]), "GET /tickets/:id": networkFailure });
+
+  await renderScreen(<TicketDetailScreen />, { params: { ticketId: "ticket-1" } });
+
+  expect(await screen.findByText("Mon 18 Jan, 06:00")).toBeOnTheScreen();
+  expect(screen.getByText("Mon 18 Jan, 07:55")).toBeOnTheScreen();
+});
+
+it("hides a withdrawn ticket that the list still holds", async () => {
+  mockApi({ "GET /tickets": page([buildFlight()]) });
+
+  await renderScreen(<TicketDetailScreen />, { params: { ticketId: "ticket-1" } });
+
+  expect(await screen.findByText("Not available")).toBeOnTheScreen();
+  expect(screen.queryByText("KL1372")).toBeNull();
+});
