@@ -1562,6 +1562,171 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /api/exports/bunker:
+    get:
+      operationId: exports_bunker_retrieve
+      parameters:
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        description: Inclusive.
+        required: true
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - exports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/exports/days-on-board:
+    get:
+      operationId: exports_days_on_board_retrieve
+      parameters:
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        description: Inclusive.
+        required: true
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - exports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/exports/expenses:
+    get:
+      operationId: exports_expenses_retrieve
+      parameters:
+      - in: query
+        name: dateBasis
+        schema:
+          enum:
+          - spent
+          - paid
+          type: string
+          default: spent
+          minLength: 1
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        description: Inclusive.
+        required: true
+      - in: query
+        name: fileFormat
+        schema:
+          enum:
+          - xlsx
+          - csv
+          type: string
+          default: xlsx
+          minLength: 1
+      - in: query
+        name: includesReceipts
+        schema:
+          type: boolean
+          default: false
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: status
+        schema:
+          enum:
+          - submitted
+          - approved
+          - rejected
+          - paid
+          type: string
+          minLength: 1
+      tags:
+      - exports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+            text/csv:
+              schema:
+                type: string
+                format: binary
+            application/zip:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/exports/plan:
+    get:
+      operationId: exports_plan_retrieve
+      parameters:
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        description: Inclusive.
+        required: true
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - exports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /api/gap-fills:
     post:
       operationId: gap_fills_create
@@ -1718,6 +1883,90 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Health'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/imports/commit:
+    post:
+      operationId: imports_commit_create
+      description: Save every row or, if one has an error, none. A repeat changes
+        nothing.
+      tags:
+      - imports
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImportCommitRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportCounts'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/imports/preview:
+    post:
+      operationId: imports_preview_create
+      description: Tell what each row would do. Nothing is saved.
+      tags:
+      - imports
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImportSourceRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportPreview'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/imports/template:
+    get:
+      operationId: imports_template_retrieve
+      parameters:
+      - in: query
+        name: kind
+        schema:
+          enum:
+          - vessels
+          - people
+          - assignments
+          type: string
+          minLength: 1
+        required: true
+      - in: query
+        name: language
+        schema:
+          enum:
+          - nl
+          - en
+          - de
+          type: string
+          minLength: 1
+      tags:
+      - imports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -3357,12 +3606,6 @@ components:
           type: string
           format: date-time
           description: The version that the user has seen.
-    ActionEnum:
-      enum:
-      - created
-      - updated
-      - deleted
-      type: string
     Airport:
       type: object
       properties:
@@ -4141,7 +4384,7 @@ components:
         actorName:
           type: string
         action:
-          $ref: '#/components/schemas/ActionEnum'
+          $ref: '#/components/schemas/ChangeRecordActionEnum'
         changes:
           type: array
           items:
@@ -4159,6 +4402,12 @@ components:
       - id
       - recordId
       - resource
+    ChangeRecordActionEnum:
+      enum:
+      - created
+      - updated
+      - deleted
+      type: string
     Company:
       type: object
       properties:
@@ -4974,6 +5223,208 @@ components:
       required:
       - database
       - redis
+    ImportChange:
+      type: object
+      properties:
+        label:
+          type: string
+        before:
+          type: string
+        after:
+          type: string
+      required:
+      - after
+      - before
+      - label
+    ImportColumn:
+      type: object
+      properties:
+        letter:
+          type: string
+        header:
+          type: string
+        sample:
+          type: string
+        fieldName:
+          type: string
+          nullable: true
+      required:
+      - fieldName
+      - header
+      - letter
+      - sample
+    ImportCommitRequest:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/ImportKindEnum'
+        file:
+          type: string
+          format: binary
+        sheetName:
+          type: string
+          minLength: 1
+          description: By default the best-matching sheet.
+        mapping:
+          type: string
+          minLength: 1
+          description: The field name of each column, comma-separated; "-" ignores
+            a column. By default the headers decide.
+          maxLength: 2000
+        sendsInvitations:
+          type: boolean
+          default: false
+      required:
+      - file
+      - kind
+    ImportCounts:
+      type: object
+      properties:
+        create:
+          type: integer
+        update:
+          type: integer
+        unchanged:
+          type: integer
+        error:
+          type: integer
+        recipient:
+          type: integer
+      required:
+      - create
+      - error
+      - recipient
+      - unchanged
+      - update
+    ImportError:
+      type: object
+      properties:
+        code:
+          type: string
+        columnLetter:
+          type: string
+          nullable: true
+        header:
+          type: string
+        value:
+          type: string
+        choices:
+          type: array
+          items:
+            type: string
+        otherRowNumber:
+          type: integer
+          nullable: true
+        conflict:
+          allOf:
+          - $ref: '#/components/schemas/Conflict'
+          nullable: true
+      required:
+      - choices
+      - code
+      - columnLetter
+      - conflict
+      - header
+      - otherRowNumber
+      - value
+    ImportField:
+      type: object
+      properties:
+        name:
+          type: string
+        label:
+          type: string
+        isMissing:
+          type: boolean
+      required:
+      - isMissing
+      - label
+      - name
+    ImportKindEnum:
+      enum:
+      - vessels
+      - people
+      - assignments
+      type: string
+    ImportPreview:
+      type: object
+      properties:
+        sheetNames:
+          type: array
+          items:
+            type: string
+        sheetName:
+          type: string
+        fields:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportField'
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportColumn'
+        counts:
+          $ref: '#/components/schemas/ImportCounts'
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportRow'
+      required:
+      - columns
+      - counts
+      - fields
+      - rows
+      - sheetName
+      - sheetNames
+    ImportRow:
+      type: object
+      properties:
+        number:
+          type: integer
+        action:
+          $ref: '#/components/schemas/RowActionEnum'
+        title:
+          type: string
+        details:
+          type: array
+          items:
+            type: string
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportChange'
+        errors:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportError'
+      required:
+      - action
+      - changes
+      - details
+      - errors
+      - number
+      - title
+    ImportSourceRequest:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/ImportKindEnum'
+        file:
+          type: string
+          format: binary
+        sheetName:
+          type: string
+          minLength: 1
+          description: By default the best-matching sheet.
+        mapping:
+          type: string
+          minLength: 1
+          description: The field name of each column, comma-separated; "-" ignores
+            a column. By default the headers decide.
+          maxLength: 2000
+      required:
+      - file
+      - kind
     LanguageEnum:
       enum:
       - nl
@@ -6062,6 +6513,13 @@ components:
       - vesselId
       - weeksOff
       - weeksOn
+    RowActionEnum:
+      enum:
+      - create
+      - update
+      - unchanged
+      - error
+      type: string
     SavedRotation:
       type: object
       properties:

@@ -25,6 +25,7 @@ INSTALLED_APPS = [
     "tickets",
     "privacy",
     "dashboard",
+    "spreadsheets",
 ]
 
 MIDDLEWARE = [
@@ -125,6 +126,8 @@ SPECTACULAR_SETTINGS = {
         "ConflictCodeEnum": "planning.reads.conflicts.ConflictCode",
         "CoverageKindEnum": "planning.rules.coverage.CoverageKind",
         "ReasonCodeEnum": "planning.rules.eligibility.ReasonCode",
+        "ImportKindEnum": "spreadsheets.imports.services.ImportKind",
+        "RowActionEnum": "spreadsheets.imports.importer.RowAction",
         "GapFillStatusEnum": "planning.models.GapFillStatus",
         "TicketStatusEnum": "tickets.models.TicketStatus",
         "FlightWarningEnum": "planning.rules.flights.FlightWarning",

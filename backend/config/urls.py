@@ -14,6 +14,7 @@ api_patterns: list[URLResolver] = [
     path("", include("tasks.urls")),
     path("", include("tickets.urls")),
     path("", include("dashboard.urls")),
+    path("", include("spreadsheets.urls")),
 ]
 
 urlpatterns = [

@@ -111,6 +111,21 @@ def find_conflicts(
     return conflicts
 
 
+def validate_assignment(
+    item: Assignment, previous: Mapping[UUID, Assignment], is_vessel_archived: bool
+) -> None:
+    """Raise InvalidInputError unless the period, vessel and user of `item` can be planned."""
+    if item.end.timestamp() <= item.start.timestamp():
+        raise InvalidInputError("end_before_start", "end must be after start.", attr="end")
+    if is_vessel_archived:
+        raise InvalidInputError("vessel_archived", "The vessel is deleted.", attr="vessel_id")
+    deactivated_at = item.user.deactivated_at
+    if deactivated_at and any(
+        added.end > deactivated_at.timestamp() for added in _get_added_intervals(item, previous)
+    ):
+        raise InvalidInputError("user_inactive", "The user is deactivated.", attr="user_id")
+
+
 def _get_added_intervals(
     assignment: Assignment, previous: Mapping[UUID, Assignment]
 ) -> list[Interval]:
@@ -126,15 +141,7 @@ def _validate_assignments(
     vessels = Vessel.objects.filter(id__in={item.vessel_id for item in assignments})
     archived = dict(vessels.select_for_update(no_key=True).values_list("id", "archived"))
     for item in assignments:
-        if item.end.timestamp() <= item.start.timestamp():
-            raise InvalidInputError("end_before_start", "end must be after start.", attr="end")
-        if archived[item.vessel_id]:
-            raise InvalidInputError("vessel_archived", "The vessel is deleted.", attr="vessel_id")
-        deactivated_at = item.user.deactivated_at
-        if deactivated_at and any(
-            added.end > deactivated_at.timestamp() for added in _get_added_intervals(item, previous)
-        ):
-            raise InvalidInputError("user_inactive", "The user is deactivated.", attr="user_id")
+        validate_assignment(item, previous, archived[item.vessel_id])
 
 
 def _update_assignments(
@@ -147,7 +154,11 @@ def _update_assignments(
         if (item.user_id, item.interval) != (stored.user_id, stored.interval):
             item.dismissed_warnings = []
         record_change(actor, RESOURCE, item, ChangeAction.UPDATED, take_snapshot(stored))
-    # One statement: the overlap constraint is checked at its end.
-    Assignment.objects.bulk_update(
-        assignments, [*EDITABLE_FIELDS, "updated_at", "acknowledged_at", "dismissed_warnings"]
+    # One statement, because the overlap constraint is checked at its end. It is an upsert, since
+    # the CASE expressions of bulk_update take quadratic time.
+    Assignment.objects.bulk_create(
+        assignments,
+        update_conflicts=True,
+        unique_fields=["id"],
+        update_fields=[*EDITABLE_FIELDS, "updated_at", "acknowledged_at", "dismissed_warnings"],
     )

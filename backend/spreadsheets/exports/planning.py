@@ -1,0 +1,73 @@
+"""The crew plan, and the days that each person spends on board."""
+
+from collections import Counter, defaultdict
+
+from django.utils import dateformat
+from django.utils.translation import gettext as _
+
+from accounts.models import User
+from planning.models import Assignment
+from planning.reads import rows
+from planning.rules.intervals import DayGrid, Interval, subtract_intervals
+from planning.rules.rest import list_dates_on_board
+from spreadsheets.imports.assignments import AssignmentImporter
+from spreadsheets.vocabulary import RANKS, ROLES, ROLES_ON_BOARD
+from spreadsheets.writing import Column, Table, Value
+
+# The import field of each column, and the lookup of its value.
+PLAN_LOOKUPS = {
+    "vessel": "vessel__name",
+    "registration_no": "vessel__registration_no",
+    "user": "user__name",
+    "email": "user__email",
+    "role_on_board": "role_on_board",
+    "start": "start",
+    "end": "end",
+    "note": "note",
+    "walboord_id": "id",
+}
+
+
+def build_plan_table(grid: DayGrid) -> Table:
+    """List the assignments that overlap `grid`, in the columns that the import reads."""
+    fields = {field.name: field for field in AssignmentImporter.fields}
+    assignments = Assignment.objects.filter(
+        end__gt=rows.to_datetime(grid.interval.start), start__lt=rows.to_datetime(grid.interval.end)
+    ).order_by("vessel__name", "vessel_id", "start", "role_on_board", "user__name")
+    records = assignments.values_list(*PLAN_LOOKUPS.values()).iterator()
+    return Table(
+        str(AssignmentImporter.title),
+        [fields[name].build_column() for name in PLAN_LOOKUPS],
+        (
+            [*references, ROLES_ON_BOARD.get_label(role), start, end, note, str(assignment_id)]
+            for *references, role, start, end, note, assignment_id in records
+        ),
+    )
+
+
+def build_days_on_board_table(grid: DayGrid) -> Table:
+    """Count each person's days by month, as their page does: approved absences do not count."""
+    absent = rows.group_approved_absences(rows.load_absences(grid), grid.time_zone)
+    intervals: dict[str, list[Interval]] = defaultdict(list)
+    for presence in rows.load_presences(grid.interval):
+        parts = subtract_intervals(Interval(presence.start, presence.end), absent[presence.user_id])
+        intervals[presence.user_id] += parts
+    months = sorted({day.replace(day=1) for day in grid.dates[: grid.day_count]})
+
+    table_rows: list[list[Value]] = []
+    for user in User.objects.order_by("name"):
+        dates = list_dates_on_board(intervals[str(user.id)], grid)
+        if dates or (user.active and not user.is_office):
+            day_counts = Counter(day.replace(day=1) for day in dates)
+            position = RANKS.get_label(user.rank) or ROLES.get_label(user.role)
+            table_rows.append(
+                [user.name, user.email, position, len(dates), *(day_counts[m] for m in months)]
+            )
+    columns = [
+        Column(_("Person"), 28),
+        Column(_("E-mail"), 30),
+        Column(_("Role"), 16),
+        Column(_("Days on board")),
+        *(Column(dateformat.format(month, "M Y")) for month in months),
+    ]
+    return Table(_("Days on board"), columns, table_rows)

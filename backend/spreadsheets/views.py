@@ -1,0 +1,132 @@
+from collections.abc import Callable
+from typing import Any
+
+from django.http import FileResponse
+from django.utils import timezone, translation
+from djangorestframework_camel_case.parser import CamelCaseMultiPartParser
+from drf_spectacular.types import OpenApiTypes
+from drf_spectacular.utils import extend_schema
+from rest_framework.decorators import action
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.serializers import Serializer
+from rest_framework.viewsets import ViewSetMixin
+
+from core.payload_schema import describe_payload
+from core.views import CompanyView
+from planning.rules.intervals import DayGrid
+from spreadsheets.downloads import CONTENT_TYPES, build_download
+from spreadsheets.exports.bunker import build_bunker_table
+from spreadsheets.exports.expenses import (
+    build_expense_table,
+    select_expenses,
+    write_expense_archive,
+)
+from spreadsheets.exports.planning import build_days_on_board_table, build_plan_table
+from spreadsheets.imports.preview import ImportCountsPayload, ImportPreviewPayload
+from spreadsheets.imports.services import commit_import, preview_import, write_template
+from spreadsheets.serializers import (
+    ExpenseExportSerializer,
+    ExportPeriodSerializer,
+    FileFormat,
+    ImportCommitSerializer,
+    ImportSourceSerializer,
+    TemplateSerializer,
+)
+from spreadsheets.writing import Table, write_csv, write_xlsx
+
+XLSX_RESPONSE = {(200, CONTENT_TYPES["xlsx"]): OpenApiTypes.BINARY}
+period_export_schema = extend_schema(parameters=[ExportPeriodSerializer], responses=XLSX_RESPONSE)
+
+
+class SpreadsheetViewSet(ViewSetMixin, CompanyView):
+    """Runs in the user's language and the company's time zone."""
+
+    def initial(self, request: Request, *args: Any, **kwargs: Any) -> None:
+        super().initial(request, *args, **kwargs)
+        self._scope_stack.enter_context(translation.override(self.user.language))
+        self._scope_stack.enter_context(timezone.override(self.user.company.zone_info))
+
+    def parse_query(self, serializer_class: type[Serializer[Any]]) -> dict[str, Any]:
+        serializer = serializer_class(data=self.request.query_params)
+        serializer.is_valid(raise_exception=True)
+        return dict(serializer.validated_data)
+
+
+class ImportViewSet(SpreadsheetViewSet):
+    parser_classes = [CamelCaseMultiPartParser]
+
+    @extend_schema(parameters=[TemplateSerializer], responses=XLSX_RESPONSE)
+    @action(detail=False)
+    def template(self, request: Request) -> FileResponse:
+        query = self.parse_query(TemplateSerializer)
+        kind = query["kind"]
+        with translation.override(query.get("language") or self.user.language):
+            return build_download(f"{kind}.xlsx", lambda output: write_template(output, kind))
+
+    @extend_schema(request=ImportSourceSerializer, responses=describe_payload(ImportPreviewPayload))
+    @action(detail=False, methods=["post"])
+    def preview(self, request: Request) -> Response:
+        """Tell what each row would do. Nothing is saved."""
+        serializer = ImportSourceSerializer(data=request.data)
+        serializer.is_valid(raise_exception=True)
+        return Response(preview_import(self.user, serializer.build_source()))
+
+    @extend_schema(request=ImportCommitSerializer, responses=describe_payload(ImportCountsPayload))
+    @action(detail=False, methods=["post"])
+    def commit(self, request: Request) -> Response:
+        """Save every row or, if one has an error, none. A repeat changes nothing."""
+        serializer = ImportCommitSerializer(data=request.data)
+        serializer.is_valid(raise_exception=True)
+        sends_invitations = serializer.validated_data["sends_invitations"]
+        source = serializer.build_source()
+        return Response(commit_import(self.user, source, sends_invitations=sends_invitations))
+
+
+class ExportViewSet(SpreadsheetViewSet):
+    @extend_schema(
+        parameters=[ExpenseExportSerializer],
+        responses={(200, media_type): OpenApiTypes.BINARY for media_type in CONTENT_TYPES.values()},
+    )
+    @action(detail=False)
+    def expenses(self, request: Request) -> FileResponse:
+        query = self.parse_query(ExpenseExportSerializer)
+        expenses = select_expenses(
+            query["start_date"], query["end_date"], query["date_basis"], query.get("status")
+        )
+        write_table = write_csv if query["file_format"] == FileFormat.CSV else write_xlsx
+        stem = _build_file_stem("expenses", query)
+        table_name = f"{stem}.{query['file_format']}"
+        if query["includes_receipts"]:
+            return build_download(
+                f"{stem}.zip",
+                lambda output: write_expense_archive(output, expenses, table_name, write_table),
+            )
+        table = build_expense_table(expenses)
+        return build_download(table_name, lambda output: write_table(output, table))
+
+    @period_export_schema
+    @action(detail=False)
+    def plan(self, request: Request) -> FileResponse:
+        return self._export_period("plan", build_plan_table)
+
+    @period_export_schema
+    @action(detail=False, url_path="days-on-board")
+    def days_on_board(self, request: Request) -> FileResponse:
+        return self._export_period("days-on-board", build_days_on_board_table)
+
+    @period_export_schema
+    @action(detail=False)
+    def bunker(self, request: Request) -> FileResponse:
+        return self._export_period("bunker", build_bunker_table)
+
+    def _export_period(self, name: str, build_table: Callable[[DayGrid], Table]) -> FileResponse:
+        query = self.parse_query(ExportPeriodSerializer)
+        day_count = (query["end_date"] - query["start_date"]).days + 1
+        table = build_table(DayGrid(query["start_date"], day_count, self.user.company.zone_info))
+        filename = f"{_build_file_stem(name, query)}.xlsx"
+        return build_download(filename, lambda output: write_xlsx(output, table))
+
+
+def _build_file_stem(name: str, query: dict[str, Any]) -> str:
+    return f"{name}_{query['start_date']}_{query['end_date']}"
