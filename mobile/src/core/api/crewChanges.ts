@@ -22,7 +22,8 @@ export function useCrewChanges(
     queryKey: ["crew-changes", query],
     queryFn: async () =>
       (await unwrap(api.GET("/api/crew-changes", { params: { query } }))).results,
-    meta: { dependsOn: [...PLAN_RESOURCES, "tickets"] },
+    // A captain reads the crew changes of one vessel, often without a signal.
+    meta: { dependsOn: [...PLAN_RESOURCES, "tickets"], persist: vesselId !== undefined },
   });
 }
 
