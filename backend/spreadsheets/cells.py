@@ -4,6 +4,10 @@ import re
 import unicodedata
 from datetime import date, datetime, time
 
+from django.utils.functional import Promise
+
+# Text that may be translated when it is used.
+Label = str | Promise
 Cell = str | int | float | bool | date | datetime | time | None
 
 # Control characters that XML forbids, and invisible ones that arrive with pasted text.

@@ -3,7 +3,7 @@
 from collections.abc import Mapping
 from dataclasses import dataclass, field
 from functools import cached_property
-from typing import TYPE_CHECKING, Any
+from typing import Any
 
 from django.conf import settings
 from django.utils import translation
@@ -13,13 +13,11 @@ from accounts.models import Language, Rank
 from core.errors import InvalidInputError
 from core.roles import Role
 from planning.models import RoleOnBoard
-from spreadsheets.cells import Cell, get_term_key
-
-if TYPE_CHECKING:
-    from django_stubs_ext import StrOrPromise
+from spreadsheets.cells import Cell, Label, get_term_key
 
 
-def list_term_keys(label: "StrOrPromise", synonyms: str = "") -> list[str]:
+
+def list_term_keys(label: Label, synonyms: str = "") -> list[str]:
     """Return the keys of `label` in every language, then those of comma-separated `synonyms`."""
     terms = []
     for language, _name in settings.LANGUAGES:
@@ -30,7 +28,7 @@ def list_term_keys(label: "StrOrPromise", synonyms: str = "") -> list[str]:
 
 @dataclass(frozen=True)
 class Vocabulary:
-    labels: Mapping[Any, "StrOrPromise"]
+    labels: Mapping[Any, Label]
     # Comma-separated words that are accepted besides the labels.
     synonyms: Mapping[Any, str] = field(default_factory=dict)
 

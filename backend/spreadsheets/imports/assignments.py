@@ -1,6 +1,6 @@
 from collections import defaultdict
 from dataclasses import replace
-from datetime import date, datetime, time
+from datetime import UTC, date, datetime, time
 from functools import cached_property
 from typing import Any
 from uuid import UUID
@@ -140,6 +140,8 @@ class AssignmentImporter(Importer[Assignment]):
         for row in self.rows:
             if not row.errors:
                 attributes = validate_values(serializer, row, _build_form_values(row))
+                # A local time in the repeated autumn hour never equals one in another zone.
+                attributes |= {n: attributes[n].astimezone(UTC) for n in BOUNDS if n in attributes}
                 row.set_changes(
                     attributes | {name: row.values[name] for name in ("user", "vessel")}
                 )

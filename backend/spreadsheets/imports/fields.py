@@ -4,17 +4,15 @@ import re
 from collections.abc import Callable
 from dataclasses import dataclass
 from functools import cached_property
-from typing import TYPE_CHECKING, Any
+from typing import Any
 
 from django.utils.translation import gettext_lazy as _
 
 from core.errors import InvalidInputError
-from spreadsheets.cells import Cell, format_cell
+from spreadsheets.cells import Cell, Label, format_cell
 from spreadsheets.vocabulary import Vocabulary, list_term_keys
 from spreadsheets.writing import Column
 
-if TYPE_CHECKING:
-    from django_stubs_ext import StrOrPromise
 
 ENI_LENGTH = 8
 ENI_PATTERN = re.compile(r"(?:ENI[ :-]*|')?(\d{7,8})(?:[.,]0+)?", re.IGNORECASE)
@@ -56,14 +54,14 @@ def parse_email(cell: Cell) -> str:
 @dataclass(frozen=True)
 class Field:
     name: str
-    label: "StrOrPromise"
+    label: Label
     # Comma-separated headers that are accepted besides the label, best first.
     synonyms: str = ""
     parser: Callable[[Cell], Any] | None = None
     vocabulary: Vocabulary | None = None
     is_required: bool = False
     # The template's sample value. A field without one is recognised but not in the template.
-    example: "StrOrPromise | int | None" = None
+    example: Label | int | None = None
     width: int = 14
 
     @cached_property

@@ -5,7 +5,7 @@ from collections.abc import Iterator, Mapping, Sequence
 from contextlib import contextmanager
 from dataclasses import dataclass, field
 from enum import StrEnum
-from typing import TYPE_CHECKING, Any, ClassVar, Generic, NamedTuple, TypeVar
+from typing import Any, ClassVar, Generic, NamedTuple, TypeVar
 
 from rest_framework.exceptions import ValidationError
 from rest_framework.serializers import Serializer, as_serializer_error
@@ -13,13 +13,11 @@ from rest_framework.serializers import Serializer, as_serializer_error
 from accounts.models import User
 from core.errors import CodedError
 from core.models import CompanyOwnedModel
-from spreadsheets.cells import Cell, format_cell
+from spreadsheets.cells import Cell, Label, format_cell
 from spreadsheets.imports.fields import Field
 from spreadsheets.imports.layout import Layout
 from spreadsheets.reading import SheetRow
 
-if TYPE_CHECKING:
-    from django_stubs_ext import StrOrPromise
 
 RecordT = TypeVar("RecordT", bound=CompanyOwnedModel)
 
@@ -105,7 +103,7 @@ class ImportRow(Generic[RecordT]):
 class Importer(ABC, Generic[RecordT]):
     """Runs in the company's scope and time zone, and in the language of `actor`."""
 
-    title: ClassVar["StrOrPromise"]
+    title: ClassVar[Label]
     fields: ClassVar[Sequence[Field]]
 
     def __init__(self, actor: User, layout: Layout) -> None:
