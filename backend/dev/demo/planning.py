@@ -71,7 +71,7 @@ POSITIONS = {
 # (name, regular first day) to the day and hour at which the person boards instead.
 LATE_STARTS = {
     ("Anouk Vermeulen", 14): (21, 12),
-    ("Piotr Zieliński", 14): (22, 12),
+    ("Piotr Zieliński", 14): (21, 12),
     ("Uwe Wagner", 7): (7, 18),
 }
 EARLY_ENDS = {("Stefan Becker", -14): (7, 8), ("Mateusz Wójcik", -24): (-1, 12)}
@@ -85,7 +85,7 @@ RELIEF_TURNS = [
 ABSENCES = [
     ("Anouk Vermeulen", AbsenceKind.TRAINING, AbsenceStatus.APPROVED, 14, 20),
     ("Mateusz Wójcik", AbsenceKind.SICK, AbsenceStatus.APPROVED, 0, 9),
-    ("Piotr Zieliński", AbsenceKind.LEAVE, AbsenceStatus.APPROVED, 8, 21),
+    ("Piotr Zieliński", AbsenceKind.LEAVE, AbsenceStatus.APPROVED, 8, 20),
     ("Bence Nagy", AbsenceKind.LEAVE, AbsenceStatus.APPROVED, -3, 11),
     ("Felix Meyer", AbsenceKind.LEAVE, AbsenceStatus.REQUESTED, 45, 52),
     ("Pieter de Wit", AbsenceKind.LEAVE, AbsenceStatus.APPROVED, 20, 27),
