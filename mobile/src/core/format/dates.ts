@@ -7,18 +7,18 @@
 import dayjs, { type Dayjs } from "dayjs";
 import "dayjs/locale/de";
 import "dayjs/locale/nl";
-import timezone from "dayjs/plugin/timezone";
 import utc from "dayjs/plugin/utc";
 
 import { getLanguage, i18n } from "../i18n/i18n";
+import { getUtcOffset, resolveLocalTime } from "./utcOffsets";
 
 dayjs.extend(utc);
-dayjs.extend(timezone);
 
 /** An ISO timestamp, a calendar date, epoch milliseconds or a Day.js object. */
 export type DateInput = string | number | Dayjs;
 
 const CALENDAR_DATE_FORMAT = "YYYY-MM-DD";
+const LOCAL_TIME_PATTERN = /^\d{4}-\d\d-\d\d(T[\d:.]+)?$/;
 const DAY_OF_MONTH_FORMATS = { en: "D", nl: "D", de: "D." };
 const DAYS_PER_WEEK = 7;
 const MAX_RELATIVE_DAYS = 20;
@@ -30,9 +30,16 @@ export function setCompanyTimeZone(timeZone: string): void {
   companyTimeZone = timeZone;
 }
 
-/** A string without an offset, such as "2027-05-01T12:00", is read as local to `timeZone`. */
+/**
+ * A string without an offset, such as "2027-05-01T12:00", is read as local to `timeZone`. The
+ * result has a fixed offset, so arithmetic on it ignores clock changes; use `addDays` instead.
+ */
 export function toZonedTime(value: DateInput, timeZone = companyTimeZone): Dayjs {
-  return dayjs.tz(value, timeZone).locale(getLanguage());
+  const parsed = dayjs.utc(value);
+  if (!parsed.isValid()) return parsed;
+  const isLocal = typeof value === "string" && LOCAL_TIME_PATTERN.test(value);
+  const time = isLocal ? resolveLocalTime(parsed.valueOf(), timeZone) : parsed.valueOf();
+  return dayjs.utc(time).utcOffset(getUtcOffset(time, timeZone)).locale(getLanguage());
 }
 
 /** "2027-05-01" */
@@ -103,9 +110,10 @@ export function formatDateTime(value: DateInput, timeZone?: string): string {
 export function formatDateRange(start: DateInput, end: DateInput, timeZone?: string): string {
   const startTime = toZonedTime(start, timeZone);
   const endText = formatDate(end, timeZone);
-  if (startTime.isSame(toZonedTime(end, timeZone), "day")) return endText;
+  const endTime = toZonedTime(end, timeZone);
+  const isSameMonth = startTime.year() === endTime.year() && startTime.month() === endTime.month();
+  if (isSameMonth && startTime.date() === endTime.date()) return endText;
 
-  const isSameMonth = startTime.isSame(toZonedTime(end, timeZone), "month");
   const startText = isSameMonth ? startTime.format(getDayFormat()) : formatDate(start, timeZone);
   return `${startText} – ${endText}`;
 }
