@@ -24,6 +24,33 @@ const PERMISSION_TEXTS = {
   },
 };
 
+/** Declared by Expo's template, by libraries, or by the libraries' own Gradle dependencies. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  "android.permission.ACCESS_WIFI_STATE",
+  "android.permission.READ_EXTERNAL_STORAGE",
+  "android.permission.SYSTEM_ALERT_WINDOW",
+  // androidx.biometric, for expo-secure-store.
+  "android.permission.USE_BIOMETRIC",
+  "android.permission.USE_FINGERPRINT",
+  // ShortcutBadger, for expo-notifications. The app sets no badge on its icon.
+  "android.permission.READ_APP_BADGE",
+  "com.anddoes.launcher.permission.UPDATE_COUNT",
+  "com.htc.launcher.permission.READ_SETTINGS",
+  "com.htc.launcher.permission.UPDATE_SHORTCUT",
+  "com.huawei.android.launcher.permission.CHANGE_BADGE",
+  "com.huawei.android.launcher.permission.READ_SETTINGS",
+  "com.huawei.android.launcher.permission.WRITE_SETTINGS",
+  "com.majeur.launcher.permission.UPDATE_BADGE",
+  "com.oppo.launcher.permission.READ_SETTINGS",
+  "com.oppo.launcher.permission.WRITE_SETTINGS",
+  "com.sec.android.provider.badge.permission.READ",
+  "com.sec.android.provider.badge.permission.WRITE",
+  "com.sonyericsson.home.permission.BROADCAST_BADGE",
+  "com.sonymobile.home.permission.PROVIDER_INSERT_BADGE",
+  "me.everything.badger.permission.BADGE_COUNT_READ",
+  "me.everything.badger.permission.BADGE_COUNT_WRITE",
+];
+
 const config: ExpoConfig = {
   name: "Walboord",
   slug: "walboord",
@@ -48,10 +75,7 @@ const config: ExpoConfig = {
       monochromeImage: "./assets/monochrome-icon.png",
       backgroundColor: BRAND_COLOR,
     },
-    blockedPermissions: [
-      "android.permission.READ_EXTERNAL_STORAGE",
-      "android.permission.SYSTEM_ALERT_WINDOW",
-    ],
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
   },
   web: { output: "single", favicon: "./assets/favicon.png", themeColor: BRAND_COLOR },
   plugins: [
