@@ -8,6 +8,7 @@ from accounts.sign_in import CODE_LENGTH
 from core.serializers import RECORD_FIELDS, RecordSerializer
 
 MAX_PUSH_TOKENS = 20
+MAX_PUSH_TOKEN_LENGTH = 500
 
 
 class NormalizedEmailField(serializers.EmailField):
@@ -64,7 +65,9 @@ class ProfileSerializer(serializers.ModelSerializer[User]):
     email = serializers.EmailField(read_only=True)
     has_assignments = serializers.SerializerMethodField()
     push_tokens = serializers.ListField(
-        child=serializers.CharField(max_length=500), max_length=MAX_PUSH_TOKENS, required=False
+        child=serializers.CharField(max_length=MAX_PUSH_TOKEN_LENGTH),
+        max_length=MAX_PUSH_TOKENS,
+        required=False,
     )
 
     class Meta:
@@ -93,6 +96,10 @@ class ProfileSerializer(serializers.ModelSerializer[User]):
 
 class RequestCodeSerializer(serializers.Serializer[None]):
     email = NormalizedEmailField()
+
+
+class SignOutSerializer(serializers.Serializer[None]):
+    push_token = serializers.CharField(max_length=MAX_PUSH_TOKEN_LENGTH, required=False)
 
 
 class VerifyCodeSerializer(RequestCodeSerializer):

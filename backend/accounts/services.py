@@ -50,6 +50,11 @@ def sign_out_device(token: DeviceToken) -> None:
     token.delete()
 
 
+def remove_push_token(user: User, push_token: str) -> None:
+    user.push_tokens = [token for token in user.push_tokens if token != push_token]
+    user.save(update_fields=["push_tokens"])
+
+
 def sign_out_everywhere(user: User) -> None:
     user.device_tokens.all().delete()
     user.sign_in_codes.all().delete()

@@ -8,8 +8,13 @@ from rest_framework.throttling import BaseThrottle
 
 from accounts.models import DeviceToken
 from accounts.rate_limits import enforce_rate_limit
-from accounts.serializers import RequestCodeSerializer, SessionSerializer, VerifyCodeSerializer
-from accounts.services import sign_out_device
+from accounts.serializers import (
+    RequestCodeSerializer,
+    SessionSerializer,
+    SignOutSerializer,
+    VerifyCodeSerializer,
+)
+from accounts.services import remove_push_token, sign_out_device
 from accounts.sign_in import request_code, verify_code
 from core.roles import ALL_ROLES
 from core.tenancy import company_scope
@@ -41,9 +46,14 @@ class VerifyCodeView(PublicView):
 class SignOutView(CompanyView):
     roles = ALL_ROLES
 
-    @extend_schema(request=None, responses={204: None})
+    @extend_schema(request=SignOutSerializer, responses={204: None})
     def post(self, request: Request) -> Response:
-        sign_out_device(cast(DeviceToken, request.auth))
+        serializer = SignOutSerializer(data=request.data)
+        serializer.is_valid(raise_exception=True)
+        token = cast(DeviceToken, request.auth)
+        if push_token := serializer.validated_data.get("push_token"):
+            remove_push_token(token.user, push_token)
+        sign_out_device(token)
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 

@@ -193,6 +193,15 @@ def test_sign_out_revokes_only_this_device(user, live_messages):
     assert live_messages == [(f"token.{phone_token.id}", {"type": "live.close"})]
 
 
+def test_sign_out_removes_only_this_devices_push_token(user):
+    phone, tablet = create_client(user), create_client(user)
+    phone.patch("/api/me", {"pushTokens": ["phone", "tablet"]}, format="json")
+
+    phone.post("/api/auth/sign-out", {"pushToken": "phone"}, format="json")
+
+    assert tablet.get("/api/me").json()["pushTokens"] == ["tablet"]
+
+
 def test_device_list_names_own_devices_and_marks_the_current_one(user, crew_client, request_code):
     verify_code(request_code(), deviceName="iPhone")
 

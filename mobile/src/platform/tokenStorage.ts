@@ -2,8 +2,9 @@ import * as SecureStore from "expo-secure-store";
 
 const TOKEN_KEY = "sessionToken";
 
-// The background task reads the token while the phone is locked.
-const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
+// The background task reads the token while the phone is locked. A backup does not restore it
+// to another phone.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export function readToken(): Promise<string | null> {
   return SecureStore.getItemAsync(TOKEN_KEY, OPTIONS);

@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 import { buildUser, getRequests, mockApi, page, signInAs } from "../../../test";
 import { buildNotification } from "../../../test/buildNotification";
 import { syncInBackground } from "../offline/backgroundSync";
+import { signOut } from "../session/lifecycle";
 import { storeSession } from "../session/session";
 import { registerForPushes, showPushes } from "./push";
 
@@ -70,6 +71,16 @@ it("adds the device's token to those of the user's other devices", async () => {
   await registerForPushes();
 
   expect(getRequests("PATCH /me")[0]?.body).toEqual({ pushTokens: ["tablet", "this-phone"] });
+});
+
+it("hands the device's token back at sign-out", async () => {
+  signInAs(buildUser({ pushTokens: ["this-phone"] }));
+  getDevicePushTokenAsync.mockResolvedValueOnce({ type: "ios", data: "this-phone" });
+  await registerForPushes();
+
+  await signOut();
+
+  expect(getRequests("POST /auth/sign-out")[0]?.body).toEqual({ pushToken: "this-phone" });
 });
 
 it("continues when the platform gives no token", async () => {

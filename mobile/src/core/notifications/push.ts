@@ -67,10 +67,18 @@ export async function clearPushes(): Promise<void> {
   await Promise.all([dismissSystemNotifications(), AsyncStorage.removeItem(SHOWN_IDS_STORAGE_KEY)]);
 }
 
+let devicePushToken: string | null = null;
+
+/** This device's token, once `registerForPushes` has read it. */
+export function getRegisteredPushToken(): string | null {
+  return devicePushToken;
+}
+
 /** Asks for permission on a phone, and stores the device's push token when it has one. */
 export async function registerForPushes(): Promise<void> {
   await prepareNotifications(i18n.t("notifications:title"));
   const token = await getDevicePushToken();
+  devicePushToken = token;
   if (!token || getSession()?.user.pushTokens.includes(token)) return;
 
   // The stored user may predate a token that another device added.

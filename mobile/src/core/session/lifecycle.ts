@@ -6,7 +6,7 @@ import { sendJson } from "../api/client";
 import { queryClient } from "../api/queryClient";
 import { getApiUrl } from "../api/transport";
 import { deleteDownloads } from "../files/downloads";
-import { clearPushes } from "../notifications/push";
+import { clearPushes, getRegisteredPushToken } from "../notifications/push";
 import { closeOutbox, discardAllOutboxItems, openOutbox } from "../offline/outboxStore";
 import { deletePersistedQueries, startPersistingQueries } from "../offline/queryPersistence";
 import {
@@ -55,8 +55,10 @@ export async function startSession(session: Session): Promise<void> {
 
 export async function signOut(): Promise<void> {
   await discardAllOutboxItems();
+  const pushToken = getRegisteredPushToken();
+  const body = pushToken ? JSON.stringify({ pushToken }) : undefined;
   // Not awaited, so that signing out works without a signal. The token then stays until it expires.
-  sendJson(getApiUrl("/api/auth/sign-out"), "POST").catch(() => undefined);
+  sendJson(getApiUrl("/api/auth/sign-out"), "POST", body).catch(() => undefined);
   resetLocation();
   await endSession("signedOut");
 }
