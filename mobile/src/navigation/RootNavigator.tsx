@@ -1,4 +1,3 @@
-import { getFocusedRouteNameFromRoute } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 
@@ -7,9 +6,11 @@ import type { StackParamList } from "../core/navigation/params";
 import { useCurrentUser } from "../core/session/session";
 import { useIsWide } from "../theme";
 import { Column } from "../ui/Column";
+import { useHasFormDialogs } from "../ui/FormFrame";
 import { Row } from "../ui/Row";
 import { ScreenBannerContext } from "../ui/ScreenFrame";
 import { getAvailableRoutes } from "./availableRoutes";
+import { getActiveTab } from "./getActiveTab";
 import { Sidebar } from "./Sidebar";
 import { TabNavigator } from "./TabNavigator";
 import { VesselDetail } from "./VesselDetail";
@@ -20,6 +21,7 @@ const Stack = createNativeStackNavigator<StackParamList>();
 export function RootNavigator(): ReactElement {
   const { role } = useCurrentUser();
   const isWide = useIsWide();
+  const hasFormDialogs = useHasFormDialogs();
 
   return (
     <ScreenBannerContext value={<SyncNotice />}>
@@ -29,7 +31,7 @@ export function RootNavigator(): ReactElement {
           <Row gap="none" align="stretch" grow>
             {isWide && (
               <Sidebar
-                activeTabName={routes[0] && getFocusedRouteNameFromRoute(routes[0])}
+                activeTabName={getActiveTab(routes, role)}
                 onSelect={(screen) => navigation.navigate("Tabs", { screen }, { pop: true })}
               />
             )}
@@ -46,7 +48,9 @@ export function RootNavigator(): ReactElement {
             key={name}
             name={name}
             component={component}
-            options={{ presentation: kind === "form" && isWide ? "transparentModal" : "card" }}
+            options={{
+              presentation: kind === "form" && hasFormDialogs ? "transparentModal" : "card",
+            }}
           />
         ))}
       </Stack.Navigator>

@@ -20,7 +20,6 @@ import { Touchable } from "../ui/Touchable";
 import { type MenuItem, useMenu } from "./useMenu";
 
 interface SidebarProps {
-  /** Undefined until the user leaves the first tab. */
   activeTabName: string | undefined;
   onSelect: (name: TabName) => void;
 }
@@ -37,7 +36,7 @@ export function Sidebar({ activeTabName, onSelect }: SidebarProps): ReactElement
     <SidebarLink
       key={item.name}
       item={item}
-      isActive={item.name === (activeTabName ?? roleItems[0]?.name)}
+      isActive={item.name === activeTabName}
       onPress={() => onSelect(item.name)}
     />
   );

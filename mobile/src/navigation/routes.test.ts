@@ -2,6 +2,7 @@ import { getStateFromPath } from "@react-navigation/native";
 
 import type { AppNotification } from "../core/api/notifications";
 import { getAvailableRoutes } from "./availableRoutes";
+import { getActiveTab } from "./getActiveTab";
 import { getNotificationAction } from "./getNotificationAction";
 import { createLinking } from "./linking";
 
@@ -26,6 +27,20 @@ it.each(getAvailableRoutes("office").stack)(
 
 it.each(["/vessels/vessel-1", "/people", "/person-form"])("gives crew no route at %s", (url) => {
   expect(listRouteNames(url, "crew")).toBeUndefined();
+});
+
+it.each([
+  ["/people/user-1", "office", "People"],
+  ["/expenses/expense-1", "office", "ExpenseInbox"],
+  ["/expenses/expense-1", "crew", "MyExpenses"],
+  ["/tasks/task-1", "crew", "OnBoard"],
+  ["/vessels/vessel-1", "office", "Fleet"],
+  ["/notifications", "crew", "Home"],
+  ["/settings", "crew", "Settings"],
+] as const)("marks %s for the role %s as part of the tab %s", (url, role, expectedTab) => {
+  const routes = getStateFromPath(url, createLinking(role).config)?.routes ?? [];
+
+  expect(getActiveTab(routes, role)).toBe(expectedTab);
 });
 
 it.each([

@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 
 import { sizes, spacing, useIsWide } from "../theme";
 import { Column } from "./Column";
@@ -17,23 +17,31 @@ interface FormFrameProps extends PropsWithChildren {
   width?: number;
 }
 
-/** The frame of a form route: a pushed screen on a phone and a dialog on a computer. */
+/**
+ * Whether form routes are dialogs. A tablet pushes them as a phone does: on iOS a modal route
+ * covers the toasts and every screen pushed after it, and cannot present a sheet while it opens.
+ */
+export function useHasFormDialogs(): boolean {
+  return useIsWide() && Platform.OS === "web";
+}
+
+/** The frame of a form route: a dialog on a computer, and otherwise a pushed screen. */
 export function FormFrame({
   onClose,
   width = sizes.dialogWidth,
   children,
   ...frameProps
 }: FormFrameProps): ReactElement {
-  const isWide = useIsWide();
+  const isDialog = useHasFormDialogs();
   const isFocused = useIsFocused();
-  if (isWide)
+  if (isDialog)
     return (
       <Sheet isOpen={isFocused} onClose={onClose} width={width} {...frameProps}>
         {children}
       </Sheet>
     );
   return (
-    <Screen onBack={onClose} {...frameProps}>
+    <Screen narrow onBack={onClose} {...frameProps}>
       <Column gap="lg" style={styles.fields}>
         {children}
       </Column>

@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { spacing, useGutter, useIsWide, type Spacing } from "../theme";
 import { Column } from "./Column";
@@ -81,6 +81,8 @@ export function List<Item>({
       }}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      // The keyboard covers the last rows. In a browser, any scroll would blur the search field.
+      keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
       refreshControl={refreshControl}
       onEndReached={onEndReached}
     />

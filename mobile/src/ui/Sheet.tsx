@@ -53,7 +53,11 @@ export function Sheet({
 
   const surfaceStyle = isWide
     ? [styles.dialog, { width }]
-    : { paddingBottom: Math.max(insets.bottom, spacing.lg) };
+    : {
+        paddingBottom: Math.max(insets.bottom, spacing.lg),
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+      };
   return (
     <Modal
       {...WEB_DIALOG_PROPS}
@@ -62,6 +66,8 @@ export function Sheet({
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
+      // By default iOS rotates a phone to portrait for a modal.
+      supportedOrientations={["portrait", "landscape"]}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>

@@ -1,3 +1,4 @@
+import { StatusBar } from "expo-status-bar";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import X from "lucide-react-native/icons/x";
@@ -37,6 +38,7 @@ export function ImageViewer(props: ImageViewerProps): ReactElement {
       supportedOrientations={["portrait", "landscape"]}
       onRequestClose={props.onClose}
     >
+      <StatusBar style="light" />
       <DarkSurface>
         <ViewerContent {...props} />
       </DarkSurface>

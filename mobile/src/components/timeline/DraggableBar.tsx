@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { Platform, StyleSheet, View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { Gesture, GestureDetector, type PanGesture } from "react-native-gesture-handler";
 
 import { formatPeriod, type Period } from "../../core/format/periods";
 import { spacing } from "../../theme";
@@ -11,11 +11,19 @@ import { useTimeline } from "./TimelineViewport";
 import { getDaySpan } from "./timeScale";
 
 const ACTIVATION_DISTANCE = spacing.xs;
+const LONG_PRESS_MS = 350;
 
 interface Grab {
   mode: DragMode;
   /** The gesture's own translation starts at its activation, which a fast pointer overshoots. */
   absoluteX: number;
+}
+
+/** On a tablet a swipe scrolls the timeline, so a drag there starts with a long press. */
+function createPanGesture(): PanGesture {
+  return Platform.OS === "web"
+    ? Gesture.Pan().activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    : Gesture.Pan().activateAfterLongPress(LONG_PRESS_MS);
 }
 
 interface DraggableBarProps {
@@ -50,11 +58,10 @@ export function DraggableBar({ bar, onPeriodChange }: DraggableBarProps): ReactE
     else bar.onPress();
   }
 
-  const gesture = Gesture.Pan()
+  const gesture = createPanGesture()
     .withTestId(bar.key)
     .runOnJS(true)
     .enabled(droppedPeriod === null)
-    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onBegin((event) => {
       setHasDragged(false);
       const mode = getDragMode(
