@@ -504,6 +504,11 @@ paths:
       operationId: auth_sign_out_create
       tags:
       - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignOutRequest'
       security:
       - tokenAuth: []
       responses:
@@ -6597,6 +6602,13 @@ components:
             $ref: '#/components/schemas/Shipmate'
       required:
       - results
+    SignOutRequest:
+      type: object
+      properties:
+        pushToken:
+          type: string
+          minLength: 1
+          maxLength: 500
     StatusSummary:
       type: object
       properties:
