@@ -95,7 +95,7 @@ export const common = defineNamespace({
     form: {
       checkFields: "Controleer de gemarkeerde velden.",
       discardTitle: "Wijzigingen weggooien?",
-      discardMessage: "Wat je hebt ingevuld is nog niet opgeslagen.",
+      discardMessage: "Wat je hebt ingevuld, is nog niet opgeslagen.",
       keepEditing: "Verder bewerken",
       staleTitle: "Iemand anders heeft dit gewijzigd",
       staleMessage: "Je wijzigingen zijn niet opgeslagen. Het formulier toont nu de nieuwe versie.",
@@ -149,11 +149,12 @@ export const common = defineNamespace({
       discardTitle: "Änderungen verwerfen?",
       discardMessage: "Ihre Eingaben sind noch nicht gespeichert.",
       keepEditing: "Weiter bearbeiten",
-      staleTitle: "Jemand hat dies inzwischen geändert",
+      staleTitle: "Inzwischen von jemand anderem geändert",
       staleMessage:
-        "Ihre Änderungen wurden nicht gespeichert. Das Formular zeigt jetzt die neue Fassung.",
-      staleRestored: "Ihre Änderungen stehen wieder im Formular. Prüfen und speichern Sie erneut.",
-      restore: "Meine Fassung",
+        "Ihre Änderungen wurden nicht gespeichert. Das Formular zeigt jetzt die neue Version.",
+      staleRestored:
+        "Ihre Änderungen stehen wieder im Formular. Prüfen Sie sie und speichern Sie erneut.",
+      restore: "Meine Version",
     },
     // A lower-case "l" after digits reads as a 1 in this typeface.
     litres: "{{value}} L",

@@ -39,7 +39,7 @@ export const crewChanges = defineNamespace({
     relieves: "Lost {{name}} af",
     relievedBy: "Afgelost door {{name}}",
     noRelief: "Geen aflosser",
-    showAll: "Toon alle {{count}} aflossingen",
+    showAll: "Alle {{count}} aflossingen tonen",
     needsAttention: "Alleen wat aandacht vraagt",
     empty: {
       title: "Geen aflossingen",
@@ -89,7 +89,8 @@ export const crewChanges = defineNamespace({
       title: "Ablösung verschieben",
       date: "Neues Datum",
       time: "Neue Uhrzeit",
-      effect: "Alle Markierten werden gleich weit verschoben und benachrichtigt.",
+      effect:
+        "Der Termin verschiebt sich für alle Ausgewählten gleich, und alle erhalten eine Mitteilung.",
       people: "Wer betroffen ist",
       done: "Ablösung verschoben",
     },

@@ -33,7 +33,7 @@ export const crewHome = defineNamespace({
     boardsInDays_one: "Morgen aan boord",
     boardsInDays_other: "Over {{count}} dagen aan boord",
     boarding: "Aan boord",
-    location: "Plaats",
+    location: "Locatie",
     vessel: "Schip",
     nothingPlanned: "Nog niets gepland",
     nothingPlannedMessage: "Je krijgt een melding zodra kantoor je inplant.",
@@ -41,7 +41,7 @@ export const crewHome = defineNamespace({
     schedule: "Rooster",
     certificatesToRenew: "{{count}} te verlengen",
     latestNotifications: "Laatste meldingen",
-    showAll: "Toon alles",
+    showAll: "Alles tonen",
   },
   de: {
     greeting: "Hallo {{name}}",

@@ -16,7 +16,7 @@ export const files = defineNamespace({
     position: "{{position}} of {{total}}",
     cameraDeniedTitle: "No access to the camera",
     cameraDeniedMessage:
-      "Allow the camera for Walboord in your phone's settings, or choose an existing photo.",
+      "Allow the camera for Walboord in your phone’s settings, or choose an existing photo.",
     openSettings: "Settings",
     errors: {
       file_empty: "This file is empty. Choose another.",
@@ -40,7 +40,7 @@ export const files = defineNamespace({
     viewPhoto: "Foto {{position}} bekijken",
     removePhoto: "Foto {{position}} verwijderen",
     photoLimit:
-      "Je kunt maximaal {{maxCount}} foto's toevoegen. Verwijder er een om een andere toe te voegen.",
+      "Je kunt maximaal {{maxCount}} foto’s toevoegen. Verwijder er een om een andere toe te voegen.",
     zoomIn: "Inzoomen",
     zoomOut: "Uitzoomen",
     previous: "Vorige foto",
@@ -60,10 +60,9 @@ export const files = defineNamespace({
         "Deze PDF heeft een wachtwoord. Sla hem op zonder wachtwoord en probeer het opnieuw.",
       file_too_large: "Dit bestand is groter dan 10 MB.",
       file_too_many_pixels: "Deze foto heeft meer dan 100 megapixels.",
-      file_too_many_pages: "Deze PDF heeft meer dan 30 pagina's.",
+      file_too_many_pages: "Deze PDF heeft meer dan 30 pagina’s.",
       file_missing: "Het bestand staat niet meer op dit apparaat. Voeg het opnieuw toe.",
-      too_many_files_picked:
-        "Je koos meer bestanden dan er passen. Alleen de eerste zijn toegevoegd.",
+      too_many_files_picked: "Je hebt te veel bestanden gekozen. Alleen de eerste zijn toegevoegd.",
     },
   },
   de: {
@@ -82,7 +81,7 @@ export const files = defineNamespace({
     position: "{{position}} von {{total}}",
     cameraDeniedTitle: "Kein Zugriff auf die Kamera",
     cameraDeniedMessage:
-      "Erlauben Sie Walboord die Kamera in den Einstellungen Ihres Telefons, oder wählen Sie ein vorhandenes Foto.",
+      "Erlauben Sie Walboord in den Einstellungen Ihres Telefons den Zugriff auf die Kamera oder wählen Sie ein vorhandenes Foto.",
     openSettings: "Einstellungen",
     errors: {
       file_empty: "Diese Datei ist leer. Wählen Sie eine andere.",
@@ -92,13 +91,13 @@ export const files = defineNamespace({
       file_corrupt:
         "Diese Datei ist beschädigt und lässt sich nicht öffnen. Wählen Sie eine andere.",
       file_encrypted:
-        "Dieses PDF hat ein Passwort. Speichern Sie es ohne Passwort und versuchen Sie es erneut.",
+        "Dieses PDF ist passwortgeschützt. Speichern Sie es ohne Passwort und versuchen Sie es erneut.",
       file_too_large: "Diese Datei ist größer als 10 MB.",
       file_too_many_pixels: "Dieses Foto hat mehr als 100 Megapixel.",
       file_too_many_pages: "Dieses PDF hat mehr als 30 Seiten.",
       file_missing: "Die Datei ist nicht mehr auf diesem Gerät. Fügen Sie sie erneut hinzu.",
       too_many_files_picked:
-        "Sie haben mehr Dateien gewählt als möglich. Nur die ersten wurden hinzugefügt.",
+        "Sie haben zu viele Dateien gewählt. Nur die ersten wurden hinzugefügt.",
     },
   },
 });

@@ -91,7 +91,7 @@ export const fillGaps = defineNamespace({
   },
   nl: {
     title: "Gaten vullen",
-    nothingSaved: "Er verandert niets tot je toepast",
+    nothingSaved: "Er is nog niets opgeslagen",
     startFailed: "Het zoeken kon niet starten",
     backToPlan: "Terug naar de planning",
     restart: "Opnieuw zoeken",
@@ -182,14 +182,14 @@ export const fillGaps = defineNamespace({
       unavailable: {
         title: "De planningsdienst antwoordt niet",
         message:
-          "Hij is bezet of staat uit. Probeer het opnieuw of vul de gaten één voor één in de planning.",
+          "De dienst is bezet of staat uit. Probeer het opnieuw of vul de gaten één voor één in de planning.",
       },
     },
   },
   de: {
     title: "Lücken füllen",
     nothingSaved: "Noch ist nichts gespeichert",
-    startFailed: "Die Suche konnte nicht starten",
+    startFailed: "Die Suche konnte nicht gestartet werden",
     backToPlan: "Zurück zur Planung",
     restart: "Neu suchen",
     before: "Jetzt",
@@ -209,7 +209,7 @@ export const fillGaps = defineNamespace({
     rules: {
       title: "Jeder Vorschlag beachtet",
       availability: "Einsätze, Abwesenheiten und Vorlaufzeit",
-      rest: "Höchstens 31 Tage am Stück, mit Ruhe davor und danach",
+      rest: "Höchstens 31 Tage am Stück, mit Ruhezeit davor und danach",
       certificates: "Nachweise, die durchgehend gültig sind",
       priorities: "Schiffsführer zuerst, mit möglichst wenigen Ablösungen",
     },
@@ -247,8 +247,8 @@ export const fillGaps = defineNamespace({
       },
       away_one: "ist an Bord oder abwesend",
       away_other: "sind an Bord oder abwesend",
-      rest_one: "braucht Ruhe",
-      rest_other: "brauchen Ruhe",
+      rest_one: "braucht Ruhezeit",
+      rest_other: "brauchen Ruhezeit",
       notice_one: "braucht mehr Vorlauf",
       notice_other: "brauchen mehr Vorlauf",
       certificate_one: "hat keinen gültigen Nachweis",

@@ -35,7 +35,7 @@ export const navigation = defineNamespace({
       More: "Meer",
     },
     ownExpenses: "Mijn declaraties",
-    sailing: "Als je vaart",
+    sailing: "Als je zelf vaart",
   },
   de: {
     tabs: {
@@ -53,6 +53,6 @@ export const navigation = defineNamespace({
       More: "Mehr",
     },
     ownExpenses: "Meine Auslagen",
-    sailing: "Wenn Sie fahren",
+    sailing: "Eigene Einsätze",
   },
 });

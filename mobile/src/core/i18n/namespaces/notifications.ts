@@ -27,7 +27,7 @@ export const notifications = defineNamespace({
     emptyMessage:
       "Roosterwijzigingen, tickets, besluiten over declaraties en herinneringen verschijnen hier.",
     toggleLabel: "Pushmeldingen",
-    toggleHint: "De lijst in de app wordt altijd bijgehouden.",
+    toggleHint: "In de app zie je meldingen altijd.",
     permissionNeeded: "Dit apparaat toont ze nog niet.",
     allow: "Toestaan",
     blockedInBrowser: "Je browser blokkeert meldingen, dus je ziet ze alleen in Walboord.",
@@ -44,7 +44,7 @@ export const notifications = defineNamespace({
     emptyMessage:
       "Dienstplanänderungen, Tickets, Entscheidungen zu Auslagen und Erinnerungen erscheinen hier.",
     toggleLabel: "Push-Mitteilungen",
-    toggleHint: "Die Liste in der App wird immer geführt.",
+    toggleHint: "In der App sehen Sie Mitteilungen immer.",
     permissionNeeded: "Dieses Gerät zeigt sie noch nicht an.",
     allow: "Erlauben",
     blockedInBrowser: "Ihr Browser blockiert Mitteilungen. Sie erscheinen daher nur in Walboord.",

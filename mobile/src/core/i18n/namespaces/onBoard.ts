@@ -27,7 +27,7 @@ export const onBoard = defineNamespace({
     allTasks: "Alle taken",
     bunkerOverview: "Overzicht",
     ashore: "Je bent aan wal",
-    boardsNext: "Je gaat {{day}} om {{time}} aan boord van {{vessel}}.",
+    boardsNext: "Je gaat {{day}} om {{time}} aan boord van de {{vessel}}.",
     nothingPlanned:
       "Er is nog geen vaarperiode gepland. Aan boord zie je hier de bemanning en de taken.",
     openSchedule: "Rooster openen",
@@ -46,7 +46,7 @@ export const onBoard = defineNamespace({
     allTasks: "Alle Aufgaben",
     bunkerOverview: "Übersicht",
     ashore: "Sie sind an Land",
-    boardsNext: "Sie gehen am {{day}} um {{time}} an Bord von {{vessel}}.",
+    boardsNext: "Sie gehen am {{day}} um {{time}} an Bord der {{vessel}}.",
     nothingPlanned:
       "Noch ist kein Einsatz geplant. An Bord sehen Sie hier die Besatzung und die Aufgaben.",
     openSchedule: "Dienstplan öffnen",

@@ -96,8 +96,8 @@ export const planning = defineNamespace({
       dayCount_one: "{{count}} dag",
       dayCount_other: "{{count}} dagen",
       openPerson: "Profiel",
-      reportSick: "Ziek melden",
-      dismiss: "Negeren",
+      reportSick: "Ziekmelden",
+      dismiss: "Verbergen",
     },
     errors: {
       end_before_start: "Het einde moet na het begin liggen.",
@@ -153,7 +153,7 @@ export const planning = defineNamespace({
       dayCount_one: "{{count}} Tag",
       dayCount_other: "{{count}} Tage",
       openPerson: "Profil",
-      reportSick: "Krank melden",
+      reportSick: "Krankmelden",
       dismiss: "Ausblenden",
     },
     errors: {

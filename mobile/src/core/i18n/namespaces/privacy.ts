@@ -110,7 +110,7 @@ export const privacy = defineNamespace({
       needsDeactivation: "Nach der Deaktivierung möglich",
       title: "{{name}} anonymisieren?",
       message:
-        "Name, Kontaktdaten, Tickets, Zeugnisse und Abwesenheiten werden gelöscht. Einsätze, Bunkerstände und Auslagen samt Belegen bleiben ohne den Namen erhalten. Das lässt sich nicht rückgängig machen.",
+        "Name, Kontaktdaten, Tickets, Nachweise und Abwesenheiten werden gelöscht. Einsätze, Bunkerstände und Auslagen samt Belegen bleiben ohne den Namen erhalten. Das lässt sich nicht rückgängig machen.",
       done: "Person anonymisiert",
       doneOn: "Anonymisiert am {{date}}.",
     },

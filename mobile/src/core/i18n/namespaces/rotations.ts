@@ -58,7 +58,7 @@ export const rotations = defineNamespace({
     action: "Fahrsystem",
     title: "Fahrsystem planen",
     pattern: "Wochen an Bord / frei",
-    custom: "Anders",
+    custom: "Andere",
     weeksOn: "Wochen an Bord",
     weeksOff: "Wochen frei",
     partner: "Im Wechsel mit",

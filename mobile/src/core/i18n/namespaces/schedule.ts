@@ -28,7 +28,7 @@ export const schedule = defineNamespace({
     views: { label: "Periode", upcoming: "Komend", past: "Afgelopen" },
     later: "Daarna",
     assignment: "Vaarperiode",
-    showAll: "Toon alle {{count}}",
+    showAll: "Alle {{count}} tonen",
     shipmates: "Collega’s aan boord",
     noShipmates: "Er is nog niemand anders ingepland.",
     confirmation: {
@@ -60,13 +60,13 @@ export const schedule = defineNamespace({
       pending: "Zu bestätigen",
       title_one: "Neuer oder geänderter Einsatz",
       title_other: "{{count}} neue oder geänderte Einsätze",
-      request: "Teilen Sie dem Büro mit, dass Sie es gesehen haben.",
+      request: "Bestätigen Sie dem Büro, dass Sie Bescheid wissen.",
       action: "Bestätigen",
       done: "Das Büro sieht Ihre Bestätigung",
     },
     empty: {
       title: "Noch nichts geplant",
-      message: "Sie werden benachrichtigt, sobald das Büro Sie einplant.",
+      message: "Sie erhalten eine Mitteilung, sobald das Büro Sie einplant.",
     },
     emptyPast: {
       title: "Keine vergangenen Einsätze",

@@ -44,10 +44,10 @@ export const settings = defineNamespace({
     company: {
       edit: "Bedrijf bewerken",
       name: "Bedrijfsnaam",
-      phone: "Telefoon kantoor",
+      phone: "Telefoonnummer kantoor",
       phoneHint: "De bemanning kan dit nummer vanuit de app bellen.",
       timeZone: "Tijdzone",
-      timeZoneHint: "Iedereen ziet de planning in deze tijd, waar ze ook zijn.",
+      timeZoneHint: "Iedereen ziet de planning in deze tijdzone, ook in het buitenland.",
     },
     calendar: {
       title: "Agendakoppeling",
@@ -76,10 +76,10 @@ export const settings = defineNamespace({
     company: {
       edit: "Unternehmen bearbeiten",
       name: "Name des Unternehmens",
-      phone: "Telefon Büro",
+      phone: "Telefonnummer des Büros",
       phoneHint: "Die Besatzung kann diese Nummer aus der App anrufen.",
       timeZone: "Zeitzone",
-      timeZoneHint: "Alle sehen die Planung in dieser Zeit, wo sie auch sind.",
+      timeZoneHint: "Alle sehen die Planung in dieser Zeitzone, auch im Ausland.",
     },
     calendar: {
       title: "Kalender-Abo",

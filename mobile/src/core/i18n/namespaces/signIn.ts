@@ -44,7 +44,7 @@ export const signIn = defineNamespace({
   nl: {
     language: "Taal",
     tagline: "Kantoor, kapiteins en bemanning in één overzicht.",
-    audience: "Voor binnenvaartondernemingen",
+    audience: "Voor binnenvaartbedrijven",
     features: {
       planning: "Zie bemanningstekorten 60 dagen vooruit",
       tickets: "Vliegtickets bij elke aflossing",
@@ -56,7 +56,8 @@ export const signIn = defineNamespace({
       "Vul het adres in dat bij je bedrijf bekend is. We sturen je een code om in te loggen.",
     email: "E-mailadres",
     sendCode: "Code versturen",
-    sessionEnded: "Je bent uitgelogd. Wat nog niet is verstuurd, gaat weg zodra je weer inlogt.",
+    sessionEnded:
+      "Je bent uitgelogd. Wat nog niet is verstuurd, versturen we zodra je weer inlogt.",
     codeTitle: "Kijk in je e-mail",
     codeMessage: "We stuurden een code van zes cijfers naar",
     code: "Inlogcode",
@@ -84,10 +85,10 @@ export const signIn = defineNamespace({
   },
   de: {
     language: "Sprache",
-    tagline: "Büro, Schiffsführer und Besatzung auf einem Stand.",
+    tagline: "Büro, Schiffsführer und Besatzung auf demselben Stand.",
     audience: "Für Unternehmen der Binnenschifffahrt",
     features: {
-      planning: "Personallücken 60 Tage im Voraus sehen",
+      planning: "Besatzungslücken 60 Tage im Voraus sehen",
       tickets: "Flugtickets zu jeder Ablösung",
       expenses: "Auslagen vom Beleg bis zur Erstattung",
       onBoard: "Bunkerstände und Mängel, auch offline",
@@ -98,7 +99,7 @@ export const signIn = defineNamespace({
     email: "E-Mail-Adresse",
     sendCode: "Code senden",
     sessionEnded:
-      "Sie wurden abgemeldet. Noch nicht Gesendetes wird nach der nächsten Anmeldung gesendet.",
+      "Sie wurden abgemeldet. Offene Einträge senden wir nach Ihrer nächsten Anmeldung.",
     codeTitle: "Prüfen Sie Ihr Postfach",
     codeMessage: "Ihr sechsstelliger Code ging an",
     code: "Anmeldecode",
@@ -120,7 +121,7 @@ export const signIn = defineNamespace({
       "{{count}} Einträge wurden noch nicht gesendet. Sie gehen verloren, wenn Sie sich jetzt abmelden.",
     signOutAndDiscard: "Verwerfen und abmelden",
     errors: {
-      no_access: "Ihr Unternehmen hat dieser Adresse keinen Zugang gegeben.",
+      no_access: "Ihr Unternehmen hat diese Adresse nicht freigeschaltet.",
       mail_unavailable: "Die E-Mail konnte nicht gesendet werden. Versuchen Sie es gleich erneut.",
       code_incorrect: "Dieser Code stimmt nicht. Prüfen Sie ihn und versuchen Sie es erneut.",
       code_expired: "Dieser Code ist nicht mehr gültig.",

@@ -119,7 +119,7 @@ export const tickets = defineNamespace({
     deletedIfAny: "Eventuele vliegtickets worden ook verwijderd.",
     marks: {
       attached: "Heeft een ticket",
-      warning: "Ticket nakijken",
+      warning: "Ticket controleren",
       missing: "Geen ticket",
     },
     warnings: {
@@ -131,15 +131,15 @@ export const tickets = defineNamespace({
     import: {
       pickTitle: "Kies het ticket",
       dropTitle: "Sleep het ticket hierheen",
-      pickMessage: "Wij vullen de vluchten in. Je kijkt ze na voordat er iets wordt opgeslagen.",
+      pickMessage: "Wij vullen de vluchten in. Je controleert ze voordat er iets wordt opgeslagen.",
       limits: "PDF of foto, tot 10 MB",
       manual: "Zelf invullen",
-      reading: "Ticket lezen…",
+      reading: "Ticket wordt gelezen…",
       failed: "Ticket kon niet worden gelezen",
       failedMessage: "Vul de vlucht hieronder in. Het bestand blijft bijgevoegd.",
     },
     form: {
-      checkTitle: "Ticket nakijken",
+      checkTitle: "Ticket controleren",
       enterTitle: "Ticket invullen",
       noFile: "Geen bestand",
       viewOriginal: "Origineel",
@@ -150,8 +150,8 @@ export const tickets = defineNamespace({
       shown: "In beeld",
       addLeg: "Nog een vlucht toevoegen",
       check: "Check",
-      doubtful_one: "Kijk {{count}} veld na",
-      doubtful_other: "Kijk {{count}} velden na",
+      doubtful_one: "Controleer {{count}} veld",
+      doubtful_other: "Controleer {{count}} velden",
       notSaved: "Er is nog niets opgeslagen.",
       compare: "Overgenomen van het ticket. Er is nog niets opgeslagen.",
       passengersTitle: "Dit bestand noemt {{total}} passagiers",
@@ -179,7 +179,7 @@ export const tickets = defineNamespace({
       hint: "Typ een stad, een luchthaven of een code zoals AMS.",
     },
     edit: {
-      title: "Ticket wijzigen",
+      title: "Ticket bewerken",
       delete: "Ticket verwijderen",
       deleteTitle: "Vlucht {{flightNo}} verwijderen?",
       deleteMessage:
@@ -190,14 +190,14 @@ export const tickets = defineNamespace({
       title: "Vliegticket",
       departs: "Vertrek",
       arrives: "Aankomst",
-      localTimes: "Tijden zijn de lokale tijd van elke luchthaven.",
+      localTimes: "Alle tijden zijn lokale tijden.",
     },
     errors: {
       airport_unknown: "Deze luchthaven is niet bekend. Kies opnieuw.",
       flight_no_invalid: "Gebruik letters en cijfers, zoals KL1372.",
       same_airport: "Kies twee verschillende luchthavens.",
       arrival_before_departure: "De aankomst moet na het vertrek zijn.",
-      flight_too_long: "De vlucht duurt langer dan 48 uur. Kijk de datums na.",
+      flight_too_long: "De vlucht duurt langer dan 48 uur. Controleer de datums.",
       ticket_is_confirmed: "Dit ticket is al opgeslagen.",
     },
   },
@@ -216,7 +216,7 @@ export const tickets = defineNamespace({
       "{{count}} Flugticket wird ebenfalls gelöscht. Stornieren Sie die Buchung selbst bei der Fluggesellschaft.",
     deletedWithAssignment_other:
       "{{count}} Flugtickets werden ebenfalls gelöscht. Stornieren Sie die Buchungen selbst bei der Fluggesellschaft.",
-    deletedIfAny: "Etwaige Flugtickets werden ebenfalls gelöscht.",
+    deletedIfAny: "Vorhandene Flugtickets werden ebenfalls gelöscht.",
     marks: {
       attached: "Ticket vorhanden",
       warning: "Ticket prüfen",
@@ -279,7 +279,7 @@ export const tickets = defineNamespace({
       hint: "Geben Sie eine Stadt, einen Flughafen oder einen Code wie AMS ein.",
     },
     edit: {
-      title: "Ticket ändern",
+      title: "Ticket bearbeiten",
       delete: "Ticket löschen",
       deleteTitle: "Flug {{flightNo}} löschen?",
       deleteMessage:
@@ -297,7 +297,7 @@ export const tickets = defineNamespace({
       flight_no_invalid: "Verwenden Sie Buchstaben und Ziffern, etwa KL1372.",
       same_airport: "Wählen Sie zwei verschiedene Flughäfen.",
       arrival_before_departure: "Die Ankunft muss nach dem Abflug liegen.",
-      flight_too_long: "Der Flug dauert über 48 Stunden. Prüfen Sie die Daten.",
+      flight_too_long: "Der Flug dauert über 48 Stunden. Prüfen Sie Abflug- und Ankunftsdatum.",
       ticket_is_confirmed: "Dieses Ticket wurde bereits gespeichert.",
     },
   },
