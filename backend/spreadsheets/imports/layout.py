@@ -14,6 +14,17 @@ MAX_ROW_COUNT = 10_000
 HEADER_SEARCH_ROW_COUNT = 20
 # A remark in a header, as in "Start (dd-mm-yyyy)".
 HEADER_REMARK_PATTERN = re.compile(r"[(\[][^()\[\]]*[)\]]")
+TOTAL_KEYS = {
+    "total",
+    "subtotal",
+    "grandtotal",
+    "totaal",
+    "subtotaal",
+    "eindtotaal",
+    "gesamt",
+    "summe",
+    "zwischensumme",
+}
 
 # The field name of each column, or None for a column that is ignored.
 ColumnMapping = list[str | None]
@@ -48,8 +59,7 @@ def find_layout(
     rows = list(islice(body, MAX_ROW_COUNT + 1))
     if len(rows) > MAX_ROW_COUNT:
         raise TooLargeError("too_many_rows", f"The sheet has more than {MAX_ROW_COUNT} rows.")
-    # A printed list repeats its header on each page.
-    rows = [row for row in rows if row.cells != header.cells]
+    rows = [row for row in rows if _is_record(row, header)]
 
     column_count = max(len(row.cells) for row in (header, *rows))
     mapping = match_headers(header.cells, fields) if mapping is None else mapping
@@ -74,6 +84,12 @@ def match_headers(headers: Sequence[Cell], fields: Sequence[Field]) -> ColumnMap
 
 def list_missing_fields(mapping: ColumnMapping, fields: Sequence[Field]) -> list[Field]:
     return [field for field in fields if field.is_required and field.name not in mapping]
+
+
+def _is_record(row: SheetRow, header: SheetRow) -> bool:
+    """A printed list also has repeated headers, totals and rows of dashes."""
+    first_key = next(filter(None, map(get_term_key, row.cells)), None)
+    return row.cells != header.cells and first_key is not None and first_key not in TOTAL_KEYS
 
 
 def _score_header(row: SheetRow, fields: Sequence[Field]) -> tuple[bool, int]:

@@ -7,7 +7,7 @@ from typing import Generic, TypeVar
 from accounts.models import User
 from core.errors import InvalidInputError
 from fleet.models import Vessel
-from spreadsheets.cells import get_name_key
+from spreadsheets.cells import get_name_key, get_term_key
 from spreadsheets.imports.fields import parse_registration_no
 from spreadsheets.imports.importer import ImportRow
 
@@ -29,7 +29,10 @@ class RecordIndex(Generic[NamedT]):
         self._normalize_identifier = normalize_identifier
         self._by_identifier: dict[str, list[NamedT]] = defaultdict(list)
         self._by_name: dict[str, list[NamedT]] = defaultdict(list)
+        self._by_unaccented_name: dict[str, list[NamedT]] = defaultdict(list)
         for record in records:
+            if unaccented_name := get_term_key(record.name):
+                self._by_unaccented_name[unaccented_name].append(record)
             self._by_name[get_name_key(record.name)].append(record)
             if key := self._get_record_key(record):
                 self._by_identifier[key].append(record)
@@ -41,7 +44,11 @@ class RecordIndex(Generic[NamedT]):
     def resolve_reference(self, name: str, identifier: str | None) -> NamedT:
         """Return the one record that a row of the plan names. `name` may hold an identifier."""
         identified = self._by_identifier.get(self._get_key(identifier or name), [])
-        named = self._by_name.get(get_name_key(name)) or self._by_name.get(_invert_name(name), [])
+        named = (
+            self._by_name.get(get_name_key(name))
+            or self._by_name.get(_invert_name(name))
+            or self._by_unaccented_name.get(get_term_key(name), [])
+        )
         candidates = [record for record in identified if record in named]
         if identified and named and not candidates:
             raise InvalidInputError(

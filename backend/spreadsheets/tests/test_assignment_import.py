@@ -49,6 +49,7 @@ def assignment(jan, anna):
     [
         ["Anna", "Jan Smit", "01-05-2027", "15.5.2027"],
         [" ANNA", "jan  smit", "2027-05-01", "2027-05-15 12:00"],
+        ["Anna.", "Ján Smit", "1/5/27", "za 15-5-2027"],
         [2334517, "Jan@example.nl", date(2027, 5, 1), date(2027, 5, 15)],
         ["Anna", "Smit, Jan", datetime.fromisoformat("2027-05-01T12:00"), "15 mei 2027"],
     ],

@@ -33,6 +33,8 @@ def list_people():
         pytest.param(CLEAN.replace(",", "\t").encode("utf-16"), id="UTF-16"),
         pytest.param("Bemanning 2027\n\n" + CLEAN.replace(",", ";"), id="title"),
         pytest.param(CLEAN.replace("\n", "\n,\n\n"), id="empty rows"),
+        pytest.param(CLEAN + "-----,-----\nTotaal:,2\n", id="total"),
+        pytest.param(CLEAN.replace("\nŁ", "\nName,Role\nŁ"), id="repeated header"),
         pytest.param(CLEAN.replace("ü", "u\u0308"), id="decomposed"),
         " NAAM ; functie \n Jürgen  Groß ; KAPITEIN\nŁukasz\xa0Nowak;Bemanning \n",
         "Name;Vorname;Funktion\nGroß;Jürgen;Schiffsführer\nNowak;Łukasz;Matrose\n",

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { SpreadsheetsCard } from "../components/SpreadsheetsCard";
 import { useOpenTab } from "../core/navigation/hooks";
 import { useCurrentUser } from "../core/session/session";
 import { Card } from "../ui/Card";
@@ -21,6 +22,7 @@ export function MoreScreen(): ReactElement {
   return (
     <Screen title={t("tabs.More")} subtitle={`${name} · ${company.name}`} narrow>
       <MenuCard items={roleItems.filter((item) => !OFFICE_PHONE_TABS.includes(item.name))} />
+      <SpreadsheetsCard />
       {sailingItems.length > 0 && <MenuCard title={t("sailing")} items={sailingItems} />}
     </Screen>
   );

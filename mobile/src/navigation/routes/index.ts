@@ -11,5 +11,6 @@ export { peopleRoutes } from "./people";
 export { planningRoutes } from "./planning";
 export { scheduleRoutes } from "./schedule";
 export { settingsRoutes } from "./settings";
+export { spreadsheetsRoutes } from "./spreadsheets";
 export { tasksRoutes } from "./tasks";
 export { ticketsRoutes } from "./tickets";

@@ -5,6 +5,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ExportButton } from "../../components/ExportButton";
 import { LastUpdated } from "../../components/LastUpdated";
 import { QueryFallback } from "../../components/QueryView";
 import { getBunkerFigures } from "../../components/onBoard/bunkerFigures";
@@ -58,6 +59,7 @@ export function FleetBunkerScreen(): ReactElement {
     <ListScreen
       title={t("title")}
       subtitle={t("fleet.subtitle")}
+      actions={statuses.length > 0 && <ExportButton kind="bunker" />}
       items={statuses}
       getKey={(status) => status.vesselId}
       table={table}

@@ -3,6 +3,7 @@ import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ExportButton } from "../../components/ExportButton";
 import { QueryFallback } from "../../components/QueryView";
 import type { Expense } from "../../core/api/expenses";
 import { refetchActiveQueries } from "../../core/api/queryClient";
@@ -87,14 +88,18 @@ export function ExpenseInboxScreen(): ReactElement {
       title={t("title")}
       subtitle={totalsText}
       actions={
-        !isWide &&
-        selectableExpenses.length > 0 && (
-          <RoundButton
-            icon={selection.isActive ? X : ListChecks}
-            label={t(selection.isActive ? "inbox.stopSelecting" : "inbox.select")}
-            onPress={selection.isActive ? selection.clear : selection.start}
-          />
-        )
+        <>
+          {!isWide && selectableExpenses.length > 0 && (
+            <RoundButton
+              icon={selection.isActive ? X : ListChecks}
+              label={t(selection.isActive ? "inbox.stopSelecting" : "inbox.select")}
+              onPress={selection.isActive ? selection.clear : selection.start}
+            />
+          )}
+          {!hasSelection && (
+            <ExportButton kind="expenses" status={status === "submitted" ? undefined : status} />
+          )}
+        </>
       }
       toolbar={
         isWide ? (

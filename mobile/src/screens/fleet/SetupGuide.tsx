@@ -6,6 +6,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { SpreadsheetsCard } from "../../components/SpreadsheetsCard";
 import type { Dashboard } from "../../core/api/dashboard";
 import { useAppNavigation } from "../../core/navigation/hooks";
 import { Button } from "../../ui/Button";
@@ -64,22 +65,25 @@ export function SetupGuide({ dashboard }: { dashboard: Dashboard }): ReactElemen
         </SummaryCard>
       }
       secondary={
-        <Card>
-          <RowGroup>
-            {steps.map(({ name, icon, isDone, start }) => (
-              <ListRow
-                key={name}
-                title={t(`guide.${name}.title`)}
-                subtitle={isDone ? undefined : t(`guide.${name}.description`)}
-                leading={
-                  <IconTile icon={isDone ? Check : icon} tone={isDone ? "success" : "info"} />
-                }
-                trailing={isDone && <Chip label={t("common:done")} tone="success" />}
-                onPress={name === "assignment" && !vesselId ? undefined : start}
-              />
-            ))}
-          </RowGroup>
-        </Card>
+        <>
+          <Card>
+            <RowGroup>
+              {steps.map(({ name, icon, isDone, start }) => (
+                <ListRow
+                  key={name}
+                  title={t(`guide.${name}.title`)}
+                  subtitle={isDone ? undefined : t(`guide.${name}.description`)}
+                  leading={
+                    <IconTile icon={isDone ? Check : icon} tone={isDone ? "success" : "info"} />
+                  }
+                  trailing={isDone && <Chip label={t("common:done")} tone="success" />}
+                  onPress={name === "assignment" && !vesselId ? undefined : start}
+                />
+              ))}
+            </RowGroup>
+          </Card>
+          <SpreadsheetsCard isForSetup />
+        </>
       }
     />
   );

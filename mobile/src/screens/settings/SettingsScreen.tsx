@@ -2,6 +2,7 @@ import LogOut from "lucide-react-native/icons/log-out";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { SpreadsheetsCard } from "../../components/SpreadsheetsCard";
 import { useSignOut } from "../../components/useSignOut";
 import { useCurrentUser } from "../../core/session/session";
 import { Button } from "../../ui/Button";
@@ -15,7 +16,7 @@ import { ProfileCard } from "./ProfileCard";
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation(["settings", "common"]);
-  const { company } = useCurrentUser();
+  const { role, company } = useCurrentUser();
   const { requestSignOut, dialog } = useSignOut();
   return (
     <Screen title={t("title")} subtitle={company.name}>
@@ -30,6 +31,7 @@ export function SettingsScreen(): ReactElement {
         secondary={
           <>
             <CompanyCard />
+            {role === "office" && <SpreadsheetsCard />}
             <DevicesCard />
             <Button
               variant="secondary"

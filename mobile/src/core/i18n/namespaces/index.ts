@@ -21,5 +21,6 @@ export { rotations } from "./rotations";
 export { schedule } from "./schedule";
 export { settings } from "./settings";
 export { signIn } from "./signIn";
+export { spreadsheets } from "./spreadsheets";
 export { tasks } from "./tasks";
 export { tickets } from "./tickets";

@@ -2,6 +2,7 @@ import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ExportButton } from "../../../components/ExportButton";
 import { FillGapsButton } from "../../../components/FillGapsButton";
 import { DAYS_PER_WEEK } from "../../../components/timeline/timeScale";
 import { addDays, formatDateRange, getToday } from "../../../core/format/dates";
@@ -37,6 +38,7 @@ export function PlanningScreen(): ReactElement {
       subtitle={formatDateRange(startDate, addDays(startDate, dayWindow.dayCount - 1))}
       actions={
         <>
+          {isWide && <ExportButton kind="plan" />}
           <FillGapsButton hidesLabel={!isWide} />
           <RotationButton />
           {isWide ? (

@@ -1,0 +1,105 @@
+import { useState } from "react";
+
+import { showErrorToast } from "../../components/showErrorToast";
+import { CodedError } from "../../core/api/errors";
+import {
+  type ImportCounts,
+  type ImportKind,
+  type ImportPreview,
+  type ImportSource,
+  useCommitImport,
+  usePreviewImport,
+} from "../../core/api/spreadsheets";
+import { playHaptic } from "../../platform/haptics";
+import { pickDocuments } from "../../platform/pickers";
+
+const MAX_FILE_BYTES = 5 * 1024 * 1024;
+// Android and Windows report a CSV file under several types.
+const MIME_TYPES = [
+  "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
+  "application/vnd.ms-excel",
+  "text/csv",
+  "text/comma-separated-values",
+  "text/tab-separated-values",
+  "text/plain",
+];
+
+export interface Review {
+  source: ImportSource;
+  preview: ImportPreview;
+}
+
+export interface ImportFlow {
+  /** The latest file that could be read. It stays while another is loading or has failed. */
+  review: Review | undefined;
+  result: ImportCounts | undefined;
+  /** Why the latest file, mapping or commit was refused. */
+  error: unknown;
+  isReading: boolean;
+  isCommitting: boolean;
+  chooseFile: () => void;
+  loadPreview: (source: ImportSource, onLoaded?: () => void) => void;
+  commit: (sendsInvitations: boolean) => void;
+}
+
+export function useImport(kind: ImportKind): ImportFlow {
+  const previewMutation = usePreviewImport(kind);
+  const commitMutation = useCommitImport(kind);
+  const [review, setReview] = useState<Review>();
+  const [error, setError] = useState<unknown>();
+
+  function showError(failure: unknown): void {
+    playHaptic("error");
+    setError(failure);
+  }
+
+  function loadPreview(source: ImportSource, onLoaded?: () => void): void {
+    setError(undefined);
+    previewMutation.mutate(source, {
+      onSuccess: (preview) => {
+        setReview({ source, preview });
+        onLoaded?.();
+      },
+      onError: showError,
+    });
+  }
+
+  async function chooseFile(): Promise<void> {
+    const [file] = await pickDocuments(MIME_TYPES);
+    if (!file) return;
+    if ((file.size ?? 0) > MAX_FILE_BYTES) {
+      showError(new CodedError([{ code: "spreadsheet_too_large" }]));
+    } else {
+      loadPreview({ file });
+    }
+  }
+
+  function commit(sendsInvitations: boolean): void {
+    if (!review) return;
+    setError(undefined);
+    commitMutation.mutate(
+      { source: review.source, sendsInvitations },
+      {
+        onSuccess: () => playHaptic("success"),
+        onError: (failure) => {
+          // The stored records changed after the preview, so show the rows that now fail.
+          if (failure instanceof CodedError && failure.hasCode("import_has_errors")) {
+            loadPreview(review.source);
+          }
+          showError(failure);
+        },
+      },
+    );
+  }
+
+  return {
+    review,
+    result: commitMutation.data,
+    error,
+    isReading: previewMutation.isPending,
+    isCommitting: commitMutation.isPending,
+    chooseFile: () => void chooseFile().catch(showErrorToast),
+    loadPreview,
+    commit,
+  };
+}
