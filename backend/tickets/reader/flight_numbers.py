@@ -3,6 +3,7 @@
 import re
 from collections.abc import Iterator, Sequence
 
+from tickets.reader.airports import load_scheduled_codes
 from tickets.reader.carriers import CARRIER_NAME_INDEX, CARRIER_NAMES, IATA_CODES_BY_ICAO
 from tickets.reader.labels import LabelledText, Role
 from tickets.reader.layout import CELL_SEPARATOR, Span
@@ -10,7 +11,7 @@ from tickets.reader.mentions import DOUBTFUL_CONFIDENCE, FlightMention, Mention,
 from tickets.reader.vocabulary import AMBIGUOUS_CARRIERS
 
 FLIGHT_ROLES = (Role.FLIGHT, Role.CODESHARE, Role.OTHER_NUMBER, Role.BOOKING_REF)
-NUMBER_END = r"(?![A-Za-z0-9]|[:.,]\d| ?(?i:kg|km|cm|min)\b)"
+NUMBER_END = r"(?![A-Za-z0-9]|[:.,]\d|/(?:19|20)\d\d\b| ?(?i:kg|km|cm|min)\b)"
 GDS_CLASS_AND_DATE = r"[A-Z]\s\d\d[A-Z]{3}"
 # The lookahead lets matches overlap: in `KLM KL 1372` and `OK LH 400` the first word is no carrier.
 FLIGHT_PATTERN = re.compile(
@@ -21,7 +22,12 @@ FLIGHT_PATTERN = re.compile(
 BARE_NUMBER_PATTERN = re.compile(rf"[ \t.:#~-]{{1,4}}(?P<number>\d{{2,4}}){NUMBER_END}")
 # The second number in `AF8239 / KL1417` is a codeshare, and in `LH1393, LH992` part of a summary.
 FLIGHT_LIST_PATTERN = re.compile(r"\b[A-Z][A-Z0-9] ?\d{2,4} ?[,/+&(] ?$")
-AIRCRAFT_PATTERN = re.compile(r"A[23][0-8]\d|B7[0-8]\d|E[12][479]\d|Q400|CR[79J]\d*|AT[R47] ?\d+")
+AIRCRAFT_PATTERN = re.compile(
+    r"A[23][0-8]\d|B7[0-8]\d|E[12][479]\d|Q400|CR[79J]\d*|AT[R47] ?\d+|RJ(?:85|100)"
+)
+NUMBER_CELL_PATTERN = re.compile(r"(?:# ?)?(?P<number>\d{2,4})")
+# The second half of a British postcode such as `LS19 7TU`.
+POSTCODE_END_PATTERN = re.compile(r" \d(?!PC)[A-Z]{2}\b")
 EMISSIONS_TERM = "CO2"
 LETTERS_BY_DIGIT = str.maketrans("0158", "OISB")
 
@@ -46,6 +52,10 @@ def estimate_strength(
     is_booking_ref = (
         role is Role.BOOKING_REF and len(match["flight"]) == 6 and not match["separator"]
     )
+    # `EIN` is both the ICAO code of Aer Lingus and Eindhoven.
+    is_airport = match["carrier"] in load_scheduled_codes() and match["separator"]
+    if is_airport and role is not Role.FLIGHT and carrier not in named_carriers:
+        return 0.0
     if len(carrier) > 2 or is_booking_ref or match["flight"] == EMISSIONS_TERM:
         return 0.0
     if role is Role.OTHER_NUMBER:
@@ -74,6 +84,14 @@ def find_carrier_names(text: LabelledText) -> list[tuple[Span, str]]:
     ]
 
 
+def is_other_value(match: re.Match[str], span: Span) -> bool:
+    """Detect the `AM` of a time, a postcode, and a state such as `, CA` before another cell."""
+    is_meridiem = match["carrier"] == "AM" and re.search(r"\d[:.]\d\d ?$", span.prefix)
+    is_postcode = len(match["number"]) <= 2 and POSTCODE_END_PATTERN.match(span.suffix)
+    is_state = match["separator"] == CELL_SEPARATOR and span.prefix.endswith(", ")
+    return bool(is_meridiem or is_postcode or is_state)
+
+
 def find_coded_flights(text: LabelledText, named_carriers: set[str]) -> Iterator[FlightMention]:
     for line in text.lines:
         for match in FLIGHT_PATTERN.finditer(line.folded):
@@ -83,8 +101,7 @@ def find_coded_flights(text: LabelledText, named_carriers: set[str]) -> Iterator
             strength = estimate_strength(match, carrier, role, named_carriers)
             if FLIGHT_LIST_PATTERN.search(span.prefix):
                 strength = min(strength, 0.6)
-            is_meridiem = carrier == "AM" and re.search(r"\d[:.]\d\d ?$", span.prefix)
-            if strength and int(match["number"]) and not is_meridiem:
+            if strength and int(match["number"]) and not is_other_value(match, span):
                 yield FlightMention(
                     span=span,
                     role=role,
@@ -103,9 +120,9 @@ def find_bare_numbers(text: LabelledText, carrier_spans: Sequence[Span]) -> Iter
             yield Span(span.line, *match.span("number"))
     for line in text.lines:
         for cell in line.cells:
-            is_number = re.fullmatch(r"\d{2,4}", cell.folded)
-            if is_number and text.find_role(cell, FLIGHT_ROLES) is Role.FLIGHT:
-                yield cell
+            match = NUMBER_CELL_PATTERN.fullmatch(cell.folded)
+            if match and text.find_role(cell, FLIGHT_ROLES) is Role.FLIGHT:
+                yield Span(line, cell.start + match.start("number"), cell.end)
 
 
 def find_flights(text: LabelledText, dates: Sequence[Mention]) -> list[FlightMention]:

@@ -41,6 +41,9 @@ class Role(StrEnum):
     OTHER_PERSON = auto()
     OLD_SCHEDULE = auto()
     NEW_SCHEDULE = auto()
+    RAIL = auto()
+    # A law or treaty whose name contains a city or resembles a flight number.
+    LEGAL_TERM = auto()
     # A phrase that contains a label but labels nothing, such as `passenger rights`.
     IGNORED = auto()
 
@@ -111,7 +114,8 @@ class LabelledText:
             cells = [c for c in line.cells if c.get_horizontal_gap(span) < MAX_COLUMN_OFFSET]
             if cells:
                 cell = max(cells, key=lambda c: min(c.right, span.right) - max(c.left, span.left))
-                return self._find_nearest_role([cell], span, roles) if is_caption(cell) else None
+                role = self._find_nearest_role([cell], span, roles) if is_caption(cell) else None
+                return None if role and self._has_value_above(cell, span) else role
         return None
 
     def get_cells_below(self, span: Span, max_gap: float) -> Iterator[Span]:
@@ -120,26 +124,17 @@ class LabelledText:
                 return
             yield from (c for c in line.cells if c.get_horizontal_gap(span) < MAX_COLUMN_OFFSET)
 
-    def find_superseded_lines(self) -> set[Line]:
-        """Return the lines under an old-schedule heading, if there is also a new one."""
-        roles_by_line = {
-            label.span.line: label.role
-            for label in self.get_labels(Role.OLD_SCHEDULE, Role.NEW_SCHEDULE)
-            if is_caption(label.span.cell) and len(label.span.line.cells) == 1
-        }
-        if len(set(roles_by_line.values())) < 2:
-            return set()
-        superseded, role = set(), Role.NEW_SCHEDULE
-        for line in self.lines:
-            role = roles_by_line.get(line, role)
-            if role is Role.OLD_SCHEDULE:
-                superseded.add(line)
-        return superseded
-
     def is_header(self, line: Line) -> bool:
         labelled_cells = {label.span.cell for label in self.get_line_labels(line)}
         has_digit = DIGIT_PATTERN.search(line.folded)
         return len(labelled_cells) >= MIN_HEADER_LABEL_COUNT and not has_digit
+
+    def _has_value_above(self, caption: Span, span: Span) -> bool:
+        """Detect a value between `caption` and `span`, to which the caption belongs instead."""
+        return any(
+            cell.line.index < span.line.index and DIGIT_PATTERN.search(cell.folded)
+            for cell in self.get_cells_below(caption, MAX_STACKED_LABEL_GAP)
+        )
 
     def _find_header_role(self, span: Span, roles: Collection[Role]) -> Role | None:
         for line in self._get_lines_above(span, MAX_TABLE_HEIGHT):

@@ -5,6 +5,7 @@ import re
 from tickets.reader.airport_mentions import build_name_index
 from tickets.reader.airports import load_scheduled_codes
 from tickets.reader.carriers import CARRIER_NAME_INDEX
+from tickets.reader.labels import LABEL_INDEX
 from tickets.reader.text import fold_text, split_words
 from tickets.reader.vocabulary import (
     AMBIGUOUS_SURNAMES,
@@ -18,9 +19,13 @@ from tickets.reader.vocabulary import (
 )
 
 MAX_WORD_COUNT = 6
+# Shorter labels, such as `van`, `do` and `Gast`, are also parts of names.
+MIN_LABEL_LENGTH = 7
+ROUTE_PATTERN = re.compile(r"[A-Z]{3}-[A-Z]{3}")
 LETTER = r"[^\W\d_]"
 NAME_RUN_PATTERN = re.compile(rf"{LETTER}(?:{LETTER}|['’.,/ ]|-(?={LETTER}))*")
 ATTACHED_TITLE_PATTERN = re.compile(r"(?<=[A-Z]{2})(?:MRS|MR|MSTR|MISS|(?<=[AEIY])MS)$")
+NAME_CAPTION_PATTERN = re.compile(r" \((?:\w+ |sur)names?\)", re.IGNORECASE)
 MARKERS = TITLES | PASSENGER_TYPES
 
 
@@ -34,6 +39,15 @@ def format_word(word: str, is_first: bool) -> str:
     return word.lower() if not is_first and word.lower() in NAME_PARTICLES else word.title()
 
 
+def is_name_end(words: list[str], word: str) -> bool:
+    """Tell whether `word` starts another value after the complete name `words`."""
+    name = " ".join(words)
+    has_other_case = name.isupper() and not word.isupper() and has_given_name(name)
+    is_route = ROUTE_PATTERN.fullmatch(word) and word[:3] in load_scheduled_codes()
+    is_label = len(word) >= MIN_LABEL_LENGTH and any(LABEL_INDEX.find_all(fold_text(word)))
+    return bool(normalize_word(word) in NON_NAME_WORDS or has_other_case or is_route or is_label)
+
+
 def take_name_words(text: str) -> list[str]:
     """Return the leading capitalised words and particles, without titles."""
     words: list[str] = []
@@ -42,7 +56,7 @@ def take_name_words(text: str) -> list[str]:
         if normalized in MARKERS and (len(word) > 1 or not words):
             if words:
                 break
-        elif len(words) >= 2 and normalized in NON_NAME_WORDS:
+        elif len(words) >= 2 and is_name_end(words, word):
             break
         elif word[0].isupper() or normalized in NAME_PARTICLES:
             words.append(word)
@@ -95,14 +109,20 @@ def has_given_name(name: str) -> bool:
 
 def parse_name(text: str) -> str | None:
     """Return the name that `text` starts with, after any numbering or punctuation."""
+    text = NAME_CAPTION_PATTERN.sub("", text)
     match = NAME_RUN_PATTERN.search(text)
-    if not match or match.start() > 5 or text[match.end() :].startswith((":", "@")):
+    if not match or match.start() > 5 or text[match.end() :].startswith("@"):
         return None
     if text.startswith("(") and text.endswith(")"):
         return None
     # In `Jane Smith KL1372` the letters before the digits belong to the next value.
     is_cut = text[match.end() : match.end() + 1].isdigit() and not match[0].endswith(" ")
     words = split_name(match[0].rpartition(" ")[0] if is_cut else match[0])
-    if not is_name(words, has_title=not TITLES.isdisjoint(split_words(match[0]))):
+    has_title = not TITLES.isdisjoint(split_words(match[0]))
+    if not is_name(words, has_title):
+        return None
+    # Text before a colon is a label, except for the name in `Mr John Smith Seat:`.
+    is_before_colon = text[match.end() :].startswith(":")
+    if is_before_colon and (not has_title or match[0].rstrip().endswith(words[-1])):
         return None
     return " ".join(format_word(word, index == 0) for index, word in enumerate(words))

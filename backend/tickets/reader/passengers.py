@@ -4,6 +4,7 @@ import re
 from collections import Counter
 from collections.abc import Iterator
 from dataclasses import dataclass, replace
+from itertools import islice
 
 from tickets.reader.interface import CONFIDENCE_THRESHOLD, Field
 from tickets.reader.labels import LABEL_INDEX, Label, LabelledText, Role
@@ -12,6 +13,7 @@ from tickets.reader.mentions import DOUBTFUL_CONFIDENCE, limit_by_ocr
 from tickets.reader.names import MARKERS, has_given_name, parse_name
 from tickets.reader.text import fold_text, split_words
 from tickets.reader.vocabulary import NAME_PARTICLES, NON_NAME_WORDS, PASSENGER_TYPES, TITLES
+from tickets.reader.wrapping import find_wrapped_word, list_continuations
 
 TITLE_PATTERN = re.compile(rf"\b(?=\w\w)(?:{'|'.join(TITLES)})\b\.? ?(?=\S)", re.IGNORECASE)
 TRAILING_MARKER_PATTERN = re.compile(
@@ -46,15 +48,17 @@ class NameMention:
     confidence: float
 
 
-def starts_with_label(text: str) -> bool:
-    """Ignore origin labels: `Van` and `De la` also start surnames."""
+def starts_with_label(text: str, *ignored_roles: Role) -> bool:
+    """Always ignore origin labels: `Van` and `De la` also start surnames."""
     labels = LABEL_INDEX.find_all(fold_text(text))
-    return any(start == 0 and role is not Role.ORIGIN for start, _, role in labels)
+    return any(
+        start == 0 and role not in (Role.ORIGIN, *ignored_roles) for start, _, role in labels
+    )
 
 
 def read_name(span: Span, confidence: float) -> Iterator[NameMention]:
     name = parse_name(span.text.replace(CELL_SEPARATOR, " "))
-    if name and not (starts_with_label(name) or starts_with_label(span.text)):
+    if name and not (starts_with_label(name, Role.GREETING) or starts_with_label(span.text)):
         yield NameMention(span, name, confidence)
 
 
@@ -136,7 +140,7 @@ def find_split_names(text: LabelledText) -> Iterator[NameMention]:
     for first_label, last_label in labels:
         for given, family in zip(list_values(first_label), list_values(last_label), strict=False):
             name = parse_name(f"{given.text} {family.text}")
-            if not name or given.overlaps(family):
+            if not name or given.overlaps(family) or starts_with_label(name, Role.GREETING):
                 break
             yield NameMention(given, name, 0.85)
 
@@ -177,16 +181,24 @@ def find_wrapped_name(text: LabelledText, label: Label) -> Iterator[NameMention]
         yield NameMention(cells[0], name, 0.5)
 
 
-def find_unlabelled_names(cell: Span) -> Iterator[NameMention]:
+def find_titled_names(text: LabelledText, span: Span) -> Iterator[NameMention]:
+    """Yield the name after a title. If only one word follows, the rest is beside or below it."""
+    if mentions := [*read_name(span, 0.85)] or [*read_name(extend_over_name_cells(span), 0.85)]:
+        yield from mentions
+    elif span.start == span.cell.start:
+        for below in islice(list_continuations(span.cell, text.lines), 1):
+            name = parse_name(f"{span.text} {below.text}")
+            if name and not starts_with_label(below.text):
+                yield NameMention(span, name, 0.75)
+
+
+def find_unlabelled_names(text: LabelledText, cell: Span) -> Iterator[NameMention]:
     if cell.folded.lower().rstrip(".") in TITLES:
         yield from find_name_across_cells(cell)
     for match in TITLE_PATTERN.finditer(cell.folded):
         if match[0][0].isupper() or match.start() > 0:
             span = Span(cell.line, cell.start + match.start(), cell.end)
-            # A title and one word: the other words are in the next cells.
-            yield from read_name(
-                span if parse_name(span.text) else extend_over_name_cells(span), 0.85
-            )
+            yield from find_titled_names(text, span)
     precedes_ticket_number = cell.start == 0 and TICKET_NUMBER_PATTERN.match(cell.suffix)
     if TRAILING_MARKER_PATTERN.search(cell.folded) or precedes_ticket_number:
         yield from read_name(cell, 0.85)
@@ -211,7 +223,7 @@ def find_name_mentions(text: LabelledText) -> Iterator[NameMention]:
     yield from find_split_names(text)
     for line in text.lines:
         for cell in line.cells:
-            yield from find_unlabelled_names(cell)
+            yield from find_unlabelled_names(text, cell)
 
 
 def is_fellow_passenger(mention: NameMention, best: NameMention) -> bool:
@@ -235,9 +247,18 @@ def select_likely(mentions: list[NameMention]) -> list[NameMention]:
     return [mention for mention in mentions if is_fellow_passenger(mention, mentions[0])]
 
 
+def complete_name(text: LabelledText, mention: NameMention) -> NameMention:
+    """Append a last word that did not fit in the name's column."""
+    word = find_wrapped_word(mention.span.cell, text.lines)
+    if not word or starts_with_label(word) or mention.span.end != mention.span.cell.end:
+        return mention
+    name = parse_name(f"{mention.span.text} {word}")
+    return replace(mention, name=name) if name else mention
+
+
 def find_passengers(text: LabelledText) -> list[Field]:
     """Return each name once, in reading order."""
-    mentions = list(find_name_mentions(text))
+    mentions = [complete_name(text, mention) for mention in find_name_mentions(text)]
     counts = Counter(mention.name for mention in mentions)
     mentions.sort(key=lambda mention: (-mention.confidence, -counts[mention.name]))
     best_by_words: dict[frozenset[str], NameMention] = {}

@@ -7,8 +7,9 @@ from datetime import time
 from tickets.reader.labels import LabelledText, Role
 from tickets.reader.layout import Line, Span
 from tickets.reader.mentions import Mention, TimeMention
+from tickets.reader.time_roles import apply_listed_captions, find_time_role
+from tickets.reader.wrapping import MAX_WRAP_GAP
 
-TIME_ROLES = (Role.DEPARTURE, Role.ARRIVAL, Role.OTHER_TIME, Role.ISSUE_DATE)
 TIME_PATTERN = re.compile(
     r"(?<![\d+])(?<!\d[.:])(?P<hour>[0-2]?\d)(?P<separator> ?: ?|[.hu]|)(?P<minute>[0-5]\d)"
     r"(?:(?<=:\d\d):00)?(?: ?(?P<meridiem>[ap])\.? ?m(?![a-z])\.?|(?P<letter>[ap])\b)?"
@@ -50,7 +51,16 @@ def is_separate_number(match: re.Match[str], span: Span) -> bool:
     )
 
 
-def find_line_times(text: LabelledText, line: Line, taken: Sequence[Span]) -> list[TimeMention]:
+def is_wrapped_number(span: Span, others: Sequence[Mention]) -> bool:
+    """Detect the `2019` or `1413` that completes a date or flight number in the line above."""
+    return any(
+        item.span.text.endswith(span.text) and 0 < span.line.y - item.span.line.y < MAX_WRAP_GAP
+        for item in others
+    )
+
+
+def find_line_times(text: LabelledText, line: Line, others: Sequence[Mention]) -> list[TimeMention]:
+    taken = [mention.span for mention in others if mention.span.line is line]
     masked = line.folded
     for span in taken:
         masked = masked[: span.start] + " " * (span.end - span.start) + masked[span.end :]
@@ -59,9 +69,11 @@ def find_line_times(text: LabelledText, line: Line, taken: Sequence[Span]) -> li
         span = Span(line, *match.span())
         value = parse_time(match)
         is_certain = ":" in match["separator"] or bool(match["meridiem"])
-        if value is None or (not is_certain and is_quantity(span)):
+        if value is None or (
+            not is_certain and (is_quantity(span) or is_wrapped_number(span, others))
+        ):
             continue
-        role = text.find_role(span, TIME_ROLES)
+        role = find_time_role(text, span, others)
         if not match["separator"] and not (is_separate_number(match, span) and (role or taken)):
             continue
         is_labelled = role in (Role.DEPARTURE, Role.ARRIVAL)
@@ -81,11 +93,5 @@ def find_times(text: LabelledText, other_mentions: Sequence[Mention]) -> list[Ti
 
     Four bare digits count only under a time label or in a line with another mention.
     """
-    spans_by_line: dict[Line, list[Span]] = {}
-    for mention in other_mentions:
-        spans_by_line.setdefault(mention.span.line, []).append(mention.span)
-    return [
-        mention
-        for line in text.lines
-        for mention in find_line_times(text, line, spans_by_line.get(line, []))
-    ]
+    times = [item for line in text.lines for item in find_line_times(text, line, other_mentions)]
+    return apply_listed_captions(text, times)

@@ -1,4 +1,4 @@
-"""Completes a flight number, date or time that a line break cuts in two."""
+"""Completes a flight number, date, time or name that a line break cuts in two."""
 
 import re
 from collections.abc import Iterator, Sequence
@@ -10,6 +10,8 @@ from tickets.reader.vocabulary import MONTHS, WEEKDAYS
 # In line heights.
 MAX_WRAP_GAP = 2.0
 MAX_WRAP_OFFSET = 0.6
+MAX_LINE_SPACING = 1.4
+MIN_COLUMN_PADDING = 1.5
 MIN_PARAGRAPH_LINE_LENGTH = 50
 
 MONTH = rf"(?i:{'|'.join(MONTHS)})\b\.?"
@@ -22,6 +24,7 @@ WRAP_PATTERNS = [
         (rf"(?:^| )(?:{'|'.join(CARRIER_NAMES)})$", r"\d{2,4}(?= |$)"),
         (r"(?:^| )\d\d?\.?$", rf"{MONTH},? {YEAR}"),
         (rf"^(?:{WEEKDAY})?\d\d?\.?$", rf"{MONTH}$"),
+        (rf"^(?:{WEEKDAY})?{MONTH}$", r"\d\d?(?:, 20\d\d)?$"),
         (rf"\d\.? {MONTH},?$", YEAR),
         (r"\d:\d\d$", r"(?i:[ap]m)\b"),
     )
@@ -45,6 +48,27 @@ def find_wrapped_text(cell: Span, lines: Sequence[Line]) -> str | None:
         for tail, head in WRAP_PATTERNS:
             if (match := head.match(other.folded)) and tail.search(cell.folded):
                 return other.text[: match.end()]
+    return None
+
+
+def find_wrapped_word(cell: Span, lines: Sequence[Line]) -> str | None:
+    """Return a lone word below `cell` that did not fit between `cell` and the next column."""
+    next_column_lefts = [
+        other.left
+        for line in lines[cell.line.index : cell.line.index + 2]
+        for other in line.cells
+        if other.left > cell.right and other.get_vertical_gap(cell) < MAX_LINE_SPACING
+    ]
+    if not next_column_lefts:
+        return None
+    column_right = min(next_column_lefts)
+    free_width = column_right - cell.right - MIN_COLUMN_PADDING
+    for other in list_continuations(cell, lines):
+        is_next_line = other.get_vertical_gap(cell) < MAX_LINE_SPACING
+        is_wrapped = other.right < column_right and other.right - other.left > free_width
+        is_new_row = len(other.line.cells) > len(cell.line.cells)
+        if is_next_line and is_wrapped and not is_new_row and other.text.isalpha():
+            return other.text
     return None
 
 

@@ -52,3 +52,15 @@ def test_zero_in_booking_ref_is_doubtful_only_after_ocr(ocr_confidence, is_confi
     booking_ref = parse_text("Booking code: X7K0PQ", ocr_confidence).booking_ref
 
     assert (booking_ref.confidence >= CONFIDENCE_THRESHOLD) is is_confident
+
+
+def test_unused_time_that_fits_the_route_better_lowers_confidence():
+    reading = parse_text("W4 3091  9 Feb 2027  OTP - CGN\n13:45 14:15 16:05")
+
+    assert reading.legs[0].depart_local.confidence < CONFIDENCE_THRESHOLD
+
+
+def test_flight_number_without_route_or_time_is_doubtful():
+    reading = parse_text("Flight KL1373 from Amsterdam (AMS)")
+
+    assert reading.legs[0].flight_no.confidence < CONFIDENCE_THRESHOLD

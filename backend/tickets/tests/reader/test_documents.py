@@ -27,3 +27,13 @@ def test_document_is_read_completely(text, expected):
     assert describe_legs(reading) == legs
     assert get_value(reading.booking_ref) == booking_ref
     assert sort_words(map(get_value, reading.passenger_names)) == sort_words(names.split(", "))
+
+
+def test_rail_ticket_between_airport_cities_has_no_legs():
+    reading = parse_text(
+        "Halt           Datum         Zeit      Gleis\n"
+        "Frankfurt      14.02.2027    12:17     5\n"
+        "Basel          14.02.2027    13:15     9"
+    )
+
+    assert reading.legs == ()
