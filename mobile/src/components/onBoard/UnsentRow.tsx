@@ -1,15 +1,12 @@
-import CloudUpload from "lucide-react-native/icons/cloud-upload";
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 import type { UnsentReading } from "../../core/api/bunker";
 import { formatRelativeTime } from "../../core/format/dates";
 import { formatLitres } from "../../core/format/numbers";
 import { useAppNavigation } from "../../core/navigation/hooks";
 import type { OutboxItem } from "../../core/offline/outboxStore";
-import { Chip } from "../../ui/Chip";
 import { ListRow } from "../../ui/ListRow";
+import { OutboxStatusChip } from "../OutboxStatusChip";
 
 interface UnsentRowProps extends Pick<OutboxItem, "status"> {
   title: string;
@@ -18,19 +15,12 @@ interface UnsentRowProps extends Pick<OutboxItem, "status"> {
 
 /** An outbox item, in the list where its record will appear. A tap opens the outbox. */
 export function UnsentRow({ title, enteredAt, status }: UnsentRowProps): ReactElement {
-  const { t } = useTranslation("outbox");
   const navigation = useAppNavigation();
   return (
     <ListRow
       title={title}
       subtitle={formatRelativeTime(enteredAt)}
-      trailing={
-        status === "failed" ? (
-          <Chip tone="danger" icon={TriangleAlert} label={t("status.failed")} />
-        ) : (
-          <Chip tone="warning" icon={CloudUpload} label={t("status.queued")} />
-        )
-      }
+      trailing={<OutboxStatusChip status={status} />}
       onPress={() => navigation.navigate("Outbox")}
     />
   );

@@ -1,15 +1,13 @@
-import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ConfirmedAction } from "../../components/ConfirmedAction";
+import { DeleteButton } from "../../components/form";
 import { QueryView } from "../../components/QueryView";
 import { useDeleteExpense, useExpense } from "../../core/api/expenses";
 import { refetchActiveQueries } from "../../core/api/queryClient";
 import { useAppNavigation, useRouteParams } from "../../core/navigation/hooks";
 import { useCurrentUser } from "../../core/session/session";
 import { Panes } from "../../ui/Panes";
-import { RoundButton } from "../../ui/RoundButton";
 import { Screen } from "../../ui/Screen";
 import { ClaimOverview } from "./ClaimOverview";
 import { ClaimProgress } from "./ClaimProgress";
@@ -19,7 +17,7 @@ import { usePendingApprovalIds } from "./pendingApproval";
 import { useClaimActions } from "./useClaimActions";
 
 export function ClaimDetailScreen(): ReactElement {
-  const { t } = useTranslation(["expenses", "common"]);
+  const { t } = useTranslation("expenses");
   const { expenseId } = useRouteParams<"ClaimDetail">();
   const navigation = useAppNavigation();
   const user = useCurrentUser();
@@ -45,18 +43,14 @@ export function ClaimDetailScreen(): ReactElement {
       onRefresh={refetchActiveQueries}
       actions={
         canDelete && (
-          <ConfirmedAction
+          <DeleteButton
+            label={t("detail.delete")}
             title={t("detail.deleteTitle")}
             message={t("detail.deleteMessage")}
-            confirmLabel={t("common:delete")}
-            successMessage={t("detail.deleted")}
-            onConfirm={deletion.mutateAsync}
-            onSuccess={navigation.goBack}
-          >
-            {(openConfirmation) => (
-              <RoundButton icon={Trash} label={t("detail.delete")} onPress={openConfirmation} />
-            )}
-          </ConfirmedAction>
+            deletedMessage={t("detail.deleted")}
+            onDelete={deletion.mutateAsync}
+            onDeleted={navigation.goBack}
+          />
         )
       }
       footer={isOffice && isOpen && <StatusButtons expenses={[claim]} actions={actions} />}

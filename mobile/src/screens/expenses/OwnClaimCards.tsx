@@ -1,16 +1,14 @@
-import CloudAlert from "lucide-react-native/icons/cloud-alert";
-import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { OutboxStatusChip } from "../../components/OutboxStatusChip";
 import { CodedError, getErrorMessage } from "../../core/api/errors";
 import { EURO, type Expense } from "../../core/api/expenses";
 import { PDF_MIME_TYPE } from "../../core/files/prepareFile";
 import { formatMoney } from "../../core/format/money";
 import { useAppNavigation } from "../../core/navigation/hooks";
 import { Card } from "../../ui/Card";
-import { Chip } from "../../ui/Chip";
 import { IconLabel } from "../../ui/IconLabel";
 import { ClaimRow } from "./ClaimRow";
 import { StatusChip } from "./StatusChip";
@@ -40,7 +38,6 @@ export function OwnClaimCard({ expense }: { expense: Expense }): ReactElement {
 
 /** A claim that is still on this device. A failed one opens its form, a queued one the outbox. */
 export function QueuedClaimCard({ claim }: { claim: QueuedClaim }): ReactElement {
-  const { t } = useTranslation("outbox");
   const navigation = useAppNavigation();
   const { id, payload, status, errors } = claim;
   const [receipt] = claim.files;
@@ -57,13 +54,7 @@ export function QueuedClaimCard({ claim }: { claim: QueuedClaim }): ReactElement
         thumbnail={receipt && receipt.mimeType !== PDF_MIME_TYPE ? { uri: receipt.uri } : undefined}
         {...describeContent(payload)}
         money={payload}
-        trailing={
-          <Chip
-            tone={isFailed ? "danger" : "warning"}
-            icon={isFailed ? CloudAlert : CloudUpload}
-            label={t(`status.${status}`)}
-          />
-        }
+        trailing={<OutboxStatusChip status={status} />}
       />
       {isFailed && (
         <IconLabel

@@ -1,4 +1,5 @@
 import type { Expense } from "../../core/api/expenses";
+import { groupBy } from "../../core/groupBy";
 
 /** A person with their approved claims. */
 export interface Payee {
@@ -9,14 +10,8 @@ export interface Payee {
 
 /** The rows of the month-end list: each person, by name, followed by their claims. */
 export function groupByPayee(expenses: readonly Expense[]): (Payee | Expense)[] {
-  const payees = new Map<string, Payee>();
-  for (const expense of expenses) {
-    const { userId: id, userName: name } = expense;
-    const payee = payees.get(id) ?? { id, name, expenses: [] };
-    payee.expenses.push(expense);
-    payees.set(id, payee);
-  }
-  return [...payees.values()]
+  return [...groupBy(expenses, ({ userId }) => userId)]
+    .map(([id, group]) => ({ id, name: group[0].userName, expenses: group }))
     .sort((first, second) => first.name.localeCompare(second.name))
     .flatMap((payee) => [payee, ...payee.expenses]);
 }

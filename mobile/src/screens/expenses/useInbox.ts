@@ -10,6 +10,7 @@ import {
   useInboxExpenses,
 } from "../../core/api/expenses";
 import { formatTotals, sumByCurrency, toCents } from "../../core/format/money";
+import { joinFacts } from "../../core/format/text";
 import { useUrlState } from "../../core/navigation/useUrlState";
 import { getPayout } from "./claimText";
 import { usePendingApprovalIds } from "./pendingApproval";
@@ -53,7 +54,7 @@ export function useInbox(): Inbox {
       ({ amount }) => toCents(amount) > 0,
     );
     const countText = t(`inbox.${status}`, { count: Math.max(count - deductions.length, 0) });
-    return [countText, formatTotals(remainingTotals)].filter(Boolean).join(" · ");
+    return joinFacts(countText, formatTotals(remainingTotals));
   }
 
   return {

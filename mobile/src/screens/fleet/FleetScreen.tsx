@@ -13,7 +13,7 @@ import { refetchActiveQueries } from "../../core/api/queryClient";
 import { formatLongDate, getToday } from "../../core/format/dates";
 import { useAppNavigation } from "../../core/navigation/hooks";
 import { sizes, useIsWide } from "../../theme";
-import { Button } from "../../ui/Button";
+import { HeaderButton } from "../../ui/HeaderButton";
 import { ListScreen } from "../../ui/ListScreen";
 import { matchesSearch } from "../../ui/matchesSearch";
 import { RoundButton } from "../../ui/RoundButton";
@@ -96,11 +96,7 @@ export function FleetScreen(): ReactElement {
             />
           )}
           <NotificationBell />
-          {isWide ? (
-            <Button compact {...addAction} />
-          ) : (
-            <RoundButton variant="contrast" {...addAction} />
-          )}
+          <HeaderButton {...addAction} />
         </>
       }
       toolbar={!isWide && (isSearchOpen || isSearching) && searchField}

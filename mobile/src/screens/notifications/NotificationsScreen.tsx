@@ -10,13 +10,11 @@ import { showErrorToast } from "../../components/showErrorToast";
 import { useMarkAllRead, useNotifications, useUnreadCount } from "../../core/api/notifications";
 import { refetchActiveQueries } from "../../core/api/queryClient";
 import { useAppNavigation } from "../../core/navigation/hooks";
-import { useIsWide } from "../../theme";
-import { Button } from "../../ui/Button";
 import { Column } from "../../ui/Column";
 import { Divider } from "../../ui/Divider";
 import { EmptyView } from "../../ui/EmptyView";
+import { HeaderButton } from "../../ui/HeaderButton";
 import { ListScreen } from "../../ui/ListScreen";
-import { RoundButton } from "../../ui/RoundButton";
 
 export function NotificationsScreen(): ReactElement {
   const { t } = useTranslation("notifications");
@@ -24,7 +22,6 @@ export function NotificationsScreen(): ReactElement {
   const query = useNotifications();
   const unreadCount = useUnreadCount();
   const markAllRead = useMarkAllRead();
-  const MarkAllButton = useIsWide() ? Button : RoundButton;
 
   return (
     <ListScreen
@@ -34,7 +31,7 @@ export function NotificationsScreen(): ReactElement {
       onBack={() => navigation.goBack()}
       actions={
         unreadCount > 0 && (
-          <MarkAllButton
+          <HeaderButton
             icon={CheckCheck}
             label={t("markAllRead")}
             variant="secondary"

@@ -1,9 +1,8 @@
 import { CommonActions } from "@react-navigation/native";
-import CloudAlert from "lucide-react-native/icons/cloud-alert";
-import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { OUTBOX_STATUS_STYLES } from "../../components/OutboxStatusChip";
 import { showErrorToast } from "../../components/showErrorToast";
 import { CodedError, getErrorMessage } from "../../core/api/errors";
 import { formatDateTime } from "../../core/format/dates";
@@ -30,7 +29,6 @@ export function OutboxItemCard({ item, onDiscard }: OutboxItemCardProps): ReactE
   const kind = findOutboxKind(item.kind);
   const { title, subtitle } = kind?.describe(item.payload) ?? { title: t("unknownItem") };
   const isFailed = item.status === "failed";
-  const tone = isFailed ? "danger" : "warning";
 
   function editItem(): void {
     if (kind)
@@ -40,11 +38,12 @@ export function OutboxItemCard({ item, onDiscard }: OutboxItemCardProps): ReactE
   return (
     <Card aria-label={title}>
       <CardHeader
-        icon={isFailed ? CloudAlert : CloudUpload}
-        tone={tone}
+        {...OUTBOX_STATUS_STYLES[item.status]}
         title={title}
         subtitle={subtitle}
-        trailing={<Chip tone={tone} label={t(`status.${item.status}`)} />}
+        trailing={
+          <Chip tone={OUTBOX_STATUS_STYLES[item.status].tone} label={t(`status.${item.status}`)} />
+        }
       />
       {isFailed && <Notice tone="danger" message={getErrorMessage(new CodedError(item.errors))} />}
       <Row>

@@ -11,13 +11,12 @@ import { useUsers } from "../../core/api/users";
 import { formatPosition } from "../../core/format/people";
 import { useAppNavigation } from "../../core/navigation/hooks";
 import { useIsWide } from "../../theme";
-import { Button } from "../../ui/Button";
 import { Column } from "../../ui/Column";
 import { Divider } from "../../ui/Divider";
 import { EmptyView } from "../../ui/EmptyView";
+import { HeaderButton } from "../../ui/HeaderButton";
 import { ListScreen } from "../../ui/ListScreen";
 import { matchesSearch } from "../../ui/matchesSearch";
-import { RoundButton } from "../../ui/RoundButton";
 import { SearchField } from "../../ui/SearchField";
 import { LeaveRequestsCard } from "./LeaveRequestsCard";
 import { usePeopleTable } from "./usePeopleTable";
@@ -64,14 +63,10 @@ export function PeopleScreen(): ReactElement {
         query.data && t("personCount", { count: everyone.filter((person) => person.active).length })
       }
       actions={
-        isWide ? (
-          <>
-            {searchField}
-            <Button compact {...addAction} />
-          </>
-        ) : (
-          <RoundButton variant="contrast" {...addAction} />
-        )
+        <>
+          {isWide && searchField}
+          <HeaderButton {...addAction} />
+        </>
       }
       toolbar={!isWide && searchField}
       header={!isSearching && <LeaveRequestsCard />}

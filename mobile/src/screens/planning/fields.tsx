@@ -12,6 +12,18 @@ export const DEFAULT_CHANGE_TIME = "12:00";
 export const roleSchema = z.enum(["captain", "crew"]);
 export const scopeSchema = z.enum(["this", "following"]);
 
+interface FormWithRole {
+  getFieldState: (name: "roleOnBoard") => { isDirty: boolean };
+  resetField: (name: "roleOnBoard", options: { defaultValue: RoleOnBoard }) => void;
+}
+
+/** Sets the role on board, unless the planner has chosen one. */
+export function suggestRole(form: FormWithRole, role: RoleOnBoard): void {
+  if (!form.getFieldState("roleOnBoard").isDirty) {
+    form.resetField("roleOnBoard", { defaultValue: role });
+  }
+}
+
 export function RoleField(field: FieldBinding<RoleOnBoard>): ReactElement {
   const { t } = useTranslation(["planning", "common"]);
   const options = roleSchema.options.map((value) => ({ value, label: t(`common:roles.${value}`) }));

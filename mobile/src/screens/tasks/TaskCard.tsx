@@ -7,7 +7,7 @@ import { RemoteImage } from "../../components/files";
 import { DeadlineLabel, TaskFacts, TaskStatusChip } from "../../components/onBoard/TaskLabels";
 import { type Task, listPhotos } from "../../core/api/tasks";
 import { formatDate } from "../../core/format/dates";
-import { formatShortName } from "../../core/format/text";
+import { formatShortName, joinFacts } from "../../core/format/text";
 import { radii, sizes } from "../../theme";
 import { Card } from "../../ui/Card";
 import { Column } from "../../ui/Column";
@@ -53,10 +53,7 @@ export function useTaskColumns(showsVessel: boolean): TableDefinition<Task>["col
         const photoCount = task.photos.length > 0 && t("photoCount", { count: task.photos.length });
         return (
           <Row>
-            <TaskHeading
-              task={task}
-              caption={[describeOrigin(task), photoCount].filter(Boolean).join(" · ")}
-            />
+            <TaskHeading task={task} caption={joinFacts(describeOrigin(task), photoCount)} />
           </Row>
         );
       },

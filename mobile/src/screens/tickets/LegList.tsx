@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { formatWeekdayDate } from "../../core/format/dates";
+import { joinFacts } from "../../core/format/text";
 import { Checkbox } from "../../ui/Checkbox";
 import { Chip } from "../../ui/Chip";
 import { Column } from "../../ui/Column";
@@ -39,7 +40,7 @@ export function LegList({ legs, shownIndex, onShow, onSelect }: LegListProps): R
             <Column grow>
               <ListRow
                 title={fromAirport && toAirport ? `${fromAirport.code} – ${toAirport.code}` : name}
-                subtitle={facts.filter(Boolean).join(" · ")}
+                subtitle={joinFacts(...facts)}
                 trailing={index === shownIndex && <Chip tone="info" label={t("form.shown")} />}
                 onPress={isSelected ? () => onShow(index) : undefined}
               />

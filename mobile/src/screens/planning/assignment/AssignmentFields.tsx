@@ -5,13 +5,13 @@ import type { z } from "zod";
 
 import { FormField, type ZodForm } from "../../../components/form";
 import { VesselField } from "../../../components/VesselField";
-import type { Assignment, RoleOnBoard } from "../../../core/api/assignments";
+import type { Assignment } from "../../../core/api/assignments";
 import { useAvailability } from "../../../core/api/plans";
 import { DateRangeField } from "../../../ui/DateRangeField";
 import { Row } from "../../../ui/Row";
 import { TextField } from "../../../ui/TextField";
 import { TimeField } from "../../../ui/TimeField";
-import { RoleField } from "../fields";
+import { RoleField, suggestRole } from "../fields";
 import { PersonField } from "../PersonField";
 import { parsePeriod, type assignmentSchema, type AssignmentValues } from "./assignmentSchema";
 
@@ -34,11 +34,6 @@ export function AssignmentFields({
     name: ["dates", "startTime", "endTime", "roleOnBoard"],
   });
   const availability = useAvailability(parsePeriod({ dates, startTime, endTime }), assignment?.id);
-
-  function suggestRole(role: RoleOnBoard): void {
-    if (!form.getFieldState("roleOnBoard").isDirty)
-      form.resetField("roleOnBoard", { defaultValue: role });
-  }
 
   return (
     <>
@@ -63,7 +58,7 @@ export function AssignmentFields({
             availability={availability}
             roleOnBoard={roleOnBoard}
             extraOption={assignment && { value: assignment.userId, label: assignment.userName }}
-            onRoleSuggested={suggestsRole ? suggestRole : undefined}
+            onRoleSuggested={suggestsRole ? (role) => suggestRole(form, role) : undefined}
           />
         )}
       </FormField>

@@ -1,4 +1,5 @@
 import type { Board, BoardAssignment, BoardVessel } from "../../../core/api/plans";
+import { groupBy } from "../../../core/groupBy";
 import { matchesSearch } from "../../../ui/matchesSearch";
 
 export type TimelineView = "vessels" | "people";
@@ -7,25 +8,15 @@ export type BoardRowData = { id: string; name: string; assignments: BoardAssignm
   { vessel: BoardVessel } | { person: Board["people"][number] }
 );
 
-/** Hermes has no `Map.groupBy`. */
-function groupAssignments(
-  assignments: readonly BoardAssignment[],
-  key: "vesselId" | "userId",
-): Map<string, BoardAssignment[]> {
-  const groups = new Map<string, BoardAssignment[]>();
-  for (const assignment of assignments) {
-    groups.set(assignment[key], [...(groups.get(assignment[key]) ?? []), assignment]);
-  }
-  return groups;
-}
-
 /** A vessel also matches `searchText` by the people planned on it. */
 export function listBoardRows(
   board: Board,
   view: TimelineView,
   searchText: string,
 ): BoardRowData[] {
-  const groups = groupAssignments(board.assignments, view === "vessels" ? "vesselId" : "userId");
+  const groups = groupBy(board.assignments, ({ vesselId, userId }) =>
+    view === "vessels" ? vesselId : userId,
+  );
   const subjects =
     view === "vessels"
       ? board.vessels.map((vessel) => ({ id: vessel.id, name: vessel.name, vessel }))

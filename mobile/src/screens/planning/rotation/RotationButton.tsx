@@ -3,21 +3,17 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAppNavigation } from "../../../core/navigation/hooks";
-import { useIsWide } from "../../../theme";
-import { Button } from "../../../ui/Button";
-import { RoundButton } from "../../../ui/RoundButton";
+import { HeaderButton } from "../../../ui/HeaderButton";
 
 export function RotationButton({ vesselId }: { vesselId?: string }): ReactElement {
   const { t } = useTranslation("rotations");
   const navigation = useAppNavigation();
-  const buttonProps = {
-    icon: Repeat,
-    label: t("action"),
-    onPress: () => navigation.navigate("RotationForm", { vesselId }),
-  };
-  return useIsWide() ? (
-    <Button variant="secondary" compact {...buttonProps} />
-  ) : (
-    <RoundButton {...buttonProps} />
+  return (
+    <HeaderButton
+      variant="secondary"
+      icon={Repeat}
+      label={t("action")}
+      onPress={() => navigation.navigate("RotationForm", { vesselId })}
+    />
   );
 }

@@ -6,14 +6,13 @@ import type { z } from "zod";
 import { FormField, timeSchema, type ZodForm } from "../../../components/form";
 import { DAYS_PER_WEEK } from "../../../components/timeline/timeScale";
 import { VesselField } from "../../../components/VesselField";
-import type { RoleOnBoard } from "../../../core/api/assignments";
 import { useAvailability } from "../../../core/api/plans";
 import { addDays, toTimestamp } from "../../../core/format/dates";
 import type { Period } from "../../../core/format/periods";
 import { DateField } from "../../../ui/DateField";
 import { Row } from "../../../ui/Row";
 import { TimeField } from "../../../ui/TimeField";
-import { RoleField } from "../fields";
+import { RoleField, suggestRole } from "../fields";
 import { PersonField } from "../PersonField";
 import { PatternField } from "./PatternField";
 import type { rotationSchema, RotationValues } from "./rotationSchema";
@@ -42,11 +41,6 @@ export function RotationFields({ form }: RotationFieldsProps): ReactElement {
     getPeriod(weeks.weeksOn, weeks.weeksOn + weeks.weeksOff),
   );
 
-  function suggestRole(role: RoleOnBoard): void {
-    if (!form.getFieldState("roleOnBoard").isDirty)
-      form.resetField("roleOnBoard", { defaultValue: role });
-  }
-
   return (
     <>
       <FormField form={form} name="vesselId">
@@ -68,7 +62,7 @@ export function RotationFields({ form }: RotationFieldsProps): ReactElement {
           <PersonField
             label={t("planning:fields.person")}
             availability={availability}
-            onRoleSuggested={suggestRole}
+            onRoleSuggested={(role) => suggestRole(form, role)}
             roleOnBoard={roleOnBoard}
             {...field}
           />
