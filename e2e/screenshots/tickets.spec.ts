@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { Page, Route } from "@playwright/test";
 
 import { DEMO_LOGINS } from "../support/demoLogins";
 import { FAILING_READER_BASE_URL } from "../support/environment";
@@ -44,11 +44,10 @@ test("ticket import and edit", async ({ page, office }) => {
   await openTicketImport(page, assignment.id);
   await captureScreen(page, "ticket-import");
 
-  const release = Promise.withResolvers();
-  await page.route("**/extract", (route) => release.promise.then(() => route.continue()));
+  const heldRequest = new Promise<Route>((resolve) => void page.route("**/extract", resolve));
   await chooseTicketFile(page, filePath);
   await captureWithText(page, "Reading ticket…", "ticket-reading");
-  release.resolve(undefined);
+  await (await heldRequest).continue();
   await captureWithText(page, "Flight 1 of 2", "ticket-check");
 
   await pressButton(page, "Confirm and go to flight 2");
