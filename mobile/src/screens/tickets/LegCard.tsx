@@ -8,6 +8,7 @@ import { openTicketFile } from "../../components/flights/FlightPanel";
 import { FlightRoute, type RouteEnd } from "../../components/flights/FlightRoute";
 import type { Ticket } from "../../core/api/tickets";
 import { formatDuration } from "../../core/format/dates";
+import { useIsWide } from "../../theme";
 import { Card } from "../../ui/Card";
 import { CardHeader } from "../../ui/CardHeader";
 import { TextLink } from "../../ui/TextLink";
@@ -27,6 +28,8 @@ function toRouteEnd(airport: AirportValue | null, time: string): RouteEnd {
 export function LegCard({ form, index, ticket, children }: LegCardProps): ReactElement | null {
   const { t } = useTranslation("tickets");
   const legs = useWatch({ control: form.control, name: "legs" });
+  // In a dialog the list of legs replaces the route, so that every field stays in view.
+  const showsRoute = !useIsWide() || legs.length === 1;
   const leg = legs[index];
   const fileName = ticket?.fileName;
   if (!leg) return null;
@@ -49,7 +52,7 @@ export function LegCard({ form, index, ticket, children }: LegCardProps): ReactE
           ) : undefined
         }
       />
-      {(leg.fromAirport ?? leg.toAirport) && (
+      {showsRoute && (leg.fromAirport ?? leg.toAirport) && (
         <FlightRoute
           from={toRouteEnd(leg.fromAirport, leg.departTime)}
           to={toRouteEnd(leg.toAirport, leg.arriveTime)}

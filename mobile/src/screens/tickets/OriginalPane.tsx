@@ -10,26 +10,36 @@ import { Chip } from "../../ui/Chip";
 import { Panes } from "../../ui/Panes";
 import { Touchable } from "../../ui/Touchable";
 
-const PREVIEW_HEIGHT = 13 * sizes.control;
+const PREVIEW_HEIGHT = 12 * sizes.control;
 
 export function getDialogWidth(ticket: Ticket | undefined): number {
   return ticket?.fileName ? 2 * sizes.dialogWidth : sizes.dialogWidth;
 }
 
+interface OriginalPaneProps extends PropsWithChildren {
+  ticket: Ticket | undefined;
+  /** A notice about the file. */
+  notice?: ReactNode;
+}
+
 /** On a computer, puts the first page of the ticket's file beside `children`. */
-export function OriginalPane({
-  ticket,
-  children,
-}: PropsWithChildren<{ ticket: Ticket | undefined }>): ReactNode {
+export function OriginalPane({ ticket, notice, children }: OriginalPaneProps): ReactNode {
   const { t } = useTranslation("tickets");
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const isWide = useIsWide();
   const file = ticket && getTicketFile(ticket);
-  if (!isWide || !file) return children;
+  if (!isWide || !file)
+    return (
+      <>
+        {notice}
+        {children}
+      </>
+    );
 
   const path = `${file.path}?variant=preview` as const;
   const preview = (
     <>
+      {notice}
       <Touchable feedback="highlight" onPress={() => setIsViewerOpen(true)}>
         <RemoteImage path={path} contentFit="contain" style={styles.image} />
         <View style={styles.hint}>

@@ -4,37 +4,63 @@ import { useTranslation } from "react-i18next";
 
 import type { Suggestion } from "../../core/api/tickets";
 import { Notice } from "../../ui/Notice";
+import type { SuggestionKey } from "./ticketValues";
 
-interface ReadingNoticesProps {
-  suggestion: Suggestion;
-  doubtfulCount: number;
+const LEG_FIELD_LABELS = [
+  ["airline", "airline"],
+  ["flightNo", "flightNo"],
+  ["fromAirport", "fromAirport"],
+  ["toAirport", "toAirport"],
+  ["departLocal", "departTime"],
+  ["arriveLocal", "arriveTime"],
+] as const;
+const BOOKING_FIELDS = ["bookingRef", "passengerName"] as const;
+
+interface DoubtfulFieldsNoticeProps {
+  doubtfulKeys: readonly SuggestionKey[];
+  legIndex: number;
+}
+
+/** Names the marked fields, which may be scrolled out of view. */
+export function DoubtfulFieldsNotice({
+  doubtfulKeys,
+  legIndex,
+}: DoubtfulFieldsNoticeProps): ReactElement {
+  const { t } = useTranslation("tickets");
+  const labels = [
+    ...LEG_FIELD_LABELS.flatMap(([name, label]) =>
+      doubtfulKeys.includes(`${legIndex}.${name}`) ? label : [],
+    ),
+    ...BOOKING_FIELDS.filter((name) => doubtfulKeys.includes(name)),
+  ].map((label) => t(`fields.${label}`));
+  if (labels.length === 0) return <Notice message={t("form.compare")} />;
+  return (
+    <Notice
+      tone="warning"
+      title={t("form.doubtful", { count: labels.length })}
+      message={`${labels.join(", ")}. ${t("form.notSaved")}`}
+    />
+  );
+}
+
+interface SharedFileNoticeProps {
+  passengerNames: Suggestion["passengerNames"];
   userName: string;
 }
 
-export function ReadingNotices({
-  suggestion: { passengerNames },
-  doubtfulCount,
+export function SharedFileNotice({
+  passengerNames,
   userName,
-}: ReadingNoticesProps): ReactElement {
+}: SharedFileNoticeProps): ReactElement | null {
   const { t } = useTranslation("tickets");
+  if (passengerNames.length <= 1) return null;
+  const names = passengerNames.map(({ value }) => value).join(", ");
   return (
-    <>
-      <Notice
-        tone={doubtfulCount > 0 ? "warning" : "info"}
-        title={doubtfulCount > 0 ? t("form.doubtful", { count: doubtfulCount }) : undefined}
-        message={t(doubtfulCount > 0 ? "form.notSaved" : "form.compare")}
-      />
-      {passengerNames.length > 1 && (
-        <Notice
-          tone="warning"
-          icon={Users}
-          title={t("form.passengersTitle", { total: passengerNames.length })}
-          message={t("form.passengersMessage", {
-            userName,
-            names: passengerNames.map(({ value }) => value).join(", "),
-          })}
-        />
-      )}
-    </>
+    <Notice
+      tone="warning"
+      icon={Users}
+      title={t("form.passengersTitle", { total: passengerNames.length })}
+      message={t("form.passengersMessage", { userName, names })}
+    />
   );
 }

@@ -152,3 +152,13 @@ it("names the cause of a refused file and still offers manual entry", async () =
 
   expect(screen.getByLabelText("Flight number")).toBeOnTheScreen();
 });
+
+it("adds a flight that the reader missed, starting at the last airport", async () => {
+  await renderSuggestion();
+
+  await pressButton("Add another flight");
+
+  expect(await screen.findByText("Flight 2 of 2")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "From: AMS" })).toBeOnTheScreen();
+  expect(screen.getByLabelText("Flight number")).toHaveDisplayValue("");
+});

@@ -13,7 +13,7 @@ import { LegCard } from "./LegCard";
 import { LegList } from "./LegList";
 import { LegWarnings } from "./LegWarnings";
 import { OriginalPane, getDialogWidth } from "./OriginalPane";
-import { ReadingNotices } from "./ReadingNotices";
+import { DoubtfulFieldsNotice, SharedFileNotice } from "./ReadingNotices";
 import { TicketFields } from "./TicketFields";
 import { ticketSchema } from "./ticketSchema";
 import { EMPTY_LEG, EMPTY_TICKET, getSuggestedValues, listDoubtfulKeys } from "./ticketValues";
@@ -42,9 +42,6 @@ export function TicketReview({
   const selectedIndexes = legs.flatMap((leg, index) => (leg.isSelected ? index : []));
   const index = legs[requestedIndex]?.isSelected ? requestedIndex : (selectedIndexes[0] ?? 0);
   const nextIndex = selectedIndexes.find((selectedIndex) => selectedIndex > index);
-  const doubtfulCount = doubtfulKeys.filter(
-    (key) => key.startsWith(`${index}.`) || !key.includes("."),
-  ).length;
 
   async function continueToLeg(legIndex: number): Promise<boolean> {
     const isValid = await form.trigger([`legs.${index}`, "bookingRef", "passengerName"]);
@@ -87,7 +84,17 @@ export function TicketReview({
       onInvalid={showFirstInvalidLeg}
       onSubmit={(values) => confirmation.mutateAsync(values.legs)}
     >
-      <OriginalPane ticket={draft}>
+      <OriginalPane
+        ticket={draft}
+        notice={
+          suggestion && (
+            <SharedFileNotice
+              passengerNames={suggestion.passengerNames}
+              userName={assignment.userName}
+            />
+          )
+        }
+      >
         {hasReadFailed && (
           <Notice tone="warning" title={t("import.failed")} message={t("import.failedMessage")} />
         )}
@@ -103,13 +110,7 @@ export function TicketReview({
             )}
           </LegCard>
         )}
-        {suggestion && (
-          <ReadingNotices
-            suggestion={suggestion}
-            doubtfulCount={doubtfulCount}
-            userName={assignment.userName}
-          />
-        )}
+        {suggestion && <DoubtfulFieldsNotice doubtfulKeys={doubtfulKeys} legIndex={index} />}
         <LegWarnings
           key={`warnings-${index}`}
           form={form}

@@ -47,16 +47,12 @@ export function CrewChangeDetailScreen(): ReactElement {
               <>
                 <AssignedPersonCard assignment={assignment} />
                 <AssignmentWarnings assignment={assignment} />
-                <TicketsCard assignmentId={assignmentId} />
                 <AssignmentNoteCard note={assignment.note} />
-              </>
-            }
-            secondary={
-              <>
                 <HandoverCard assignment={assignment} direction="boards" isEditable />
                 <HandoverCard assignment={assignment} direction="leaves" isEditable />
               </>
             }
+            secondary={<TicketsCard assignmentId={assignmentId} />}
           />
         )}
       </QueryView>
