@@ -1,4 +1,5 @@
 /** Durable files in the app's document directory. `directory` is a relative path such as "a/b". */
+import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
 
 import type { LocalFile } from "./localFile";
@@ -46,11 +47,28 @@ export async function deleteStoredDirectory(path: string): Promise<void> {
   if (directory.exists) directory.delete();
 }
 
+/** Expo's `fetch` percent-encodes other characters, and the server would keep the escapes. */
+function toUploadName(name: string): string {
+  return name
+    .normalize("NFD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .replace(/[^\w.-]+/g, "_");
+}
+
 /**
  * Returns null when the file no longer exists. Expo's `fetch` accepts an expo-file-system `File`
- * as a form part, and throws on React Native's `{ uri, name, type }`.
+ * as a form part, and throws on React Native's `{ uri, name, type }`. It sends the name on disk,
+ * which a picker makes random, so such a file is first copied to its own name in the cache.
  */
-export async function createUploadPart({ uri }: LocalFile): Promise<Blob | null> {
+export async function createUploadPart({ uri, name }: LocalFile): Promise<Blob | null> {
   const file = uri ? new File(uri) : null;
-  return file?.exists ? file : null;
+  if (!file?.exists) return null;
+  const uploadName = toUploadName(name);
+  if (file.name === uploadName) return file;
+
+  const directory = new Directory(Paths.cache, "uploads", randomUUID());
+  directory.create({ intermediates: true });
+  const namedCopy = new File(directory, uploadName);
+  await file.copy(namedCopy);
+  return namedCopy;
 }

@@ -23,6 +23,17 @@ it("builds a body that Expo's native fetch can encode", async () => {
   expect(multipartText).not.toContain("deadline");
 });
 
+it("sends a picked file under its own name instead of the picker's random one", async () => {
+  mockApi({ "POST /tickets": {} });
+  const fetchSpy = jest.spyOn(globalThis, "fetch");
+  const ticket = { ...createPhoto("5F0C2A.pdf", "itinerary"), name: "Flug Düsseldorf.pdf" };
+
+  await uploadFiles("/api/tickets", {}, { file: [ticket] });
+
+  const { body } = await convertFormDataAsync(fetchSpy.mock.calls[0]?.[1]?.body as FormData);
+  expect(Buffer.from(body).toString()).toMatch(/filename="Flug_Dusseldorf.pdf".*itinerary/s);
+});
+
 it("waits 120 seconds and does not retry", async () => {
   jest.useFakeTimers();
   const requests = mockApi({ "POST /tasks": noResponse });
