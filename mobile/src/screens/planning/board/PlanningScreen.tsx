@@ -8,8 +8,7 @@ import { DAYS_PER_WEEK } from "../../../components/timeline/timeScale";
 import { addDays, formatDateRange, getToday } from "../../../core/format/dates";
 import { useAppNavigation } from "../../../core/navigation/hooks";
 import { useIsWide } from "../../../theme";
-import { Button } from "../../../ui/Button";
-import { RoundButton } from "../../../ui/RoundButton";
+import { HeaderButton } from "../../../ui/HeaderButton";
 import { ScreenFrame } from "../../../ui/ScreenFrame";
 import { RotationButton } from "../rotation/RotationButton";
 import { useBoardSettings } from "./boardSettings";
@@ -41,11 +40,7 @@ export function PlanningScreen(): ReactElement {
           {isWide && <ExportButton kind="plan" />}
           <FillGapsButton hidesLabel={!isWide} />
           <RotationButton />
-          {isWide ? (
-            <Button compact {...addButton} />
-          ) : (
-            <RoundButton variant="contrast" {...addButton} />
-          )}
+          <HeaderButton {...addButton} />
         </>
       }
       toolbar={
