@@ -26,7 +26,7 @@ export function createEmailAddress(): string {
   return `user-${randomUUID().slice(0, 8)}@example.com`;
 }
 
-export async function connectUser(email: string): Promise<TestUser> {
+async function connectUser(email: string): Promise<TestUser> {
   const api = createApiClient(await requestToken(email));
   const { data } = await api.GET("/api/me");
   return { id: data.id, name: data.name, email, api };

@@ -8,7 +8,7 @@ interface ReceivedMessage {
   code: string | null;
 }
 
-export async function listMessages(recipient: string): Promise<ReceivedMessage[]> {
+async function listMessages(recipient: string): Promise<ReceivedMessage[]> {
   const response = await fetch(`http://127.0.0.1:${INBOX_PORT}/${encodeURIComponent(recipient)}`);
   return response.json();
 }

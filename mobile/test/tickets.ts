@@ -1,12 +1,12 @@
 import type { Flight, Suggestion } from "../src/core/api/tickets";
 
-export const OTP = {
+const OTP = {
   code: "OTP",
   name: "Otopeni",
   city: "Bucharest",
   timeZone: "Europe/Bucharest",
 };
-export const AMS = {
+const AMS = {
   code: "AMS",
   name: "Schiphol",
   city: "Amsterdam",
