@@ -79,6 +79,8 @@ const config: ExpoConfig = {
   },
   web: { output: "single", favicon: "./assets/favicon.png", themeColor: BRAND_COLOR },
   plugins: [
+    // Uploads source maps during a release build, which fails without the token.
+    ...(process.env.SENTRY_AUTH_TOKEN ? ["@sentry/react-native/expo"] : []),
     "expo-background-task",
     ["expo-localization", { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
     ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
