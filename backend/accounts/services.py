@@ -27,8 +27,7 @@ def update_user(user: User, values: Mapping[str, Any], *, sends_invitation: bool
     """Save `values`, and end or offer access as the new address, role and state require."""
     was_administrator = _can_administer(user)
     previous_email, previous_role, was_active = user.email, user.role, user.active
-    for name, value in values.items():
-        setattr(user, name, value)
+    user.set_values(values)
 
     if was_administrator and not _can_administer(user):
         _require_other_administrator(user)

@@ -16,6 +16,7 @@ from accounts.serializers import (
 )
 from accounts.services import remove_push_token, sign_out_device
 from accounts.sign_in import request_code, verify_code
+from core.parsing import parse_body
 from core.roles import ALL_ROLES
 from core.tenancy import company_scope
 from core.views import CompanyView, PublicView
@@ -24,9 +25,7 @@ from core.views import CompanyView, PublicView
 class RequestCodeView(PublicView):
     @extend_schema(request=RequestCodeSerializer, responses={204: None})
     def post(self, request: Request) -> Response:
-        serializer = RequestCodeSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        email = serializer.validated_data["email"]
+        email = parse_body(RequestCodeSerializer, request)["email"]
         _enforce_rate_limits(request, "request_code", email)
         request_code(email)
         return Response(status=status.HTTP_204_NO_CONTENT)
@@ -35,10 +34,9 @@ class RequestCodeView(PublicView):
 class VerifyCodeView(PublicView):
     @extend_schema(request=VerifyCodeSerializer, responses=SessionSerializer)
     def post(self, request: Request) -> Response:
-        serializer = VerifyCodeSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        _enforce_rate_limits(request, "verify", serializer.validated_data["email"])
-        user, token = verify_code(**serializer.validated_data)
+        values = parse_body(VerifyCodeSerializer, request)
+        _enforce_rate_limits(request, "verify", values["email"])
+        user, token = verify_code(**values)
         with company_scope(user.company_id):
             return Response(SessionSerializer({"token": token, "user": user}).data)
 
@@ -48,10 +46,8 @@ class SignOutView(CompanyView):
 
     @extend_schema(request=SignOutSerializer, responses={204: None})
     def post(self, request: Request) -> Response:
-        serializer = SignOutSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
         token = cast(DeviceToken, request.auth)
-        if push_token := serializer.validated_data.get("push_token"):
+        if push_token := parse_body(SignOutSerializer, request).get("push_token"):
             remove_push_token(token.user, push_token)
         sign_out_device(token)
         return Response(status=status.HTTP_204_NO_CONTENT)

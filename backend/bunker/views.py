@@ -23,6 +23,7 @@ from bunker.summaries import (
     list_statuses,
 )
 from core.live import Audience
+from core.parsing import parse_query
 from core.payload_schema import describe_payload
 from core.roles import ALL_ROLES
 from core.views import CompanyModelViewSet, CompanyView
@@ -73,13 +74,8 @@ class BunkerSummaryView(CompanyView):
     def get(self, request: Request, pk: UUID) -> Response:
         """Readings and consumption, oldest first. The default period is the last 90 days."""
         vessel = get_object_or_404(get_readable_vessels(self.user).only("pk"), pk=pk)
-        period = PeriodSerializer(data=request.query_params, context={"request": request})
-        period.is_valid(raise_exception=True)
-        return Response(
-            build_summary(
-                vessel, period.validated_data.get("from"), period.validated_data.get("to")
-            )
-        )
+        period = parse_query(PeriodSerializer, request).validated_data
+        return Response(build_summary(vessel, period.get("from"), period.get("to")))
 
 
 class BunkerStatusView(CompanyView):

@@ -5,6 +5,7 @@ from uuid import UUID
 from rest_framework.request import Request
 
 from core.models import IdempotencyKey
+from core.parsing import parse_body
 from core.serializers import ClientIdSerializer
 
 if TYPE_CHECKING:
@@ -19,9 +20,7 @@ def create_once(
     Returns the record's id and whether it is new. A concurrent repeat waits on the key's unique
     index until the first request ends; a failed request rolls its key back.
     """
-    serializer = ClientIdSerializer(data=request.data)
-    serializer.is_valid(raise_exception=True)
-    client_id = serializer.validated_data.get("client_id")
+    client_id = parse_body(ClientIdSerializer, request).get("client_id")
     if client_id is None:
         return create_record(), True
 

@@ -1,4 +1,5 @@
 import uuid
+from collections.abc import Mapping
 from typing import Any, ClassVar, Self
 
 from django.core.serializers.json import DjangoJSONEncoder
@@ -35,6 +36,11 @@ class CompanyOwnedModel(models.Model):
 
     def __str__(self) -> str:
         return f"{type(self).__name__} {self.id}"
+
+    def set_values(self, values: Mapping[str, Any]) -> None:
+        """Assign `values` by field name, without saving."""
+        for name, value in values.items():
+            setattr(self, name, value)
 
 
 class IdempotencyKey(CompanyOwnedModel):

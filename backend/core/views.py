@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping, Sequence
 from contextlib import ExitStack
+from datetime import datetime
 from typing import TYPE_CHECKING, Any, ClassVar, TypeVar, cast
 from uuid import UUID
 
@@ -96,6 +97,15 @@ class CompanyViewSet(CompanyView, GenericViewSet[RecordT]):
         get_object_or_404(locked_rows, pk=self.kwargs["pk"])
         return self.get_object()
 
+    def require_version(self, record: RecordT, base_version: datetime | None) -> None:
+        """Raise 409 with the current record if it changed after `base_version`."""
+        if base_version not in (None, record.updated_at):
+            raise ConflictError(
+                "stale_edit",
+                "The record changed after the given updatedAt.",
+                meta={"current": self.serialize_record(record.id)},
+            )
+
     def report_change(
         self, record: RecordT, action: ChangeAction, before: Snapshot | None = None
     ) -> None:
@@ -149,12 +159,7 @@ class UpdateMixin(mixins.UpdateModelMixin, CompanyViewSet[RecordT]):
         base_version = _pop_request_metadata(serializer)
         if not _has_changes(record, serializer.validated_data):
             return Response(self.serialize_record(record.id))
-        if base_version not in (None, record.updated_at):
-            raise ConflictError(
-                "stale_edit",
-                "The record changed after the given updatedAt.",
-                meta={"current": self.serialize_record(record.id)},
-            )
+        self.require_version(record, base_version)
 
         before, audience_before = take_snapshot(record), self.get_audience(record)
         self.perform_update(serializer)

@@ -13,6 +13,7 @@ from rest_framework.response import Response
 from rest_framework.serializers import BaseSerializer
 
 from core.errors import ForbiddenError
+from core.parsing import parse_body
 from core.roles import ALL_ROLES
 from core.views import CompanyModelViewSet
 from expenses import queries, services
@@ -96,7 +97,8 @@ class ExpenseViewSet(StoredFileMixin, CompanyModelViewSet[Expense]):
     @extend_schema(request=RejectionSerializer)
     @action(detail=True, methods=["post"])
     def reject(self, request: Request, pk: str) -> Response:
-        return self._move_claim(services.REJECT, self._validate(RejectionSerializer)["reason"])
+        reason = parse_body(RejectionSerializer, request)["reason"]
+        return self._move_claim(services.REJECT, reason)
 
     @extend_schema(request=None)
     @action(detail=True, methods=["post"], url_path="mark-paid")
@@ -106,26 +108,21 @@ class ExpenseViewSet(StoredFileMixin, CompanyModelViewSet[Expense]):
     @extend_schema(request=ExpenseBatchSerializer, responses={204: None})
     @action(detail=False, methods=["post"], url_path="batch-approve")
     def approve_batch(self, request: Request) -> Response:
-        return self._move_batch(services.APPROVE, **self._validate(ExpenseBatchSerializer))
+        return self._move_batch(services.APPROVE, **parse_body(ExpenseBatchSerializer, request))
 
     @extend_schema(request=BatchRejectionSerializer, responses={204: None})
     @action(detail=False, methods=["post"], url_path="batch-reject")
     def reject_batch(self, request: Request) -> Response:
-        return self._move_batch(services.REJECT, **self._validate(BatchRejectionSerializer))
+        return self._move_batch(services.REJECT, **parse_body(BatchRejectionSerializer, request))
 
     @extend_schema(request=ExpenseBatchSerializer, responses={204: None})
     @action(detail=False, methods=["post"], url_path="batch-mark-paid")
     def mark_batch_paid(self, request: Request) -> Response:
-        return self._move_batch(services.MARK_PAID, **self._validate(ExpenseBatchSerializer))
+        return self._move_batch(services.MARK_PAID, **parse_body(ExpenseBatchSerializer, request))
 
     def _get_visible_expenses(self) -> QuerySet[Expense]:
         expenses = super().get_queryset()
         return expenses if self.user.is_office else expenses.filter(user=self.user)
-
-    def _validate(self, serializer_class: type[BaseSerializer[Any]]) -> Any:
-        serializer = serializer_class(data=self.request.data)
-        serializer.is_valid(raise_exception=True)
-        return serializer.validated_data
 
     def _move_claim(self, transition: services.Transition, reason: str | None = None) -> Response:
         expense_id = self.get_object().id

@@ -11,6 +11,7 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 
 from core.errors import UnavailableError
+from core.parsing import parse_query
 from core.views import CompanyView
 from files.cleanup import discard_uncommitted_files
 from files.inspection import ContentType
@@ -41,9 +42,7 @@ class StoredFileMixin(CompanyView):
 
 def serve_file(request: Request, stored_file: StoredFile) -> HttpResponse:
     """Respond with the `variant` in the query. The caller has checked the owner's permission."""
-    serializer = FileVariantSerializer(data=request.query_params)
-    serializer.is_valid(raise_exception=True)
-    variant = serializer.validated_data["variant"]
+    variant = parse_query(FileVariantSerializer, request).validated_data["variant"]
     try:
         # Files are at most 10 MB, and Django buffers a synchronous stream under ASGI anyway.
         with getattr(stored_file, variant).open("rb") as file:

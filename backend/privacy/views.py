@@ -1,8 +1,5 @@
-from io import BytesIO
-
-from django.http import HttpResponse
+from django.http import FileResponse
 from django.utils import translation
-from django.utils.http import content_disposition_header
 from django.utils.text import slugify
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
@@ -12,6 +9,7 @@ from rest_framework.response import Response
 
 from accounts.models import User
 from accounts.serializers import UserSerializer
+from core.downloads import build_download
 from core.errors import UnavailableError
 from core.live import Audience, publish_event
 from core.views import CompanyViewSet
@@ -25,18 +23,14 @@ class PersonalDataViewSet(CompanyViewSet[User]):
 
     @extend_schema(responses={(200, "application/zip"): OpenApiTypes.BINARY})
     @action(detail=True)
-    def export(self, request: Request, pk: str) -> HttpResponse:
+    def export(self, request: Request, pk: str) -> FileResponse:
         """Download the person's records and files."""
         user = self.get_object()
-        archive = BytesIO()
+        filename = f"walboord-{slugify(user.name, allow_unicode=True)}.zip"
         try:
-            export_person(user, archive)
+            return build_download(filename, lambda output: export_person(user, output))
         except OSError as error:
             raise UnavailableError("storage_unavailable", "A file is not readable.") from error
-        disposition = content_disposition_header(True, f"walboord-{slugify(user.name)}.zip")
-        return HttpResponse(
-            archive.getvalue(), "application/zip", headers={"Content-Disposition": disposition}
-        )
 
     @extend_schema(request=None)
     @action(detail=True, methods=["post"])

@@ -10,7 +10,7 @@ from core.fields import CalendarDateField
 from expenses.models import ExpenseStatus
 from planning.serializers.fields import DatePeriodValidation
 from spreadsheets.exports.expenses import DateBasis
-from spreadsheets.imports.services import IMPORTERS, ImportKind, ImportSource
+from spreadsheets.imports.services import IMPORTERS, ImportKind
 from spreadsheets.reading import MAX_FILE_BYTES
 
 
@@ -52,12 +52,6 @@ class ImportSourceSerializer(serializers.Serializer[Any]):
         if len(known_names.intersection(names)) != len(names):
             raise serializers.ValidationError({"mapping": "A field name is unknown or repeated."})
         return attrs
-
-    def build_source(self) -> ImportSource:
-        values = self.validated_data
-        return ImportSource(
-            values["kind"], values["file"], values.get("sheet_name"), values.get("mapping")
-        )
 
 
 class ImportCommitSerializer(ImportSourceSerializer):

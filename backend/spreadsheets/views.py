@@ -9,13 +9,13 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.serializers import Serializer
 from rest_framework.viewsets import ViewSetMixin
 
+from core.downloads import CONTENT_TYPES, build_download
+from core.parsing import parse_body, parse_query
 from core.payload_schema import describe_payload
 from core.views import CompanyView
 from planning.rules.intervals import DayGrid
-from spreadsheets.downloads import CONTENT_TYPES, build_download
 from spreadsheets.exports.bunker import build_bunker_table
 from spreadsheets.exports.expenses import (
     build_expense_table,
@@ -24,7 +24,12 @@ from spreadsheets.exports.expenses import (
 )
 from spreadsheets.exports.planning import build_days_on_board_table, build_plan_table
 from spreadsheets.imports.preview import ImportCountsPayload, ImportPreviewPayload
-from spreadsheets.imports.services import commit_import, preview_import, write_template
+from spreadsheets.imports.services import (
+    ImportSource,
+    commit_import,
+    preview_import,
+    write_template,
+)
 from spreadsheets.serializers import (
     ExpenseExportSerializer,
     ExportPeriodSerializer,
@@ -47,39 +52,31 @@ class SpreadsheetViewSet(ViewSetMixin, CompanyView):
         self._scope_stack.enter_context(translation.override(self.user.language))
         self._scope_stack.enter_context(timezone.override(self.user.company.zone_info))
 
-    def parse_query(self, serializer_class: type[Serializer[Any]]) -> dict[str, Any]:
-        serializer = serializer_class(data=self.request.query_params)
-        serializer.is_valid(raise_exception=True)
-        return dict(serializer.validated_data)
-
 
 class ImportViewSet(SpreadsheetViewSet):
     parser_classes = [CamelCaseMultiPartParser]
 
     @extend_schema(parameters=[TemplateSerializer], responses=XLSX_RESPONSE)
-    @action(detail=False)
-    def template(self, request: Request) -> FileResponse:
-        query = self.parse_query(TemplateSerializer)
+    @action(detail=False, url_path="template")
+    def download_template(self, request: Request) -> FileResponse:
+        query = parse_query(TemplateSerializer, self.request).validated_data
         kind = query["kind"]
         with translation.override(query.get("language") or self.user.language):
             return build_download(f"{kind}.xlsx", lambda output: write_template(output, kind))
 
     @extend_schema(request=ImportSourceSerializer, responses=describe_payload(ImportPreviewPayload))
-    @action(detail=False, methods=["post"])
-    def preview(self, request: Request) -> Response:
+    @action(detail=False, methods=["post"], url_path="preview")
+    def preview_file(self, request: Request) -> Response:
         """Tell what each row would do. Nothing is saved."""
-        serializer = ImportSourceSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        return Response(preview_import(self.user, serializer.build_source()))
+        source = _build_source(parse_body(ImportSourceSerializer, request))
+        return Response(preview_import(self.user, source))
 
     @extend_schema(request=ImportCommitSerializer, responses=describe_payload(ImportCountsPayload))
-    @action(detail=False, methods=["post"])
-    def commit(self, request: Request) -> Response:
+    @action(detail=False, methods=["post"], url_path="commit")
+    def commit_file(self, request: Request) -> Response:
         """Save every row or, if one has an error, none. A repeat changes nothing."""
-        serializer = ImportCommitSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        sends_invitations = serializer.validated_data["sends_invitations"]
-        source = serializer.build_source()
+        values = parse_body(ImportCommitSerializer, request)
+        source, sends_invitations = _build_source(values), values["sends_invitations"]
         return Response(commit_import(self.user, source, sends_invitations=sends_invitations))
 
 
@@ -88,9 +85,9 @@ class ExportViewSet(SpreadsheetViewSet):
         parameters=[ExpenseExportSerializer],
         responses={(200, media_type): OpenApiTypes.BINARY for media_type in CONTENT_TYPES.values()},
     )
-    @action(detail=False)
-    def expenses(self, request: Request) -> FileResponse:
-        query = self.parse_query(ExpenseExportSerializer)
+    @action(detail=False, url_path="expenses")
+    def export_expenses(self, request: Request) -> FileResponse:
+        query = parse_query(ExpenseExportSerializer, self.request).validated_data
         expenses = select_expenses(
             query["start_date"], query["end_date"], query["date_basis"], query.get("status")
         )
@@ -106,26 +103,32 @@ class ExportViewSet(SpreadsheetViewSet):
         return build_download(table_name, lambda output: write_table(output, table))
 
     @period_export_schema
-    @action(detail=False)
-    def plan(self, request: Request) -> FileResponse:
+    @action(detail=False, url_path="plan")
+    def export_plan(self, request: Request) -> FileResponse:
         return self._export_period("plan", build_plan_table)
 
     @period_export_schema
     @action(detail=False, url_path="days-on-board")
-    def days_on_board(self, request: Request) -> FileResponse:
+    def export_days_on_board(self, request: Request) -> FileResponse:
         return self._export_period("days-on-board", build_days_on_board_table)
 
     @period_export_schema
-    @action(detail=False)
-    def bunker(self, request: Request) -> FileResponse:
+    @action(detail=False, url_path="bunker")
+    def export_bunker_readings(self, request: Request) -> FileResponse:
         return self._export_period("bunker", build_bunker_table)
 
     def _export_period(self, name: str, build_table: Callable[[DayGrid], Table]) -> FileResponse:
-        query = self.parse_query(ExportPeriodSerializer)
+        query = parse_query(ExportPeriodSerializer, self.request).validated_data
         day_count = (query["end_date"] - query["start_date"]).days + 1
         table = build_table(DayGrid(query["start_date"], day_count, self.user.company.zone_info))
         filename = f"{_build_file_stem(name, query)}.xlsx"
         return build_download(filename, lambda output: write_xlsx(output, table))
+
+
+def _build_source(values: dict[str, Any]) -> ImportSource:
+    return ImportSource(
+        values["kind"], values["file"], values.get("sheet_name"), values.get("mapping")
+    )
 
 
 def _build_file_stem(name: str, query: dict[str, Any]) -> str:

@@ -20,6 +20,7 @@ from core.errors import ForbiddenError
 from core.idempotency import create_once
 from core.live import Audience
 from core.models import ChangeAction
+from core.parsing import parse_body
 from core.roles import ALL_ROLES, OFFICE_ONLY
 from core.views import CompanyModelViewSet
 from files.views import StoredFileMixin, file_response_schema, serve_file
@@ -133,10 +134,9 @@ class TaskViewSet(StoredFileMixin, CompanyModelViewSet[Task]):
         task = self.get_object()
 
         def create_comment() -> UUID:
-            serializer = TaskEventSerializer(data=request.data)
-            serializer.is_valid(raise_exception=True)
+            text = parse_body(TaskEventSerializer, request)["text"]
             self.report_change(task, ChangeAction.UPDATED)
-            return services.add_comment(self.user, task, serializer.validated_data["text"]).id
+            return services.add_comment(self.user, task, text).id
 
         comment_id, is_new = create_once(request, self.user, "task-comments", create_comment)
         return Response(
@@ -150,9 +150,7 @@ class TaskViewSet(StoredFileMixin, CompanyModelViewSet[Task]):
         task = self.lock_object()
 
         def store_photos() -> UUID:
-            serializer = NewTaskPhotosSerializer(data=request.data)
-            serializer.is_valid(raise_exception=True)
-            services.add_photos(task, serializer.validated_data["photos"])
+            services.add_photos(task, parse_body(NewTaskPhotosSerializer, request)["photos"])
             self.report_change(task, ChangeAction.UPDATED)
             return task.id
 

@@ -118,8 +118,7 @@ def _save_values(ticket: Ticket, values: FlightValues) -> None:
     depart_at = values.get("depart_at", ticket.depart_at)
     if depart_at != ticket.depart_at:
         ticket.is_inbound = is_inbound_flight(depart_at.timestamp(), ticket.assignment.interval)
-    for name, value in values.items():
-        setattr(ticket, name, value)
+    ticket.set_values(values)
     ticket.save()
 
 

@@ -12,6 +12,7 @@ from rest_framework.serializers import BaseSerializer
 from core.errors import ConflictError
 from core.history import Snapshot
 from core.models import ChangeAction
+from core.parsing import parse_body, parse_query
 from core.payload_schema import describe_payload
 from core.roles import ALL_ROLES
 from core.views import CompanyModelViewSet, CompanyView
@@ -19,7 +20,6 @@ from files.services import store_file
 from files.views import StoredFileMixin, file_response_schema, serve_file
 from planning.reads.rows import select_related_fields
 from planning.rules.flights import Flight, is_inbound_flight, list_flight_warnings
-from planning.serializers.queries import parse_body, parse_query
 from tickets import services
 from tickets.airports import AirportListPayload, describe_airport
 from tickets.filters import TicketFilter

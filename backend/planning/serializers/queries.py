@@ -1,17 +1,14 @@
-"""Query parameters of the planning reads, and parsing of requests that are not records."""
+"""Query parameters of the planning reads."""
 
-from typing import Any, TypeVar
+from typing import Any
 
 from rest_framework import serializers
-from rest_framework.request import Request
 
 from core.fields import CalendarDateField, TimestampField
 from planning.models import RoleOnBoard
 from planning.reads.plan import COVERAGE_DAY_COUNT
 from planning.rules.intervals import DayGrid, Interval
 from planning.serializers.fields import TimePeriodValidation
-
-SerializerT = TypeVar("SerializerT", bound=serializers.Serializer[Any])
 
 MAX_WINDOW_DAYS = 400
 
@@ -51,17 +48,3 @@ class AvailabilityQuerySerializer(PeriodQuerySerializer):
 
 class CandidateQuerySerializer(PeriodQuerySerializer):
     role_on_board = serializers.ChoiceField(RoleOnBoard.choices)
-
-
-def parse_query(serializer_class: type[SerializerT], request: Request) -> SerializerT:
-    serializer = serializer_class(data=request.query_params, context={"request": request})
-    serializer.is_valid(raise_exception=True)
-    return serializer
-
-
-def parse_body(
-    serializer_class: type[serializers.Serializer[Any]], request: Request
-) -> dict[str, Any]:
-    serializer = serializer_class(data=request.data, context={"request": request})
-    serializer.is_valid(raise_exception=True)
-    return dict(serializer.validated_data)

@@ -31,8 +31,7 @@ def lock_plan() -> None:
 
 def copy_assignment(assignment: Assignment, **values: Any) -> Assignment:
     edited = copy(assignment)
-    for name, value in values.items():
-        setattr(edited, name, value)
+    edited.set_values(values)
     return edited
 
 

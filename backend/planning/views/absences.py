@@ -11,6 +11,7 @@ from rest_framework.serializers import BaseSerializer
 
 from core.errors import ConflictError, ForbiddenError
 from core.models import ChangeAction
+from core.parsing import parse_body
 from core.roles import ALL_ROLES
 from core.views import CompanyModelViewSet
 from planning.filters import AbsenceFilter
@@ -21,7 +22,6 @@ from planning.serializers.absences import (
     AbsenceOutcomeSerializer,
     AbsenceSerializer,
 )
-from planning.serializers.queries import parse_body
 from planning.services.absences import (
     AssignmentAction,
     VacatedPositionPayload,

@@ -12,10 +12,10 @@ from rest_framework.response import Response
 from rest_framework.serializers import BaseSerializer
 
 from accounts.models import User
-from core.errors import ConflictError
 from core.history import Snapshot
 from core.live import publish_event
 from core.models import ChangeAction
+from core.parsing import parse_body, parse_query
 from core.payload_schema import describe_payload
 from core.roles import ALL_ROLES
 from core.views import CompanyModelViewSet, CompanyView
@@ -37,7 +37,6 @@ from planning.serializers.assignments import (
     ScheduleSerializer,
     WarningDismissalSerializer,
 )
-from planning.serializers.queries import parse_body, parse_query
 from planning.services.assignments import RESOURCE, copy_assignment, lock_plan, save_assignments
 from planning.services.rotations import list_following, update_following
 
@@ -66,7 +65,7 @@ class AssignmentViewSet(CompanyModelViewSet[Assignment]):
     serializer_class = AssignmentSerializer
     filterset_class = AssignmentFilter
     ordering = ("start", "id")
-    roles_by_action = dict.fromkeys(["list", "retrieve", "shipmates", "acknowledge"], ALL_ROLES)
+    roles_by_action = dict.fromkeys(["list", "retrieve", "get_shipmates", "acknowledge"], ALL_ROLES)
 
     def get_queryset(self) -> QuerySet[Assignment]:
         assignments = select_related_fields(super().get_queryset(), *RELATED_FIELDS)
@@ -112,8 +111,8 @@ class AssignmentViewSet(CompanyModelViewSet[Assignment]):
         save_assignments(self.user, deleted=deleted)
 
     @extend_schema(responses=describe_payload(ShipmateListPayload))
-    @action(detail=True)
-    def shipmates(self, request: Request, pk: str) -> Response:
+    @action(detail=True, url_path="shipmates")
+    def get_shipmates(self, request: Request, pk: str) -> Response:
         return Response(ShipmateListPayload(results=list_shipmates(self.get_object())))
 
     @extend_schema(request=AcknowledgementSerializer)
@@ -124,12 +123,7 @@ class AssignmentViewSet(CompanyModelViewSet[Assignment]):
         assignment = self.lock_object()
         if assignment.user_id != self.user.id:
             raise Http404
-        if seen_version not in (None, assignment.updated_at):
-            raise ConflictError(
-                "stale_edit",
-                "The assignment changed after the given updatedAt.",
-                meta={"current": self.serialize_record(assignment.id)},
-            )
+        self.require_version(assignment, seen_version)
         if assignment.acknowledged_at is None:
             assignment.acknowledged_at = timezone.now()
             self._save_field(assignment, "acknowledged_at")

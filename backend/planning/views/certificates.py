@@ -18,7 +18,7 @@ class CertificateViewSet(StoredFileMixin, CompanyModelViewSet[Certificate]):
     serializer_class = CertificateSerializer
     filterset_class = CertificateFilter
     ordering = ("expires_on", "id")
-    roles_by_action = dict.fromkeys(["list", "retrieve", "scan"], ALL_ROLES)
+    roles_by_action = dict.fromkeys(["list", "retrieve", "get_scan"], ALL_ROLES)
 
     def get_queryset(self) -> QuerySet[Certificate]:
         certificates = select_related_fields(
@@ -27,8 +27,8 @@ class CertificateViewSet(StoredFileMixin, CompanyModelViewSet[Certificate]):
         return certificates if self.user.is_office else certificates.filter(user=self.user)
 
     @file_response_schema
-    @action(detail=True)
-    def scan(self, request: Request, pk: str) -> HttpResponse:
+    @action(detail=True, url_path="scan")
+    def get_scan(self, request: Request, pk: str) -> HttpResponse:
         stored_file = self.get_object().scan
         if stored_file is None:
             raise Http404

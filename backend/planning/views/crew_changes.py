@@ -8,6 +8,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from accounts.models import User
+from core.parsing import parse_body, parse_query
 from core.payload_schema import describe_payload
 from core.roles import ALL_ROLES
 from core.views import CompanyView
@@ -16,7 +17,7 @@ from planning.reads.crew_changes import CrewChangeListPayload, list_crew_changes
 from planning.reads.flights import PlanFlights
 from planning.reads.plan import Plan
 from planning.serializers.crew_changes import CrewChangeLocationSerializer, CrewChangeMoveSerializer
-from planning.serializers.queries import CrewChangeQuerySerializer, parse_body, parse_query
+from planning.serializers.queries import CrewChangeQuerySerializer
 from planning.services.assignments import lock_plan
 from planning.services.crew_changes import move_crew_change, set_location
 

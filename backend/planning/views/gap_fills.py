@@ -8,6 +8,7 @@ from rest_framework.response import Response
 
 from core.idempotency import create_once
 from core.job_queue import enqueue_after_commit
+from core.parsing import parse_body, parse_query
 from core.payload_schema import describe_payload
 from core.views import CompanyViewSet
 from planning.gap_filling.application import apply_proposals
@@ -26,7 +27,6 @@ from planning.serializers.gap_fills import (
     GapFillApplicationSerializer,
     GapFillStartSerializer,
 )
-from planning.serializers.queries import parse_body, parse_query
 
 
 class GapFillViewSet(CompanyViewSet[GapFill]):
@@ -49,8 +49,8 @@ class GapFillViewSet(CompanyViewSet[GapFill]):
         parameters=[CoverageComparisonQuerySerializer],
         responses=describe_payload(CoverageComparisonPayload),
     )
-    @action(detail=True)
-    def coverage(self, request: Request, pk: str) -> Response:
+    @action(detail=True, url_path="coverage")
+    def get_coverage(self, request: Request, pk: str) -> Response:
         """The coverage of each vessel with a gap, now and with the proposals."""
         query = parse_query(CoverageComparisonQuerySerializer, request)
         excluded = set(query.validated_data.get("excluded", ()))

@@ -8,6 +8,7 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from core.parsing import parse_query
 from core.payload_schema import describe_payload
 from core.views import CompanyView
 from fleet.models import Vessel
@@ -26,7 +27,6 @@ from planning.serializers.queries import (
     AvailabilityQuerySerializer,
     CandidateQuerySerializer,
     WindowSerializer,
-    parse_query,
 )
 
 

@@ -7,10 +7,10 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from core.idempotency import create_once
+from core.parsing import parse_body
 from core.payload_schema import describe_payload
 from core.views import CompanyView
 from planning.models import Assignment
-from planning.serializers.queries import parse_body
 from planning.serializers.rotations import RotationSerializer
 from planning.services.rotations import (
     Rotation,

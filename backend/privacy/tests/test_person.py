@@ -14,7 +14,7 @@ from tests.support import get_errors
 
 
 def export_person(client, person):
-    return read_archive(BytesIO(client.get(f"/api/users/{person.id}/export").content))
+    return read_archive(BytesIO(client.get(f"/api/users/{person.id}/export").getvalue()))
 
 
 @pytest.fixture

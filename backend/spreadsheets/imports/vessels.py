@@ -72,8 +72,7 @@ class VesselImporter(Importer[Vessel]):
         Vessel.objects.bulk_create(vessels, BATCH_SIZE)
         for row in self.rows:
             if row.stored and row.changes:
-                for name, value in row.changes.items():
-                    setattr(row.stored, name, value)
+                row.stored.set_values(row.changes)
                 row.stored.save(update_fields=[*row.changes, "updated_at"])
         publish_event("vessels", None, Audience.for_company(self.actor.company_id))
 

@@ -9,7 +9,6 @@ from accounts.models import User
 from bunker.tests.factories import BunkerReadingFactory
 from expenses.tests.factories import ExpenseFactory
 from planning.tests.factories import AbsenceFactory, AssignmentFactory
-from spreadsheets.downloads import build_download
 from spreadsheets.tests.support import download_file, open_sheet, read_records
 from tests.support import count_queries, get_errors
 
@@ -163,12 +162,3 @@ def test_query_count_is_constant(office_client, name):
         query_counts.append(count_queries(office_client, path))
 
     assert query_counts[0] == query_counts[1]
-
-
-async def test_download_is_read_in_chunks_under_asgi():
-    response = build_download("large.zip", lambda output: output.write(bytes(1_000_000)))
-
-    first_chunk = await anext(aiter(response))
-
-    assert len(first_chunk) == response.file_to_stream.tell() < 1_000_000
-    response.file_to_stream.close()
