@@ -5,6 +5,7 @@ from contextlib import suppress
 
 from django.core.files.storage import default_storage
 from django.db import connection
+from django.db.models import Q
 from django.utils import timezone
 from django.utils.translation import gettext as _
 
@@ -31,7 +32,7 @@ RETAINED_RECORDS: dict[str, dict[str, object]] = {
     "bunker.BunkerReading": {},
     "core.ChangeRecord": {"changes": []},
     # Bookkeeping law requires the amounts and receipts.
-    "expenses.Expense": {"note": ""},
+    "expenses.Expense": {"note": "", "reject_reason": None},
     "planning.Assignment": {"note": ""},
     # It holds ids only, and is purged after a day.
     "planning.GapFill": {},
@@ -55,7 +56,7 @@ def anonymize_user(user: User) -> None:
                 records.delete()
             else:
                 records.update(**RETAINED_RECORDS[model._meta.label])
-    Notification.objects.filter(params__person=user.name).delete()
+    Notification.objects.filter(Q(params__person=user.name) | Q(ref_id=user.id)).delete()
 
     for field in User._meta.fields:
         if field.name not in RETAINED_USER_FIELDS:

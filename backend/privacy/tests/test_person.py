@@ -68,6 +68,8 @@ def test_active_person_cannot_be_anonymized(office_client, person):
 
 def test_no_table_identifies_an_anonymized_person(office, office_client, person, anonymize_person):
     NotificationFactory(user=office, params={"person": person.name})
+    NotificationFactory(user=office, ref_id=person.id, params={"person": "J. Krause"})
+    ExpenseFactory(user=person, status="rejected", reject_reason="Jürgen’s private trip")
     office_client.patch(f"/api/assignments/{person.assignments.get().id}", {"note": "Call Jürgen"})
 
     anonymize_person()
