@@ -5,7 +5,8 @@ class TicketsConfig(AppConfig):
     name = "tickets"
 
     def ready(self) -> None:
-        from planning.signals import assignments_deleting
-        from tickets.services import withdraw_assignment_tickets
+        from planning.signals import assignment_split, assignments_deleting
+        from tickets.services import move_homebound_tickets, withdraw_assignment_tickets
 
+        assignment_split.connect(move_homebound_tickets)
         assignments_deleting.connect(withdraw_assignment_tickets)

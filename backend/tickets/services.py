@@ -87,6 +87,16 @@ def withdraw_assignment_tickets(
     withdraw_tickets(actor, list(tickets))
 
 
+def move_homebound_tickets(assignment: Assignment, remainder: Assignment, **kwargs: Any) -> None:
+    """Attach the flights home to `remainder`, whose end they were booked for."""
+    tickets = assignment.tickets.filter(is_inbound=False, depart_at__gte=remainder.start)
+    if tickets.update(assignment=remainder):
+        audience = Audience.for_office(remainder.company_id) | Audience.for_users(
+            [remainder.user_id]
+        )
+        publish_event(RESOURCE, None, audience)
+
+
 def purge_drafts(company: Company) -> None:
     cutoff = timezone.now() - DRAFT_LIFETIME
     drafts = Ticket.objects.filter(status=TicketStatus.DRAFT, created_at__lt=cutoff)

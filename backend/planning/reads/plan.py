@@ -102,12 +102,9 @@ class Plan:
         }
 
     def _group_presences(self) -> dict[str, list[Presence]]:
-        unavailable = rows.group_approved_absences(self.absences, self.grid.time_zone)
-        for person in self.people.values():
-            if person.deactivated_at is not None:
-                interval = Interval(person.deactivated_at, float("inf"))
-                unavailable.setdefault(person.id, []).append(interval)
-
+        unavailable = rows.group_unavailable_intervals(
+            self.people.values(), self.absences, self.grid.time_zone
+        )
         presences: dict[str, list[Presence]] = defaultdict(list)
         for item in self.presences:
             if item.user_id in unavailable:

@@ -179,6 +179,17 @@ def group_approved_absences(
     return intervals
 
 
+def group_unavailable_intervals(
+    people: Iterable[PersonRow], absences: list[AbsenceRow], time_zone: tzinfo
+) -> dict[str, list[Interval]]:
+    """Return, by user id, the approved absences and the time after a deactivation."""
+    intervals = group_approved_absences(absences, time_zone)
+    for person in people:
+        if person.deactivated_at is not None:
+            intervals[person.id].append(Interval(person.deactivated_at, float("inf")))
+    return intervals
+
+
 def load_out_of_service_intervals(grid: DayGrid) -> dict[str, list[Interval]]:
     """Return the out-of-service intervals that overlap `grid`, by vessel id."""
     rows = OutOfServicePeriod.objects.filter(

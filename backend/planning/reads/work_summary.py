@@ -1,7 +1,9 @@
 """One person's days on board by year, and their open warnings."""
 
+from collections import defaultdict
+from collections.abc import Mapping
 from datetime import date
-from typing import TypedDict
+from typing import Any, TypedDict
 from uuid import UUID
 
 from django.http import Http404
@@ -9,7 +11,7 @@ from django.http import Http404
 from accounts.models import Company
 from planning.reads import rows
 from planning.reads.warnings import AssignmentWarningPayload, list_assignment_warnings
-from planning.rules.intervals import DayGrid, subtract_intervals
+from planning.rules.intervals import DayGrid, Interval, subtract_intervals
 from planning.rules.rest import list_dates_on_board
 
 
@@ -25,8 +27,21 @@ class WorkSummaryPayload(TypedDict):
     warnings: list[AssignmentWarningPayload]
 
 
+def read_dates_on_board(
+    people: Mapping[str, rows.PersonRow], grid: DayGrid, **filters: Any
+) -> dict[str, list[date]]:
+    """Return the days on board by user id, without absences and the time after a deactivation."""
+    absences = rows.load_absences(grid, **filters)
+    unavailable = rows.group_unavailable_intervals(people.values(), absences, grid.time_zone)
+    intervals = defaultdict(list)
+    for row in rows.load_presences(grid.interval, **filters):
+        interval = Interval(row.start, row.end)
+        intervals[row.user_id] += subtract_intervals(interval, unavailable[row.user_id])
+    return {user_id: list_dates_on_board(intervals[user_id], grid) for user_id in people}
+
+
 def read_work_summary(company: Company, user_id: UUID) -> WorkSummaryPayload:
-    """Summarise the previous, current and next year. Approved absences are not days on board."""
+    """Summarise the previous, current and next year."""
     people = rows.load_people(id=user_id)
     if not people:
         raise Http404
@@ -35,16 +50,7 @@ def read_work_summary(company: Company, user_id: UUID) -> WorkSummaryPayload:
     start_date = date(years.start, 1, 1)
     grid = DayGrid(start_date, (date(years.stop, 1, 1) - start_date).days, company.zone_info)
 
-    absences = rows.load_absences(grid, user_id=user_id)
-    absent = rows.group_approved_absences(absences, grid.time_zone)[str(user_id)]
-    dates = list_dates_on_board(
-        (
-            part
-            for row in rows.load_assignments(grid.interval, user_id=user_id)
-            for part in subtract_intervals(row.interval, absent)
-        ),
-        grid,
-    )
+    dates = read_dates_on_board(people, grid, user_id=user_id)[str(user_id)]
     return {
         "years": [
             {

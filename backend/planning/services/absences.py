@@ -15,6 +15,7 @@ from planning.models import Absence, AbsenceStatus, Assignment, RoleOnBoard
 from planning.reads.rows import to_datetime
 from planning.rules.intervals import subtract_intervals
 from planning.services.assignments import copy_assignment, lock_plan, save_assignments
+from planning.signals import assignment_split
 
 DECISION_MESSAGES = {
     AbsenceStatus.APPROVED: Message.ABSENCE_APPROVED,
@@ -84,7 +85,8 @@ def vacate_assignments(
         end__gt=to_datetime(absent.start),
         start__lt=to_datetime(absent.end),
     )
-    created, updated, deleted = [], [], []
+    updated, deleted = [], []
+    remainders: dict[Assignment, Assignment] = {}
     vacated: list[VacatedPositionPayload] = []
     for assignment in assignments.select_related("user", "vessel").order_by("start"):
         parts = subtract_intervals(assignment.interval, [absent])
@@ -93,7 +95,8 @@ def vacate_assignments(
         times = [{"start": to_datetime(start), "end": to_datetime(end)} for start, end in parts]
         if times:
             updated.append(copy_assignment(assignment, **times[0]))
-            created += [_build_remainder(assignment, **item) for item in times[1:]]
+            if len(times) > 1:
+                remainders[assignment] = _build_remainder(assignment, **times[1])
         else:
             deleted.append(assignment)
         vacated += [
@@ -107,7 +110,9 @@ def vacate_assignments(
             for start, end in subtract_intervals(assignment.interval, parts)
         ]
     if action != AssignmentAction.KEEP:
-        save_assignments(actor, created=created, updated=updated, deleted=deleted)
+        save_assignments(actor, created=list(remainders.values()), updated=updated, deleted=deleted)
+        for assignment, remainder in remainders.items():
+            assignment_split.send(Assignment, assignment=assignment, remainder=remainder)
     return vacated
 
 

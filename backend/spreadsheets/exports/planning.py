@@ -1,6 +1,6 @@
 """The crew plan, and the days that each person spends on board."""
 
-from collections import Counter, defaultdict
+from collections import Counter
 
 from django.utils import dateformat
 from django.utils.translation import gettext as _
@@ -8,8 +8,8 @@ from django.utils.translation import gettext as _
 from accounts.models import User
 from planning.models import Assignment
 from planning.reads import rows
-from planning.rules.intervals import DayGrid, Interval, subtract_intervals
-from planning.rules.rest import list_dates_on_board
+from planning.reads.work_summary import read_dates_on_board
+from planning.rules.intervals import DayGrid
 from spreadsheets.imports.assignments import AssignmentImporter
 from spreadsheets.vocabulary import RANKS, ROLES, ROLES_ON_BOARD
 from spreadsheets.writing import Column, Table, Value
@@ -46,17 +46,14 @@ def build_plan_table(grid: DayGrid) -> Table:
 
 
 def build_days_on_board_table(grid: DayGrid) -> Table:
-    """Count each person's days by month, as their page does: approved absences do not count."""
-    absent = rows.group_approved_absences(rows.load_absences(grid), grid.time_zone)
-    intervals: dict[str, list[Interval]] = defaultdict(list)
-    for presence in rows.load_presences(grid.interval):
-        parts = subtract_intervals(Interval(presence.start, presence.end), absent[presence.user_id])
-        intervals[presence.user_id] += parts
+    """Count each person's days by month, as their page does."""
+    users = list(User.objects.order_by("name"))
+    dates_by_user = read_dates_on_board(rows.load_people(), grid)
     months = sorted({day.replace(day=1) for day in grid.dates[: grid.day_count]})
 
     table_rows: list[list[Value]] = []
-    for user in User.objects.order_by("name"):
-        dates = list_dates_on_board(intervals[str(user.id)], grid)
+    for user in users:
+        dates = dates_by_user[str(user.id)]
         if dates or (user.active and not user.is_office):
             day_counts = Counter(day.replace(day=1) for day in dates)
             position = RANKS.get_label(user.rank) or ROLES.get_label(user.role)

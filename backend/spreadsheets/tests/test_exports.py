@@ -137,6 +137,17 @@ def test_days_on_board_are_counted_by_month_without_absences(office_client, crew
     assert (record["Days on board"], record["Jan 2027"], record["Feb 2027"]) == (9, 4, 5)
 
 
+def test_days_on_board_end_at_a_deactivation(office_client, crew):
+    start, end = parse_time("2027-01-04T12:00+01:00"), parse_time("2027-01-18T12:00+01:00")
+    AssignmentFactory(user=crew, start=start, end=end)
+    crew.active, crew.deactivated_at = False, parse_time("2027-01-06T09:00+01:00")
+    crew.save()
+
+    [record] = read_records(download_file(office_client, "exports/days-on-board", **JANUARY))
+
+    assert record["Days on board"] == 3
+
+
 def test_bunker_consumption_continues_from_the_reading_before_the_period(office_client, vessel):
     for day, level in (("2026-12-30", 20_000), ("2027-01-03", 16_000), ("2027-01-04", 30_000)):
         taken_at = parse_time(f"{day}T09:00Z")

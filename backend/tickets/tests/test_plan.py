@@ -6,7 +6,7 @@ from uuid import uuid4
 import pytest
 
 from planning.rules.flights import is_same_person
-from planning.tests.support import assign, list_messages, on_first_of_may, to_iso, to_time
+from planning.tests.support import assign, list_messages, on_first_of_may, to_date, to_iso, to_time
 from tests.support import create_client
 from tickets.models import Ticket
 from tickets.tests.factories import DraftFactory, TicketFactory
@@ -136,3 +136,15 @@ def test_calendar_feed_has_the_flight_without_its_booking_reference(
     assert "SUMMARY:KL1372 OTP → AMS" in content
     assert content.count("BEGIN:VEVENT") == 2
     assert ticket.booking_ref not in content
+
+
+def test_flight_home_follows_the_second_part_of_a_split_assignment(
+    office_client, crew, assignment, ticket
+):
+    flight_home = TicketFactory(assignment=assignment, depart_at=to_time(24, 16), is_inbound=False)
+    absence = {"userId": crew.id, "kind": "sick", "startDate": to_date(14), "endDate": to_date(16)}
+
+    office_client.post("/api/absences", {**absence, "assignmentAction": "split"})
+
+    first_part, second_part = crew.assignments.order_by("start")
+    assert (first_part.tickets.get(), second_part.tickets.get()) == (ticket, flight_home)
