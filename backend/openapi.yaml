@@ -2067,9 +2067,9 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
-  /api/notifications/{id}/mark-read:
-    post:
-      operationId: notifications_mark_read_create
+    patch:
+      operationId: notifications_partial_update
+      description: Mark the notification as read or unread.
       parameters:
       - in: path
         name: id
@@ -2079,6 +2079,11 @@ paths:
         required: true
       tags:
       - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedReadStateRequest'
       security:
       - tokenAuth: []
       responses:
@@ -4089,6 +4094,9 @@ components:
           type: string
           format: uuid
           readOnly: true
+        clientId:
+          type: string
+          maxLength: 100
         createdAt:
           type: string
           format: date-time
@@ -4119,6 +4127,7 @@ components:
           type: boolean
           readOnly: true
       required:
+      - clientId
       - companyId
       - counterReading
       - createdAt
@@ -4138,7 +4147,6 @@ components:
       properties:
         clientId:
           type: string
-          writeOnly: true
           minLength: 1
           maxLength: 100
         updatedAt:
@@ -5965,7 +5973,6 @@ components:
       properties:
         clientId:
           type: string
-          writeOnly: true
           minLength: 1
           maxLength: 100
         updatedAt:
@@ -6085,6 +6092,11 @@ components:
             minLength: 1
             maxLength: 500
           maxItems: 20
+    PatchedReadStateRequest:
+      type: object
+      properties:
+        read:
+          type: boolean
     PatchedReimbursementRequest:
       type: object
       description: |-

@@ -18,6 +18,8 @@ class BunkerReading(CompanyOwnedModel):
     level_litres = models.PositiveIntegerField()
     counter_reading = models.PositiveIntegerField(null=True)
     taken_at = models.DateTimeField(default=timezone.now)
+    # Only reported back: `core.idempotency` is what keeps a retry from storing a second reading.
+    client_id = models.CharField(max_length=100, blank=True, db_default="")
     # Whether the vessel already had a later reading when this one was entered.
     is_back_dated = models.BooleanField(default=False, editable=False)
 

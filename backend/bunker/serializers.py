@@ -5,21 +5,11 @@ from typing import Any
 from rest_framework import serializers
 
 from bunker.models import MAX_COUNTER_READING, MAX_LEVEL_LITRES, BunkerReading
-from core.fields import EntryTimeField, RelatedIdField, TimestampField
+from core.fields import EntryTimeField, GroupedIntegerField, RelatedIdField, TimestampField
 from core.serializers import RECORD_FIELDS, RecordSerializer
 from fleet.models import Vessel
 
-GROUPED_NUMBER_PATTERN = re.compile(r"\d{1,3}([.,\s]\d{3})+")
 CALENDAR_DATE_PATTERN = re.compile(r"\d{4}-\d{2}-\d{2}")
-
-
-class GroupedIntegerField(serializers.IntegerField):
-    """Reads the text "15.000" as 15000, where the base field reads 15."""
-
-    def to_internal_value(self, data: Any) -> int:
-        if isinstance(data, str) and GROUPED_NUMBER_PATTERN.fullmatch(data.strip()):
-            data = re.sub(r"\D", "", data)
-        return super().to_internal_value(data)
 
 
 class PeriodEndField(TimestampField):
@@ -32,6 +22,7 @@ class PeriodEndField(TimestampField):
 
 
 class BunkerReadingSerializer(RecordSerializer[BunkerReading]):
+    client_id = serializers.CharField(max_length=100, required=False)
     vessel_id = RelatedIdField[Vessel](source="vessel", queryset=Vessel.objects)
     user_id = serializers.UUIDField(read_only=True)
     level_litres = GroupedIntegerField(min_value=0, max_value=MAX_LEVEL_LITRES)

@@ -23,9 +23,10 @@ from bunker.summaries import (
     list_statuses,
 )
 from core.live import Audience
-from core.parsing import parse_query
+from core.parsing import parse_body, parse_query
 from core.payload_schema import describe_payload
 from core.roles import ALL_ROLES
+from core.serializers import ClientIdSerializer
 from core.views import CompanyModelViewSet, CompanyView
 from planning.presence import get_user_ids_on_board
 
@@ -55,7 +56,8 @@ class BunkerReadingViewSet(CompanyModelViewSet[BunkerReading]):
         return Audience.for_office(record.company_id) | Audience.for_users(captain_ids)
 
     def perform_create(self, serializer: BaseSerializer[BunkerReading]) -> None:
-        reading = BunkerReading(user=self.user, **serializer.validated_data)
+        client_id = parse_body(ClientIdSerializer, self.request).get("client_id", "")
+        reading = BunkerReading(user=self.user, client_id=client_id, **serializer.validated_data)
         check_entry_permission(self.user, reading.vessel, reading.taken_at)
         save_reading(reading)
         serializer.instance = reading

@@ -3,7 +3,7 @@ from typing import Any, TypeVar
 from django.db import models
 from rest_framework import serializers
 
-from core.fields import CalendarDateField, TimestampField
+from core.fields import AmountField, CalendarDateField, TimestampField
 
 ModelT = TypeVar("ModelT", bound=models.Model)
 
@@ -24,6 +24,7 @@ class RecordSerializer(ClientIdSerializer, serializers.ModelSerializer[ModelT]):
         **serializers.ModelSerializer.serializer_field_mapping,
         models.DateTimeField: TimestampField,
         models.DateField: CalendarDateField,
+        models.DecimalField: AmountField,
     }
 
     company_id = serializers.UUIDField(read_only=True)

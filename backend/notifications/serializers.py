@@ -38,5 +38,9 @@ class NotificationSerializer(serializers.ModelSerializer[Notification]):
         return {**super().to_representation(instance), **asdict(text)}
 
 
+class ReadStateSerializer(serializers.Serializer[Any]):
+    read = serializers.BooleanField()
+
+
 class UnreadCountSerializer(serializers.Serializer[Any]):
     count = serializers.IntegerField()

@@ -61,7 +61,8 @@ def notify(
         enqueue_after_commit(send_pushes, str(notifications[0].company_id))
 
 
-def mark_read(user: User, notifications: QuerySet[Notification]) -> None:
-    """Mark `notifications` of `user` as read, which also cancels their push and e-mail."""
-    if notifications.filter(read=False).update(read=True, push_pending=False, email_due_at=None):
+def set_read_state(user: User, notifications: QuerySet[Notification], is_read: bool) -> None:
+    """Mark `notifications` of `user` as read or unread, which cancels their push and e-mail."""
+    changed = notifications.filter(read=not is_read)
+    if changed.update(read=is_read, push_pending=False, email_due_at=None):
         publish_event(RESOURCE, None, Audience.for_users([user.id]))

@@ -7,11 +7,16 @@ from rest_framework.decorators import action
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from core.parsing import parse_body
 from core.roles import ALL_ROLES
 from core.views import ReadMixin
 from notifications import services
 from notifications.models import Notification
-from notifications.serializers import NotificationSerializer, UnreadCountSerializer
+from notifications.serializers import (
+    NotificationSerializer,
+    ReadStateSerializer,
+    UnreadCountSerializer,
+)
 
 
 class NotificationViewSet(ReadMixin[Notification]):
@@ -29,20 +34,21 @@ class NotificationViewSet(ReadMixin[Notification]):
             return {}
         return {"language": self.user.language, "time_zone": self.user.company.zone_info}
 
+    @extend_schema(request=ReadStateSerializer)
+    def partial_update(self, request: Request, pk: str) -> Response:
+        """Mark the notification as read or unread."""
+        notification_id = self.get_object().pk
+        is_read = parse_body(ReadStateSerializer, request)["read"]
+        services.set_read_state(self.user, self.get_queryset().filter(pk=notification_id), is_read)
+        return Response(self.serialize_record(notification_id))
+
     @extend_schema(responses=UnreadCountSerializer)
     @action(detail=False, url_path="unread-count")
     def count_unread(self, request: Request) -> Response:
         return Response({"count": self.get_queryset().filter(read=False).count()})
 
-    @extend_schema(request=None)
-    @action(detail=True, methods=["post"], url_path="mark-read")
-    def mark_read(self, request: Request, pk: str) -> Response:
-        notification = self.get_object()
-        services.mark_read(self.user, self.get_queryset().filter(pk=notification.pk))
-        return Response(self.serialize_record(notification.pk))
-
     @extend_schema(request=None, responses={204: None})
     @action(detail=False, methods=["post"], url_path="mark-all-read")
     def mark_all_read(self, request: Request) -> Response:
-        services.mark_read(self.user, self.get_queryset())
+        services.set_read_state(self.user, self.get_queryset(), is_read=True)
         return Response(status=status.HTTP_204_NO_CONTENT)

@@ -1,5 +1,6 @@
 """Whatever text arrives as an amount or a level is stored exactly or refused by name."""
 
+import re
 from decimal import Decimal
 
 import pytest
@@ -18,6 +19,11 @@ number_texts = st.one_of(
 )
 
 
+def read_typed_number(text):
+    """A separator before exactly three digits groups thousands; any other starts the fraction."""
+    return Decimal(re.sub(r"(?<=\d)[.,\s](?=\d{3}(?:[.,\s]|$))", "", text).replace(",", "."))
+
+
 @pytest.mark.parametrize(
     ("serializer_class", "field_name", "minimum", "maximum"),
     [
@@ -28,6 +34,8 @@ number_texts = st.one_of(
 @given(text=number_texts)
 @example(text="1e999999999")
 @example(text="sNaN")
+@example(text="15.000")
+@example(text="1 234,5")
 def test_number_is_exact_and_in_range_or_refused(
     serializer_class, field_name, minimum, maximum, text
 ):
@@ -37,7 +45,7 @@ def test_number_is_exact_and_in_range_or_refused(
         return
 
     assert minimum <= value <= maximum
-    assert value == Decimal(text)
+    assert value == read_typed_number(text)
 
 
 @given(cents=st.integers(1, 10_000_000))

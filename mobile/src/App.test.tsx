@@ -103,7 +103,7 @@ it("opens the record of the notification that launched the app", async () => {
   await startApp({ role: "crew" });
 
   expect(await screen.findByRole("heading", { name: /certificates/i })).toBeOnTheScreen();
-  expect(getRequests("POST /notifications/notification-1/mark-read")).toHaveLength(1);
+  expect(getRequests("PATCH /notifications/notification-1")).toHaveLength(1);
 });
 
 it("shows a push as a toast when the system blocks notifications", async () => {

@@ -33,6 +33,14 @@ def test_reading_sets_last_bunker_at_to_when_it_was_typed(captain, captain_clien
     assert vessel.last_bunker_at == taken_at
 
 
+def test_reading_reports_its_client_id(office_client, vessel):
+    post_reading(office_client, vessel, clientId="queued-1")
+
+    [reading] = office_client.get(READINGS_PATH).json()["results"]
+
+    assert reading["clientId"] == "queued-1"
+
+
 def test_new_reading_keeps_the_vessel_version(office_client, vessel):
     version = vessel.updated_at
 
@@ -54,7 +62,14 @@ def test_level_is_stored_as_whole_litres(office_client, vessel, typed_level, exp
 
 @pytest.mark.parametrize(
     ("level", "expected_code"),
-    [(-1, "min_value"), (2_000_001, "max_value"), ("15,5", "invalid"), (None, "null")],
+    [
+        (-1, "min_value"),
+        (2_000_001, "max_value"),
+        ("15,5", "invalid"),
+        ("1.000,500", "invalid"),
+        ("1500.000", "invalid"),
+        (None, "null"),
+    ],
 )
 def test_invalid_level_is_refused(office_client, vessel, level, expected_code):
     response = post_reading(office_client, vessel, levelLitres=level)

@@ -18,6 +18,14 @@ def test_claim_is_stored_as_submitted_by_its_sender(crew, crew_client, captain, 
     assert claim["vesselName"] == vessel.name
 
 
+@pytest.mark.parametrize(
+    ("typed_amount", "expected_amount"),
+    [("42,50", "42.50"), ("42,5", "42.50"), ("1.234,50", "1234.50"), ("1,234.50", "1234.50")],
+)
+def test_amount_is_read_with_either_decimal_separator(crew_client, typed_amount, expected_amount):
+    assert submit_claim(crew_client, amount=typed_amount).json()["amount"] == expected_amount
+
+
 @pytest.mark.parametrize("amount", ["0.01", "100000"])
 def test_amount_at_a_limit_is_accepted(crew_client, amount):
     assert submit_claim(crew_client, amount=amount).status_code == 201
@@ -30,6 +38,8 @@ def test_amount_at_a_limit_is_accepted(crew_client, amount):
         ("amount", "-5", "min_value"),
         ("amount", "100000.01", "max_value"),
         ("amount", "1.234", "max_decimal_places"),
+        ("amount", "1,234", "invalid"),
+        ("amount", "1,234,50", "invalid"),
         ("amount", "NaN", "invalid"),
         ("currency", "EURO", "invalid"),
         ("spentOn", "2027-02-30", "invalid"),

@@ -38,9 +38,17 @@ def test_list_filters_on_unread(crew, crew_client):
 def test_mark_read_lowers_the_unread_count(crew, crew_client):
     notification, _ = NotificationFactory.create_batch(2, user=crew)
 
-    response = crew_client.post(f"/api/notifications/{notification.id}/mark-read")
+    response = crew_client.patch(f"/api/notifications/{notification.id}", {"read": True})
 
     assert (response.json()["read"], get_unread_count(crew_client)) == (True, 1)
+
+
+def test_notification_can_be_marked_unread_again(crew, crew_client):
+    notification = NotificationFactory(user=crew, read=True)
+
+    crew_client.patch(f"/api/notifications/{notification.id}", {"read": False})
+
+    assert get_unread_count(crew_client) == 1
 
 
 def test_mark_all_read_leaves_other_users_alone(crew, crew_client, captain, captain_client):

@@ -11,5 +11,12 @@ ROWS = [
     Row("GET /notifications/unread-count", 200, 200, 200),
     Row("POST /notifications/mark-all-read", 204, 204, 204),
     Row("GET /notifications/{id}", 404, 404, 200, target=create_crew_notification),
-    Row("POST /notifications/{id}/mark-read", 404, 404, 200, target=create_crew_notification),
+    Row(
+        "PATCH /notifications/{id}",
+        404,
+        404,
+        200,
+        target=create_crew_notification,
+        data=lambda tenant: {"read": True},
+    ),
 ]

@@ -30,7 +30,8 @@ export async function fetchUnreadNotifications(): Promise<AppNotification[]> {
 
 export function useMarkRead(): UseMutationResult<unknown, Error, string> {
   return useMutation({
-    mutationFn: (id) => api.POST("/api/notifications/{id}/mark-read", { params: { path: { id } } }),
+    mutationFn: (id) =>
+      api.PATCH("/api/notifications/{id}", { params: { path: { id } }, body: { read: true } }),
     meta: { invalidates: ["notifications"] },
   });
 }
