@@ -68,6 +68,12 @@ def _format_day(value: str) -> str:
 
 def _format_amounts(amounts_by_currency: Mapping[str, str]) -> str:
     return " + ".join(
-        f"{number_format(Decimal(amount), 2, force_grouping=True)} {currency}"
-        for currency, amount in sorted(amounts_by_currency.items())
+        _format_money(amount, currency) for currency, amount in sorted(amounts_by_currency.items())
     )
+
+
+def _format_money(amount: str, currency: str) -> str:
+    """Match the app's notation: a symbol for the euro and the ISO code for other currencies."""
+    pattern = gettext("€%(amount)s") if currency == "EUR" else gettext("%(currency)s %(amount)s")
+    number = number_format(Decimal(amount), 2, force_grouping=True)
+    return pattern % {"amount": number, "currency": currency}

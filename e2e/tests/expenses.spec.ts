@@ -189,7 +189,7 @@ test.describe("on a computer", () => {
     const { data: notifications } = await crew.api.GET("/api/notifications");
     expect(notifications.results[0]).toMatchObject({
       title: "2 claims paid",
-      body: "68.10 EUR in total",
+      body: "€68.10 in total",
     });
   });
 });

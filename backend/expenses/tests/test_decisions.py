@@ -90,8 +90,8 @@ def test_submitter_is_told_once_at_each_step(office_client, crew, crew_client):
         post_action(office_client, claim, action)
 
     assert list_notification_texts(crew_client) == [
-        ("Claim approved", "42.50 EUR, receipt of Sat 9 Jan"),
-        ("Claim paid", "42.50 EUR, receipt of Sat 9 Jan"),
+        ("Claim approved", "€42.50, receipt of Sat 9 Jan"),
+        ("Claim paid", "€42.50, receipt of Sat 9 Jan"),
     ]
 
 
@@ -99,7 +99,7 @@ def test_submitter_is_told_the_reason(office_client, crew, crew_client):
     post_action(office_client, ExpenseFactory(user=crew), "reject")
 
     assert list_notification_texts(crew_client) == [
-        ("Claim rejected", "42.50 EUR. Reason: Private purchase")
+        ("Claim rejected", "€42.50. Reason: Private purchase")
     ]
 
 
@@ -123,7 +123,7 @@ def test_batch_payment_notifies_each_person_once(office_client, crew, crew_clien
     post_batch(office_client, claims, "mark-paid")
 
     assert Expense.objects.filter(status="paid").count() == 3
-    assert list_notification_texts(crew_client) == [("2 claims paid", "44.50 EUR in total")]
+    assert list_notification_texts(crew_client) == [("2 claims paid", "€44.50 in total")]
     assert captain.notifications.count() == 1
 
 

@@ -52,8 +52,16 @@ def test_departure_is_in_the_airport_time_zone():
     assert render(Message.NEW_TICKET).body == "KL1372 from OTP to AMS, Mon 10 May, 06:00"
 
 
-def test_amounts_are_localised_and_kept_apart_by_currency():
-    assert render(Message.EXPENSES_PAID, "de").body == "Insgesamt 640,00 CZK + 1.234,50 EUR"
+@pytest.mark.parametrize(
+    ("language", "expected"),
+    [
+        ("en", "CZK 640.00 + €1,234.50 in total"),
+        ("nl", "In totaal CZK 640,00 + € 1.234,50"),
+        ("de", "Insgesamt 640,00 CZK + 1.234,50 €"),
+    ],
+)
+def test_amounts_are_localised_and_kept_apart_by_currency(language, expected):
+    assert render(Message.EXPENSES_PAID, language).body == expected
 
 
 @pytest.mark.parametrize(("count", "expected"), [(1, "1 neuer Einsatz"), (26, "26 neue Einsätze")])
