@@ -2,9 +2,19 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAcknowledgeAssignments, type Assignment } from "../core/api/assignments";
+import { formatPeriod } from "../core/format/periods";
 import { Notice } from "../ui/Notice";
 import { showToast } from "../ui/Toast";
 import { showErrorToast } from "./showErrorToast";
+
+const MAX_LINE_COUNT = 3;
+
+function formatAssignments(assignments: Assignment[]): string {
+  const lines = assignments
+    .slice(0, MAX_LINE_COUNT)
+    .map((assignment) => `${assignment.vesselName}, ${formatPeriod(assignment)}`);
+  return lines.join("\n") + (assignments.length > MAX_LINE_COUNT ? ", …" : "");
+}
 
 interface AcknowledgementNoticeProps {
   assignments: Assignment[];
@@ -29,7 +39,7 @@ export function AcknowledgementNotice({
     <Notice
       tone="warning"
       title={t("confirmation.title", { count: pending.length })}
-      message={t("confirmation.request")}
+      message={formatAssignments(pending)}
       action={{ label: t("confirmation.action"), onPress: acknowledgeAll }}
     />
   );

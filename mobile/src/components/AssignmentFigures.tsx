@@ -1,13 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { countDaysBetween } from "../core/format/dates";
-import { formatPeriod, type Period } from "../core/format/periods";
+import { countPeriodDays, formatPeriod, type Period } from "../core/format/periods";
 import { Figures } from "../ui/Figures";
 
 export function AssignmentFigures({ period }: { period: Period }): ReactElement {
   const { t } = useTranslation("planning");
-  const dayCount = Math.max(1, countDaysBetween(period.start, period.end));
+  const dayCount = countPeriodDays(period);
   return (
     <Figures
       items={[

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { Schemas } from "../core/api/client";
 import { countDaysBetween, formatWeekdayDate, getToday } from "../core/format/dates";
-import { getLastDate } from "../core/format/periods";
+import { countPeriodDays } from "../core/format/periods";
 import { Chip } from "../ui/Chip";
 import { type Figure, Figures } from "../ui/Figures";
 import { ProgressBar } from "../ui/ProgressBar";
@@ -22,7 +22,7 @@ export function OnBoardCard({
   children,
 }: OnBoardCardProps): ReactElement {
   const { t } = useTranslation(["crewHome", "common"]);
-  const dayCount = countDaysBetween(assignment.start, getLastDate(assignment)) + 1;
+  const dayCount = countPeriodDays(assignment);
   const dayNumber = Math.min(dayCount, countDaysBetween(assignment.start, getToday()) + 1);
   const progressLabel = t("dayOf", { dayNumber, dayCount });
   return (

@@ -55,7 +55,13 @@ function TabButton({ item, isSelected, onPress }: TabButtonProps): ReactElement 
   return (
     <Touchable role="tab" aria-selected={isSelected} onPress={onPress} style={styles.tab}>
       <Icon icon={icon} size="large" color={color} />
-      <Text variant="tiny" color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+      <Text
+        variant="tiny"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
       <View style={styles.badge}>
@@ -72,6 +78,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.page,
   },
-  tab: { flex: 1, alignItems: "center", gap: spacing.xs, paddingVertical: spacing.sm },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: "center",
+    gap: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
+  // Tabs are equally wide, except that a label longer than this widens its tab.
+  label: { minWidth: sizes.control + spacing.sm, textAlign: "center" },
   badge: { position: "absolute", top: spacing.xxs, left: "50%", marginLeft: spacing.sm },
 }));

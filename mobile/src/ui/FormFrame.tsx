@@ -12,6 +12,8 @@ interface FormFrameProps extends PropsWithChildren {
   subtitle?: string;
   onClose: () => void;
   actions?: ReactNode;
+  /** Replaces the app-wide notice on a pushed screen. */
+  banner?: ReactNode;
   footer?: ReactNode;
   /** The dialog's width on a computer. */
   width?: number;
@@ -28,6 +30,7 @@ export function useHasFormDialogs(): boolean {
 /** The frame of a form route: a dialog on a computer, and otherwise a pushed screen. */
 export function FormFrame({
   onClose,
+  banner,
   width = sizes.dialogWidth,
   children,
   ...frameProps
@@ -41,7 +44,7 @@ export function FormFrame({
       </Sheet>
     );
   return (
-    <Screen narrow onBack={onClose} {...frameProps}>
+    <Screen narrow onBack={onClose} banner={banner} {...frameProps}>
       <Column gap="lg" style={styles.fields}>
         {children}
       </Column>

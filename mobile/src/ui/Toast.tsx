@@ -20,8 +20,8 @@ import { TextLink } from "./TextLink";
 
 const DURATION_MS = 3500;
 const EXTENDED_DURATION_MS = 8000;
-/** Clears the tab bar or a pinned footer on a phone. */
-const PHONE_BOTTOM_OFFSET = 84;
+/** Clears the tab bar and a pinned footer above it on a phone. */
+const PHONE_BOTTOM_OFFSET = 140;
 
 interface Toast {
   message: string;

@@ -25,6 +25,7 @@ interface FormScreenProps<Input extends FieldValues, Output, Result> extends Pro
   /** The toast after a save. */
   savedMessage?: string;
   actions?: ReactNode;
+  banner?: ReactNode;
   /** Adds a delete button. Its `onDeleted` replaces going back. */
   deletion?: Deletion & { onDeleted?: () => void };
   width?: number;

@@ -2,6 +2,7 @@ export { DeleteButton, type Deletion } from "./DeleteButton";
 export { FormError } from "./FormError";
 export { type FieldBinding, FormField } from "./FormField";
 export { FormLoader } from "./FormLoader";
+export { OfflineEntryNotice } from "./OfflineEntryNotice";
 export { FormScreen } from "./FormScreen";
 export { dateSchema, timeSchema } from "./schemas";
 export { useDiscardPrompt } from "./useDiscardPrompt";

@@ -39,7 +39,7 @@ it("adds the year to a date in another year", () => {
 it.each([
   ["en", "Monday 11 January"],
   ["nl", "maandag 11 januari"],
-  ["de", "Montag 11. Januar"],
+  ["de", "Montag, 11. Januar"],
 ])("writes a long date in %s", async (language, expected) => {
   await i18n.changeLanguage(language);
 
@@ -50,6 +50,8 @@ it.each([
   ["2027-01-25", "2027-01-31", "25 – 31 Jan"],
   ["2027-02-15", "2027-03-08", "15 Feb – 8 Mar"],
   ["2027-01-25", "2027-01-25", "25 Jan"],
+  ["2026-03-15", "2026-04-05", "15 Mar – 5 Apr 2026"],
+  ["2026-12-20", "2027-01-17", "20 Dec 2026 – 17 Jan"],
 ])("formats the range %s to %s", (start, end, expected) => {
   expect(formatDateRange(start, end)).toBe(expected);
 });

@@ -20,6 +20,7 @@ export type DateInput = string | number | Dayjs;
 const CALENDAR_DATE_FORMAT = "YYYY-MM-DD";
 const LOCAL_TIME_PATTERN = /^\d{4}-\d\d-\d\d(T[\d:.]+)?$/;
 const DAY_OF_MONTH_FORMATS = { en: "D", nl: "D", de: "D." };
+const WEEKDAY_SEPARATORS = { en: " ", nl: " ", de: ", " };
 const DAYS_PER_WEEK = 7;
 const MAX_RELATIVE_DAYS = 20;
 const MINUTES_PER_HOUR = 60;
@@ -71,6 +72,10 @@ function getDayFormat(): string {
   return DAY_OF_MONTH_FORMATS[getLanguage()];
 }
 
+function getWeekdayFormat(weekdayToken: "ddd" | "dddd"): string {
+  return `${weekdayToken}${WEEKDAY_SEPARATORS[getLanguage()]}${getDayFormat()}`;
+}
+
 function formatWithOptionalYear(time: Dayjs, format: string): string {
   const isCurrentYear = time.year() === toZonedTime(Date.now()).year();
   return time.format(isCurrentYear ? format : `${format} YYYY`);
@@ -88,12 +93,12 @@ export function formatDateWithYear(value: DateInput, timeZone?: string): string 
 
 /** "Mon 25 Jan" */
 export function formatWeekdayDate(value: DateInput, timeZone?: string): string {
-  return formatWithOptionalYear(toZonedTime(value, timeZone), `ddd ${getDayFormat()} MMM`);
+  return formatWithOptionalYear(toZonedTime(value, timeZone), `${getWeekdayFormat("ddd")} MMM`);
 }
 
 /** "Monday 25 January" */
 export function formatLongDate(value: DateInput, timeZone?: string): string {
-  return formatWithOptionalYear(toZonedTime(value, timeZone), `dddd ${getDayFormat()} MMMM`);
+  return formatWithOptionalYear(toZonedTime(value, timeZone), `${getWeekdayFormat("dddd")} MMMM`);
 }
 
 /** "08:05" */
@@ -111,10 +116,12 @@ export function formatDateRange(start: DateInput, end: DateInput, timeZone?: str
   const startTime = toZonedTime(start, timeZone);
   const endText = formatDate(end, timeZone);
   const endTime = toZonedTime(end, timeZone);
-  const isSameMonth = startTime.year() === endTime.year() && startTime.month() === endTime.month();
+  if (startTime.year() !== endTime.year()) return `${formatDate(start, timeZone)} – ${endText}`;
+
+  const isSameMonth = startTime.month() === endTime.month();
   if (isSameMonth && startTime.date() === endTime.date()) return endText;
 
-  const startText = isSameMonth ? startTime.format(getDayFormat()) : formatDate(start, timeZone);
+  const startText = startTime.format(isSameMonth ? getDayFormat() : `${getDayFormat()} MMM`);
   return `${startText} – ${endText}`;
 }
 

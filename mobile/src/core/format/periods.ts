@@ -1,4 +1,11 @@
-import { addDays, formatDateRange, formatDateTime, toCalendarDate, toZonedTime } from "./dates";
+import {
+  addDays,
+  countDaysBetween,
+  formatDateRange,
+  formatDateTime,
+  toCalendarDate,
+  toZonedTime,
+} from "./dates";
 
 /** A half-open period between two ISO timestamps. */
 export interface Period {
@@ -9,6 +16,11 @@ export interface Period {
 /** The last calendar date that `period` covers: an end at midnight does not cover that day. */
 export function getLastDate(period: Period): string {
   return toCalendarDate(Date.parse(period.end) - 1);
+}
+
+/** The duration in days. The two half days of a noon-to-noon period count as one. */
+export function countPeriodDays(period: Period): number {
+  return Math.max(1, countDaysBetween(period.start, period.end));
 }
 
 /** The period from the start of `startDate` to the end of `endDate`. */

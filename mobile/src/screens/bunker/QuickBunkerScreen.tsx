@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { z } from "zod";
 
-import { FormField, FormScreen, useZodForm } from "../../components/form";
+import { FormField, FormScreen, OfflineEntryNotice, useZodForm } from "../../components/form";
 import { type EntryVessel, VesselEntryGate } from "../../components/onBoard/VesselEntryGate";
 import { type UnsentReading, bunkerOutbox } from "../../core/api/bunker";
 import { formatDateTime } from "../../core/format/dates";
@@ -83,6 +83,7 @@ function QuickBunkerForm({ vessel, failedItem }: QuickBunkerFormProps): ReactEle
       subtitle={vessel.name}
       width={sizes.narrowDialogWidth}
       summarizesErrors={false}
+      banner={<OfflineEntryNotice />}
       submitLabel={isOnline ? undefined : t("quick.saveOffline")}
       savedMessage={t(isOnline ? "quick.saved" : "quick.savedOffline", {
         litres: formatLitres(levelLitres ?? 0),

@@ -5,7 +5,7 @@ import { StyleSheet, type TextInput } from "react-native";
 import { z } from "zod";
 
 import { PhotoField } from "../../components/files";
-import { FormField, FormScreen, useZodForm } from "../../components/form";
+import { FormField, FormScreen, OfflineEntryNotice, useZodForm } from "../../components/form";
 import { CodedError, getErrorMessage } from "../../core/api/errors";
 import { getToday } from "../../core/format/dates";
 import { i18n } from "../../core/i18n/i18n";
@@ -69,6 +69,7 @@ export function ClaimFormScreen(): ReactElement {
     <FormScreen
       form={form}
       title={t(failedClaim ? "form.editTitle" : "newClaim")}
+      banner={<OfflineEntryNotice />}
       submitLabel={t("form.submit")}
       savedMessage={t("form.saved")}
       onSubmit={queueClaim}

@@ -29,7 +29,7 @@ it("shows the current vessel, the progress and the day of leaving", async () => 
   await renderHome([buildCurrentAssignment()]);
 
   expect(await screen.findByRole("heading", { name: "Rijnstroom" })).toBeOnTheScreen();
-  expect(screen.getByText("Day 8 of 22")).toBeOnTheScreen();
+  expect(screen.getByText("Day 8 of 21")).toBeOnTheScreen();
   expect(screen.getByText("Mon 25 Jan")).toBeOnTheScreen();
 });
 
@@ -56,7 +56,7 @@ it("switches to the vessel when the boarding time passes", async () => {
 
   await act(() => jest.advanceTimersByTimeAsync(60_000));
 
-  expect(screen.getByText("Day 1 of 15")).toBeOnTheScreen();
+  expect(screen.getByText("Day 1 of 14")).toBeOnTheScreen();
 });
 
 it("says when nothing is planned", async () => {

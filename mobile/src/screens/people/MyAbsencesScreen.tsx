@@ -9,6 +9,7 @@ import { type Absence, useDeleteAbsence, useRecentAbsences } from "../../core/ap
 import { refetchActiveQueries } from "../../core/api/queryClient";
 import { useAppNavigation } from "../../core/navigation/hooks";
 import { useCurrentUser } from "../../core/session/session";
+import { useIsWide } from "../../theme";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { EmptyView } from "../../ui/EmptyView";
@@ -20,6 +21,15 @@ export function MyAbsencesScreen(): ReactElement {
   const navigation = useAppNavigation();
   const query = useRecentAbsences(useCurrentUser().id);
   const absences = query.data ?? [];
+  const isWide = useIsWide();
+  const requestButton = (
+    <Button
+      icon={Plus}
+      label={t("leave.request")}
+      compact={isWide}
+      onPress={() => navigation.navigate("AbsenceForm")}
+    />
+  );
 
   return (
     <Screen
@@ -27,13 +37,8 @@ export function MyAbsencesScreen(): ReactElement {
       narrow
       onBack={() => navigation.goBack()}
       onRefresh={refetchActiveQueries}
-      footer={
-        <Button
-          icon={Plus}
-          label={t("leave.request")}
-          onPress={() => navigation.navigate("AbsenceForm")}
-        />
-      }
+      actions={isWide && requestButton}
+      footer={!isWide && requestButton}
     >
       {absences.map((absence) => (
         <Card key={absence.id}>

@@ -67,7 +67,7 @@ it("confirms only the unconfirmed assignments, in the version that was shown", a
   mockApi({ "POST /assignments/:id/acknowledge": later });
   await renderSchedule([current, { ...later, acknowledgedAt: null }]);
 
-  await pressButton(/New or changed assignment/);
+  await pressButton(/New in your schedule/);
 
   await screen.findByText("The office sees that you confirmed");
   expect(getRequests("POST /assignments/:id/acknowledge")).toMatchObject([

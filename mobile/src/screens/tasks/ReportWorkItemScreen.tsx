@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { PhotoField } from "../../components/files";
-import { FormField, FormScreen, useZodForm } from "../../components/form";
+import { FormField, FormScreen, OfflineEntryNotice, useZodForm } from "../../components/form";
 import { type EntryVessel, VesselEntryGate } from "../../components/onBoard/VesselEntryGate";
 import { type UnsentWorkItem, workItemOutbox } from "../../core/api/tasks";
 import { useCurrentAssignment } from "../../core/api/currentAssignment";
@@ -57,6 +57,7 @@ function WorkItemForm({ vessel, failedItem }: WorkItemFormProps): ReactElement {
       form={form}
       title={t("report.title")}
       subtitle={vessel.name}
+      banner={<OfflineEntryNotice />}
       submitLabel={t("report.submit")}
       savedMessage={t(isOnline ? "report.saved" : "report.savedOffline")}
       onSubmit={enqueueReport}

@@ -10,6 +10,7 @@ export const outbox = defineNamespace({
     failedCount_one: "1 item could not be sent",
     failedCount_other: "{{count}} items could not be sent",
     sendsLater: "We send everything as soon as you have a connection.",
+    offlineEntry: "You are offline. We send it later.",
     emptyTitle: "Everything is sent",
     emptyMessage:
       "Bunker levels, claims and work items that you enter without a connection wait here.",
@@ -31,6 +32,7 @@ export const outbox = defineNamespace({
     failedCount_one: "1 item is niet verstuurd",
     failedCount_other: "{{count}} items zijn niet verstuurd",
     sendsLater: "We versturen alles zodra je verbinding hebt.",
+    offlineEntry: "Je bent offline. We versturen het later.",
     emptyTitle: "Alles is verstuurd",
     emptyMessage:
       "Bunkerstanden, declaraties en werkpunten die je zonder verbinding invoert, wachten hier.",
@@ -52,6 +54,7 @@ export const outbox = defineNamespace({
     failedCount_one: "1 Eintrag wurde nicht gesendet",
     failedCount_other: "{{count}} Einträge wurden nicht gesendet",
     sendsLater: "Wir senden alles, sobald Sie eine Verbindung haben.",
+    offlineEntry: "Sie sind offline. Wir senden es später.",
     emptyTitle: "Alles ist gesendet",
     emptyMessage:
       "Bunkerstände, Auslagen und Mängel, die Sie ohne Verbindung erfassen, warten hier.",

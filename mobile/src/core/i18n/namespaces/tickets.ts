@@ -208,7 +208,7 @@ export const tickets = defineNamespace({
     open: "Ticket öffnen",
     flights: "Flüge",
     nextFlight: "Nächster Flug",
-    savedOffline: "Offline gespeichert",
+    savedOffline: "Gespeichert",
     loadFailed: "Ihre Flüge konnten nicht geladen werden.",
     inbound: "Zum Schiff",
     homebound: "Nach Hause",
