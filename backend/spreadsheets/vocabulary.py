@@ -16,7 +16,6 @@ from planning.models import RoleOnBoard
 from spreadsheets.cells import Cell, Label, get_term_key
 
 
-
 def list_term_keys(label: Label, synonyms: str = "") -> list[str]:
     """Return the keys of `label` in every language, then those of comma-separated `synonyms`."""
     terms = []

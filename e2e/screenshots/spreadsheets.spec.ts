@@ -52,7 +52,7 @@ test("correcting a plan", async ({ page, office }) => {
   await page.getByText("Match the columns").waitFor();
   await captureScreen(page, "import-unmapped");
 
-  await page.getByRole("button", { name: "Match columns" }).click();
+  await page.getByRole("button", { name: "Match columns" }).last().click();
   await page.getByRole("button", { name: /^B · Wie/ }).click();
   await page.getByRole("radio", { name: "Person", exact: true }).click();
   await captureScreen(page, "import-mapping");

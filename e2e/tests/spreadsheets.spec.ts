@@ -67,6 +67,7 @@ test.describe("on a computer", () => {
     const download = page.waitForEvent("download");
     await page.getByRole("dialog").getByRole("button", { name: "Export", exact: true }).click();
     const exportPath = await (await download).path();
+    await page.waitForURL(/\/planning/);
     await page.goto("/import/assignments");
     await chooseFile(page, exportPath);
 

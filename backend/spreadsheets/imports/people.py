@@ -47,7 +47,7 @@ class PeopleImporter(Importer[User]):
         shared_fields.NAME_PREFIX,
         shared_fields.EMAIL,
         Field("role", _("Role"), shared_fields.ROLE_SYNONYMS, parse_role, ROLES, example=_("Crew")),
-        Field("rank", _("Rank"), "Dienstgrad", parse_rank, RANKS, example=_("Helmsman")),
+        Field("rank", _("Rank"), "rang, Dienstgrad", parse_rank, RANKS, example=_("Helmsman")),
         shared_fields.PHONE,
         Field("language", _("Language"), vocabulary=LANGUAGES, example=_("Dutch")),
         Field(

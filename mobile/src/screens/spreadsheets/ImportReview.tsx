@@ -42,6 +42,7 @@ export function ImportReview({ kind, flow, source, preview }: ImportReviewProps)
   const { counts } = preview;
   const changeCount = counts.create + counts.update;
   const canCommit = counts.error === 0 && changeCount > 0;
+  const isUnmapped = preview.fields.some((field) => field.isMissing);
   const presentActions = ACTIONS.filter((action) => counts[action] > 0);
   // Errors are shown first, because they block the import.
   const shownAction = presentActions.find((action) => action === (chosenAction ?? "error"));
@@ -57,6 +58,8 @@ export function ImportReview({ kind, flow, source, preview }: ImportReviewProps)
       isLoading={flow.isCommitting || flow.isReading}
       onPress={() => flow.commit(sendsInvitations)}
     />
+  ) : isUnmapped ? (
+    <Button compact={isWide} label={t("mapping.edit")} onPress={() => setIsMapping(true)} />
   ) : (
     <Button compact={isWide} isLoading={flow.isReading} {...fileButton} />
   );
@@ -73,7 +76,7 @@ export function ImportReview({ kind, flow, source, preview }: ImportReviewProps)
       onBack={() => navigation.goBack()}
       actions={
         <>
-          {canCommit && secondaryButton}
+          {(canCommit || isUnmapped) && secondaryButton}
           {isWide && mainButton}
         </>
       }

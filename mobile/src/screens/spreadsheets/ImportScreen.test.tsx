@@ -93,8 +93,8 @@ it("shows only the errors, with row, column and cause, and offers no import", as
   expect(await screen.findByText("Row 3")).toBeOnTheScreen();
   expect(screen.getByText("Column B (Functie): kok")).toBeOnTheScreen();
   expect(screen.getByText("Use one of these: Captain, Crew.")).toBeOnTheScreen();
-  expect(screen.queryByText("Jan Smit")).toBeNull();
-  expect(screen.queryByRole("button", { name: /^Import/ })).toBeNull();
+  expect(screen.queryByText("Jan Smit")).not.toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: /^Import/ })).not.toBeOnTheScreen();
 });
 
 it("shows the old and new value of a change", async () => {
@@ -112,8 +112,21 @@ it("moves a field to the column that the user chooses", async () => {
   fireEvent.press(await screen.findByRole("radio", { name: "Name" }));
   await pressButton("Apply");
 
-  await waitFor(() => expect(screen.queryByText("Apply")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("Apply")).not.toBeOnTheScreen());
   expect(getRequests("POST /imports/preview")[1]?.body.mapping).toBe("-,name");
+});
+
+it("keeps the matched columns for a corrected copy of the file", async () => {
+  await chooseFile(buildPreview([INVALID_ROW]));
+  await pressButton("Match columns");
+  await pressButton("Apply");
+  await waitFor(() => expect(screen.queryByText("Apply")).not.toBeOnTheScreen());
+  mockApi({ "POST /imports/preview": buildPreview([NEW_ROW]) });
+
+  await pressButton("Choose another file");
+
+  expect(await screen.findByText("Ready to import")).toBeOnTheScreen();
+  expect(getRequests("POST /imports/preview").at(-1)?.body.mapping).toBe("name,role");
 });
 
 it("shows the new errors when the data changed after the preview", async () => {

@@ -42,6 +42,10 @@ export interface ImportFlow {
   commit: (sendsInvitations: boolean) => void;
 }
 
+function getHeaderKey({ columns }: ImportPreview): string {
+  return JSON.stringify(columns.map((column) => column.header));
+}
+
 export function useImport(kind: ImportKind): ImportFlow {
   const previewMutation = usePreviewImport(kind);
   const commitMutation = useCommitImport(kind);
@@ -57,6 +61,12 @@ export function useImport(kind: ImportKind): ImportFlow {
     setError(undefined);
     previewMutation.mutate(source, {
       onSuccess: (preview) => {
+        const mapping = !source.mapping && review?.source.mapping;
+        // A corrected copy of the file keeps the columns that the user matched.
+        if (mapping && review && getHeaderKey(preview) === getHeaderKey(review.preview)) {
+          loadPreview({ ...source, mapping }, onLoaded);
+          return;
+        }
         setReview({ source, preview });
         onLoaded?.();
       },
