@@ -13,7 +13,6 @@ from spreadsheets.cells import Cell, Label, format_cell
 from spreadsheets.vocabulary import Vocabulary, list_term_keys
 from spreadsheets.writing import Column
 
-
 ENI_LENGTH = 8
 ENI_PATTERN = re.compile(r"(?:ENI[ :-]*|')?(\d{7,8})(?:[.,]0+)?", re.IGNORECASE)
 WHOLE_NUMBER_PATTERN = re.compile(r"\+?(-?\d{1,9})(?:[.,]0{1,2})?")

@@ -18,7 +18,6 @@ from spreadsheets.imports.fields import Field
 from spreadsheets.imports.layout import Layout
 from spreadsheets.reading import SheetRow
 
-
 RecordT = TypeVar("RecordT", bound=CompanyOwnedModel)
 
 BATCH_SIZE = 1000
