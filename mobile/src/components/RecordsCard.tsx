@@ -16,7 +16,11 @@ interface RecordsCardProps<Item> {
   title: string;
   icon: LucideIcon;
   tone?: Tone;
-  query: UseQueryResult<Item[]>;
+  /** A control above the rows that chooses `query`. */
+  filter?: ReactNode;
+  query: Pick<UseQueryResult<Item[]>, "data" | "error" | "fetchStatus"> & {
+    refetch: () => unknown;
+  };
   /** Must return an element with a `key`. */
   renderItem: (item: Item) => ReactElement;
   emptyMessage: string;
@@ -29,6 +33,7 @@ interface RecordsCardProps<Item> {
 
 /** A card with a short list that loads by itself. */
 export function RecordsCard<Item>({
+  filter,
   query,
   renderItem,
   emptyMessage,
@@ -48,6 +53,7 @@ export function RecordsCard<Item>({
           )
         }
       />
+      {filter}
       <QueryView query={query} skeleton={<Skeleton height={sizes.touchTarget} />}>
         {(items) =>
           items.length > 0 ? (

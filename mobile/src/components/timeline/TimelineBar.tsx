@@ -61,6 +61,8 @@ export function TimelineBar({ bar, isRaised, children }: TimelineBarProps): Reac
   const isOnTop = isRaised || width > exactWidth;
   const iconWidth = bar.icon ? iconSizes.small + spacing.xs : 0;
   const isLabelled = width - iconWidth >= timelineSizes.minLabelledBarWidth;
+  // A widened bar at the start of the timeline extends to `minBarWidth`, over its neighbour.
+  const labelInset = spacing.sm + (left > 0 ? Math.max(0, timelineSizes.minBarWidth - left) : 0);
   const color = FOREGROUNDS[bar.variant];
   return (
     <View
@@ -74,7 +76,7 @@ export function TimelineBar({ bar, isRaised, children }: TimelineBarProps): Reac
             <PinnedView
               left={startInset + left}
               maxTranslation={width - timelineSizes.pinnedLabelWidth}
-              style={styles.label}
+              style={[styles.label, { paddingLeft: labelInset }]}
             >
               {bar.icon && <Icon icon={bar.icon} size="small" color={color} />}
               <Text variant="small" color={color} numberOfLines={1} selectable={false}>
@@ -122,7 +124,6 @@ const useStyles = createThemedStyles(({ colors, isDark }) => {
       flexDirection: "row",
       alignItems: "center",
       gap: spacing.xs,
-      paddingLeft: spacing.sm,
       paddingRight: spacing.xs,
     },
     iconOnly: { alignItems: "center" },

@@ -1,10 +1,11 @@
+import type { RoleOnBoard } from "../../core/api/assignments";
 import { PlanningScreen } from "../../screens/planning/board/PlanningScreen";
 import { RotationFormScreen } from "../../screens/planning/rotation/RotationFormScreen";
 import type { RouteDefinition } from "../routeDefinition";
 
 declare module "../../core/navigation/params" {
   interface StackParams {
-    RotationForm: { vesselId?: string } | undefined;
+    RotationForm: { vesselId?: string; roleOnBoard?: RoleOnBoard; startDate?: string } | undefined;
   }
 }
 

@@ -70,8 +70,9 @@ export const people = defineNamespace({
     assignments: {
       title: "Assignments",
       add: "Add assignment",
-      empty: "Nothing planned.",
-      showAll: "Show all {{count}}",
+      views: { planned: "Planned", past: "Past" },
+      empty: { planned: "Nothing planned.", past: "No finished assignments yet." },
+      showMore: "Show more",
     },
     access: {
       title: "Account",
@@ -243,8 +244,9 @@ export const people = defineNamespace({
     assignments: {
       title: "Vaarperiodes",
       add: "Vaarperiode toevoegen",
-      empty: "Niets gepland.",
-      showAll: "Alle {{count}} tonen",
+      views: { planned: "Gepland", past: "Afgelopen" },
+      empty: { planned: "Niets gepland.", past: "Nog geen afgelopen vaarperiodes." },
+      showMore: "Meer tonen",
     },
     access: {
       title: "Account",
@@ -416,8 +418,9 @@ export const people = defineNamespace({
     assignments: {
       title: "Einsätze",
       add: "Einsatz hinzufügen",
-      empty: "Nichts geplant.",
-      showAll: "Alle {{count}} anzeigen",
+      views: { planned: "Geplant", past: "Vergangen" },
+      empty: { planned: "Nichts geplant.", past: "Noch keine beendeten Einsätze." },
+      showMore: "Mehr anzeigen",
     },
     access: {
       title: "Konto",

@@ -7,7 +7,6 @@ export const planning = defineNamespace({
     minimumCrew: "min. crew {{count}}",
     editVessel: "Edit vessel",
     addAssignment: "Add assignment",
-    currentCrew: { title: "Planned on board now", until: "{{role}} · until {{date}}" },
     fields: {
       vessel: "Vessel",
       person: "Person",
@@ -63,7 +62,6 @@ export const planning = defineNamespace({
     minimumCrew: "min. bemanning {{count}}",
     editVessel: "Schip bewerken",
     addAssignment: "Vaarperiode toevoegen",
-    currentCrew: { title: "Nu ingepland aan boord", until: "{{role}} · tot {{date}}" },
     fields: {
       vessel: "Schip",
       person: "Persoon",
@@ -119,7 +117,6 @@ export const planning = defineNamespace({
     minimumCrew: "min. {{count}} Pers.",
     editVessel: "Schiff bearbeiten",
     addAssignment: "Einsatz hinzufügen",
-    currentCrew: { title: "Jetzt an Bord eingeplant", until: "{{role}} · bis {{date}}" },
     fields: {
       vessel: "Schiff",
       person: "Person",

@@ -13,7 +13,7 @@ import type { Period } from "../../../core/format/periods";
 import { i18n } from "../../../core/i18n/i18n";
 import { DEFAULT_CHANGE_TIME, roleSchema, scopeSchema } from "../fields";
 
-const DEFAULT_DAY_COUNT = 14;
+export const DEFAULT_DAY_COUNT = 14;
 
 const periodFields = z.object({
   dates: z.object({ startDate: z.string(), endDate: z.string() }),

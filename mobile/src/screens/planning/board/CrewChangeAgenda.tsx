@@ -40,7 +40,7 @@ interface CrewChangeAgendaProps {
 /** The crew changes of the fleet by date. */
 export function CrewChangeAgenda({ dayWindow, searchText }: CrewChangeAgendaProps): ReactElement {
   const { t } = useTranslation(["crewChanges", "common"]);
-  const isWide = useIsWide();
+  const CrewChangeItem = useIsWide() ? CrewChangeAgendaRow : CrewChangeCard;
   const [isFiltered, setIsFiltered] = useState(false);
   const query = useCrewChanges(dayWindow);
   const hasCrewChanges = Boolean(query.data?.length);
@@ -52,13 +52,7 @@ export function CrewChangeAgenda({ dayWindow, searchText }: CrewChangeAgendaProp
     <List
       items={crewChanges}
       getKey={getKey}
-      renderItem={(crewChange) =>
-        isWide ? (
-          <CrewChangeAgendaRow crewChange={crewChange} />
-        ) : (
-          <CrewChangeCard crewChange={crewChange} namesVessel />
-        )
-      }
+      renderItem={(crewChange) => <CrewChangeItem crewChange={crewChange} namesVessel />}
       header={
         hasCrewChanges && (
           <Checkbox label={t("needsAttention")} value={isFiltered} onChange={setIsFiltered} />

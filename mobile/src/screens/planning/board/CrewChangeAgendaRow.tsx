@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 
 import { CrewChangeActions } from "../../../components/crewChanges/CrewChangeActions";
 import {
@@ -7,16 +8,27 @@ import {
 } from "../../../components/crewChanges/ParticipantList";
 import type { CrewChange } from "../../../core/api/crewChanges";
 import { formatRelativeDay, formatWeekdayDate } from "../../../core/format/dates";
+import { joinFacts } from "../../../core/format/text";
 import { Card } from "../../../ui/Card";
 import { CardHeader } from "../../../ui/CardHeader";
 import { Column } from "../../../ui/Column";
 import { Panel } from "../../../ui/Panel";
 import { Row } from "../../../ui/Row";
 
+interface CrewChangeAgendaRowProps {
+  crewChange: CrewChange;
+  namesVessel?: boolean;
+}
+
 /** A crew change on a computer: the day, who boards and who leaves, side by side. */
-export function CrewChangeAgendaRow({ crewChange }: { crewChange: CrewChange }): ReactElement {
+export function CrewChangeAgendaRow({
+  crewChange,
+  namesVessel,
+}: CrewChangeAgendaRowProps): ReactElement {
+  const { t } = useTranslation("crewChanges");
   const { vesselId, vesselName, date, location, joiners, leavers } = crewChange;
-  const title = `${formatWeekdayDate(date)} · ${vesselName}`;
+  const day = formatWeekdayDate(date);
+  const title = namesVessel ? joinFacts(day, vesselName) : joinFacts(t("label"), day);
   return (
     <Card aria-label={title}>
       <Row gap="lg" align="flex-start">

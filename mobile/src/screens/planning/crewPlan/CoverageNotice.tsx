@@ -3,11 +3,13 @@ import { useTranslation } from "react-i18next";
 
 import { COVERAGE_TONES } from "../../../components/coverage";
 import { useCandidates, type Vacancy } from "../../../core/api/plans";
-import { formatDateRange } from "../../../core/format/dates";
+import { formatDateRange, formatDateTime } from "../../../core/format/dates";
+import { hasStarted } from "../../../core/format/periods";
 import { joinFacts, preventLineBreaks } from "../../../core/format/text";
 import { useAppNavigation } from "../../../core/navigation/hooks";
 import type { Tone } from "../../../theme";
 import { Notice } from "../../../ui/Notice";
+import { limitToFirstTurn } from "../gaps/firstTurn";
 import type { CoverageWarning } from "./coverageWarnings";
 
 interface CoverageNoticeProps extends CoverageWarning {
@@ -43,13 +45,17 @@ interface GapNoticeProps {
 function GapNotice({ tone, title, shortage, vacancy }: GapNoticeProps): ReactElement {
   const { t } = useTranslation("gaps");
   const navigation = useAppNavigation();
-  const count = useCandidates(vacancy).data?.eligibleCount;
+  const count = useCandidates(limitToFirstTurn(vacancy)).data?.eligibleCount;
+  // The title names whole days, but the gap opens when the leaver goes, often on the day before.
+  const opening =
+    !hasStarted(vacancy) &&
+    preventLineBreaks(t("opensAt", { time: formatDateTime(vacancy.start) }));
   const options = count ? t(`free.${vacancy.roleOnBoard}`, { count }) : t("seeOptions");
   return (
     <Notice
       tone={tone}
       title={title}
-      message={joinFacts(shortage, options)}
+      message={joinFacts(opening, shortage, options)}
       action={{ label: t("fill"), onPress: () => navigation.navigate("GapCandidates", vacancy) }}
     />
   );

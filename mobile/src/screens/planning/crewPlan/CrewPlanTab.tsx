@@ -8,12 +8,11 @@ import { useVesselPlan } from "../../../core/api/plans";
 import { refetchActiveQueries } from "../../../core/api/queryClient";
 import { useAppNavigation } from "../../../core/navigation/hooks";
 import { useIsWide } from "../../../theme";
-import { Panes } from "../../../ui/Panes";
 import { ScrollBody } from "../../../ui/ScrollBody";
 import { CollapsedList } from "../../../ui/CollapsedList";
+import { CrewChangeAgendaRow } from "../board/CrewChangeAgendaRow";
 import { RotationButton } from "../rotation/RotationButton";
 import { CrewPlanTimeline } from "./CrewPlanTimeline";
-import { CurrentCrewCard } from "./CurrentCrewCard";
 import { PlanNotices } from "./PlanNotices";
 
 const INITIAL_CREW_CHANGE_COUNT = 4;
@@ -21,7 +20,7 @@ const INITIAL_CREW_CHANGE_COUNT = 4;
 export function CrewPlanTab({ vesselId }: { vesselId: string }): ReactElement {
   const { t } = useTranslation(["planning", "crewChanges"]);
   const navigation = useAppNavigation();
-  const isWide = useIsWide();
+  const CrewChangeItem = useIsWide() ? CrewChangeAgendaRow : CrewChangeCard;
   const query = useVesselPlan(vesselId);
   return (
     <VesselFrame
@@ -38,24 +37,15 @@ export function CrewPlanTab({ vesselId }: { vesselId: string }): ReactElement {
           {(plan) => (
             <>
               <CrewPlanTimeline plan={plan} />
-              <Panes
-                primary={
-                  <>
-                    <PlanNotices plan={plan} />
-                    {isWide && <CurrentCrewCard plan={plan} />}
-                  </>
-                }
-                secondary={
-                  <CollapsedList
-                    initialCount={INITIAL_CREW_CHANGE_COUNT}
-                    expandLabel={t("crewChanges:showAll", { count: plan.crewChanges.length })}
-                  >
-                    {plan.crewChanges.map((crewChange) => (
-                      <CrewChangeCard key={crewChange.date} crewChange={crewChange} />
-                    ))}
-                  </CollapsedList>
-                }
-              />
+              <PlanNotices plan={plan} />
+              <CollapsedList
+                initialCount={INITIAL_CREW_CHANGE_COUNT}
+                expandLabel={t("crewChanges:showAll", { count: plan.crewChanges.length })}
+              >
+                {plan.crewChanges.map((crewChange) => (
+                  <CrewChangeItem key={crewChange.date} crewChange={crewChange} />
+                ))}
+              </CollapsedList>
             </>
           )}
         </QueryView>

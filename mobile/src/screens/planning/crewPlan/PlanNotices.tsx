@@ -13,13 +13,13 @@ import { formatReason } from "../../../components/formatReasons";
 import { CoverageNotice } from "./CoverageNotice";
 import { listCoverageWarnings } from "./coverageWarnings";
 
-const INITIAL_NOTICE_COUNTS = { phone: 4, computer: 8 };
+const INITIAL_NOTICE_COUNT = 4;
 
 /** The coverage warnings by date, then the ticket, rest and certificate warnings. */
 export function PlanNotices({ plan }: { plan: VesselPlan }): ReactElement {
   const { t } = useTranslation(["gaps", "tickets"]);
   const navigation = useAppNavigation();
-  const initialCount = INITIAL_NOTICE_COUNTS[useIsWide() ? "computer" : "phone"];
+  const isWide = useIsWide();
   const coverageNotices = listCoverageWarnings(plan.vessel).map(({ range, gap }) => (
     <CoverageNotice
       key={`${range.kind}-${range.startDate}`}
@@ -58,12 +58,16 @@ export function PlanNotices({ plan }: { plan: VesselPlan }): ReactElement {
         <Notice tone="success" title={t("fullyCrewed", { count: plan.dayCount })} />
       )}
       <CollapsedList
-        initialCount={initialCount}
+        initialCount={INITIAL_NOTICE_COUNT}
         expandLabel={t("showAll", { count: notices.length })}
       >
         {notices}
       </CollapsedList>
-      {plan.vessel.gaps.length > 0 && <FillGapsButton vesselId={plan.vessel.id} />}
+      {plan.vessel.gaps.length > 0 && (
+        <Column align={isWide ? "flex-start" : "stretch"}>
+          <FillGapsButton vesselId={plan.vessel.id} />
+        </Column>
+      )}
     </Column>
   );
 }

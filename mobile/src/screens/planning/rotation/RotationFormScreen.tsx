@@ -25,13 +25,18 @@ const DEFAULT_DAY_COUNT = 364;
 export function RotationFormScreen(): ReactElement {
   const { t } = useTranslation(["rotations", "common"]);
   const navigation = useAppNavigation();
+  const {
+    vesselId = "",
+    roleOnBoard = "crew",
+    startDate = getToday(),
+  } = useRouteParams<"RotationForm">() ?? {};
   const form = useZodForm(rotationSchema, {
-    vesselId: useRouteParams<"RotationForm">()?.vesselId ?? "",
-    roleOnBoard: "crew",
+    vesselId,
+    roleOnBoard,
     userId: "",
     partnerId: "",
     weeks: { weeksOn: 2, weeksOff: 2 },
-    startDate: getToday(),
+    startDate,
     changeTime: DEFAULT_CHANGE_TIME,
     untilDate: addDays(getToday(), DEFAULT_DAY_COUNT),
   });
