@@ -1,5 +1,7 @@
+import { createVessel } from "../support/companies";
 import { DEMO_LOGINS } from "../support/demoLogins";
 import { expect, test } from "../support/fixtures";
+import { createPerson } from "../support/planning";
 import { captureScreen } from "../support/screens";
 import { signIn } from "../support/session";
 
@@ -35,4 +37,29 @@ test("Office Home of a new company, and after a failure", async ({ page, office 
   await page.reload();
   await expect(page.getByText("Set up your fleet")).toBeVisible();
   await captureScreen(page, "fleet-guide");
+});
+
+test("a new vessel while loading, unplanned and offline", async ({ page, context, office }) => {
+  await createVessel(office);
+  await createPerson(office, "Kees Kok", "captain");
+  await page.route("**/api/dashboard", () => undefined);
+  await signIn(page, office.email);
+  await captureScreen(page, "fleet-loading");
+
+  await page.unroute("**/api/dashboard");
+  await page.reload();
+  await page.getByRole("button", { name: /^Test Barge/ }).click();
+  await page.getByRole("button", { name: /^No captain.*Fill$/ }).click();
+  await expect(page.getByRole("button", { name: "Plan Kees Kok" })).toBeVisible();
+  await captureScreen(page, "gap-long");
+
+  await page.goBack();
+  await context.setOffline(true);
+  await expect(
+    page
+      .getByText(/offline/i)
+      .filter({ visible: true })
+      .first(),
+  ).toBeVisible();
+  await captureScreen(page, "crew-plan-offline");
 });

@@ -35,7 +35,7 @@ test("Fill gaps takes a dashboard from red warnings to fully crewed", async ({ p
   await expect(vesselCard).toContainText("No captain");
 
   await page.getByRole("button", { name: "Fill gaps" }).click();
-  await expect(page.getByText("Every gap is filled")).toBeVisible(SOLVER_TIMEOUT);
+  await expect(page.getByText("Every gap can be filled")).toBeVisible(SOLVER_TIMEOUT);
   expect((await captain.api.GET("/api/notifications")).data.results).toEqual([]);
   await page.reload();
   await expect(page.getByRole("checkbox", { name: /Joost Smeets/ })).toBeChecked();
@@ -54,7 +54,7 @@ test("a proposal that no longer fits is named, and the rest can be applied", asy
   await createPerson(office, "Bram Jansen");
   await signIn(page, office.email);
   await page.goto(`/fill-gaps?vesselId=${vessel.id}`);
-  await expect(page.getByText("Every gap is filled")).toBeVisible(SOLVER_TIMEOUT);
+  await expect(page.getByText("Every gap can be filled")).toBeVisible(SOLVER_TIMEOUT);
   await office.api.POST("/api/absences", {
     body: { userId: captain.id, kind: "sick", startDate: getDate(9), endDate: getDate(12) },
   });

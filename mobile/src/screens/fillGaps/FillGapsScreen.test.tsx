@@ -79,7 +79,7 @@ it("starts a run for the vessel and shows each proposal with its reasons", async
 
   await renderFillGaps({ vesselId: "vessel-1" });
 
-  expect(await screen.findByText("Every gap is filled")).toBeOnTheScreen();
+  expect(await screen.findByText("Every gap can be filled")).toBeOnTheScreen();
   expect(screen.getByText(/Rested 18 days · Sailed here 6 times/)).toBeOnTheScreen();
   expect(getRequests("POST /gap-fills").map(({ body }) => body)).toMatchObject([
     { vesselId: "vessel-1" },
@@ -180,7 +180,7 @@ it("says so when no worker answers, and starts a new run on retry", async () => 
   mockGapFill();
   fireEvent.press(screen.getByRole("button", { name: "Try again" }));
 
-  expect(await screen.findByText("Every gap is filled")).toBeOnTheScreen();
+  expect(await screen.findByText("Every gap can be filled")).toBeOnTheScreen();
   expect(getRequests("POST /gap-fills")).toHaveLength(1);
 });
 

@@ -64,6 +64,20 @@ it.each([
   expect(await screen.findByText(text)).toBeOnTheScreen();
 });
 
+it("lists finished assignments under Past", async () => {
+  const finishedAssignment = buildCurrentAssignment({ vesselName: "Loreley" });
+  mockApi({
+    "GET /assignments": ({ query }) =>
+      page(query.isFinished === "true" ? [finishedAssignment] : []),
+  });
+  await renderPerson();
+  await screen.findByText("Nothing planned.");
+
+  fireEvent.press(screen.getByRole("tab", { name: "Past" }));
+
+  expect(await screen.findByRole("button", { name: /Loreley/ })).toBeOnTheScreen();
+});
+
 it("shows nothing of another company's person", async () => {
   mockApi({ "GET /users/:id": errorResponse(404, { code: "not_found" }) });
 

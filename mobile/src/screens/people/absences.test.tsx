@@ -73,6 +73,21 @@ describe("a sick report", () => {
     expect(navigations).toEqual([{ name: "GapCandidates", params: VACANCY }]);
   });
 
+  it("treats adjoining assignments as one gap", async () => {
+    const noon = "2027-01-14T12:00:00+01:00";
+    const vacatedPositions = [
+      { ...VACANCY, end: noon },
+      { ...VACANCY, start: noon },
+    ];
+    mockApi({ "POST /absences": { vacatedPositions } });
+    const { navigations } = await renderSickReport();
+
+    pressButton("Save");
+
+    await screen.findByText("Saved");
+    expect(navigations).toEqual([{ name: "GapCandidates", params: VACANCY }]);
+  });
+
   it("names the dates of an earlier report that it duplicates", async () => {
     const meta = { startDate: "2027-01-10", endDate: "2027-01-12" };
     mockApi({ "POST /absences": errorResponse(409, { code: "absence_duplicate", meta }) });

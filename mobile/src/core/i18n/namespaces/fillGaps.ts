@@ -29,7 +29,7 @@ export const fillGaps = defineNamespace({
       priorities: "Captains first, with as few crew changes as possible",
     },
     summary: {
-      allFilled: "Every gap is filled",
+      allFilled: "Every gap can be filled",
       daysLeft_one: "{{count}} day stays short",
       daysLeft_other: "{{count}} days stay short",
       selection: "{{count}} of {{total}} proposals ticked",
@@ -117,7 +117,7 @@ export const fillGaps = defineNamespace({
       priorities: "Eerst kapiteins, met zo min mogelijk aflossingen",
     },
     summary: {
-      allFilled: "Alle gaten zijn gevuld",
+      allFilled: "Alle gaten zijn te vullen",
       daysLeft_one: "Nog {{count}} dag met tekort",
       daysLeft_other: "Nog {{count}} dagen met tekort",
       selection: "{{count}} van {{total}} voorstellen aangevinkt",
@@ -214,7 +214,7 @@ export const fillGaps = defineNamespace({
       priorities: "Schiffsführer zuerst, mit möglichst wenigen Ablösungen",
     },
     summary: {
-      allFilled: "Alle Lücken sind gefüllt",
+      allFilled: "Alle Lücken sind besetzbar",
       daysLeft_one: "{{count}} Tag bleibt offen",
       daysLeft_other: "{{count}} Tage bleiben offen",
       selection: "{{count}} von {{total}} Vorschlägen gewählt",

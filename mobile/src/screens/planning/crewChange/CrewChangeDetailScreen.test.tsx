@@ -10,7 +10,10 @@ import {
 import { CrewChangeDetailScreen } from "./CrewChangeDetailScreen";
 
 function renderDetail(assignment = buildAssignment()) {
-  mockApi({ "GET /assignments/:id": assignment });
+  mockApi({
+    "GET /assignments/:id": assignment,
+    "GET /assignments/:id/shipmates": { results: [] },
+  });
   return renderScreen(<CrewChangeDetailScreen />, { params: { assignmentId: assignment.id } });
 }
 

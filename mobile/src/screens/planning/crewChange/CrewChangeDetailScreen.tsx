@@ -7,6 +7,7 @@ import { HandoverCard } from "../../../components/crewChanges/HandoverCard";
 import { TicketsCard } from "../../../components/flights/TicketsCard";
 import { ChangeHistoryButton } from "../../../components/history/ChangeHistoryButton";
 import { QueryView } from "../../../components/QueryView";
+import { ShipmatesCard } from "../../../components/ShipmatesCard";
 import { useAssignment } from "../../../core/api/assignments";
 import { refetchActiveQueries } from "../../../core/api/queryClient";
 import { useAppNavigation, useRouteParams } from "../../../core/navigation/hooks";
@@ -52,7 +53,12 @@ export function CrewChangeDetailScreen(): ReactElement {
                 <HandoverCard assignment={assignment} direction="leaves" isEditable />
               </>
             }
-            secondary={<TicketsCard assignmentId={assignmentId} />}
+            secondary={
+              <>
+                <TicketsCard assignmentId={assignmentId} />
+                <ShipmatesCard assignmentId={assignmentId} />
+              </>
+            }
           />
         )}
       </QueryView>

@@ -65,7 +65,7 @@ it.each([/^Captain needed on Rijnstroom/, /No captain 19 – 24 Jan/])(
   "opens the candidates for the exact gap from %s",
   async (name) => {
     const { navigations } = await renderPlan({ vessel: vesselWithGap });
-    await screen.findByText("3 captains are free");
+    await screen.findByText("From 18 Jan, 12:00 · 3 captains are free");
 
     await pressButton(name);
 

@@ -29,14 +29,22 @@ const joost = {
   ],
 };
 
-function renderCandidates(results = [joost]) {
+const boatman = {
+  ...joost,
+  userId: "bram",
+  name: "Bram Jansen",
+  reasons: [buildReason({ code: "not_captain", isWarning: true })],
+};
+const longGap = { ...vacancy, end: "2027-04-01T00:00:00+02:00" };
+
+function renderCandidates(results = [joost], gap = vacancy) {
   mockApi({
     "GET /vessels/:id": VESSEL,
     "GET /vessels/:id/candidates": { eligibleCount: 0, results },
     "POST /assignments": buildAssignment({ id: "created", userName: joost.name }),
     "DELETE /assignments/:id": null,
   });
-  return renderScreen(<GapCandidatesScreen />, { params: vacancy });
+  return renderScreen(<GapCandidatesScreen />, { params: gap });
 }
 
 beforeEach(setPlanningClock);
@@ -88,4 +96,37 @@ it("offers the prefilled form when nobody is free", async () => {
   await pressButton("Other person or dates");
 
   expect(navigations).toEqual([{ name: "AssignmentForm", params: vacancy }]);
+});
+
+it("omits people who are not captains while a captain is free", async () => {
+  await renderCandidates([joost, boatman]);
+
+  await screen.findByText(joost.name);
+  expect(screen.queryByText(boatman.name)).toBeNull();
+});
+
+it("lists other people when no captain is free", async () => {
+  await renderCandidates([boatman]);
+
+  expect(await screen.findByText("Not a captain")).toBeOnTheScreen();
+});
+
+it("plans only the first two weeks of a gap that is too long for one person", async () => {
+  await renderCandidates([joost], longGap);
+
+  await pressButton("Plan Joost Smeets");
+
+  await screen.findByText("Previous screen");
+  expect(getRequests("POST /assignments")).toMatchObject([
+    { body: { start: vacancy.start, end: "2027-02-01T12:00:00+01:00" } },
+  ]);
+});
+
+it("offers a rotation from the first day of a long gap", async () => {
+  const { navigations } = await renderCandidates([joost], longGap);
+
+  await pressButton(/Too long for one person/);
+
+  const params = { vesselId: VESSEL.id, roleOnBoard: "captain", startDate: "2027-01-18" };
+  expect(navigations).toEqual([{ name: "RotationForm", params }]);
 });
