@@ -7,6 +7,7 @@ from django.test import TestCase
 from django.utils import timezone
 from kombu.exceptions import OperationalError
 
+from accounts.services import update_user
 from accounts.tests.factories import UserFactory
 from core.tenancy import company_scope
 from dev.push import LogPushSender
@@ -139,6 +140,18 @@ class TestProductionSender:
     ):
         send_reminder(crew, vessel)
         crew_client.post("/api/notifications/mark-all-read")
+        time_machine.move_to(timezone.now() + timedelta(minutes=11))
+
+        send_overdue_notifications()
+
+        assert mailoutbox == []
+
+    @pytest.mark.parametrize("change", [{"active": False}, {"notifications_enabled": False}])
+    def test_no_email_after_a_deactivation_or_an_opt_out(
+        self, crew, vessel, mailoutbox, time_machine, change
+    ):
+        send_reminder(crew, vessel)
+        update_user(crew, change)
         time_machine.move_to(timezone.now() + timedelta(minutes=11))
 
         send_overdue_notifications()

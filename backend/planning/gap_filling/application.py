@@ -55,7 +55,7 @@ def _find_outdated(problem: Problem, proposals: Mapping[int, StoredProposal]) ->
         position = restore_position(proposal)
         person = problem.people.get(proposal["user_id"])
         key = (position.vessel_id, position.is_captain)
-        remaining = _occupy(vacant[key], position.interval)
+        remaining = _subtract_from_vacancies(vacant[key], position.interval)
         if remaining is None:
             outdated[index] = "gap_closed"
         elif person is None or not can_propose(person, position, proposed[person.id]):
@@ -66,7 +66,9 @@ def _find_outdated(problem: Problem, proposals: Mapping[int, StoredProposal]) ->
     return outdated
 
 
-def _occupy(vacancies: list[Interval], interval: Interval) -> list[Interval] | None:
+def _subtract_from_vacancies(
+    vacancies: list[Interval], interval: Interval
+) -> list[Interval] | None:
     """Return what one person in `interval` leaves of `vacancies`, or None if it does not fit."""
     unplaced, remaining = [interval], []
     for vacancy in vacancies:

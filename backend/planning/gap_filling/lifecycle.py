@@ -64,21 +64,25 @@ class GapFillRun:
         # Imported here to keep OR-Tools out of the web process.
         from planning.solver.search import Search
 
-        gap_fill = self._claim()
+        gap_fill = self._start_run()
         if gap_fill is None:
             return
         try:
             with company_scope(self._company_id):
                 problem = load_problem(load_plan(Company.objects.get(), gap_fill.vessel_id))
             search = Search(
-                problem, gap_fill.time_limit_seconds, lambda score: self._report(problem, score)
+                problem,
+                gap_fill.time_limit_seconds,
+                lambda score: self._report_progress(problem, score),
             )
-            self._update(status=GapFillStatus.DONE, result=build_result(problem, *search.run()))
+            self._update_if_running(
+                status=GapFillStatus.DONE, result=build_result(problem, *search.run())
+            )
         finally:
             # This has no effect after the update above, so it marks only a run that raised.
-            self._update(status=GapFillStatus.FAILED)
+            self._update_if_running(status=GapFillStatus.FAILED)
 
-    def _claim(self) -> GapFill | None:
+    def _start_run(self) -> GapFill | None:
         with company_scope(self._company_id):
             gap_fill = GapFill.objects.select_for_update().filter(id=self._gap_fill_id).first()
             if gap_fill is None or get_status(gap_fill) != GapFillStatus.QUEUED:
@@ -87,16 +91,16 @@ class GapFillRun:
             gap_fill.save()
             return gap_fill
 
-    def _report(self, problem: Problem, score: Score) -> bool:
+    def _report_progress(self, problem: Problem, score: Score) -> bool:
         if self._is_running and time.monotonic() >= self._next_report_time:
             self._next_report_time = time.monotonic() + PROGRESS_INTERVAL_SECONDS
             vacant_hours = sum(count_hours(gap.interval) for gap in problem.gaps)
-            self._is_running = self._update(
+            self._is_running = self._update_if_running(
                 covered_share=score.covered_hours / max(vacant_hours, 1)
             )
         return self._is_running
 
-    def _update(self, **values: Any) -> bool:
+    def _update_if_running(self, **values: Any) -> bool:
         """Write `values` only while the run is in progress, and return whether it is."""
         with company_scope(self._company_id):
             running = GapFill.objects.filter(id=self._gap_fill_id, status=GapFillStatus.RUNNING)
