@@ -33,7 +33,7 @@ def read_dates_on_board(
     """Return the days on board by user id, without absences and the time after a deactivation."""
     absences = rows.load_absences(grid, **filters)
     unavailable = rows.group_unavailable_intervals(people.values(), absences, grid.time_zone)
-    intervals = defaultdict(list)
+    intervals: dict[str, list[Interval]] = defaultdict(list)
     for row in rows.load_presences(grid.interval, **filters):
         interval = Interval(row.start, row.end)
         intervals[row.user_id] += subtract_intervals(interval, unavailable[row.user_id])
