@@ -10,7 +10,7 @@ from django.utils import timezone
 from accounts.models import Rank
 from planning.models import Assignment, RoleOnBoard
 from planning.reads import rows
-from planning.reads.warnings import ReasonPayload, list_assignment_warnings
+from planning.reads.warnings import ReasonPayload
 from planning.rules.crew_changes import (
     AssignmentRow,
     CrewChangeKey,
@@ -92,14 +92,6 @@ def describe_assignments(
         }
         for assignment in assignments
     ]
-
-
-def list_warning_reasons(assignment: Assignment, time_zone: tzinfo) -> list[ReasonPayload]:
-    warnings = list_assignment_warnings(
-        rows.load_people(id=assignment.user_id),
-        DayGrid.from_interval(assignment.interval, time_zone),
-    )
-    return [item["reason"] for item in warnings if item["assignment_id"] == str(assignment.id)]
 
 
 def list_shipmates(assignment: Assignment) -> list[ShipmatePayload]:

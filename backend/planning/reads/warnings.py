@@ -1,14 +1,15 @@
 """Rest and certificate warnings on saved assignments."""
 
 from collections import defaultdict
-from collections.abc import Mapping
-from datetime import date, datetime
+from collections.abc import Collection, Mapping
+from datetime import date, datetime, tzinfo
 from typing import TypedDict
 
 from django.utils import timezone
 
 from planning.models import Assignment, CertificateKind
 from planning.reads import rows
+from planning.rules.crew_changes import AssignmentRow
 from planning.rules.eligibility import Person, Reason, ReasonCode, iterate_warnings
 from planning.rules.intervals import DayGrid, get_local_date, get_span
 from planning.rules.rest import REST_CONTEXT_DAYS
@@ -48,33 +49,9 @@ def list_assignment_warnings(
     people: Mapping[str, rows.PersonRow], window: DayGrid, vessel_id: str | None = None
 ) -> list[AssignmentWarningPayload]:
     """Return the undismissed warnings on the unfinished assignments of `people` in `window`."""
-    context = rows.load_assignments(window.interval.widen(REST_CONTEXT_DAYS), user_id__in=people)
-    now = timezone.now().timestamp()
-    assignments = [
-        row
-        for row in context
-        if row.end > now
-        and vessel_id in (None, row.vessel_id)
-        and window.interval.overlaps(row.interval)
-    ]
-    if not assignments:
+    found = _find_warnings(people.keys(), window, vessel_id)
+    if not found:
         return []
-
-    intervals = defaultdict(list)
-    for row in context:
-        intervals[row.user_id].append(row.interval)
-    last_date = get_local_date(get_span(row.interval for row in assignments).end, window.time_zone)
-    expiries = rows.load_certificate_expiries(window.time_zone, last_date, user_id__in=people)
-    found = [
-        (row, reason)
-        for row in assignments
-        for reason in iterate_warnings(
-            Person(
-                row.user_id, assignments=intervals[row.user_id], certificates=expiries[row.user_id]
-            ),
-            row.interval,
-        )
-    ]
     dismissed_codes = dict(
         Assignment.objects.filter(id__in={row.id for row, _ in found}).values_list(
             rows.Text("id"), "dismissed_warnings"
@@ -91,4 +68,46 @@ def list_assignment_warnings(
         }
         for row, reason in found
         if reason.code not in dismissed_codes.get(row.id, ())
+    ]
+
+
+def list_warning_reasons(assignment: Assignment, time_zone: tzinfo) -> list[ReasonPayload]:
+    """Return the undismissed warnings on `assignment`, unless it has finished."""
+    window = DayGrid.from_interval(assignment.interval, time_zone)
+    return [
+        describe_reason(reason)
+        for row, reason in _find_warnings([str(assignment.user_id)], window)
+        if row.id == str(assignment.id) and reason.code not in assignment.dismissed_warnings
+    ]
+
+
+def _find_warnings(
+    user_ids: Collection[str], window: DayGrid, vessel_id: str | None = None
+) -> list[tuple[AssignmentRow, Reason]]:
+    context = rows.load_assignments(window.interval.widen(REST_CONTEXT_DAYS), user_id__in=user_ids)
+    now = timezone.now().timestamp()
+    assignments = [
+        row
+        for row in context
+        if row.end > now
+        and vessel_id in (None, row.vessel_id)
+        and window.interval.overlaps(row.interval)
+    ]
+    if not assignments:
+        return []
+
+    intervals = defaultdict(list)
+    for row in context:
+        intervals[row.user_id].append(row.interval)
+    last_date = get_local_date(get_span(row.interval for row in assignments).end, window.time_zone)
+    expiries = rows.load_certificate_expiries(window.time_zone, last_date, user_id__in=user_ids)
+    return [
+        (row, reason)
+        for row in assignments
+        for reason in iterate_warnings(
+            Person(
+                row.user_id, assignments=intervals[row.user_id], certificates=expiries[row.user_id]
+            ),
+            row.interval,
+        )
     ]

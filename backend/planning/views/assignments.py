@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from typing import Any, cast
 
-from django.db.models import QuerySet
+from django.db.models import OuterRef, QuerySet
 from django.http import Http404
 from django.utils import timezone
 from drf_spectacular.utils import extend_schema, extend_schema_view
@@ -18,16 +18,17 @@ from core.models import ChangeAction
 from core.parsing import parse_body, parse_query
 from core.payload_schema import describe_payload
 from core.roles import ALL_ROLES
-from core.views import CompanyModelViewSet, CompanyView
+from core.views import ColumnListMixin, CompanyModelViewSet, CompanyView
+from fleet.models import Vessel
 from planning.filters import AssignmentFilter
 from planning.models import Assignment
 from planning.reads.assignment_details import (
     ShipmateListPayload,
     describe_assignments,
     list_shipmates,
-    list_warning_reasons,
 )
 from planning.reads.rows import select_related_fields
+from planning.reads.warnings import list_warning_reasons
 from planning.serializers.assignments import (
     AcknowledgementSerializer,
     AssignmentDetailSerializer,
@@ -59,7 +60,7 @@ def serialize_with_details(assignments: Sequence[Assignment], user: User) -> lis
     partial_update=extend_schema(parameters=[EditScopeSerializer]),
     destroy=extend_schema(parameters=[EditScopeSerializer]),
 )
-class AssignmentViewSet(CompanyModelViewSet[Assignment]):
+class AssignmentViewSet(ColumnListMixin[Assignment], CompanyModelViewSet[Assignment]):
     queryset = Assignment.objects.none()
     resource = RESOURCE
     serializer_class = AssignmentSerializer
@@ -68,8 +69,16 @@ class AssignmentViewSet(CompanyModelViewSet[Assignment]):
     roles_by_action = dict.fromkeys(["list", "retrieve", "get_shipmates", "acknowledge"], ALL_ROLES)
 
     def get_queryset(self) -> QuerySet[Assignment]:
-        assignments = select_related_fields(super().get_queryset(), *RELATED_FIELDS)
-        return assignments if self.user.is_office else assignments.filter(user=self.user)
+        assignments = super().get_queryset()
+        if not self.user.is_office:
+            assignments = assignments.filter(user=self.user)
+        if self.action != "list":
+            return select_related_fields(assignments, *RELATED_FIELDS)
+        # With joins, PostgreSQL underestimates the row count and sorts every assignment for a page.
+        return assignments.annotate(
+            vessel_name=Vessel.objects.filter(id=OuterRef("vessel_id")).values("name"),
+            user_name=User.objects.filter(id=OuterRef("user_id")).values("name"),
+        )
 
     def list(self, request: Request, *args: Any, **kwargs: Any) -> Response:
         """Ordered by start; with `isFinished=true`, the latest comes first."""
