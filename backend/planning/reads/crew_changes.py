@@ -45,7 +45,7 @@ def list_crew_changes(plan: Plan, flights: PlanFlights | None) -> list[CrewChang
     """
     vessel_names = {vessel.id: vessel.name for vessel in plan.vessels}
     ranks = {person.id: person.rank for person in plan.people.values()}
-    locations = load_locations(plan.window)
+    locations = load_locations(plan.window, **plan.vessel_filters)
     changes = group_crew_changes(
         (row for row in plan.assignments if row.vessel_id in vessel_names),
         plan.window.interval,

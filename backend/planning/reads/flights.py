@@ -2,11 +2,15 @@
 
 from collections import defaultdict
 from enum import StrEnum
+from operator import attrgetter
 from typing import TypedDict
+
+from django.contrib.postgres.expressions import ArraySubquery
+from django.db.models import F
 
 from planning.models import Assignment
 from planning.reads.plan import Plan
-from planning.reads.rows import Epoch, Text, to_datetime
+from planning.reads.rows import Epoch, InArray, Text, to_datetime
 from planning.rules.crew_changes import AssignmentRow
 from planning.rules.flights import Flight, FlightWarning, list_flight_warnings
 
@@ -39,10 +43,13 @@ class PlanFlights:
         self._plan = plan
         self._flights: dict[str, list[Flight]] = defaultdict(list)
         window = plan.window.interval
-        rows = Assignment.objects.filter(
-            vessel_id__in=[vessel.id for vessel in plan.vessels],
+        assignment_ids = Assignment.objects.filter(
             end__gte=to_datetime(window.start),
             start__lt=to_datetime(window.end),
+            **plan.vessel_filters,
+        ).values("id")
+        rows = Assignment.objects.filter(
+            InArray(F("tickets__assignment_id"), ArraySubquery(assignment_ids)),
             tickets__status="confirmed",
         ).values_list(
             Text("id"),
@@ -53,8 +60,10 @@ class PlanFlights:
             Epoch("tickets__arrive_at"),
             "tickets__flight_no",
         )
-        for assignment_id, *values in rows.order_by("tickets__depart_at"):
+        for assignment_id, *values in rows:
             self._flights[assignment_id].append(Flight._make(values))
+        for flights in self._flights.values():
+            flights.sort(key=attrgetter("depart_at"))
 
     def get_mark(self, row: AssignmentRow) -> TicketMark | None:
         return self._get_mark(row, self._flights.get(row.id, []))

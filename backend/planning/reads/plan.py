@@ -46,12 +46,12 @@ class Plan:
         self.vessels = rows.load_vessels(id=vessel_id) if vessel_id else rows.load_vessels()
         if vessel_id and not self.vessels:
             raise Http404
-        filters = {"vessel_id": vessel_id} if vessel_id else {}
+        self.vessel_filters = {"vessel_id": vessel_id} if vessel_id else {}
         if coverage_only:
             self.assignments = []
-            self.presences = rows.load_presences(self.grid.interval, **filters)
+            self.presences = rows.load_presences(self.grid.interval, **self.vessel_filters)
         else:
-            self.assignments = rows.load_assignments(self.grid.interval, **filters)
+            self.assignments = rows.load_assignments(self.grid.interval, **self.vessel_filters)
             self.presences = [Presence._make(row[:5]) for row in self.assignments]
 
         if vessel_id:

@@ -1,15 +1,21 @@
-"""Loads plain rows. Ids arrive as text and instants as timestamps, which need no conversion."""
+"""Loads plain rows. Ids arrive as text and instants as timestamps, which need no conversion.
+
+Rows are sorted here unless the order depends on a collation: with `order_by`, Django hashes every
+selected expression, which takes longer than the sort.
+"""
 
 from collections import defaultdict
 from collections.abc import Iterable
 from datetime import UTC, date, datetime, tzinfo
 from functools import lru_cache
+from operator import attrgetter, itemgetter
 from typing import Any, NamedTuple, TypeVar
 
 from django.db.models import (
     BooleanField,
     FloatField,
     Func,
+    Lookup,
     Max,
     Model,
     QuerySet,
@@ -59,6 +65,15 @@ class IsSet(Func):
 class IsCaptain(Func):
     template = f"(%(expressions)s = '{RoleOnBoard.CAPTAIN}')"
     output_field = BooleanField()
+
+
+class InArray(Lookup):  # type: ignore[type-arg]
+    """Unlike an `IN` subquery, PostgreSQL cannot turn this into a hash join over a whole table."""
+
+    def as_sql(self, compiler: Any, connection: Any) -> tuple[str, list[Any]]:
+        value_sql, value_params = self.process_lhs(compiler, connection)
+        array_sql, array_params = self.process_rhs(compiler, connection)
+        return f"{value_sql} = ANY({array_sql})", [*value_params, *array_params]
 
 
 def select_related_fields(records: QuerySet[ModelT], *paths: str) -> QuerySet[ModelT]:
@@ -139,11 +154,11 @@ def load_assignments(window: Interval, **filters: Any) -> list[AssignmentRow]:
     return list(map(AssignmentRow._make, _select_assignments(window, filters, *columns)))
 
 
-def _select_assignments(window: Interval, filters: dict[str, Any], *columns: Func) -> Iterable[Any]:
+def _select_assignments(window: Interval, filters: dict[str, Any], *columns: Func) -> list[Any]:
     assignments = Assignment.objects.filter(
         end__gt=to_datetime(window.start), start__lt=to_datetime(window.end), **filters
     )
-    return assignments.order_by("start").values_list(
+    rows = assignments.values_list(
         Epoch("start"),
         Epoch("end"),
         Text("user_id"),
@@ -151,21 +166,18 @@ def _select_assignments(window: Interval, filters: dict[str, Any], *columns: Fun
         Text("vessel_id"),
         *columns,
     )
+    return sorted(rows, key=itemgetter(0))
 
 
 def load_absences(grid: DayGrid, **filters: Any) -> list[AbsenceRow]:
     """Return the requested and approved absences that overlap `grid`."""
-    rows = (
-        Absence.objects.filter(
-            end_date__gte=grid.start_date,
-            start_date__lte=grid.end_date,
-            status__in=[AbsenceStatus.REQUESTED, AbsenceStatus.APPROVED],
-            **filters,
-        )
-        .order_by("start_date")
-        .values_list(Text("id"), Text("user_id"), *AbsenceRow._fields[2:])
-    )
-    return list(map(AbsenceRow._make, rows))
+    rows = Absence.objects.filter(
+        end_date__gte=grid.start_date,
+        start_date__lte=grid.end_date,
+        status__in=[AbsenceStatus.REQUESTED, AbsenceStatus.APPROVED],
+        **filters,
+    ).values_list(Text("id"), Text("user_id"), *AbsenceRow._fields[2:])
+    return sorted(map(AbsenceRow._make, rows), key=attrgetter("start_date"))
 
 
 def group_approved_absences(
@@ -207,14 +219,12 @@ def load_certificate_expiries(
     """Return the latest expiry of each certificate by user id, if it precedes `expires_before`."""
     rows = (
         Certificate.objects.filter(**filters)
-        .values("user_id", "kind", "name")
+        .values_list(Text("user_id"), "kind", "name")
         .annotate(last_day=Max("expires_on"))
         .filter(last_day__lt=expires_before)
-        .values_list(Text("user_id"), "kind", "last_day", "name")
-        .order_by("last_day")
     )
     expiries = defaultdict(list)
-    for user_id, kind, last_day, _ in rows:
+    for user_id, kind, _, last_day in sorted(rows, key=itemgetter(3)):
         valid_until = get_date_interval(last_day, last_day, time_zone).end
         expiries[user_id].append(CertificateExpiry(kind, last_day, valid_until))
     return expiries

@@ -76,8 +76,9 @@ def compute_coverage(crewing: Crewing, grid: DayGrid) -> Coverage:
     shortages = find_shortages(crewing, grid.interval)
     # A day can fail only if it contains a shortage, which most vessels do not have.
     if shortages:
-        captains = [presence for presence in crewing.presences if presence.is_captain]
-        no_captain = find_missing(captains, crewing.min_captains)
+        captains = (presence for presence in crewing.presences if presence.is_captain)
+        has_captain_shortage = any(shortage.captain_count for shortage in shortages)
+        no_captain = find_missing(captains, crewing.min_captains) if has_captain_shortage else {}
         understaffed = find_missing(crewing.presences, crewing.min_crew)
         excluded_days = out_of_service_days.union(no_captain, understaffed)
         handover_days = _find_handover_days(shortages, excluded_days, grid)

@@ -7,6 +7,7 @@ a daylight saving transition, and they load from PostgreSQL several times faster
 from bisect import bisect_left, bisect_right
 from collections.abc import Iterable, Iterator
 from datetime import date, datetime, time, timedelta, tzinfo
+from functools import cached_property
 from typing import NamedTuple, TypeAlias
 
 Timestamp: TypeAlias = float
@@ -96,10 +97,18 @@ class DayGrid:
         self.start_date = start_date
         self.day_count = day_count
         self.time_zone = time_zone
-        self.dates = [start_date + timedelta(days=index) for index in range(day_count + 1)]
-        self.boundaries = [get_day_start(day, time_zone).timestamp() for day in self.dates]
-        self.end_date = self.dates[-2]
-        self.interval = Interval(self.boundaries[0], self.boundaries[-1])
+        self.end_date = start_date + timedelta(days=day_count - 1)
+        self.interval = get_date_interval(start_date, self.end_date, time_zone)
+
+    @cached_property
+    def dates(self) -> list[date]:
+        """The date of each day, followed by the day after `end_date`."""
+        first_ordinal = self.start_date.toordinal()
+        return [date.fromordinal(first_ordinal + index) for index in range(self.day_count + 1)]
+
+    @cached_property
+    def boundaries(self) -> list[Timestamp]:
+        return [get_day_start(day, self.time_zone).timestamp() for day in self.dates]
 
     @classmethod
     def from_interval(cls, interval: Interval, time_zone: tzinfo) -> "DayGrid":
