@@ -1,3 +1,4 @@
+export { ImagePreview } from "./ImagePreview";
 export { ImageViewer } from "./ImageViewer";
 export { PhotoField } from "./PhotoField";
 export { RemoteImage } from "./RemoteImage";

@@ -1,26 +1,22 @@
 import FileText from "lucide-react-native/icons/file-text";
-import Maximize from "lucide-react-native/icons/maximize-2";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
-import { ImageViewer, RemoteImage } from "../../components/files";
+import { ImagePreview } from "../../components/files";
 import { showErrorToast } from "../../components/showErrorToast";
 import type { Expense } from "../../core/api/expenses";
 import { openRemoteFile } from "../../core/files/downloads";
-import { radii, sizes, spacing } from "../../theme";
+import { sizes } from "../../theme";
 import { Button } from "../../ui/Button";
-import { Chip } from "../../ui/Chip";
 import { Column } from "../../ui/Column";
-import { Touchable } from "../../ui/Touchable";
 import { getReceiptPath } from "./receiptPaths";
 
 const MIN_HEIGHT = 8 * sizes.control;
 
-/** The receipt, as high as its parent allows. A tap opens it full screen. */
+/** The receipt, and for a PDF the button that opens the original. */
 export function ReceiptView({ expense }: { expense: Expense }): ReactElement {
   const { t } = useTranslation("expenses");
-  const [isViewerOpen, setIsViewerOpen] = useState(false);
   const path = getReceiptPath(expense.id, "preview");
 
   function openPdf(): void {
@@ -30,21 +26,14 @@ export function ReceiptView({ expense }: { expense: Expense }): ReactElement {
 
   return (
     <Column gap="sm" style={styles.fill}>
-      <Touchable feedback="highlight" onPress={() => setIsViewerOpen(true)} style={styles.fill}>
-        <RemoteImage path={path} contentFit="contain" style={[styles.fill, styles.image]} />
-        <View style={styles.hint}>
-          <Chip icon={Maximize} label={t("detail.viewReceipt")} />
-        </View>
-      </Touchable>
+      <ImagePreview
+        path={path}
+        title={t("fields.receipt")}
+        openLabel={t("detail.viewReceipt")}
+        minHeight={MIN_HEIGHT}
+      />
       {expense.receiptIsPdf && (
         <Button label={t("detail.openPdf")} icon={FileText} variant="secondary" onPress={openPdf} />
-      )}
-      {isViewerOpen && (
-        <ImageViewer
-          title={t("fields.receipt")}
-          images={[{ path }]}
-          onClose={() => setIsViewerOpen(false)}
-        />
       )}
     </Column>
   );
@@ -52,6 +41,4 @@ export function ReceiptView({ expense }: { expense: Expense }): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
-  image: { minHeight: MIN_HEIGHT, borderRadius: radii.lg },
-  hint: { position: "absolute", right: spacing.md, bottom: spacing.md },
 });

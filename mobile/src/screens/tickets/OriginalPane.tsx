@@ -1,14 +1,10 @@
-import Maximize from "lucide-react-native/icons/maximize-2";
-import { type PropsWithChildren, type ReactNode, useState } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
-import { ImageViewer, RemoteImage } from "../../components/files";
+import { ImagePreview } from "../../components/files";
 import { type Ticket, getTicketFile } from "../../core/api/tickets";
-import { radii, sizes, spacing, useIsWide } from "../../theme";
-import { Chip } from "../../ui/Chip";
+import { sizes, useIsWide } from "../../theme";
 import { Panes } from "../../ui/Panes";
-import { Touchable } from "../../ui/Touchable";
 
 const PREVIEW_HEIGHT = 12 * sizes.control;
 
@@ -25,7 +21,6 @@ interface OriginalPaneProps extends PropsWithChildren {
 /** On a computer, puts the first page of the ticket's file beside `children`. */
 export function OriginalPane({ ticket, notice, children }: OriginalPaneProps): ReactNode {
   const { t } = useTranslation("tickets");
-  const [isViewerOpen, setIsViewerOpen] = useState(false);
   const isWide = useIsWide();
   const file = ticket && getTicketFile(ticket);
   if (!isWide || !file)
@@ -40,21 +35,13 @@ export function OriginalPane({ ticket, notice, children }: OriginalPaneProps): R
   const preview = (
     <>
       {notice}
-      <Touchable feedback="highlight" onPress={() => setIsViewerOpen(true)}>
-        <RemoteImage path={path} contentFit="contain" style={styles.image} />
-        <View style={styles.hint}>
-          <Chip icon={Maximize} label={t("form.enlarge")} />
-        </View>
-      </Touchable>
-      {isViewerOpen && (
-        <ImageViewer title={file.name} images={[{ path }]} onClose={() => setIsViewerOpen(false)} />
-      )}
+      <ImagePreview
+        path={path}
+        title={file.name}
+        openLabel={t("form.enlarge")}
+        minHeight={PREVIEW_HEIGHT}
+      />
     </>
   );
   return <Panes primary={preview} secondary={children} />;
 }
-
-const styles = StyleSheet.create({
-  image: { height: PREVIEW_HEIGHT, borderRadius: radii.lg },
-  hint: { position: "absolute", right: spacing.md, bottom: spacing.md },
-});

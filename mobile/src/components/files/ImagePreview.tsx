@@ -1,0 +1,46 @@
+import Maximize from "lucide-react-native/icons/maximize-2";
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { ApiPath } from "../../core/api/transport";
+import { radii, spacing } from "../../theme";
+import { Chip } from "../../ui/Chip";
+import { Touchable } from "../../ui/Touchable";
+import { ImageViewer } from "./ImageViewer";
+import { RemoteImage } from "./RemoteImage";
+
+interface ImagePreviewProps {
+  path: ApiPath;
+  title: string;
+  openLabel: string;
+  minHeight: number;
+}
+
+/** A document's image, as high as its parent allows. A tap opens it full screen. */
+export function ImagePreview({
+  path,
+  title,
+  openLabel,
+  minHeight,
+}: ImagePreviewProps): ReactElement {
+  const [isViewerOpen, setIsViewerOpen] = useState(false);
+  return (
+    <>
+      <Touchable feedback="highlight" onPress={() => setIsViewerOpen(true)} style={styles.target}>
+        <RemoteImage path={path} contentFit="contain" style={[styles.image, { minHeight }]} />
+        <View style={styles.hint}>
+          <Chip icon={Maximize} label={openLabel} />
+        </View>
+      </Touchable>
+      {isViewerOpen && (
+        <ImageViewer title={title} images={[{ path }]} onClose={() => setIsViewerOpen(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { flexGrow: 1 },
+  image: { flexGrow: 1, borderRadius: radii.lg },
+  hint: { position: "absolute", right: spacing.md, bottom: spacing.md },
+});
