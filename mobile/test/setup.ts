@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { onlineManager } from "@tanstack/react-query";
-import { configure } from "@testing-library/react-native";
+import { notifyManager, onlineManager } from "@tanstack/react-query";
+import { act, configure } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 
 import { queryClient } from "../src/core/api/queryClient";
@@ -17,6 +17,9 @@ globalThis.FormData = jest.requireActual("react-native/Libraries/Network/FormDat
 jest.requireActual("expo/src/winter/FormData").installFormDataPatch(FormData);
 
 configure({ asyncUtilTimeout: 5000 });
+
+// A query may settle at any moment of a test.
+notifyManager.setNotifyFunction((notify) => void act(notify));
 
 // Garbage collection timers would keep Jest running.
 const { queries, mutations } = queryClient.getDefaultOptions();

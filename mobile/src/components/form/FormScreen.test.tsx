@@ -1,8 +1,9 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { z } from "zod";
 
 import { errorResponse, getRequests, mockApi, renderScreen, setOnline } from "../../../test";
+import { enterText, pressButton } from "../../../test/pressControls";
 import { type Schemas, api, unwrap } from "../../core/api/client";
 import { TextField } from "../../ui/TextField";
 import { QueryView } from "../QueryView";
@@ -42,14 +43,10 @@ function EditVessel() {
   return <QueryView query={query}>{(vessel) => <VesselForm vessel={vessel} />}</QueryView>;
 }
 
-function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole("button", { name }));
-}
-
 beforeEach(async () => {
   mockApi({ "GET /vessels/:id": VESSEL, "PATCH /vessels/:id": VESSEL });
   await renderScreen(<EditVessel />);
-  fireEvent.changeText(await screen.findByLabelText("Name"), "Rijnstroom");
+  await enterText("Name", "Rijnstroom");
 });
 
 it("saves once on a double tap, and goes back without asking", async () => {
@@ -67,7 +64,7 @@ it.each([
   ["", "Fill in this field."],
   ["x".repeat(21), "Use at most 20 characters."],
 ])("explains the invalid value %j", async (name, message) => {
-  fireEvent.changeText(screen.getByLabelText("Name"), name);
+  await enterText("Name", name);
 
   pressButton("Save");
 

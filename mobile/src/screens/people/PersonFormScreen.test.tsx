@@ -2,12 +2,13 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { errorResponse, getRequests, mockApi, renderScreen } from "../../../test";
 import { buildPerson } from "../../../test/buildPeople";
+import { enterText } from "../../../test/pressControls";
 import { PersonFormScreen } from "./PersonFormScreen";
 
 async function fillNewPerson(email: string) {
   await renderScreen(<PersonFormScreen />);
-  fireEvent.changeText(screen.getByLabelText("Name"), "Jan Smit");
-  fireEvent.changeText(screen.getByLabelText("E-mail address"), email);
+  await enterText("Name", "Jan Smit");
+  await enterText("E-mail address", email);
 }
 
 it("invites a person in the chosen role and language", async () => {

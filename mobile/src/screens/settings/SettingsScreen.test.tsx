@@ -8,6 +8,7 @@ import {
   renderScreen,
   setOnline,
 } from "../../../test";
+import { enterText } from "../../../test/pressControls";
 import { getSession } from "../../core/session/session";
 import { CompanyFormScreen } from "./CompanyFormScreen";
 import { PhoneFormScreen } from "./PhoneFormScreen";
@@ -88,7 +89,7 @@ it("shows why the user's phone number is refused", async () => {
   mockApi({ "PATCH /me": errorResponse(400, { code: "invalid_phone", attr: "phone" }) });
   await renderScreen(<PhoneFormScreen />);
 
-  fireEvent.changeText(screen.getByLabelText("Phone number"), "12");
+  await enterText("Phone number", "12");
   fireEvent.press(screen.getByRole("button", { name: "Save" }));
 
   expect(await screen.findByText(/^Enter a phone number/)).toBeOnTheScreen();
