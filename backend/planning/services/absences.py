@@ -97,7 +97,8 @@ def vacate_assignments(
             updated.append(copy_assignment(assignment, **times[0]))
             if len(times) > 1:
                 remainders[assignment] = _build_remainder(assignment, **times[1])
-        else:
+        # Deleting would withdraw its tickets unasked. An absent person is no coverage either way.
+        elif not assignment.tickets.filter(status="confirmed").exists():
             deleted.append(assignment)
         vacated += [
             {

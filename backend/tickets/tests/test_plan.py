@@ -148,3 +148,17 @@ def test_flight_home_follows_the_second_part_of_a_split_assignment(
 
     first_part, second_part = crew.assignments.order_by("start")
     assert (first_part.tickets.get(), second_part.tickets.get()) == (ticket, flight_home)
+
+
+@pytest.mark.parametrize("assignment_action", ["shorten", "split"])
+def test_absence_never_deletes_an_assignment_that_has_a_ticket(
+    office_client, crew, ticket, assignment_action
+):
+    absence = {"userId": crew.id, "kind": "sick", "startDate": to_date(9), "endDate": to_date(25)}
+
+    response = office_client.post(
+        "/api/absences", {**absence, "assignmentAction": assignment_action}
+    )
+
+    assert len(response.json()["vacatedPositions"]) == 1
+    assert list(crew.tickets.all()) == [ticket]
