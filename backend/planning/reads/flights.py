@@ -92,6 +92,8 @@ class PlanFlights:
         ]
 
     def _get_mark(self, row: AssignmentRow, flights: list[Flight]) -> TicketMark | None:
+        if not flights:
+            return None
         if any(self._list_open_warnings(row, flight) for flight in flights):
             return TicketMark.WARNING
         has_own_flight = any(flight.user_id == row.user_id for flight in flights)

@@ -65,21 +65,27 @@ def compute_coverage(crewing: Crewing, grid: DayGrid) -> Coverage:
         index for interval in crewing.out_of_service for index in grid.get_day_indexes(*interval)
     }
 
-    def find_missing(presences: Iterable[Presence], minimum: int) -> dict[int, int]:
+    def find_missing(presences: Iterable[Presence], minimum: int, days: range) -> dict[int, int]:
+        start, end = grid.boundaries[days.start], grid.boundaries[days.stop]
+        overlapping = [item for item in presences if item.start < end and item.end > start]
+        counts = count_people_per_day(overlapping, grid)
         return {
-            index: minimum - count
-            for index, count in enumerate(count_people_per_day(presences, grid))
-            if count < minimum and index not in out_of_service_days
+            index: minimum - counts[index]
+            for index in days
+            if counts[index] < minimum and index not in out_of_service_days
         }
 
     missing_counts = {}
     shortages = find_shortages(crewing, grid.interval)
     # A day can fail only if it contains a shortage, which most vessels do not have.
     if shortages:
+        days = grid.get_day_indexes(shortages[0].start, shortages[-1].end)
         captains = (presence for presence in crewing.presences if presence.is_captain)
         has_captain_shortage = any(shortage.captain_count for shortage in shortages)
-        no_captain = find_missing(captains, crewing.min_captains) if has_captain_shortage else {}
-        understaffed = find_missing(crewing.presences, crewing.min_crew)
+        no_captain = (
+            find_missing(captains, crewing.min_captains, days) if has_captain_shortage else {}
+        )
+        understaffed = find_missing(crewing.presences, crewing.min_crew, days)
         excluded_days = out_of_service_days.union(no_captain, understaffed)
         handover_days = _find_handover_days(shortages, excluded_days, grid)
         missing_counts = {
@@ -88,7 +94,9 @@ def compute_coverage(crewing: Crewing, grid: DayGrid) -> Coverage:
             CoverageKind.HANDOVER_GAP: dict.fromkeys(handover_days, 0),
         }
     if crewing.requires_adn:
-        missing_counts[CoverageKind.NO_ADN] = find_missing(_get_adn_presences(crewing), 1)
+        missing_counts[CoverageKind.NO_ADN] = find_missing(
+            _get_adn_presences(crewing), 1, range(grid.day_count)
+        )
     if out_of_service_days:
         missing_counts[CoverageKind.OUT_OF_SERVICE] = dict.fromkeys(sorted(out_of_service_days), 0)
     return Coverage(grid, shortages, missing_counts)
