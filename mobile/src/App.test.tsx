@@ -2,8 +2,8 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import * as Notifications from "expo-notifications";
 
 import {
+  buildErrorResponse,
   buildUser,
-  errorResponse,
   getRequests,
   mockApi,
   setOnline,
@@ -76,7 +76,7 @@ it("follows a language that was changed on another device", async () => {
 
 it("returns to sign-in when the token is revoked", async () => {
   await startApp();
-  mockApi({ "GET /me": errorResponse(401, { code: "authentication_failed" }) });
+  mockApi({ "GET /me": buildErrorResponse(401, { code: "authentication_failed" }) });
 
   await act(refetchActiveQueries);
 

@@ -1,4 +1,11 @@
 export { buildUser } from "./buildUser";
 export { createPhoto } from "./createPhoto";
-export { errorResponse, getRequests, mockApi, networkFailure, noResponse, page } from "./mockApi";
+export {
+  buildErrorResponse,
+  buildPage,
+  getRequests,
+  mockApi,
+  throwNetworkError,
+  waitForAbort,
+} from "./mockApi";
 export { renderScreen, setOnline, setWideWindow, signInAs } from "./render";

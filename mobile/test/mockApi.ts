@@ -35,7 +35,7 @@ export function getRequests(route: string) {
   return requests.filter(({ method, path }) => matchRoute(removeApiPrefix(route), method, path));
 }
 
-export function errorResponse(
+export function buildErrorResponse(
   status: number,
   ...errors: { code: string; attr?: string; meta?: object }[]
 ) {
@@ -43,17 +43,17 @@ export function errorResponse(
   return new Response(JSON.stringify({ type: "client_error", errors: items }), { status });
 }
 
-export function networkFailure(): never {
+export function throwNetworkError(): never {
   throw new TypeError("Network request failed");
 }
 
-export function noResponse({ signal }: RecordedRequest) {
+export function waitForAbort({ signal }: RecordedRequest) {
   return new Promise((_resolve, reject) => {
     signal.addEventListener("abort", () => reject(new Error("Aborted")));
   });
 }
 
-export function page<Item>(results: Item[], next: string | null = null) {
+export function buildPage<Item>(results: Item[], next: string | null = null) {
   return { results, next };
 }
 
@@ -95,7 +95,7 @@ async function fakeFetch(address: string, init: RequestInit) {
     signal: init.signal as AbortSignal,
   };
   requests.push(request);
-  if (!route) return errorResponse(404, { code: "not_found" });
+  if (!route) return buildErrorResponse(404, { code: "not_found" });
 
   const reply = routes[route];
   const result = typeof reply === "function" ? await reply(request) : reply;

@@ -1,7 +1,7 @@
 import type { BunkerStatus } from "../src/core/api/bunker";
 import type { Task } from "../src/core/api/tasks";
 import { buildUser } from "./buildUser";
-import { mockApi, page } from "./mockApi";
+import { buildPage, mockApi } from "./mockApi";
 
 export const NOW = "2027-01-11T07:00:00.000Z";
 
@@ -23,7 +23,10 @@ export function mockAssignment(overrides: object = {}) {
     end: "2027-01-25T11:00:00Z",
     ...overrides,
   };
-  mockApi({ "GET /schedule": page([assignment]), "GET /assignments/:id/shipmates": page([]) });
+  mockApi({
+    "GET /schedule": buildPage([assignment]),
+    "GET /assignments/:id/shipmates": buildPage([]),
+  });
   return assignment;
 }
 

@@ -2,12 +2,12 @@ import { useQuery } from "@tanstack/react-query";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import {
-  errorResponse,
+  buildErrorResponse,
   mockApi,
-  networkFailure,
-  noResponse,
   renderScreen,
   setOnline,
+  throwNetworkError,
+  waitForAbort,
 } from "../../test";
 import { api, unwrap } from "../core/api/client";
 import { refetchActiveQueries } from "../core/api/queryClient";
@@ -31,7 +31,7 @@ beforeEach(() => {
 });
 
 it("shows a skeleton while loading", async () => {
-  mockApi({ "GET /company": noResponse });
+  mockApi({ "GET /company": waitForAbort });
 
   await renderScreen(<CompanyName />);
 
@@ -42,7 +42,7 @@ it("shows a failure and loads on retry", async () => {
   mockApi({
     "GET /company": jest
       .fn(() => ({ name: "Waal Shipping" }))
-      .mockImplementationOnce(networkFailure),
+      .mockImplementationOnce(throwNetworkError),
   });
   await renderScreen(<CompanyName />);
   await screen.findByText("No connection");
@@ -65,7 +65,7 @@ it("waits for a connection, and then loads", async () => {
 it("keeps the data, with its age, when a refetch fails", async () => {
   await renderScreen(<CompanyName />);
   await screen.findByText("Waal Shipping");
-  mockApi({ "GET /company": networkFailure });
+  mockApi({ "GET /company": throwNetworkError });
 
   await act(refetchActiveQueries);
 
@@ -76,7 +76,7 @@ it("keeps the data, with its age, when a refetch fails", async () => {
 it("hides the data when the record is no longer accessible", async () => {
   await renderScreen(<CompanyName />);
   await screen.findByText("Waal Shipping");
-  mockApi({ "GET /company": errorResponse(404, { code: "not_found" }) });
+  mockApi({ "GET /company": buildErrorResponse(404, { code: "not_found" }) });
 
   await act(refetchActiveQueries);
 

@@ -1,7 +1,14 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { shareAsync } from "expo-sharing";
 
-import { getRequests, mockApi, networkFailure, page, renderScreen, setOnline } from "../../../test";
+import {
+  buildPage,
+  getRequests,
+  mockApi,
+  renderScreen,
+  setOnline,
+  throwNetworkError,
+} from "../../../test";
 import { pressButton, setPlanningClock } from "../../../test/planning";
 import { buildFlight } from "../../../test/tickets";
 import { useOfflineTickets } from "../../core/offline/useOfflineTickets";
@@ -27,7 +34,7 @@ it("shows the next flight with its connection, in airport-local time", async () 
     buildLeg("KL3", "2027-01-18T20:20:00Z", "2027-01-18T23:20:00Z"),
     buildLeg("KL4", "2027-02-01T04:00:00Z", "2027-02-01T07:00:00Z"),
   ];
-  mockApi({ "GET /tickets": page(flights) });
+  mockApi({ "GET /tickets": buildPage(flights) });
 
   await renderScreen(<NextFlightCard />);
 
@@ -37,7 +44,10 @@ it("shows the next flight with its connection, in airport-local time", async () 
 });
 
 it("downloads the file unasked and opens it offline in one tap", async () => {
-  mockApi({ "GET /tickets": page([buildFlight()]), "GET /tickets/:id/file": new Response("%PDF") });
+  mockApi({
+    "GET /tickets": buildPage([buildFlight()]),
+    "GET /tickets/:id/file": new Response("%PDF"),
+  });
   await renderScreen(<CardWithDownloads />);
   await screen.findByText("Saved offline");
   await setOnline(false);
@@ -49,7 +59,7 @@ it("downloads the file unasked and opens it offline in one tap", async () => {
 });
 
 it("says so when the flights cannot be loaded", async () => {
-  mockApi({ "GET /tickets": networkFailure });
+  mockApi({ "GET /tickets": throwNetworkError });
 
   await renderScreen(<NextFlightCard />);
 

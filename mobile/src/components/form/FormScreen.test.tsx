@@ -2,7 +2,7 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 import { screen } from "@testing-library/react-native";
 import { z } from "zod";
 
-import { errorResponse, getRequests, mockApi, renderScreen, setOnline } from "../../../test";
+import { buildErrorResponse, getRequests, mockApi, renderScreen, setOnline } from "../../../test";
 import { enterText, pressButton } from "../../../test/pressControls";
 import { type Schemas, api, unwrap } from "../../core/api/client";
 import { TextField } from "../../ui/TextField";
@@ -73,7 +73,7 @@ it.each([
 
 it("places a server error at its field and keeps the input", async () => {
   mockApi({
-    "PATCH /vessels/:id": errorResponse(400, { code: "max_length", attr: "registrationNo" }),
+    "PATCH /vessels/:id": buildErrorResponse(400, { code: "max_length", attr: "registrationNo" }),
   });
 
   pressButton("Save");
@@ -114,7 +114,7 @@ describe("after a stale edit", () => {
   beforeEach(async () => {
     mockApi({
       "GET /vessels/:id": newerVessel,
-      "PATCH /vessels/:id": errorResponse(409, { code: "stale_edit" }),
+      "PATCH /vessels/:id": buildErrorResponse(409, { code: "stale_edit" }),
     });
     pressButton("Save");
     await screen.findByText("Someone else changed this");

@@ -1,6 +1,13 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { buildUser, errorResponse, getRequests, mockApi, page, renderScreen } from "../../../test";
+import {
+  buildErrorResponse,
+  buildPage,
+  buildUser,
+  getRequests,
+  mockApi,
+  renderScreen,
+} from "../../../test";
 import type { FieldChange } from "../../core/api/changes";
 import { ChangeHistoryButton } from "./ChangeHistoryButton";
 
@@ -12,11 +19,11 @@ function buildRecord(...changes: FieldChange[]) {
 async function openHistory(reply: object) {
   mockApi({
     "GET /changes": reply,
-    "GET /users": page([
+    "GET /users": buildPage([
       { id: "user-2", name: "Jan Smit" },
       { id: "user-3", name: "Dirk Albers" },
     ]),
-    "GET /vessels": page([{ id: "vessel-1", name: "Loreley" }]),
+    "GET /vessels": buildPage([{ id: "vessel-1", name: "Loreley" }]),
   });
   await renderScreen(
     <ChangeHistoryButton recordId="record-1" timeZones={{ departAt: "Europe/Bucharest" }} />,
@@ -25,7 +32,7 @@ async function openHistory(reply: object) {
 }
 
 it("shows who changed the record and when", async () => {
-  await openHistory(page([buildRecord()]));
+  await openHistory(buildPage([buildRecord()]));
 
   expect(await screen.findByText("Changed by Sanne Hendriks")).toBeOnTheScreen();
   expect(screen.getByText("1 May 2020, 12:00")).toBeOnTheScreen();
@@ -41,26 +48,26 @@ it.each([
   ["end", null, "2020-05-20T10:00:00+00:00", "20 May 2020, 12:00"],
   ["departAt", null, "2020-05-20T10:00:00+00:00", "20 May 2020, 13:00"],
 ])("words a change of %s", async (field, before, after, expectedText) => {
-  await openHistory(page([buildRecord({ field, before, after })]));
+  await openHistory(buildPage([buildRecord({ field, before, after })]));
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 it("leaves out an internal field", async () => {
-  await openHistory(page([buildRecord({ field: "fileId", before: null, after: "file-1" })]));
+  await openHistory(buildPage([buildRecord({ field: "fileId", before: null, after: "file-1" })]));
 
   await screen.findByText("Changed by Sanne Hendriks");
   expect(screen.queryByText(/file/)).not.toBeOnTheScreen();
 });
 
 it("says when nothing was recorded", async () => {
-  await openHistory(page([]));
+  await openHistory(buildPage([]));
 
   expect(await screen.findByText("No changes have been recorded yet.")).toBeOnTheScreen();
 });
 
 it("offers a retry when the history fails to load", async () => {
-  await openHistory(errorResponse(500, { code: "error" }));
+  await openHistory(buildErrorResponse(500, { code: "error" }));
 
   expect(await screen.findByRole("button", { name: "Try again" })).toBeOnTheScreen();
 });

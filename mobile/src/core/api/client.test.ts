@@ -1,12 +1,12 @@
 import {
+  buildErrorResponse,
+  buildPage,
   buildUser,
-  errorResponse,
   getRequests,
   mockApi,
-  networkFailure,
-  noResponse,
-  page,
   signInAs,
+  throwNetworkError,
+  waitForAbort,
 } from "../../../test";
 import { getSession, useSessionStore } from "../session/session";
 import { api, unwrap } from "./client";
@@ -25,7 +25,7 @@ it("sends the token and returns the body", async () => {
 it("retries once, with the same body, after 15 seconds", async () => {
   jest.useFakeTimers();
   const requests = mockApi({
-    "PATCH /me": jest.fn(() => ({ language: "de" })).mockImplementationOnce(noResponse as never),
+    "PATCH /me": jest.fn(() => ({ language: "de" })).mockImplementationOnce(waitForAbort as never),
   });
   const call = unwrap(api.PATCH("/api/me", { body: { language: "de" } }));
 
@@ -39,7 +39,7 @@ it("retries once, with the same body, after 15 seconds", async () => {
 
 it("gives up after the second timeout", async () => {
   jest.useFakeTimers();
-  mockApi({ "GET /me": noResponse });
+  mockApi({ "GET /me": waitForAbort });
   const failure = api.GET("/api/me").catch((error) => error);
 
   await jest.advanceTimersByTimeAsync(60_000);
@@ -49,13 +49,13 @@ it("gives up after the second timeout", async () => {
 });
 
 it("reports an unreachable server as a connection error", async () => {
-  mockApi({ "GET /me": networkFailure });
+  mockApi({ "GET /me": throwNetworkError });
 
   await expect(api.GET("/api/me")).rejects.toBeInstanceOf(ConnectionError);
 });
 
 it("reports a refusal with its status and error items", async () => {
-  mockApi({ "GET /me": errorResponse(409, { code: "stale_edit", attr: "name" }) });
+  mockApi({ "GET /me": buildErrorResponse(409, { code: "stale_edit", attr: "name" }) });
 
   const error = await api.GET("/api/me").catch((failure) => failure);
 
@@ -73,13 +73,13 @@ it.each([
 });
 
 it("never shows an untranslated error code", async () => {
-  mockApi({ "GET /me": errorResponse(400, { code: "added_in_a_later_release" }) });
+  mockApi({ "GET /me": buildErrorResponse(400, { code: "added_in_a_later_release" }) });
 
   expect(await api.GET("/api/me").catch(getErrorMessage)).toBe("Something went wrong. Try again.");
 });
 
 it("ends the session on status 401", async () => {
-  mockApi({ "GET /me": errorResponse(401, { code: "authentication_failed" }) });
+  mockApi({ "GET /me": buildErrorResponse(401, { code: "authentication_failed" }) });
 
   await api.GET("/api/me").catch(() => undefined);
 
@@ -90,7 +90,7 @@ it("keeps a newer session when an earlier one's request gets 401", async () => {
   mockApi({
     "GET /me": () => {
       signInAs(buildUser({ id: "user-2" }));
-      return errorResponse(401, { code: "authentication_failed" });
+      return buildErrorResponse(401, { code: "authentication_failed" });
     },
   });
 
@@ -103,8 +103,8 @@ it("follows the cursor through every page", async () => {
   mockApi({
     "GET /vessels": ({ query }) =>
       query.cursor === "a=b"
-        ? page(["second"])
-        : page(["first"], "https://walboord.test/api/vessels?cursor=a%3Db"),
+        ? buildPage(["second"])
+        : buildPage(["first"], "https://walboord.test/api/vessels?cursor=a%3Db"),
   });
 
   const items = await fetchAllPages((cursor) =>

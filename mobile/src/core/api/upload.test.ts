@@ -1,6 +1,6 @@
 import { convertFormDataAsync } from "expo/src/winter/fetch/convertFormData";
 
-import { createPhoto, mockApi, noResponse, signInAs } from "../../../test";
+import { createPhoto, mockApi, signInAs, waitForAbort } from "../../../test";
 import { TimeoutError } from "./errors";
 import { uploadFiles } from "./upload";
 
@@ -36,7 +36,7 @@ it("sends a picked file under its own name instead of the picker's random one", 
 
 it("waits 120 seconds and does not retry", async () => {
   jest.useFakeTimers();
-  const requests = mockApi({ "POST /tasks": noResponse });
+  const requests = mockApi({ "POST /tasks": waitForAbort });
   const failure = uploadFiles("/api/tasks", {}, { photos: [createPhoto()] }).catch(
     (error) => error,
   );

@@ -1,7 +1,7 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
-import { buildUser, getRequests, mockApi, page, signInAs } from "../../../test";
+import { buildPage, buildUser, getRequests, mockApi, signInAs } from "../../../test";
 import { buildNotification } from "../../../test/buildNotification";
 import { syncInBackground } from "../offline/backgroundSync";
 import { signOut } from "../session/lifecycle";
@@ -50,7 +50,7 @@ it.each([
     jest.useFakeTimers();
     await storeSession({ token: "secret", user: buildUser({ notificationsEnabled }) });
     mockApi({
-      "GET /notifications": page([
+      "GET /notifications": buildPage([
         buildNotification({ id: "newer" }),
         buildNotification({ id: "older" }),
       ]),

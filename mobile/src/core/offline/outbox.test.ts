@@ -2,13 +2,13 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { File } from "expo-file-system";
 
 import {
+  buildErrorResponse,
   buildUser,
   createPhoto,
-  errorResponse,
   getRequests,
   mockApi,
-  networkFailure,
   setOnline,
+  throwNetworkError,
 } from "../../../test";
 import { testOutbox } from "../../../test/testOutbox";
 import { signOut, startSession } from "../session/lifecycle";
@@ -68,7 +68,7 @@ it("removes a sent item and its files", async () => {
 });
 
 it("repeats the clientId after a lost response", async () => {
-  mockApi({ "POST /tasks": jest.fn(() => ({})).mockImplementationOnce(networkFailure) });
+  mockApi({ "POST /tasks": jest.fn(() => ({})).mockImplementationOnce(throwNetworkError) });
   const id = await testOutbox.enqueue({ title: "Leak" });
 
   await flushOutbox();
@@ -101,9 +101,9 @@ it("sends in order of entry when the connection returns", async () => {
 });
 
 it.each([
-  ["a network error", networkFailure],
-  ["status 429", errorResponse(429, { code: "throttled" })],
-  ["status 503", errorResponse(503, { code: "storage_unavailable" })],
+  ["a network error", throwNetworkError],
+  ["status 429", buildErrorResponse(429, { code: "throttled" })],
+  ["status 503", buildErrorResponse(503, { code: "storage_unavailable" })],
 ])("retries with doubling delays after %s", async (_cause, reply) => {
   mockApi({ "POST /tasks": reply });
   await testOutbox.enqueue({ title: "Leak" });
@@ -118,7 +118,7 @@ it.each([
 it("marks a refused item failed, with the reason, and moves on", async () => {
   mockApi({
     "POST /tasks": ({ body }) =>
-      body.title === "Bad" ? errorResponse(400, { code: "file_corrupt" }) : {},
+      body.title === "Bad" ? buildErrorResponse(400, { code: "file_corrupt" }) : {},
   });
   await testOutbox.enqueue({ title: "Bad" });
   await testOutbox.enqueue({ title: "Good" });
@@ -172,7 +172,7 @@ describe("after a forced sign-out", () => {
     mockApi({
       "POST /tasks": jest
         .fn(() => ({}))
-        .mockReturnValueOnce(errorResponse(401, { code: "authentication_failed" })),
+        .mockReturnValueOnce(buildErrorResponse(401, { code: "authentication_failed" })),
     });
     await testOutbox.enqueue({ title: "First" });
     await testOutbox.enqueue({ title: "Second" });

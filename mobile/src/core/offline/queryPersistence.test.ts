@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
-import { buildUser, getRequests, mockApi, noResponse } from "../../../test";
+import { buildUser, getRequests, mockApi, waitForAbort } from "../../../test";
 import { queryClient } from "../api/queryClient";
 import { restoreSession, signOut, startSession } from "../session/lifecycle";
 import { getSession, readStoredSession, useSessionStore } from "../session/session";
@@ -71,7 +71,7 @@ it("drops the oldest queries when the cache is too large", async () => {
 });
 
 it("signs out without waiting for the server to revoke the token", async () => {
-  mockApi({ "POST /auth/sign-out": noResponse });
+  mockApi({ "POST /auth/sign-out": waitForAbort });
 
   await signOut();
 

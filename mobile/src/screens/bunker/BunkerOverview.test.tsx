@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { LineChart } from "react-native-gifted-charts";
 
-import { errorResponse, getRequests, mockApi, renderScreen } from "../../../test";
+import { buildErrorResponse, getRequests, mockApi, renderScreen } from "../../../test";
 import { buildBunkerStatus, captain, freezeDate } from "../../../test/onBoard";
 import type { BunkerSummary } from "../../core/api/bunker";
 import { OnBoardBunkerScreen } from "./OnBoardBunkerScreen";
@@ -105,7 +105,7 @@ it("explains the screen before the first reading", async () => {
 });
 
 it("keeps the level in view when the chart fails to load", async () => {
-  mockApi({ [SUMMARY_ROUTE]: errorResponse(500, { code: "error" }) });
+  mockApi({ [SUMMARY_ROUTE]: buildErrorResponse(500, { code: "error" }) });
 
   await renderTab();
 

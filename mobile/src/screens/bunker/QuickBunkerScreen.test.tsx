@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import {
-  errorResponse,
+  buildErrorResponse,
+  buildPage,
   getRequests,
   mockApi,
-  page,
   renderScreen,
   setOnline,
   signInAs,
@@ -154,7 +154,7 @@ it("replaces a refused reading with its correction, keeping its time", async () 
     counterReading: 7,
     takenAt: "2027-01-10T07:00:00Z",
   };
-  mockApi({ "POST /bunker-readings": errorResponse(403, { code: "not_on_board" }) });
+  mockApi({ "POST /bunker-readings": buildErrorResponse(403, { code: "not_on_board" }) });
   signInAs(captain);
   const outboxItemId = await bunkerOutbox.enqueue(payload);
   await flushOutbox();
@@ -169,7 +169,7 @@ it("keeps the typed level when the assignment ends", async () => {
   await renderQuickBunker();
   press("1", "5");
 
-  mockApi({ "GET /schedule": page([]) });
+  mockApi({ "GET /schedule": buildPage([]) });
   await act(() => invalidateResources(["assignments"]));
 
   expect(await saveReading()).toMatchObject([{ vesselId: "vessel-1", levelLitres: 15 }]);

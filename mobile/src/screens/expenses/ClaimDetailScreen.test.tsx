@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { buildUser, errorResponse, getRequests, mockApi, renderScreen } from "../../../test";
+import { buildErrorResponse, buildUser, getRequests, mockApi, renderScreen } from "../../../test";
 import { buildExpense } from "../../../test/expenses";
 import type { Expense } from "../../core/api/expenses";
 import { ClaimDetailScreen } from "./ClaimDetailScreen";
@@ -40,7 +40,7 @@ it("lets the submitter delete a submitted claim", async () => {
 });
 
 it("explains a deletion that lost the race with the approval", async () => {
-  mockApi({ "DELETE /expenses/:id": errorResponse(409, { code: "expense_is_approved" }) });
+  mockApi({ "DELETE /expenses/:id": buildErrorResponse(409, { code: "expense_is_approved" }) });
   await renderClaim({}, SUBMITTER);
 
   pressButton("Delete claim");

@@ -3,11 +3,11 @@ import { File } from "expo-file-system";
 import { launchCameraAsync } from "expo-image-picker";
 
 import {
+  buildPage,
   buildUser,
   createPhoto,
   getRequests,
   mockApi,
-  page,
   renderScreen,
   setOnline,
   signInAs,
@@ -49,8 +49,8 @@ async function submitWithPhoto(amount: string) {
 
 beforeEach(() => {
   mockApi({
-    "GET /expenses": page([buildExpense({ currency: "CHF" })]),
-    "GET /assignments": page([
+    "GET /expenses": buildPage([buildExpense({ currency: "CHF" })]),
+    "GET /assignments": buildPage([
       buildAssignment("Loreley", -14, 0),
       buildAssignment("Rijnstroom", 0, 14),
     ]),

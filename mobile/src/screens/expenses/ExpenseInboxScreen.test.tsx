@@ -1,7 +1,14 @@
 import { focusManager } from "@tanstack/react-query";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { errorResponse, getRequests, mockApi, page, renderScreen, setOnline } from "../../../test";
+import {
+  buildErrorResponse,
+  buildPage,
+  getRequests,
+  mockApi,
+  renderScreen,
+  setOnline,
+} from "../../../test";
 import { buildExpense, buildExpenseSummary } from "../../../test/expenses";
 import type { Expense } from "../../core/api/expenses";
 import { invalidateResources } from "../../core/api/queryClient";
@@ -24,10 +31,10 @@ const TOTALS = [
 
 async function renderInbox(expenses: Expense[], options = {}) {
   mockApi({
-    "GET /expenses": page(expenses),
+    "GET /expenses": buildPage(expenses),
     "GET /expenses/summary": buildExpenseSummary({ submitted: { count: 2, totals: TOTALS } }),
-    "GET /users": page([{ id: "andrei", name: "Andrei Popescu" }]),
-    "GET /vessels": page([]),
+    "GET /users": buildPage([{ id: "andrei", name: "Andrei Popescu" }]),
+    "GET /vessels": buildPage([]),
     "POST /expenses/batch-approve": null,
     "POST /expenses/batch-reject": null,
     "POST /expenses/batch-mark-paid": null,
@@ -116,7 +123,9 @@ describe("approving", () => {
   });
 
   it("brings the claim back, with the cause, when sending fails", async () => {
-    mockApi({ "POST /expenses/batch-approve": errorResponse(409, { code: "expense_is_paid" }) });
+    mockApi({
+      "POST /expenses/batch-approve": buildErrorResponse(409, { code: "expense_is_paid" }),
+    });
 
     await visitOtherApp();
 
@@ -199,7 +208,7 @@ it("shows a claim beside the list on a computer instead of opening it", async ()
 it("keeps the claim beside the list when a newer one arrives", async () => {
   await renderInbox([TRAIN], { isWide: true });
   await screen.findByRole("heading", { name: "€42.50" });
-  mockApi({ "GET /expenses": page([DINNER, TRAIN]) });
+  mockApi({ "GET /expenses": buildPage([DINNER, TRAIN]) });
 
   await act(() => invalidateResources(["expenses"]));
 
@@ -208,7 +217,7 @@ it("keeps the claim beside the list when a newer one arrives", async () => {
 });
 
 it("shows a failed request as an error, not as an empty inbox", async () => {
-  mockApi({ "GET /expenses": errorResponse(500, { code: "error" }) });
+  mockApi({ "GET /expenses": buildErrorResponse(500, { code: "error" }) });
 
   await renderScreen(<ExpenseInboxScreen />);
 

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import {
+  buildPage,
   buildUser,
   createPhoto,
   getRequests,
   mockApi,
-  page,
   renderScreen,
   setOnline,
   signInAs,
@@ -33,7 +33,9 @@ function queueClaim() {
 it("shows what is still to receive, and the reason of a rejection", async () => {
   const total = (amount: string) => ({ count: 1, totals: [{ currency: "EUR", amount }] });
   mockApi({
-    "GET /expenses": page([buildExpense({ status: "rejected", rejectReason: "Private trip" })]),
+    "GET /expenses": buildPage([
+      buildExpense({ status: "rejected", rejectReason: "Private trip" }),
+    ]),
     "GET /expenses/summary": buildExpenseSummary({
       submitted: total("10.10"),
       approved: total("20.20"),
@@ -48,7 +50,7 @@ it("shows what is still to receive, and the reason of a rejection", async () => 
 });
 
 it("asks only for the own claims of an office user who sails", async () => {
-  mockApi({ "GET /expenses": page([]) });
+  mockApi({ "GET /expenses": buildPage([]) });
 
   await renderScreen(<MyExpensesScreen />, { user: buildUser({ id: "owner" }) });
 
@@ -66,7 +68,7 @@ it("lists a queued claim offline", async () => {
 });
 
 it("opens the form of a failed claim", async () => {
-  mockApi({ "GET /expenses": page([]) });
+  mockApi({ "GET /expenses": buildPage([]) });
   const outboxItemId = await queueClaim();
   await setOutboxItemStatus(outboxItemId, "failed", [{ code: "file_encrypted" }]);
   const { navigations } = await renderScreen(<MyExpensesScreen />);

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { errorResponse, getRequests, mockApi, renderScreen, setOnline } from "../../../test";
+import { buildErrorResponse, getRequests, mockApi, renderScreen, setOnline } from "../../../test";
 import { setClockToJanuary } from "../../../test/buildPeople";
 import type { GapFill, OpenGap, Proposal } from "../../core/api/gapFills";
 import { FillGapsScreen } from "./FillGapsScreen";
@@ -123,7 +123,7 @@ it("names and unticks the proposals that no longer fit", async () => {
   mockGapFill();
   mockApi({
     "POST /gap-fills/:id/apply": () =>
-      errorResponse(409, {
+      buildErrorResponse(409, {
         code: "proposals_outdated",
         meta: { proposals: [{ index: 1, code: "person_unavailable" }] },
       }),

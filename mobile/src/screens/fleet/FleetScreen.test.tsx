@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { buildUser, mockApi, networkFailure, page, renderScreen } from "../../../test";
+import { buildPage, buildUser, mockApi, renderScreen, throwNetworkError } from "../../../test";
 import { buildPerson, setClockToJanuary } from "../../../test/buildPeople";
 import type { Dashboard, DashboardVessel } from "../../core/api/dashboard";
 import { FleetScreen } from "./FleetScreen";
@@ -52,7 +52,7 @@ function mockDashboard(overrides: Partial<Dashboard> = {}) {
       vessels: [LORELEY, RIJNSTROOM],
       ...overrides,
     },
-    "GET /users": page([buildPerson()]),
+    "GET /users": buildPage([buildPerson()]),
   });
 }
 
@@ -162,7 +162,7 @@ it.each([
 });
 
 it("offers a retry instead of the guide when loading fails", async () => {
-  mockApi({ "GET /dashboard": networkFailure });
+  mockApi({ "GET /dashboard": throwNetworkError });
   await renderScreen(<FleetScreen />);
   const retryButton = await screen.findByRole("button", { name: "Try again" });
   expect(screen.queryByText("Set up your fleet")).toBeNull();

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { errorResponse, getRequests, mockApi, page, renderScreen } from "../../../test";
+import { buildErrorResponse, buildPage, getRequests, mockApi, renderScreen } from "../../../test";
 import { setClockToJanuary } from "../../../test/buildPeople";
 import { chooseDateRange, pressButton } from "../../../test/pressControls";
 import { OutOfServiceFormScreen } from "./OutOfServiceFormScreen";
@@ -25,7 +25,7 @@ async function renderEditor() {
 
 beforeEach(() => {
   setClockToJanuary();
-  mockApi({ "GET /vessels/:id": VESSEL, "GET /out-of-service-periods": page([]) });
+  mockApi({ "GET /vessels/:id": VESSEL, "GET /out-of-service-periods": buildPage([]) });
 });
 
 it("adds a vessel and keeps the leading zero of its registration number", async () => {
@@ -55,7 +55,9 @@ it("requires a name", async () => {
 });
 
 it("keeps a refused phone number in the form", async () => {
-  mockApi({ "PATCH /vessels/:id": errorResponse(400, { code: "invalid_phone", attr: "phone" }) });
+  mockApi({
+    "PATCH /vessels/:id": buildErrorResponse(400, { code: "invalid_phone", attr: "phone" }),
+  });
   await renderEditor();
 
   fireEvent.changeText(screen.getByLabelText("Phone number"), "ask Jan");
@@ -82,7 +84,7 @@ it("sends the crewing rules with the version they were based on", async () => {
 });
 
 it("explains why a vessel with assignments cannot be deleted", async () => {
-  mockApi({ "DELETE /vessels/:id": errorResponse(409, { code: "vessel_has_assignments" }) });
+  mockApi({ "DELETE /vessels/:id": buildErrorResponse(409, { code: "vessel_has_assignments" }) });
   await renderEditor();
 
   pressButton("Delete vessel");

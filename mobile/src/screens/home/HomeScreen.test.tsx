@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { buildUser, mockApi, networkFailure, page, renderScreen } from "../../../test";
+import { buildPage, buildUser, mockApi, renderScreen, throwNetworkError } from "../../../test";
 import {
   buildCertificate,
   buildCurrentAssignment,
@@ -19,7 +19,7 @@ const NEXT_ASSIGNMENT = buildCurrentAssignment({
 });
 
 function renderHome(assignments: AssignmentDetail[]) {
-  mockApi({ "GET /schedule": page(assignments) });
+  mockApi({ "GET /schedule": buildPage(assignments) });
   return renderScreen(<HomeScreen />, { user: USER });
 }
 
@@ -66,7 +66,7 @@ it("says when nothing is planned", async () => {
 });
 
 it("does not show a failed request as an empty schedule", async () => {
-  mockApi({ "GET /schedule": networkFailure });
+  mockApi({ "GET /schedule": throwNetworkError });
 
   await renderScreen(<HomeScreen />, { user: USER });
 
@@ -76,7 +76,7 @@ it("does not show a failed request as an empty schedule", async () => {
 
 it("counts the certificates to renew", async () => {
   mockApi({
-    "GET /certificates": page([
+    "GET /certificates": buildPage([
       buildCertificate(),
       buildCertificate({ id: "certificate-2", status: "valid" }),
     ]),

@@ -1,13 +1,13 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { mockApi, networkFailure, page, renderScreen } from "../../../test";
+import { buildPage, mockApi, renderScreen, throwNetworkError } from "../../../test";
 import { buildNotification } from "../../../test/buildNotification";
 import { OpenNotificationContext } from "../../core/notifications/openNotification";
 import { NotificationsScreen } from "./NotificationsScreen";
 
 function mockNotifications(read: boolean) {
   mockApi({
-    "GET /notifications": page([buildNotification({ read })]),
+    "GET /notifications": buildPage([buildNotification({ read })]),
     "GET /notifications/unread-count": { count: read ? 0 : 1 },
   });
 }
@@ -39,8 +39,8 @@ it("marks all as read", async () => {
 });
 
 it.each([
-  ["No notifications yet", page([])],
-  ["Could not load this", networkFailure],
+  ["No notifications yet", buildPage([])],
+  ["Could not load this", throwNetworkError],
 ])("shows %j instead of the list", async (expectedTitle, reply) => {
   mockApi({ "GET /notifications": reply });
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { getRequests, mockApi, page, renderScreen, signInAs } from "../../../test";
+import { buildPage, getRequests, mockApi, renderScreen, signInAs } from "../../../test";
 import {
   NOW,
   buildBunkerStatus,
@@ -20,7 +20,7 @@ beforeEach(() => {
   freezeDate();
   mockAssignment();
   mockApi({
-    "GET /tasks": page([buildTask({ status: "in_progress" })]),
+    "GET /tasks": buildPage([buildTask({ status: "in_progress" })]),
     "GET /bunker-status": { vessels: [buildBunkerStatus()] },
   });
 });
@@ -78,7 +78,7 @@ it("says when someone who is ashore boards next", async () => {
 });
 
 it("says so when nothing is planned", async () => {
-  mockApi({ "GET /schedule": page([]) });
+  mockApi({ "GET /schedule": buildPage([]) });
 
   await renderScreen(<OnBoardScreen />, { user: crewMember });
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { errorResponse, mockApi, renderScreen, setOnline, signInAs } from "../../../test";
+import { buildErrorResponse, mockApi, renderScreen, setOnline, signInAs } from "../../../test";
 import { testOutbox } from "../../../test/testOutbox";
 import { flushOutbox } from "../../core/offline/outboxSender";
 import { OutboxScreen } from "./OutboxScreen";
@@ -24,7 +24,7 @@ it("lists a queued item while offline", async () => {
 
 describe("with a refused item", () => {
   beforeEach(async () => {
-    mockApi({ "POST /tasks": errorResponse(400, { code: "file_corrupt" }) });
+    mockApi({ "POST /tasks": buildErrorResponse(400, { code: "file_corrupt" }) });
     await flushOutbox();
   });
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { mockApi, networkFailure, page, renderScreen } from "../../../test";
+import { buildPage, mockApi, renderScreen, throwNetworkError } from "../../../test";
 import {
   buildAbsence,
   buildCurrentAssignment,
@@ -12,7 +12,8 @@ import { PeopleScreen } from "./PeopleScreen";
 
 function mockAbsences(absences: Absence[]) {
   mockApi({
-    "GET /absences": ({ query }) => page(absences.filter(({ status }) => status === query.status)),
+    "GET /absences": ({ query }) =>
+      buildPage(absences.filter(({ status }) => status === query.status)),
   });
 }
 
@@ -20,7 +21,7 @@ beforeEach(() => {
   setClockToJanuary();
   mockAbsences([]);
   mockApi({
-    "GET /users": page([
+    "GET /users": buildPage([
       buildPerson({
         id: "person-2",
         name: "Anna Smit",
@@ -30,7 +31,7 @@ beforeEach(() => {
       }),
       buildPerson(),
     ]),
-    "GET /assignments": page([buildCurrentAssignment()]),
+    "GET /assignments": buildPage([buildCurrentAssignment()]),
   });
 });
 
@@ -75,7 +76,7 @@ it("opens a waiting leave request", async () => {
 });
 
 it("does not show a failed request as an empty list", async () => {
-  mockApi({ "GET /users": networkFailure });
+  mockApi({ "GET /users": throwNetworkError });
 
   await renderScreen(<PeopleScreen />);
 

@@ -1,12 +1,12 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
 
 import {
-  errorResponse,
+  buildErrorResponse,
+  buildPage,
   getRequests,
   mockApi,
-  networkFailure,
-  page,
   renderScreen,
+  throwNetworkError,
 } from "../../../test";
 import {
   buildCertificate,
@@ -46,9 +46,9 @@ beforeEach(() => {
       years: [{ year: 2027, sailedDayCount: 8, plannedDayCount: 170 }],
       warnings: [LONG_PERIOD_WARNING],
     },
-    "GET /assignments": page([buildCurrentAssignment()]),
-    "GET /absences": page([]),
-    "GET /certificates": page([buildCertificate()]),
+    "GET /assignments": buildPage([buildCurrentAssignment()]),
+    "GET /absences": buildPage([]),
+    "GET /certificates": buildPage([buildCertificate()]),
   });
 });
 
@@ -68,7 +68,7 @@ it("lists finished assignments under Past", async () => {
   const finishedAssignment = buildCurrentAssignment({ vesselName: "Loreley" });
   mockApi({
     "GET /assignments": ({ query }) =>
-      page(query.isFinished === "true" ? [finishedAssignment] : []),
+      buildPage(query.isFinished === "true" ? [finishedAssignment] : []),
   });
   await renderPerson();
   await screen.findByText("Nothing planned.");
@@ -79,7 +79,7 @@ it("lists finished assignments under Past", async () => {
 });
 
 it("shows nothing of another company's person", async () => {
-  mockApi({ "GET /users/:id": errorResponse(404, { code: "not_found" }) });
+  mockApi({ "GET /users/:id": buildErrorResponse(404, { code: "not_found" }) });
 
   await renderPerson();
 
@@ -99,7 +99,7 @@ it("deactivates after listing the affected assignments", async () => {
 });
 
 it("cannot deactivate while the affected assignments are unknown", async () => {
-  mockApi({ "GET /assignments": networkFailure });
+  mockApi({ "GET /assignments": throwNetworkError });
 
   await openDeactivation();
 
@@ -108,7 +108,7 @@ it("cannot deactivate while the affected assignments are unknown", async () => {
 });
 
 it("explains that the last office user must stay", async () => {
-  mockApi({ "PATCH /users/:id": errorResponse(409, { code: "last_office_user" }) });
+  mockApi({ "PATCH /users/:id": buildErrorResponse(409, { code: "last_office_user" }) });
   await openDeactivation();
   await screen.findByText("This assignment will no longer count");
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { errorResponse, getRequests, mockApi, renderScreen } from "../../../test";
+import { buildErrorResponse, getRequests, mockApi, renderScreen } from "../../../test";
 import { buildPerson } from "../../../test/buildPeople";
 import { enterText } from "../../../test/pressControls";
 import { PersonFormScreen } from "./PersonFormScreen";
@@ -47,7 +47,7 @@ it("rejects a malformed address before sending", async () => {
 });
 
 it("shows that an address is in use", async () => {
-  mockApi({ "POST /users": errorResponse(409, { code: "email_unavailable", attr: "email" }) });
+  mockApi({ "POST /users": buildErrorResponse(409, { code: "email_unavailable", attr: "email" }) });
   await fillNewPerson("jan@example.nl");
 
   fireEvent.press(screen.getByRole("button", { name: "Save and invite" }));

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { shareAsync } from "expo-sharing";
 
-import { errorResponse, getRequests, mockApi, renderScreen } from "../../../test";
+import { buildErrorResponse, getRequests, mockApi, renderScreen } from "../../../test";
 import type { User } from "../../core/api/users";
 import { PersonalDataCard } from "./PersonalDataCard";
 
@@ -68,7 +68,7 @@ it("anonymises a deactivated person after confirmation", async () => {
 });
 
 it("shows a refusal in the confirmation", async () => {
-  mockApi({ "POST /users/:id/anonymize": errorResponse(409, { code: "user_active" }) });
+  mockApi({ "POST /users/:id/anonymize": buildErrorResponse(409, { code: "user_active" }) });
   await renderCard({ active: false });
 
   pressButton(/Anonymise/);

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import {
+  buildErrorResponse,
+  buildPage,
   buildUser,
-  errorResponse,
   getRequests,
   mockApi,
-  page,
   renderScreen,
   setOnline,
 } from "../../../test";
@@ -32,7 +32,7 @@ beforeEach(() => {
   setClockToJanuary();
   mockApi({
     "GET /users/:id": buildPerson(),
-    "GET /assignments": page([buildCurrentAssignment()]),
+    "GET /assignments": buildPage([buildCurrentAssignment()]),
     "GET /absences/:id": buildAbsence(),
   });
 });
@@ -90,7 +90,7 @@ describe("a sick report", () => {
 
   it("names the dates of an earlier report that it duplicates", async () => {
     const meta = { startDate: "2027-01-10", endDate: "2027-01-12" };
-    mockApi({ "POST /absences": errorResponse(409, { code: "absence_duplicate", meta }) });
+    mockApi({ "POST /absences": buildErrorResponse(409, { code: "absence_duplicate", meta }) });
     await renderSickReport();
 
     pressButton("Save");
@@ -156,7 +156,7 @@ describe("a crew member", () => {
 
   it("can delete only an undecided request", async () => {
     mockApi({
-      "GET /absences": page([
+      "GET /absences": buildPage([
         buildAbsence({ id: "absence-2", status: "approved" }),
         buildAbsence(),
       ]),

@@ -1,7 +1,14 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import * as DocumentPicker from "expo-document-picker";
 
-import { buildUser, createPhoto, getRequests, mockApi, page, renderScreen } from "../../../test";
+import {
+  buildPage,
+  buildUser,
+  createPhoto,
+  getRequests,
+  mockApi,
+  renderScreen,
+} from "../../../test";
 import { buildCertificate, buildPerson, setClockToJanuary } from "../../../test/buildPeople";
 import { pressButton } from "../../../test/pressControls";
 import { CertificateFormScreen } from "./CertificateFormScreen";
@@ -79,7 +86,7 @@ it("removes the stored scan", async () => {
 
 it("shows crew their own certificates", async () => {
   mockApi({
-    "GET /certificates": page([
+    "GET /certificates": buildPage([
       buildCertificate({
         kind: "other",
         name: "VHF licence",

@@ -1,6 +1,12 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildUser, errorResponse, mockApi, networkFailure, renderScreen } from "../../../test";
+import {
+  buildErrorResponse,
+  buildUser,
+  mockApi,
+  renderScreen,
+  throwNetworkError,
+} from "../../../test";
 import { buildAssignment, setPlanningClock } from "../../../test/planning";
 import { AssignmentDetailScreen } from "./AssignmentDetailScreen";
 
@@ -20,7 +26,7 @@ function renderDetail() {
 beforeEach(setPlanningClock);
 
 it("reads from the schedule when the assignment cannot be fetched", async () => {
-  mockApi({ "GET /assignments/:id": networkFailure });
+  mockApi({ "GET /assignments/:id": throwNetworkError });
 
   await renderDetail();
 
@@ -29,7 +35,7 @@ it("reads from the schedule when the assignment cannot be fetched", async () => 
 });
 
 it("says so when the assignment was cancelled", async () => {
-  mockApi({ "GET /assignments/:id": errorResponse(404, { code: "not_found" }) });
+  mockApi({ "GET /assignments/:id": buildErrorResponse(404, { code: "not_found" }) });
 
   await renderDetail();
 

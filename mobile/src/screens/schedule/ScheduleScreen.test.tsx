@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { buildUser, getRequests, mockApi, page, renderScreen } from "../../../test";
+import { buildPage, buildUser, getRequests, mockApi, renderScreen } from "../../../test";
 import {
   buildAssignment,
   buildCrewChange,
@@ -90,7 +90,7 @@ it("shows the captain on board the incoming relief and the location, but no Move
 });
 
 it("lists the user's own past assignments", async () => {
-  mockApi({ "GET /assignments": page([buildAssignment({ end: getNoon(8) })]) });
+  mockApi({ "GET /assignments": buildPage([buildAssignment({ end: getNoon(8) })]) });
   await renderSchedule([]);
 
   fireEvent.press(screen.getByRole("tab", { name: "Past" }));

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { getRequests, mockApi, page, renderScreen, setOnline } from "../../../test";
+import { buildPage, getRequests, mockApi, renderScreen, setOnline } from "../../../test";
 import { DevicesCard } from "./DevicesCard";
 
 const TIMES = { createdAt: "2020-05-01T10:00:00Z", lastUsedAt: "2020-05-02T10:00:00Z" };
@@ -8,13 +8,13 @@ const COMPUTER = { ...TIMES, id: "device-1", deviceName: "Chrome · Windows", is
 const PHONE = { ...TIMES, id: "device-2", deviceName: "Pixel 8", isCurrent: false };
 
 async function askToSignOutPhone() {
-  mockApi({ "GET /devices": page([PHONE, COMPUTER]), "DELETE /devices/:id": null });
+  mockApi({ "GET /devices": buildPage([PHONE, COMPUTER]), "DELETE /devices/:id": null });
   await renderScreen(<DevicesCard />);
   fireEvent.press(await screen.findByRole("button", { name: "Sign out Pixel 8" }));
 }
 
 it("marks this device and offers sign-out only for the others", async () => {
-  mockApi({ "GET /devices": page([PHONE, COMPUTER]) });
+  mockApi({ "GET /devices": buildPage([PHONE, COMPUTER]) });
   await renderScreen(<DevicesCard />);
 
   expect(await screen.findByText("This device")).toBeOnTheScreen();
@@ -23,7 +23,7 @@ it("marks this device and offers sign-out only for the others", async () => {
 
 it("signs another device out after confirmation", async () => {
   await askToSignOutPhone();
-  mockApi({ "GET /devices": page([COMPUTER]) });
+  mockApi({ "GET /devices": buildPage([COMPUTER]) });
 
   fireEvent.press(screen.getByRole("button", { name: "Sign out" }));
 

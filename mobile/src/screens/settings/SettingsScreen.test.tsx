@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 
 import {
+  buildErrorResponse,
   buildUser,
-  errorResponse,
   getRequests,
   mockApi,
   renderScreen,
@@ -86,7 +86,7 @@ it("applies a new company time zone to the session", async () => {
 });
 
 it("shows why the user's phone number is refused", async () => {
-  mockApi({ "PATCH /me": errorResponse(400, { code: "invalid_phone", attr: "phone" }) });
+  mockApi({ "PATCH /me": buildErrorResponse(400, { code: "invalid_phone", attr: "phone" }) });
   await renderScreen(<PhoneFormScreen />);
 
   await enterText("Phone number", "12");

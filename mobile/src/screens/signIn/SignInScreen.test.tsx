@@ -2,13 +2,13 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 
 import {
+  buildErrorResponse,
   buildUser,
-  errorResponse,
   getRequests,
   mockApi,
-  networkFailure,
-  noResponse,
   setOnline,
+  throwNetworkError,
+  waitForAbort,
 } from "../../../test";
 import { queryClient } from "../../core/api/queryClient";
 import { getSession, readStoredSession } from "../../core/session/session";
@@ -49,7 +49,7 @@ it("explains a malformed address without calling the server", async () => {
 });
 
 it("says that an unknown address has no access, and keeps it", async () => {
-  mockApi({ "POST /auth/request-code": errorResponse(403, { code: "no_access" }) });
+  mockApi({ "POST /auth/request-code": buildErrorResponse(403, { code: "no_access" }) });
 
   submitEmail("nobody@example.com");
 
@@ -60,7 +60,7 @@ it("says that an unknown address has no access, and keeps it", async () => {
 });
 
 it.each([
-  ["the server is unreachable", () => mockApi({ "POST /auth/request-code": networkFailure })],
+  ["the server is unreachable", () => mockApi({ "POST /auth/request-code": throwNetworkError })],
   ["the device is offline", () => setOnline(false)],
 ])("says No connection when %s", async (_condition, arrange) => {
   await arrange();
@@ -93,7 +93,9 @@ it("asks for all digits of an incomplete code", async () => {
 });
 
 it("clears an incorrect code for another attempt", async () => {
-  mockApi({ "POST /auth/verify": errorResponse(400, { code: "code_incorrect", attr: "code" }) });
+  mockApi({
+    "POST /auth/verify": buildErrorResponse(400, { code: "code_incorrect", attr: "code" }),
+  });
   submitEmail();
 
   await enterCode("111111");
@@ -103,7 +105,7 @@ it("clears an incorrect code for another attempt", async () => {
 });
 
 it("offers a new code for an expired one", async () => {
-  mockApi({ "POST /auth/verify": errorResponse(400, { code: "code_expired", attr: "code" }) });
+  mockApi({ "POST /auth/verify": buildErrorResponse(400, { code: "code_expired", attr: "code" }) });
   submitEmail();
   await enterCode("111111");
 
@@ -115,8 +117,8 @@ it("offers a new code for an expired one", async () => {
 it("offers a new code when the retry of a timed-out attempt is refused", async () => {
   jest.useFakeTimers();
   const verify = jest
-    .fn(() => errorResponse(400, { code: "code_incorrect" }))
-    .mockImplementationOnce(noResponse as never);
+    .fn(() => buildErrorResponse(400, { code: "code_incorrect" }))
+    .mockImplementationOnce(waitForAbort as never);
   mockApi({ "POST /auth/verify": verify });
   submitEmail();
   await enterCode("123456");

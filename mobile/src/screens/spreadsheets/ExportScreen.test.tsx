@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { shareAsync } from "expo-sharing";
 
-import { errorResponse, getRequests, mockApi, renderScreen } from "../../../test";
+import { buildErrorResponse, getRequests, mockApi, renderScreen } from "../../../test";
 import { getToday } from "../../core/format/dates";
 import { getPresetDates } from "./exportPeriods";
 import { ExportScreen } from "./ExportScreen";
@@ -50,7 +50,7 @@ it("exports days on board for the chosen period", async () => {
 });
 
 it("stays open and names the cause of a refusal", async () => {
-  mockApi({ "GET /exports/expenses": errorResponse(413, { code: "export_too_large" }) });
+  mockApi({ "GET /exports/expenses": buildErrorResponse(413, { code: "export_too_large" }) });
   await renderScreen(<ExportScreen />, { params: { kind: "expenses" } });
 
   pressExport();

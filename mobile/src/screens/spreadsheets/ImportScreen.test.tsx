@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 import { shareAsync } from "expo-sharing";
 
-import { createPhoto, errorResponse, getRequests, mockApi, renderScreen } from "../../../test";
+import { buildErrorResponse, createPhoto, getRequests, mockApi, renderScreen } from "../../../test";
 import type { ImportPreview, ImportRow } from "../../core/api/spreadsheets";
 import { ImportScreen } from "./ImportScreen";
 
@@ -133,7 +133,7 @@ it("shows the new errors when the data changed after the preview", async () => {
   await chooseFile(buildPreview([NEW_ROW]));
   await screen.findByText("Ready to import");
   mockApi({
-    "POST /imports/commit": errorResponse(409, { code: "import_has_errors" }),
+    "POST /imports/commit": buildErrorResponse(409, { code: "import_has_errors" }),
     "POST /imports/preview": buildPreview([INVALID_ROW]),
   });
 
@@ -144,7 +144,7 @@ it("shows the new errors when the data changed after the preview", async () => {
 });
 
 it("names the cause when the file cannot be read", async () => {
-  await chooseFile(errorResponse(400, { code: "quote_unbalanced", meta: { rowNumber: 7 } }));
+  await chooseFile(buildErrorResponse(400, { code: "quote_unbalanced", meta: { rowNumber: 7 } }));
 
   expect(await screen.findByText(/Row 7 has a quotation mark/)).toBeOnTheScreen();
 });

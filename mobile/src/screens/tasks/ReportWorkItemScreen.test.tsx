@@ -1,11 +1,11 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import {
+  buildErrorResponse,
+  buildPage,
   createPhoto,
-  errorResponse,
   getRequests,
   mockApi,
-  page,
   renderScreen,
   setOnline,
   signInAs,
@@ -29,7 +29,7 @@ async function sendReport() {
 }
 
 async function renderRefusedReport(photoCount: number) {
-  mockApi({ "POST /tasks": errorResponse(403, { code: "not_on_board" }) });
+  mockApi({ "POST /tasks": buildErrorResponse(403, { code: "not_on_board" }) });
   signInAs(crewMember);
   const files = Array.from({ length: photoCount }, (_, index) => createPhoto(`${index}.jpg`));
   const outboxItemId = await workItemOutbox.enqueue(report, { files });
@@ -63,7 +63,7 @@ it("tells someone who is ashore before anything is typed", async () => {
 });
 
 it("sends a refused report again with its text, photos and time", async () => {
-  mockApi({ "GET /schedule": page([]) });
+  mockApi({ "GET /schedule": buildPage([]) });
   await renderRefusedReport(2);
   mockApi({ "POST /tasks": {} });
 

@@ -1,13 +1,13 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import {
-  errorResponse,
+  buildErrorResponse,
+  buildPage,
   getRequests,
   mockApi,
-  networkFailure,
-  page,
   renderScreen,
   setOnline,
+  throwNetworkError,
 } from "../../../test";
 import { buildTask, captain, crewMember, freezeDate, mockAssignment } from "../../../test/onBoard";
 import { queryClient } from "../../core/api/queryClient";
@@ -52,7 +52,7 @@ it("opens a photo in the viewer", async () => {
 });
 
 it("opens offline from the cached list", async () => {
-  queryClient.setQueryData(["tasks", "list", {}], { pages: [page([task])], pageParams: [""] });
+  queryClient.setQueryData(["tasks", "list", {}], { pages: [buildPage([task])], pageParams: [""] });
   await setOnline(false);
 
   await renderScreen(<TaskDetailScreen />, { user: captain, params });
@@ -76,7 +76,7 @@ it("lets the captain change the status but not delete the task", async () => {
 });
 
 it("restores the status when the change is refused", async () => {
-  mockApi({ "PATCH /tasks/:id": errorResponse(409, { code: "stale_edit" }) });
+  mockApi({ "PATCH /tasks/:id": buildErrorResponse(409, { code: "stale_edit" }) });
   await renderScreen(<TaskDetailScreen />, { params });
 
   fireEvent.press(await screen.findByRole("radio", { name: "Done" }));
@@ -95,7 +95,7 @@ it("is read-only for a crew member who is not involved", async () => {
 });
 
 it("keeps a comment that failed, and retries it with the same clientId", async () => {
-  mockApi({ [COMMENT_ROUTE]: networkFailure });
+  mockApi({ [COMMENT_ROUTE]: throwNetworkError });
   await renderScreen(<TaskDetailScreen />, { params });
   fireEvent.changeText(await screen.findByLabelText("Comment"), "Fitted");
   fireEvent.press(screen.getByRole("button", { name: "Send comment" }));

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { buildUser, getRequests, mockApi, page, renderScreen } from "../../../test";
+import { buildPage, buildUser, getRequests, mockApi, renderScreen } from "../../../test";
 import { buildTask, captain, crewMember, freezeDate, mockAssignment } from "../../../test/onBoard";
 import { TaskFormScreen } from "./TaskFormScreen";
 
@@ -15,8 +15,8 @@ beforeEach(() => {
   freezeDate();
   mockAssignment();
   mockApi({
-    "GET /vessels": page([{ id: "vessel-1", name: "Rijnstroom" }]),
-    "GET /users": page([crewMember, buildUser({ name: "Former Colleague", active: false })]),
+    "GET /vessels": buildPage([{ id: "vessel-1", name: "Rijnstroom" }]),
+    "GET /users": buildPage([crewMember, buildUser({ name: "Former Colleague", active: false })]),
   });
 });
 
@@ -66,7 +66,7 @@ it("lets a captain assign a shipmate, but not move the task", async () => {
   mockApi({
     "GET /tasks/:id": buildTask(),
     "PATCH /tasks/:id": buildTask(),
-    "GET /assignments/:id/shipmates": page([{ userId: "crew-2", name: "Ion Marin" }]),
+    "GET /assignments/:id/shipmates": buildPage([{ userId: "crew-2", name: "Ion Marin" }]),
   });
   await renderScreen(<TaskFormScreen />, { user: captain, params: { taskId: "task-1" } });
   await screen.findByLabelText("Title");

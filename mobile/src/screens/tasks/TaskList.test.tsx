@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { errorResponse, getRequests, mockApi, page, renderScreen } from "../../../test";
+import { buildErrorResponse, buildPage, getRequests, mockApi, renderScreen } from "../../../test";
 import { buildTask, crewMember, freezeDate, mockAssignment } from "../../../test/onBoard";
 import { FleetTasksScreen } from "./FleetTasksScreen";
 import { OnBoardTasksScreen } from "./OnBoardTasksScreen";
@@ -11,10 +11,10 @@ const vessel = { id: "vessel-1", name: "Rijnstroom", minCrew: 4 };
 beforeEach(() => {
   freezeDate();
   mockApi({
-    "GET /vessels": page([vessel]),
+    "GET /vessels": buildPage([vessel]),
     "GET /vessels/:id": vessel,
-    "GET /users": page([crewMember]),
-    "GET /tasks": page([buildTask({ deadline: "2027-01-09", isOverdue: true })]),
+    "GET /users": buildPage([crewMember]),
+    "GET /tasks": buildPage([buildTask({ deadline: "2027-01-09", isOverdue: true })]),
   });
 });
 
@@ -54,7 +54,7 @@ it("adds a task to the vessel whose tab is open", async () => {
 });
 
 it("explains an empty list", async () => {
-  mockApi({ "GET /tasks": page([]) });
+  mockApi({ "GET /tasks": buildPage([]) });
 
   await renderScreen(<FleetTasksScreen />);
 
@@ -62,7 +62,7 @@ it("explains an empty list", async () => {
 });
 
 it("does not show a failed request as an empty list", async () => {
-  mockApi({ "GET /tasks": errorResponse(500, { code: "error" }) });
+  mockApi({ "GET /tasks": buildErrorResponse(500, { code: "error" }) });
 
   await renderScreen(<FleetTasksScreen />);
 

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { mockApi, networkFailure, page, renderScreen } from "../../../test";
+import { buildPage, mockApi, renderScreen, throwNetworkError } from "../../../test";
 import { setPlanningClock } from "../../../test/planning";
 import { buildFlight } from "../../../test/tickets";
 import { TicketDetailScreen } from "./TicketDetailScreen";
@@ -8,7 +8,7 @@ import { TicketDetailScreen } from "./TicketDetailScreen";
 beforeEach(setPlanningClock);
 
 it("shows the flight from the user's own list when its request fails", async () => {
-  mockApi({ "GET /tickets": page([buildFlight()]), "GET /tickets/:id": networkFailure });
+  mockApi({ "GET /tickets": buildPage([buildFlight()]), "GET /tickets/:id": throwNetworkError });
 
   await renderScreen(<TicketDetailScreen />, { params: { ticketId: "ticket-1" } });
 
@@ -17,7 +17,7 @@ it("shows the flight from the user's own list when its request fails", async () 
 });
 
 it("hides a withdrawn ticket that the list still holds", async () => {
-  mockApi({ "GET /tickets": page([buildFlight()]) });
+  mockApi({ "GET /tickets": buildPage([buildFlight()]) });
 
   await renderScreen(<TicketDetailScreen />, { params: { ticketId: "ticket-1" } });
 

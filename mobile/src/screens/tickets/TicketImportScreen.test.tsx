@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 
-import { createPhoto, errorResponse, getRequests, mockApi, renderScreen } from "../../../test";
+import { buildErrorResponse, createPhoto, getRequests, mockApi, renderScreen } from "../../../test";
 import { buildAssignment, pressButton, setPlanningClock } from "../../../test/planning";
 import { buildField, buildFlight, buildSuggestedLeg, buildSuggestion } from "../../../test/tickets";
 import type { Suggestion, Ticket } from "../../core/api/tickets";
@@ -143,7 +143,7 @@ it("opens the empty form when the read fails", async () => {
 });
 
 it("names the cause of a refused file and still offers manual entry", async () => {
-  mockApi({ "POST /tickets": errorResponse(400, { code: "file_encrypted", attr: "file" }) });
+  mockApi({ "POST /tickets": buildErrorResponse(400, { code: "file_encrypted", attr: "file" }) });
   await renderImport();
 
   await choosePdf();

@@ -1,6 +1,12 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { errorResponse, getRequests, mockApi, page, renderScreen } from "../../../../test";
+import {
+  buildErrorResponse,
+  buildPage,
+  getRequests,
+  mockApi,
+  renderScreen,
+} from "../../../../test";
 import {
   AVAILABILITY,
   buildAssignment,
@@ -13,7 +19,7 @@ import { EditAssignmentScreen } from "./EditAssignmentScreen";
 
 async function renderForm(assignment = buildAssignment()) {
   mockApi({
-    "GET /vessels": page([VESSEL]),
+    "GET /vessels": buildPage([VESSEL]),
     "GET /availability": { results: AVAILABILITY },
     "GET /assignments/:id": assignment,
     "PATCH /assignments/:id": assignment,
@@ -57,7 +63,7 @@ it("shows the newer version after a stale edit", async () => {
   await renderForm();
   mockApi({
     "GET /assignments/:id": buildAssignment({ note: "From a colleague", updatedAt: getNoon(11) }),
-    "PATCH /assignments/:id": errorResponse(409, { code: "stale_edit" }),
+    "PATCH /assignments/:id": buildErrorResponse(409, { code: "stale_edit" }),
   });
 
   fireEvent.changeText(screen.getByLabelText("Note"), "Mine");

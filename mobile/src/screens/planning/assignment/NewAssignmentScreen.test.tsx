@@ -1,6 +1,12 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { errorResponse, getRequests, mockApi, page, renderScreen } from "../../../../test";
+import {
+  buildErrorResponse,
+  buildPage,
+  getRequests,
+  mockApi,
+  renderScreen,
+} from "../../../../test";
 import {
   AVAILABILITY,
   buildAssignment,
@@ -26,7 +32,7 @@ async function saveAndGetBody() {
 beforeEach(() => {
   setPlanningClock();
   mockApi({
-    "GET /vessels": page([VESSEL]),
+    "GET /vessels": buildPage([VESSEL]),
     "GET /availability": { results: AVAILABILITY },
     "POST /assignments": buildAssignment(),
   });
@@ -79,7 +85,10 @@ it("lists a busy person last, with the reason", async () => {
 
 it("names the other vessel and its dates on an overlap, and keeps the input", async () => {
   mockApi({
-    "POST /assignments": errorResponse(409, { code: "assignment_overlap", meta: LORELEY_CONFLICT }),
+    "POST /assignments": buildErrorResponse(409, {
+      code: "assignment_overlap",
+      meta: LORELEY_CONFLICT,
+    }),
   });
   await renderForm({ userId: "andrei" });
   fireEvent.changeText(screen.getByLabelText("Note"), "Bring boots");

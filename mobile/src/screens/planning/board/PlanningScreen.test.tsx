@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { State, type PanGesture } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
-import { errorResponse, getRequests, mockApi, renderScreen } from "../../../../test";
+import { buildErrorResponse, getRequests, mockApi, renderScreen } from "../../../../test";
 import {
   buildAssignment,
   buildBoardVessel,
@@ -112,7 +112,7 @@ it("leads an empty company to its first vessel", async () => {
 });
 
 it("offers a retry when the board fails to load", async () => {
-  mockApi({ "GET /board": errorResponse(500) });
+  mockApi({ "GET /board": buildErrorResponse(500) });
 
   await renderScreen(<PlanningScreen />);
 
@@ -163,7 +163,7 @@ describe("dragging on a computer", () => {
 
   it("returns the bar after a refusal", async () => {
     mockApi({
-      "PATCH /assignments/:id": errorResponse(409, {
+      "PATCH /assignments/:id": buildErrorResponse(409, {
         code: "assignment_overlap",
         meta: LORELEY_CONFLICT,
       }),

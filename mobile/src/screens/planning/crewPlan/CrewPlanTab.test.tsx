@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { errorResponse, mockApi, renderScreen } from "../../../../test";
+import { buildErrorResponse, mockApi, renderScreen } from "../../../../test";
 import {
   buildAssignment,
   buildBoardVessel,
@@ -111,7 +111,7 @@ it("words a rest warning", async () => {
 });
 
 it("shows nothing of a vessel that the user may not see", async () => {
-  const notFound = errorResponse(404, { code: "not_found" });
+  const notFound = buildErrorResponse(404, { code: "not_found" });
   mockApi({ "GET /vessels/:id": notFound, "GET /vessels/:id/plan": notFound });
 
   await renderScreen(<CrewPlanTab vesselId="foreign" />);

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { errorResponse, getRequests, mockApi, renderScreen } from "../../../../test";
+import { buildErrorResponse, getRequests, mockApi, renderScreen } from "../../../../test";
 import {
   buildAssignment,
   buildReason,
@@ -81,7 +81,10 @@ it("deletes the new assignment on Undo, after the screen has closed", async () =
 it("stays open and says why when the candidate was planned elsewhere meanwhile", async () => {
   await renderCandidates();
   mockApi({
-    "POST /assignments": errorResponse(409, { code: "assignment_overlap", meta: LORELEY_CONFLICT }),
+    "POST /assignments": buildErrorResponse(409, {
+      code: "assignment_overlap",
+      meta: LORELEY_CONFLICT,
+    }),
   });
 
   await pressButton("Plan Joost Smeets");

@@ -1,6 +1,12 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { errorResponse, getRequests, mockApi, page, renderScreen } from "../../../../test";
+import {
+  buildErrorResponse,
+  buildPage,
+  getRequests,
+  mockApi,
+  renderScreen,
+} from "../../../../test";
 import {
   AVAILABILITY,
   chooseOption,
@@ -24,7 +30,7 @@ async function renderForm(
   preview: object = { conflictCount: 0, periods: [freePeriod, laterPeriod] },
 ) {
   mockApi({
-    "GET /vessels": page([VESSEL]),
+    "GET /vessels": buildPage([VESSEL]),
     "GET /availability": { results: AVAILABILITY },
     "POST /rotations/preview": preview,
     "POST /rotations": { id: "rotation-1", assignmentCount: 2 },
@@ -86,7 +92,7 @@ it("names the person, vessel and dates of a conflict, and saves nothing", async 
 });
 
 it("shows a refusal of the preview in the form", async () => {
-  await renderForm(errorResponse(400, { code: "rotation_too_long", attr: "untilDate" }));
+  await renderForm(buildErrorResponse(400, { code: "rotation_too_long", attr: "untilDate" }));
 
   await pressButton("Preview");
 
