@@ -264,7 +264,7 @@ export const spreadsheets = defineNamespace({
       caption:
         "Excel of CSV, met Nederlandse, Engelse of Duitse koppen. Je ziet wat elke rij doet voordat er iets wordt opgeslagen.",
       chooseFile: "Bestand kiezen",
-      failed: "Het bestand is niet gelezen",
+      failed: "Het bestand kon niet worden gelezen",
     },
     template: {
       title: "Nog geen lijst?",
@@ -290,7 +290,8 @@ export const spreadsheets = defineNamespace({
       invalid: {
         headline_one: "{{count, number}} rij met een fout",
         headline_other: "{{count, number}} rijen met fouten",
-        caption: "Verbeter het bestand en kies het opnieuw. Importeren kan pas als elke rij klopt.",
+        caption:
+          "Corrigeer het bestand en kies het opnieuw. Importeren kan pas als elke rij klopt.",
       },
       ready: {
         headline: "Klaar om te importeren",
@@ -347,7 +348,7 @@ export const spreadsheets = defineNamespace({
       action: "Exporteren",
       hint: "Over een periode naar keuze",
       period: "Periode",
-      customPeriod: "Eigen datums",
+      customPeriod: "Eigen periode",
       dates: "Eerste en laatste dag",
       presets: {
         thisMonth: "Deze maand",
@@ -369,7 +370,7 @@ export const spreadsheets = defineNamespace({
       spreadsheet_too_large:
         "Het bestand is groter dan 5 MB. Splits het, of verwijder afbeeldingen en andere tabbladen.",
       workbook_too_large:
-        "De werkmap bevat te veel. Kopieer alleen de lijst naar een nieuw bestand.",
+        "De werkmap bevat te veel gegevens. Kopieer alleen de lijst naar een nieuw bestand.",
       too_many_rows: "Het bestand heeft meer dan 10.000 rijen. Splits het in kleinere bestanden.",
       spreadsheet_empty: "Hier staan geen rijen in.",
       spreadsheet_unreadable:
@@ -383,11 +384,11 @@ export const spreadsheets = defineNamespace({
         "Er is iets veranderd sinds het voorbeeld, dus er is niets geïmporteerd. Controleer de rijen opnieuw.",
       export_too_large: "De bonnen zijn samen groter dan 250 MB. Kies een kortere periode.",
       choice_unknown: "Gebruik een van deze: {{choices}}.",
-      number_unreadable: "Vul een heel getal in.",
+      number_unreadable: "Vul een geheel getal in.",
       date_unreadable: "Dit is geen datum. Schrijf dag, maand en jaar, zoals 01-05-2027.",
       date_month_first:
         "De maand lijkt vooraan te staan. Zet in elke datum in het bestand de dag vooraan.",
-      time_unreadable: "Dit is geen tijd. Schrijf die als 12:00.",
+      time_unreadable: "Dit is geen tijd. Schrijf bijvoorbeeld 12:00.",
       phone_is_number:
         "Excel heeft dit als getal opgeslagen en de 0 of + weggelaten. Maak de kolom op als tekst en typ het opnieuw.",
       formula_error: "De formule in deze cel geeft een fout.",
@@ -397,13 +398,13 @@ export const spreadsheets = defineNamespace({
       own_role_change: "Je kunt je eigen rol niet wijzigen met een import.",
       person_unknown:
         "Niemand heeft deze naam. Controleer de spelling, of importeer eerst de mensen.",
-      person_ambiguous: "Meer mensen hebben deze naam. Zet het e-mailadres erbij.",
+      person_ambiguous: "Meerdere mensen hebben deze naam. Zet het e-mailadres erbij.",
       person_mismatch: "Het e-mailadres in deze rij is van iemand anders.",
       person_identifier_differs:
         "Iemand met deze naam heeft een ander e-mailadres. Wijzig het bij Mensen, of zet beide personen in het bestand.",
       vessel_unknown:
         "Geen schip heeft deze naam. Controleer de spelling, of importeer eerst de schepen.",
-      vessel_ambiguous: "Meer schepen hebben deze naam. Zet het ENI-nummer erbij.",
+      vessel_ambiguous: "Meerdere schepen hebben deze naam. Zet het ENI-nummer erbij.",
       vessel_mismatch: "Het ENI-nummer in deze rij is van een ander schip.",
       vessel_identifier_differs:
         "Een schip met deze naam heeft een ander ENI-nummer. Wijzig het bij het schip, of zet beide schepen in het bestand.",
@@ -469,8 +470,8 @@ export const spreadsheets = defineNamespace({
       reading: "Datei wird gelesen…",
       caption:
         "Excel oder CSV, mit niederländischen, englischen oder deutschen Überschriften. Vor dem Speichern sehen Sie, was jede Zeile bewirkt.",
-      chooseFile: "Datei wählen",
-      failed: "Die Datei wurde nicht gelesen",
+      chooseFile: "Datei auswählen",
+      failed: "Die Datei konnte nicht gelesen werden",
     },
     template: {
       title: "Noch keine Liste?",
@@ -510,7 +511,7 @@ export const spreadsheets = defineNamespace({
     },
     review: {
       nothingSaved: "Noch ist nichts gespeichert",
-      otherFile: "Andere Datei wählen",
+      otherFile: "Andere Datei auswählen",
       commit_one: "{{count, number}} Zeile importieren",
       commit_other: "{{count, number}} Zeilen importieren",
       invite_one: "{{count, number}} Person per E-Mail einladen",
@@ -538,7 +539,7 @@ export const spreadsheets = defineNamespace({
       sheetName: "Blatt: {{sheetName}}",
       ignored: "Nicht importiert: {{headers}}",
       missing: "Keine Spalte für {{labels}}",
-      choose: "Wählen",
+      choose: "Auswählen",
       ignore: "Nicht importieren",
       sample: "Zum Beispiel: {{sample}}",
       apply: "Übernehmen",
@@ -567,7 +568,7 @@ export const spreadsheets = defineNamespace({
       allStatuses: "Alle Status",
       dateBasis: "Der Zeitraum gilt für",
       spentDate: "Belegdatum",
-      paidDate: "Zahlungsdatum",
+      paidDate: "Erstattungsdatum",
       format: "Dateityp",
       receipts: "Belege beifügen",
       receiptsHint: "Eine ZIP-Datei. Jede Zeile nennt ihren Beleg.",
@@ -576,7 +577,7 @@ export const spreadsheets = defineNamespace({
       spreadsheet_too_large:
         "Die Datei ist größer als 5 MB. Teilen Sie sie auf oder entfernen Sie Bilder und andere Blätter.",
       workbook_too_large:
-        "Die Arbeitsmappe enthält zu viel. Kopieren Sie nur die Liste in eine neue Datei.",
+        "Die Arbeitsmappe enthält zu viele Daten. Kopieren Sie nur die Liste in eine neue Datei.",
       too_many_rows:
         "Die Datei hat mehr als 10.000 Zeilen. Teilen Sie sie in kleinere Dateien auf.",
       spreadsheet_empty: "Hier stehen keine Zeilen.",
@@ -597,7 +598,7 @@ export const spreadsheets = defineNamespace({
       date_unreadable: "Dies ist kein Datum. Schreiben Sie Tag, Monat und Jahr, etwa 01.05.2027.",
       date_month_first:
         "Der Monat scheint vorn zu stehen. Schreiben Sie jedes Datum der Datei mit dem Tag zuerst.",
-      time_unreadable: "Dies ist keine Uhrzeit. Schreiben Sie sie wie 12:00.",
+      time_unreadable: "Dies ist keine Uhrzeit. Schreiben Sie zum Beispiel 12:00.",
       phone_is_number:
         "Excel hat dies als Zahl gespeichert und die 0 oder das + entfernt. Formatieren Sie die Spalte als Text und geben Sie es erneut ein.",
       formula_error: "Die Formel in dieser Zelle liefert einen Fehler.",
