@@ -24,6 +24,18 @@ test("Crew Home ashore", async ({ page }) => {
   await captureScreen(page, "home-ashore");
 });
 
+test("Crew Home and Expenses while loading", async ({ page }) => {
+  // A handler that never answers keeps these requests pending.
+  await page.route(/\/api\/(schedule|expenses)/, () => undefined);
+  await signIn(page, DEMO_LOGINS.crew);
+  await expect(page.getByLabel("Loading").first()).toBeVisible();
+  await captureScreen(page, "home-loading");
+
+  await page.goto("/my-expenses");
+  await expect(page.getByLabel("Loading").first()).toBeVisible();
+  await captureScreen(page, "my-expenses-loading");
+});
+
 test("Crew Home and Settings of a new crew member", async ({ page, office }) => {
   const crew = await createUser(office, { name: "Carla Crew" });
   await crew.api.POST("/api/calendar-feed");

@@ -16,6 +16,7 @@ test("outbox and photo viewer", async ({ page, context, office }) => {
   );
   await submitClaim(page, receipt, "18,90");
   await expect(page.getByText("1 item could not be sent").filter({ visible: true })).toBeVisible();
+  await page.unroute("**/api/expenses");
   await context.setOffline(true);
   await submitClaim(page, receipt, "42,50");
   await page.getByRole("button", { name: /could not be sent/ }).click();

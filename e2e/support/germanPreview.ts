@@ -15,25 +15,41 @@ export async function trackLiveSocket(page: Page): Promise<void> {
   });
 }
 
-async function refetchProfile(page: Page, expectedLanguage: string): Promise<void> {
-  sockets.get(page).send(JSON.stringify({ kind: "change", resource: "company", id: null }));
-  await page.locator(`html[lang="${expectedLanguage}"]`).waitFor({ state: "attached" });
+/** Overrides the state that the app sees, not the network. `undefined` ends the override. */
+async function overrideOnlineState(page: Page, isOnline: true | undefined): Promise<void> {
+  await page.evaluate((value) => {
+    if (value) Object.defineProperty(navigator, "onLine", { value, configurable: true });
+    else Reflect.deleteProperty(navigator, "onLine");
+    window.dispatchEvent(new Event(navigator.onLine ? "online" : "offline"));
+  }, isOnline);
 }
 
-/** Runs `capture` in German. Does nothing while the page is signed out or offline. */
-export async function previewInGerman(page: Page, capture: () => Promise<void>): Promise<void> {
-  const canRefetchProfile = await page.evaluate(
-    () => navigator.onLine && "sessionToken" in localStorage,
-  );
-  if (!sockets.has(page) || !canRefetchProfile) return;
-
-  const originalLanguage = await page.locator("html").getAttribute("lang");
+async function switchProfileLanguage(page: Page, language: string): Promise<void> {
+  await page.unroute(PROFILE_URL);
   await page.route(PROFILE_URL, async (route) => {
     const profile = await (await route.fetch()).json();
-    await route.fulfill({ json: { ...profile, language: "de" } });
+    await route.fulfill({ json: { ...profile, language } });
   });
-  await refetchProfile(page, "de");
+  // An offline app pauses its queries. Every other request still fails.
+  await overrideOnlineState(page, true);
+  sockets.get(page).send(JSON.stringify({ kind: "change", resource: "company", id: null }));
+  await page.locator(`html[lang="${language}"]`).waitFor({ state: "attached" });
+  await overrideOnlineState(page, undefined);
+}
+
+/** Runs `capture` in German. A signed-out page uses the sign-in screen's language switch. */
+export async function previewInGerman(page: Page, capture: () => Promise<void>): Promise<void> {
+  if (!(await page.evaluate(() => "sessionToken" in localStorage))) {
+    await page.getByRole("radio", { name: "Deutsch" }).click();
+    await capture();
+    await page.getByRole("radio", { name: "English" }).click();
+    return;
+  }
+  if (!sockets.has(page)) return;
+
+  const originalLanguage = await page.locator("html").getAttribute("lang");
+  await switchProfileLanguage(page, "de");
   await capture();
+  await switchProfileLanguage(page, originalLanguage);
   await page.unroute(PROFILE_URL);
-  await refetchProfile(page, originalLanguage);
 }
