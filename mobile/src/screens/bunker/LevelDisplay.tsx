@@ -3,9 +3,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput } from "react-native";
 
 import { formatNumber } from "../../core/format/numbers";
-import { opacities, useIsWide } from "../../theme";
+import { opacities, typography, useIsWide } from "../../theme";
 import { Row } from "../../ui/Row";
 import { Text } from "../../ui/Text";
+
+/** More digits overflow a 360 pt screen, and browsers ignore `adjustsFontSizeToFit`. */
+const MAX_HERO_DIGIT_COUNT = 7;
 
 interface LevelDisplayProps {
   digits: string;
@@ -25,10 +28,10 @@ export function LevelDisplay({
   const isWide = useIsWide();
   const validColor = digits ? "primary" : "secondary";
   return (
-    <Row justify="center">
+    <Row justify="center" style={styles.container}>
       <Row aria-hidden gap="xs" align="baseline" style={styles.value}>
         <Text
-          variant="hero"
+          variant={digits.length > MAX_HERO_DIGIT_COUNT ? "display" : "hero"}
           color={isInvalid ? "danger" : validColor}
           numberOfLines={1}
           adjustsFontSizeToFit
@@ -55,6 +58,7 @@ export function LevelDisplay({
 }
 
 const styles = StyleSheet.create({
+  container: { minHeight: typography.hero.lineHeight },
   value: { flexShrink: 1 },
   input: { opacity: opacities.invisible, color: "transparent" },
 });
