@@ -2,6 +2,7 @@ import { defineNamespace } from "../defineNamespace";
 
 export const gaps = defineNamespace({
   en: {
+    noticeTitle: "{{kind}} {{dates}}",
     fill: "Fill",
     review: "Check",
     fullyCrewed: "Fully crewed for the next {{count}} days",
@@ -51,6 +52,7 @@ export const gaps = defineNamespace({
     },
   },
   nl: {
+    noticeTitle: "{{kind}} {{dates}}",
     fill: "Vullen",
     review: "Bekijken",
     fullyCrewed: "De komende {{count}} dagen volledig bemand",
@@ -101,16 +103,18 @@ export const gaps = defineNamespace({
     },
   },
   de: {
+    // On a phone the title exceeds one line and would otherwise wrap inside `dates`.
+    noticeTitle: "{{kind}}\n{{dates}}",
     fill: "Besetzen",
     review: "Prüfen",
     fullyCrewed: "Die nächsten {{count}} Tage sind voll besetzt",
     showAll: "Alle {{count}} Warnungen anzeigen",
     missing: "{{count}} zu wenig",
     free: {
-      captain_one: "{{count}} Schiffsführer ist frei",
-      captain_other: "{{count}} Schiffsführer sind frei",
-      crew_one: "{{count}} Person ist frei",
-      crew_other: "{{count}} Personen sind frei",
+      captain_one: "{{count}} Schiffsführer frei",
+      captain_other: "{{count}} Schiffsführer frei",
+      crew_one: "{{count}} Person frei",
+      crew_other: "{{count}} Personen frei",
     },
     seeOptions: "Mögliche Vertretungen ansehen",
     opensAt: "Ab {{time}}",
@@ -146,7 +150,7 @@ export const gaps = defineNamespace({
       stays_on_board: "Bleibt länger an Bord oder kommt früher",
       sailed_here_one: "Einmal hier gefahren",
       sailed_here_other: "{{count}}-mal hier gefahren",
-      new_to_vessel: "Neu auf diesem Schiff",
+      new_to_vessel: "Neu an Bord",
     },
   },
 });

@@ -25,7 +25,7 @@ export const outbox = defineNamespace({
   },
   nl: {
     title: "Postvak UIT",
-    subtitle: "Op dit apparaat bewaard, nog niet verstuurd",
+    subtitle: "Staat nog alleen op dit apparaat",
     view: "Bekijk",
     queuedCount_one: "1 item nog te versturen",
     queuedCount_other: "{{count}} items nog te versturen",
@@ -47,7 +47,7 @@ export const outbox = defineNamespace({
   },
   de: {
     title: "Postausgang",
-    subtitle: "Auf diesem Gerät gespeichert, noch nicht gesendet",
+    subtitle: "Bisher nur auf diesem Gerät",
     view: "Ansehen",
     queuedCount_one: "1 Eintrag noch zu senden",
     queuedCount_other: "{{count}} Einträge noch zu senden",

@@ -179,7 +179,7 @@ export const tickets = defineNamespace({
       hint: "Typ een stad, een luchthaven of een code zoals AMS.",
     },
     edit: {
-      title: "Ticket bewerken",
+      title: "Ticket wijzigen",
       delete: "Ticket verwijderen",
       deleteTitle: "Vlucht {{flightNo}} verwijderen?",
       deleteMessage:
@@ -279,7 +279,7 @@ export const tickets = defineNamespace({
       hint: "Geben Sie eine Stadt, einen Flughafen oder einen Code wie AMS ein.",
     },
     edit: {
-      title: "Ticket bearbeiten",
+      title: "Ticket ändern",
       delete: "Ticket löschen",
       deleteTitle: "Flug {{flightNo}} löschen?",
       deleteMessage:

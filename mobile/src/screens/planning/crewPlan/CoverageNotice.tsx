@@ -20,7 +20,7 @@ export function CoverageNotice({ vesselId, range, gap }: CoverageNoticeProps): R
   const { t } = useTranslation(["gaps", "fleet"]);
   const tone = COVERAGE_TONES[range.kind];
   const dates = preventLineBreaks(formatDateRange(range.startDate, range.endDate));
-  const title = `${t(`fleet:coverageKinds.${range.kind}`)} ${dates}`;
+  const title = t("noticeTitle", { kind: t(`fleet:coverageKinds.${range.kind}`), dates });
   if (!gap) {
     const message = range.kind === "no_adn" ? t("noAdn") : undefined;
     return <Notice tone={tone} title={title} message={message} />;
