@@ -98,6 +98,8 @@ const useStyles = createThemedStyles(({ colors, isDark }) => ({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
+    borderWidth: sizes.border,
+    borderColor: isDark ? colors.fieldBorder : colors.summary,
     borderRadius: radii.lg,
     backgroundColor: isDark ? colors.tones.neutral.background : colors.summary,
     boxShadow: shadows.overlay,

@@ -121,7 +121,13 @@ export function PhotoField<Photo extends LocalFile | StoredPhoto>({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  thumbnail: { width: TILE_SIZE, height: TILE_SIZE, borderRadius: radii.md },
+  thumbnail: {
+    width: TILE_SIZE,
+    height: TILE_SIZE,
+    borderWidth: sizes.border,
+    borderColor: colors.border,
+    borderRadius: radii.md,
+  },
   removeTarget: {
     position: "absolute",
     top: 0,

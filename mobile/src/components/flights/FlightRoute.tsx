@@ -21,7 +21,7 @@ interface FlightRouteProps {
 /** Both airports in large type, with their cities and local times. */
 export function FlightRoute({ from, to, duration }: FlightRouteProps): ReactElement {
   return (
-    <Column>
+    <Column gap="xs">
       <Row>
         <Text variant="title" grow>
           {from.code}

@@ -1,7 +1,7 @@
 import { sizes } from "../../theme";
 
 export const timelineSizes = {
-  touch: { minDayWidth: 15, laneHeight: sizes.touchTarget },
+  touch: { minDayWidth: 16, laneHeight: sizes.touchTarget },
   pointer: { minDayWidth: 9, laneHeight: 32 },
   titleWidth: 176,
   /** Narrower days are labelled by the week. */

@@ -20,7 +20,7 @@ export function ReminderCard({ status }: { status: BunkerStatus }): ReactElement
   const { t } = useTranslation("bunker");
   const [isEditing, setIsEditing] = useState(false);
   return (
-    <Card padding="md">
+    <Card>
       <ListRow
         leading={<IconTile icon={BellRing} tone="warning" />}
         title={t("reminder.title")}

@@ -1,13 +1,12 @@
 import FileText from "lucide-react-native/icons/file-text";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet } from "react-native";
 
 import { RemoteImage } from "../../components/files";
 import type { ImageLocation } from "../../components/files/RemoteImage";
 import { type Money, formatMoney } from "../../core/format/money";
-import { radii, sizes } from "../../theme";
+import { createThemedStyles, radii, sizes } from "../../theme";
 import { Column } from "../../ui/Column";
-import { IconTile } from "../../ui/IconTile";
+import { Icon } from "../../ui/Icon";
 import { Row } from "../../ui/Row";
 import { Text } from "../../ui/Text";
 
@@ -31,12 +30,15 @@ export function ClaimRow({
   money,
   trailing,
 }: ClaimRowProps): ReactElement {
+  const styles = useStyles();
   return (
     <Row gap="md">
       {thumbnail ? (
         <RemoteImage {...thumbnail} style={styles.thumbnail} />
       ) : (
-        <IconTile icon={FileText} tone="neutral" large />
+        <Column align="center" justify="center" style={styles.thumbnail}>
+          <Icon icon={FileText} size="large" color="secondary" />
+        </Column>
       )}
       <Column grow>
         <Text variant="subheading" numberOfLines={2}>
@@ -58,7 +60,14 @@ export function ClaimRow({
   );
 }
 
-const styles = StyleSheet.create({
-  thumbnail: { width: sizes.control, height: sizes.largeTile, borderRadius: radii.md },
+const useStyles = createThemedStyles(({ colors }) => ({
+  thumbnail: {
+    width: sizes.control,
+    height: sizes.largeTile,
+    borderWidth: sizes.border,
+    borderColor: colors.border,
+    borderRadius: radii.md,
+    backgroundColor: colors.panel,
+  },
   amount: { maxWidth: "45%" },
-});
+}));

@@ -19,7 +19,7 @@ export function PastAssignments(): ReactElement {
       items={query.data ?? []}
       getKey={(assignment) => assignment.id}
       renderItem={(assignment) => (
-        <Card padding="md">
+        <Card>
           <AssignmentRow assignment={assignment} />
         </Card>
       )}

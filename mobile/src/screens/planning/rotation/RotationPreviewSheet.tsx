@@ -62,7 +62,7 @@ export function RotationPreviewSheet({
       ) : (
         <Notice tone="success" message={t("noConflicts")} />
       )}
-      <Column>
+      <Column gap="xs">
         {[...conflictingPeriods, ...freePeriods].map(({ userName, conflict, ...period }) => (
           <ListRow
             key={period.start}
