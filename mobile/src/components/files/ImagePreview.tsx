@@ -1,9 +1,9 @@
 import Maximize from "lucide-react-native/icons/maximize-2";
 import { type ReactElement, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import type { ApiPath } from "../../core/api/transport";
-import { radii, spacing } from "../../theme";
+import { createThemedStyles, radii, sizes, spacing } from "../../theme";
 import { Chip } from "../../ui/Chip";
 import { Touchable } from "../../ui/Touchable";
 import { ImageViewer } from "./ImageViewer";
@@ -23,6 +23,7 @@ export function ImagePreview({
   openLabel,
   minHeight,
 }: ImagePreviewProps): ReactElement {
+  const styles = useStyles();
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   return (
     <>
@@ -39,8 +40,13 @@ export function ImagePreview({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   target: { flexGrow: 1 },
-  image: { flexGrow: 1, borderRadius: radii.lg },
+  image: {
+    flexGrow: 1,
+    borderWidth: sizes.border,
+    borderColor: colors.border,
+    borderRadius: radii.lg,
+  },
   hint: { position: "absolute", right: spacing.md, bottom: spacing.md },
-});
+}));

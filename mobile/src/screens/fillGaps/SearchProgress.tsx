@@ -9,6 +9,7 @@ import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { CardHeader } from "../../ui/CardHeader";
 import { IconLabel } from "../../ui/IconLabel";
+import { Panes } from "../../ui/Panes";
 import { ProgressBar } from "../../ui/ProgressBar";
 import { SummaryCard } from "../../ui/SummaryCard";
 import { StatusFrame } from "./StatusFrame";
@@ -30,24 +31,36 @@ export function SearchProgress({ gapFill }: { gapFill?: GapFill }): ReactElement
 
   return (
     <StatusFrame>
-      <SummaryCard
-        label={t("progress.label")}
-        headline={t("progress.headline")}
-        caption={
-          gapFill?.status === "running"
-            ? t("progress.best", { share: formatNumber(coveredShare, { style: "percent" }) })
-            : t("progress.waiting")
+      <Panes
+        primary={
+          <SummaryCard
+            label={t("progress.label")}
+            headline={t("progress.headline")}
+            caption={
+              gapFill?.status === "running"
+                ? t("progress.best", { share: formatNumber(coveredShare, { style: "percent" }) })
+                : t("progress.waiting")
+            }
+          >
+            <ProgressBar label={t("progress.headline")} fraction={gapFill?.progress ?? 0} />
+          </SummaryCard>
         }
-      >
-        <ProgressBar label={t("progress.headline")} fraction={gapFill?.progress ?? 0} />
-      </SummaryCard>
-      <Card>
-        <CardHeader title={t("rules.title")} />
-        {RULES.map((rule) => (
-          <IconLabel key={rule} icon={Check} label={t(`rules.${rule}`)} />
-        ))}
-      </Card>
-      <Button label={t("common:cancel")} variant="secondary" onPress={() => navigation.goBack()} />
+        secondary={
+          <>
+            <Card>
+              <CardHeader title={t("rules.title")} />
+              {RULES.map((rule) => (
+                <IconLabel key={rule} icon={Check} label={t(`rules.${rule}`)} />
+              ))}
+            </Card>
+            <Button
+              label={t("common:cancel")}
+              variant="secondary"
+              onPress={() => navigation.goBack()}
+            />
+          </>
+        }
+      />
     </StatusFrame>
   );
 }

@@ -9,7 +9,7 @@ export function StatusFrame({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation("fillGaps");
   const navigation = useAppNavigation();
   return (
-    <Screen title={t("title")} narrow onBack={() => navigation.goBack()}>
+    <Screen title={t("title")} onBack={() => navigation.goBack()}>
       {children}
     </Screen>
   );

@@ -133,5 +133,5 @@ function CountCard({ icon, tone, count, label, tab }: CountCardProps): ReactElem
 
 const styles = StyleSheet.create({
   summary: { flexGrow: 1, flexBasis: sizes.minPaneWidth },
-  counts: { flexGrow: 2, flexBasis: sizes.minPaneWidth },
+  counts: { flexGrow: 4, flexBasis: sizes.minPaneWidth },
 });

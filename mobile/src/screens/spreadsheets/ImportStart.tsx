@@ -16,6 +16,7 @@ import { Card } from "../../ui/Card";
 import { CardHeader } from "../../ui/CardHeader";
 import { Notice } from "../../ui/Notice";
 import { Panel } from "../../ui/Panel";
+import { Panes } from "../../ui/Panes";
 import { Screen } from "../../ui/Screen";
 import { SegmentedControl } from "../../ui/SegmentedControl";
 import { SummaryCard } from "../../ui/SummaryCard";
@@ -26,24 +27,34 @@ export function ImportStart({ kind, flow }: { kind: ImportKind; flow: ImportFlow
   const { t } = useTranslation("spreadsheets");
   const navigation = useAppNavigation();
   return (
-    <Screen narrow title={t(`kinds.${kind}.title`)} onBack={() => navigation.goBack()}>
-      <SummaryCard
-        label={t("start.limits")}
-        headline={t(flow.isReading ? "start.reading" : "start.headline")}
-        caption={t("start.caption")}
-      >
-        <Button
-          variant="contrast"
-          icon={Upload}
-          label={t("start.chooseFile")}
-          isLoading={flow.isReading}
-          onPress={flow.chooseFile}
-        />
-      </SummaryCard>
-      {flow.error !== undefined && (
-        <Notice tone="danger" title={t("start.failed")} message={getErrorMessage(flow.error)} />
-      )}
-      <TemplateCard kind={kind} />
+    <Screen title={t(`kinds.${kind}.title`)} onBack={() => navigation.goBack()}>
+      <Panes
+        primary={
+          <>
+            <SummaryCard
+              label={t("start.limits")}
+              headline={t(flow.isReading ? "start.reading" : "start.headline")}
+              caption={t("start.caption")}
+            >
+              <Button
+                variant="contrast"
+                icon={Upload}
+                label={t("start.chooseFile")}
+                isLoading={flow.isReading}
+                onPress={flow.chooseFile}
+              />
+            </SummaryCard>
+            {flow.error !== undefined && (
+              <Notice
+                tone="danger"
+                title={t("start.failed")}
+                message={getErrorMessage(flow.error)}
+              />
+            )}
+          </>
+        }
+        secondary={<TemplateCard kind={kind} />}
+      />
     </Screen>
   );
 }

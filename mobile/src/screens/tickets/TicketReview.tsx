@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { FormScreen, useZodForm } from "../../components/form";
 import type { Assignment } from "../../core/api/assignments";
 import { type Ticket, useConfirmTicket } from "../../core/api/tickets";
+import { useIsWide } from "../../theme";
 import { Button } from "../../ui/Button";
 import { Notice } from "../../ui/Notice";
 import { formatAssignment } from "./formatAssignment";
@@ -32,6 +33,7 @@ export function TicketReview({
   hasReadFailed,
 }: TicketReviewProps): ReactElement {
   const { t } = useTranslation("tickets");
+  const isWide = useIsWide();
   const confirmation = useConfirmTicket(assignment.id, draft?.id);
   const [suggestion] = useState(draft?.suggestion);
   const form = useZodForm(ticketSchema, suggestion ? getSuggestedValues(suggestion) : EMPTY_TICKET);
@@ -42,6 +44,9 @@ export function TicketReview({
   const selectedIndexes = legs.flatMap((leg, index) => (leg.isSelected ? index : []));
   const index = legs[requestedIndex]?.isSelected ? requestedIndex : (selectedIndexes[0] ?? 0);
   const nextIndex = selectedIndexes.find((selectedIndex) => selectedIndex > index);
+  const doubtfulFieldsNotice = suggestion && (
+    <DoubtfulFieldsNotice doubtfulKeys={doubtfulKeys} legIndex={index} />
+  );
 
   async function continueToLeg(legIndex: number): Promise<boolean> {
     const isValid = await form.trigger([`legs.${index}`, "bookingRef", "passengerName"]);
@@ -88,10 +93,13 @@ export function TicketReview({
         ticket={draft}
         notice={
           suggestion && (
-            <SharedFileNotice
-              passengerNames={suggestion.passengerNames}
-              userName={assignment.userName}
-            />
+            <>
+              <SharedFileNotice
+                passengerNames={suggestion.passengerNames}
+                userName={assignment.userName}
+              />
+              {isWide && doubtfulFieldsNotice}
+            </>
           )
         }
       >
@@ -110,7 +118,7 @@ export function TicketReview({
             )}
           </LegCard>
         )}
-        {suggestion && <DoubtfulFieldsNotice doubtfulKeys={doubtfulKeys} legIndex={index} />}
+        {!isWide && doubtfulFieldsNotice}
         <LegWarnings
           key={`warnings-${index}`}
           form={form}

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { CrewChangeActions } from "../../../components/crewChanges/CrewChangeActions";
 import {
@@ -31,7 +32,7 @@ export function CrewChangeAgendaRow({
   const title = namesVessel ? joinFacts(day, vesselName) : joinFacts(t("label"), day);
   return (
     <Card aria-label={title}>
-      <Row gap="lg" align="flex-start">
+      <Row gap="lg" align="stretch">
         <Column gap="md" grow>
           <CardHeader title={title} subtitle={formatRelativeDay(date)} />
           <CrewChangeActions vesselId={vesselId} date={date} location={location} />
@@ -47,10 +48,12 @@ function ParticipantPanel(props: ParticipantListProps): ReactElement {
   return (
     <Column grow>
       {props.participants.length > 0 && (
-        <Panel>
+        <Panel gap="xs" justify="center" style={styles.panel}>
           <ParticipantList {...props} />
         </Panel>
       )}
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ panel: { flexGrow: 1 } });
