@@ -7,6 +7,7 @@ from django.conf import settings
 from django.core.asgi import get_asgi_application
 from django.urls import path
 
+from core.request_context import isolate_context
 from core.request_queue import limit_concurrency
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
@@ -15,7 +16,9 @@ os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 # garbage collections that they trigger took a third of its time.
 gc.set_threshold(20_000)
 
-http_application = limit_concurrency(get_asgi_application(), settings.MAX_ACTIVE_REQUESTS)
+http_application = limit_concurrency(
+    isolate_context(get_asgi_application()), settings.MAX_ACTIVE_REQUESTS
+)
 
 # The consumer imports models, which get_asgi_application() must load first.
 from notifications.consumers import LiveConsumer  # noqa: E402

@@ -38,6 +38,14 @@ def test_change_reaches_a_socket_of_another_web_process(deployment, session):
     assert message == {"kind": "change", "resource": "vessels", "id": vessel_id}
 
 
+def test_consecutive_downloads_do_not_exhaust_the_database_pool(session):
+    for _ in range(150):
+        download = session.client.get("/imports/template?kind=people")
+        next_response = session.client.get("/me")
+
+        assert (download.status_code, next_response.status_code) == (200, 200)
+
+
 def test_log_is_json_without_addresses_codes_or_tokens(deployment, web_process, session):
     log = web_process[0].read_log()
     codes = [mail["code"] for mail in deployment.list_mail(session.email) if mail["code"]]
