@@ -396,7 +396,7 @@ export const expenses = defineNamespace({
       paid_one: "Auslage erstattet",
       paid_other: "{{count}} Auslagen erstattet",
       addEuroAmount: "Eurobetrag eintragen",
-      markPayeePaid: "Erstattet",
+      markPayeePaid: "Erstatten",
       euroAmountHint: "Ihre Erstattung für {{amount}}. Leer lassen, um diesen Betrag zu zahlen.",
     },
     errors: {
