@@ -7,7 +7,7 @@ import { expect, type Page, test } from "@playwright/test";
 import { DATA_DIRECTORY } from "../../scripts/environment";
 import { PHONE } from "./browser";
 import { SAVES_SCREENSHOTS } from "./environment";
-import { previewInGerman } from "./germanPreview";
+import { previewLanguages } from "./languagePreview";
 
 const ANIMATION_MILLISECONDS = 400;
 const SMALL_PHONE_VIEWPORT = { width: 360, height: 780 };
@@ -27,16 +27,16 @@ async function saveScreenshot(page: Page, name: string, variant: string): Promis
   });
 }
 
-async function saveGermanScreenshot(page: Page, name: string): Promise<void> {
-  await previewInGerman(page, async () => {
-    await page.setViewportSize(SMALL_PHONE_VIEWPORT);
+async function saveTranslatedScreenshots(page: Page, name: string): Promise<void> {
+  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
+  await previewLanguages(page, async (languageName) => {
     await page.waitForTimeout(ANIMATION_MILLISECONDS);
-    await saveScreenshot(page, name, "german");
-    await page.setViewportSize(PHONE.viewport);
+    await saveScreenshot(page, name, languageName);
   });
+  await page.setViewportSize(PHONE.viewport);
 }
 
-/** Captures the page as it is now: light, dark and, on a phone, 360 wide in German. */
+/** Captures the page as it is now: light, dark and, on a phone, 360 wide in German and Dutch. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   for (const colorScheme of ["dark", "light"] as const) {
     await page.emulateMedia({ colorScheme });
@@ -45,6 +45,6 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     expect.soft(await listBlockingViolations(page), `${name}, ${colorScheme}`).toEqual([]);
   }
   if (SAVES_SCREENSHOTS && page.viewportSize().width === PHONE.viewport.width) {
-    await saveGermanScreenshot(page, name);
+    await saveTranslatedScreenshots(page, name);
   }
 }

@@ -1,7 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 
 import { SAVES_SCREENSHOTS } from "./environment";
-import { trackLiveSocket } from "./germanPreview";
+import { trackLiveSocket } from "./languagePreview";
 import { receiveSignInCode } from "./mail";
 
 async function submitSignInForms(page: Page, email: string): Promise<void> {

@@ -1,9 +1,13 @@
 /**
- * Shows an open screen in German without changing the shared demo account: the profile is
- * rewritten on its way to this page only, and a live event makes the app fetch it again.
+ * Shows an open screen in another language without changing the shared demo account: the profile
+ * is rewritten on its way to this page only, and a live event makes the app fetch it again.
  */
 import type { Page, WebSocketRoute } from "@playwright/test";
 
+const PREVIEW_LANGUAGES = [
+  { code: "de", switchLabel: "Deutsch", name: "german" },
+  { code: "nl", switchLabel: "Nederlands", name: "dutch" },
+];
 const PROFILE_URL = "**/api/me";
 const sockets = new WeakMap<Page, WebSocketRoute>();
 
@@ -37,19 +41,29 @@ async function switchProfileLanguage(page: Page, language: string): Promise<void
   await overrideOnlineState(page, undefined);
 }
 
-/** Runs `capture` in German. A signed-out page uses the sign-in screen's language switch. */
-export async function previewInGerman(page: Page, capture: () => Promise<void>): Promise<void> {
+/**
+ * Runs `capture` once in each preview language. A signed-out page uses the sign-in screen's
+ * language switch.
+ */
+export async function previewLanguages(
+  page: Page,
+  capture: (languageName: string) => Promise<void>,
+): Promise<void> {
   if (!(await page.evaluate(() => "sessionToken" in localStorage))) {
-    await page.getByRole("radio", { name: "Deutsch" }).click();
-    await capture();
+    for (const { switchLabel, name } of PREVIEW_LANGUAGES) {
+      await page.getByRole("radio", { name: switchLabel }).click();
+      await capture(name);
+    }
     await page.getByRole("radio", { name: "English" }).click();
     return;
   }
   if (!sockets.has(page)) return;
 
   const originalLanguage = await page.locator("html").getAttribute("lang");
-  await switchProfileLanguage(page, "de");
-  await capture();
+  for (const { code, name } of PREVIEW_LANGUAGES) {
+    await switchProfileLanguage(page, code);
+    await capture(name);
+  }
   await switchProfileLanguage(page, originalLanguage);
   await page.unroute(PROFILE_URL);
 }
