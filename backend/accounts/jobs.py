@@ -1,18 +1,50 @@
+import logging
+from datetime import timedelta
+
 from celery import shared_task
 from django.utils import timezone
+from django_scopes import scopes_disabled
 
 from accounts.mail import MAIL_ERRORS, send_invitation
-from accounts.models import RateLimitWindow, User
+from accounts.models import PendingInvitation, RateLimitWindow
 from core.tenancy import company_scope
 
+logger = logging.getLogger(__name__)
 
-@shared_task(autoretry_for=MAIL_ERRORS, retry_backoff=30, retry_backoff_max=1800, max_retries=8)
+INVITATION_RETRY_PERIOD = timedelta(days=3)
+
+
+@shared_task
 def deliver_invitation(company_id: str, user_id: str) -> None:
+    """Send the user's pending invitation, once. A failed one stays for INVITATION_RETRY_PERIOD."""
     with company_scope(company_id):
-        invitees = User.objects.filter(pk=user_id, active=True, email__isnull=False)
-        user = invitees.select_related("company").first()
-    if user:
-        send_invitation(user)
+        invitation = (
+            PendingInvitation.objects.filter(user_id=user_id)
+            .select_related("user__company")
+            .select_for_update(of=["self"], skip_locked=True)
+            .first()
+        )
+        if invitation is None:
+            return
+        try:
+            if invitation.user.can_sign_in:
+                send_invitation(invitation.user)
+        except MAIL_ERRORS as error:
+            # SMTP errors quote the recipient's address, so only the type is logged.
+            logger.warning("Could not invite user %s: %s", user_id, type(error).__name__)
+            if timezone.now() < invitation.updated_at + INVITATION_RETRY_PERIOD:
+                return
+        invitation.delete()
+
+
+@shared_task
+def deliver_pending_invitations() -> None:
+    """Send the invitations whose job was lost in a broker outage, or whose mail failed."""
+    with scopes_disabled():
+        invitations = PendingInvitation.objects.filter(company__subscription_active=True)
+        invitees = list(invitations.order_by("created_at").values_list("company", "user"))
+    for company_id, user_id in invitees:
+        deliver_invitation(str(company_id), str(user_id))
 
 
 @shared_task

@@ -100,6 +100,10 @@ class User(CompanyOwnedModel):
     def is_office(self) -> bool:
         return self.role == Role.OFFICE
 
+    @property
+    def can_sign_in(self) -> bool:
+        return self.active and self.email is not None
+
 
 class DeviceToken(CompanyOwnedModel):
     """The session of one device. Only the token's hash is stored."""
@@ -115,6 +119,12 @@ class SignInCode(CompanyOwnedModel):
     code_hash = models.CharField(max_length=64)
     expires_at = models.DateTimeField()
     failed_attempt_count = models.PositiveSmallIntegerField(default=0)
+
+
+class PendingInvitation(CompanyOwnedModel):
+    """An invitation that the mail server has not accepted yet. It outlasts a lost job."""
+
+    user = models.OneToOneField(User, on_delete=models.CASCADE, related_name="+")
 
 
 class RateLimitWindow(models.Model):

@@ -7,7 +7,7 @@ from uuid import UUID
 from django.utils import timezone
 
 from accounts.jobs import deliver_invitation
-from accounts.models import Company, DeviceToken, User
+from accounts.models import Company, DeviceToken, PendingInvitation, User
 from core.errors import ConflictError
 from core.job_queue import enqueue_after_commit
 from core.live import Audience, close_sockets
@@ -19,7 +19,8 @@ def list_office_user_ids() -> list[UUID]:
 
 
 def invite_user(user: User) -> None:
-    if user.email and user.active:
+    if user.can_sign_in:
+        PendingInvitation.objects.update_or_create(user=user)
         enqueue_after_commit(deliver_invitation, str(user.company_id), str(user.id))
 
 
@@ -66,7 +67,7 @@ def sign_out_everywhere(user: User) -> None:
 
 
 def _can_administer(user: User) -> bool:
-    return user.active and user.is_office and user.email is not None
+    return user.is_office and user.can_sign_in
 
 
 def _require_other_administrator(user: User) -> None:

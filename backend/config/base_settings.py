@@ -157,6 +157,11 @@ CELERY_BEAT_SCHEDULE = {
         "task": "accounts.jobs.purge_rate_limit_windows",
         "schedule": crontab(minute="30"),
     },
+    "deliver-pending-invitations": {
+        "task": "accounts.jobs.deliver_pending_invitations",
+        "schedule": crontab(),
+        "options": {"expires": 60},
+    },
     "dispatch-daily-jobs": {
         "task": "daily_jobs.jobs.dispatch_daily_jobs",
         "schedule": crontab(minute="0"),

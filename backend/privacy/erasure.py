@@ -19,6 +19,7 @@ from privacy.registry import get_subject_field_name, list_company_models
 # A test requires every model that can hold personal data to be in one of these two collections.
 DELETED_RECORDS = {
     "accounts.DeviceToken",
+    "accounts.PendingInvitation",
     "accounts.SignInCode",
     "core.IdempotencyKey",
     "notifications.Notification",

@@ -1,6 +1,9 @@
+from unittest.mock import Mock
+
 import pytest
 from django.core.management import CommandError, call_command
 
+from accounts.jobs import deliver_pending_invitations
 from accounts.models import Company, User
 from accounts.tests.factories import UserFactory
 
@@ -16,6 +19,16 @@ def test_create_company_invites_its_first_office_user(db, mailoutbox):
     user = User.objects.get()
     assert (user.email, user.role, user.language) == ("eva@maas.nl", "office", "nl")
     assert (user.company.time_zone, user.company.subscription_active) == ("Europe/Berlin", True)
+    assert [mail.to for mail in mailoutbox] == [["eva@maas.nl"]]
+
+
+def test_first_invitation_is_retried_after_an_smtp_failure(db, mailoutbox, monkeypatch):
+    with monkeypatch.context() as patch:
+        patch.setattr("accounts.mail.send_mail", Mock(side_effect=ConnectionRefusedError))
+        create_company()
+
+    deliver_pending_invitations()
+
     assert [mail.to for mail in mailoutbox] == [["eva@maas.nl"]]
 
 

@@ -74,17 +74,11 @@ class Deployment:
         return self._start_service(service), port
 
     def start_worker(self, queue: str) -> Service:
-        # Celery creates this file when it has started.
-        pid_path = self.directory / f"worker-{queue}.pid"
-        options = [f"--queues={queue}", f"--hostname={queue}", f"--pidfile={pid_path}"]
-        service = Service(
-            [sys.executable, "-m", "celery", "-qA", "config", "worker", "-c1", *options],
-            self.directory / f"worker-{queue}.log",
-            pid_path.exists,
-            cwd=self._source_directory,
-            env=self.environment,
-        )
-        return self._start_service(service)
+        options = ["--concurrency=1", f"--queues={queue}", f"--hostname={queue}"]
+        return self._start_celery(f"worker-{queue}", "worker", *options)
+
+    def start_beat(self) -> Service:
+        return self._start_celery("beat", "beat", f"--schedule={self.directory / 'beat-schedule'}")
 
     def run_command(self, *arguments: str, **environment: str) -> str:
         """Run `manage.py` with the overrides in `environment`, and return its output."""
@@ -114,6 +108,19 @@ class Deployment:
     def stop(self) -> None:
         for service in reversed(self._services):
             service.stop()
+
+    def _start_celery(self, name: str, *arguments: str) -> Service:
+        # Celery creates this file when it has started, and a killed process leaves it behind.
+        pid_path = self.directory / f"{name}.pid"
+        pid_path.unlink(missing_ok=True)
+        service = Service(
+            [sys.executable, "-m", "celery", "-qA", "config", *arguments, f"--pidfile={pid_path}"],
+            self.directory / f"{name}.log",
+            pid_path.exists,
+            cwd=self._source_directory,
+            env=self.environment,
+        )
+        return self._start_service(service)
 
     def _start_service(self, service: Service) -> Service:
         self._services.append(service)

@@ -24,6 +24,7 @@ from tests.system.support import (
 pytestmark = system_test
 
 APP_TIMEOUT_SECONDS = 15
+BEAT_INTERVAL_SECONDS = 60
 
 
 def count_claims(client, note):
@@ -72,6 +73,24 @@ def test_jobs_and_live_events_resume_when_redis_returns(deployment, port, sessio
         person = invite_person(session.client)
         assert receive_message(websocket)["id"] == person["id"]
     wait_until(lambda: deployment.list_mail(person["email"]))
+
+
+@pytest.fixture
+def beat(deployment):
+    process = deployment.start_beat()
+    yield process
+    process.stop()
+
+
+@pytest.mark.usefixtures("beat")
+def test_invitation_from_a_redis_outage_is_sent_once_afterwards(deployment, session):
+    deployment.redis.stop()
+    email = invite_person(session.client)["email"]
+
+    deployment.redis.start()
+
+    wait_until(lambda: deployment.list_mail(email), timeout=2 * BEAT_INTERVAL_SECONDS)
+    assert len(deployment.list_mail(email)) == 1
 
 
 def test_sign_in_names_the_cause_while_smtp_is_down(deployment, session):

@@ -7,7 +7,7 @@ from django.db import IntegrityError
 from rest_framework.serializers import Serializer
 
 from accounts.mail import MAIL_ERRORS, send_invitation
-from accounts.models import DEFAULT_TIME_ZONE, Language
+from accounts.models import DEFAULT_TIME_ZONE, Language, PendingInvitation
 from accounts.serializers import CompanySerializer, UserSerializer
 from core.roles import Role
 from core.tenancy import company_scope
@@ -45,7 +45,9 @@ class Command(BaseCommand):
         try:
             send_invitation(user)
         except MAIL_ERRORS as error:
-            self.stderr.write(f"The invitation was not sent ({error}); the user can sign in.")
+            with company_scope(company_id):
+                PendingInvitation.objects.create(user=user)
+            self.stderr.write(f"The invitation was not sent ({error}); a worker will retry it.")
 
 
 def _save_valid(serializer: Serializer[Any], **values: Any) -> Any:
