@@ -9,6 +9,7 @@ from core.errors import InvalidInputError
 from files.services import Upload, store_file
 from notifications.messages import Message
 from notifications.services import notify
+from tasks.access import get_reader_ids
 from tasks.models import MAX_PHOTO_COUNT, Task, TaskEvent, TaskPhoto
 
 
@@ -48,14 +49,15 @@ def validate_photo_count(photo_count: int) -> None:
 
 
 def add_comment(author: User, task: Task, text: str) -> TaskEvent:
-    """Notify the task's creator, its assignee and everyone who has followed it up."""
+    """Notify the task's creator, assignee and earlier participants, if they can still read it."""
     comment = TaskEvent.objects.create(task=task, user=author, text=text)
     user_ids = {
         task.created_by_id,
         task.assignee_id,
         *task.events.values_list("user_id", flat=True),
     }
-    recipient_ids = [user_id for user_id in user_ids if user_id and user_id != author.id]
+    reader_ids = get_reader_ids(task).union(list_office_user_ids())
+    recipient_ids = reader_ids.intersection(user_ids) - {author.id}
     notify_about_task(recipient_ids, Message.TASK_COMMENTED, task, person=author.name)
     return comment
 

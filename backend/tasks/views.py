@@ -6,7 +6,6 @@ from django.contrib.postgres.expressions import ArraySubquery
 from django.db.models import OuterRef, QuerySet, Subquery, Value
 from django.db.models.functions import Coalesce
 from django.http import HttpResponse
-from django.utils import timezone
 from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework import status
 from rest_framework.decorators import action
@@ -25,9 +24,14 @@ from core.roles import ALL_ROLES, OFFICE_ONLY
 from core.views import CompanyModelViewSet
 from files.views import StoredFileMixin, file_response_schema, serve_file
 from fleet.models import Vessel
-from planning.presence import get_user_ids_on_board, require_assignment_at
+from planning.presence import require_assignment_at
 from tasks import services
-from tasks.access import check_comment_permission, check_update_permission, filter_visible_tasks
+from tasks.access import (
+    check_comment_permission,
+    check_update_permission,
+    filter_visible_tasks,
+    get_reader_ids,
+)
 from tasks.filters import TaskFilter
 from tasks.models import Task, TaskPhoto, TaskStatus, build_overdue_condition
 from tasks.serializers import (
@@ -91,8 +95,7 @@ class TaskViewSet(StoredFileMixin, CompanyModelViewSet[Task]):
         return filter_visible_tasks(tasks.exclude(vessel__in=archived_vessels), self.user)
 
     def get_audience(self, record: Task) -> Audience:
-        user_ids = get_user_ids_on_board(record.vessel_id, timezone.now())
-        return Audience.for_office(record.company_id) | Audience.for_users(user_ids)
+        return Audience.for_office(record.company_id) | Audience.for_users(get_reader_ids(record))
 
     def perform_create(self, serializer: BaseSerializer[Task]) -> None:
         uploads = serializer.validated_data.pop("photos", [])
@@ -106,7 +109,7 @@ class TaskViewSet(StoredFileMixin, CompanyModelViewSet[Task]):
 
     def check_object_permissions(self, request: Request, obj: Task) -> None:
         if self.action in ("partial_update", "add_photos", "delete_photo"):
-            check_update_permission(self.user)
+            check_update_permission(self.user, obj)
         elif self.action == "add_comment":
             check_comment_permission(self.user, obj)
 

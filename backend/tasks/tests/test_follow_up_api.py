@@ -55,10 +55,21 @@ def test_blank_comment_is_refused(office_client):
 
 def test_comment_notifies_the_participants_except_its_author(office_client, captain, crew):
     task = TaskFactory(created_by=crew, assignee=captain)
+    AssignmentFactory(user=crew, vessel=task.vessel)
 
     post_comment(office_client, task)
 
     assert {notification.user for notification in Notification.objects.all()} == {crew, captain}
+
+
+def test_comment_does_not_notify_a_reporter_who_can_no_longer_read_the_task(office_client, crew):
+    post_comment(office_client, TaskFactory(created_by=crew))
+
+    assert not crew.notifications.exists()
+
+
+def test_assignee_ashore_comments_on_the_task(crew, crew_client):
+    assert post_comment(crew_client, TaskFactory(assignee=crew)).status_code == 201
 
 
 def test_reassignment_notifies_the_new_assignee_only(office_client, captain, crew):

@@ -104,6 +104,33 @@ def test_crew_read_only_the_tasks_of_the_current_vessel(crew, crew_client, vesse
     assert crew_client.get(f"{TASKS_PATH}/{other_task.id}").status_code == 404
 
 
+def test_assignee_ashore_opens_the_task_of_the_notification(
+    office_client, crew, crew_client, vessel
+):
+    post_task(office_client, vessel, assigneeId=crew.id)
+
+    response = crew_client.get(f"{TASKS_PATH}/{crew.notifications.get().ref_id}")
+
+    assert response.json()["title"] == "Bilge pump leaks"
+
+
+def test_assignee_ashore_gets_the_live_event(office_client, crew, live_messages):
+    task = TaskFactory(assignee=crew)
+
+    office_client.patch(f"{TASKS_PATH}/{task.id}", {"title": "Renamed"})
+
+    assert f"user.{crew.id}" in [group for group, _ in live_messages]
+
+
+def test_captain_of_another_vessel_cannot_update_an_assigned_task(captain, captain_client):
+    AssignmentFactory(user=captain, vessel=VesselFactory())
+    task = TaskFactory(assignee=captain)
+
+    response = captain_client.patch(f"{TASKS_PATH}/{task.id}", {"status": "done"})
+
+    assert get_errors(response) == [("not_captain", None)]
+
+
 def test_crew_ashore_read_no_tasks(crew, crew_client):
     TaskFactory(created_by=crew)
 

@@ -34,8 +34,9 @@ export function TaskDetailScreen(): ReactElement {
   const { taskId } = useRouteParams<"TaskDetail">();
   const user = useCurrentUser();
   const isOffice = user.role === "office";
-  const canUpdate = useCurrentAssignment().isCaptain || isOffice;
   const query = useTask(taskId);
+  const { current, isCaptain } = useCurrentAssignment();
+  const canUpdate = isOffice || (isCaptain && current?.vesselId === query.data?.vesselId);
   const deleteTask = useDeleteTask(taskId);
 
   return (
