@@ -84,7 +84,11 @@ def build_search_index() -> dict[str, str]:
 
 
 def search_airports(query: str, limit: int = 10) -> list[Airport]:
-    """Return airports with a word starting with each word of `query`, an exact code first."""
+    """Return airports with a word starting with each word of `query`.
+
+    Scheduled airports rank first, and within each group an exact code. An exact code is never cut
+    off by `limit`.
+    """
     prefixes = [f" {word}" for word in split_words(query)]
     if not prefixes:
         return []
@@ -94,7 +98,10 @@ def search_airports(query: str, limit: int = 10) -> list[Airport]:
         if all(prefix in text for prefix in prefixes)
     ]
     exact_code = query.strip().upper()
-    codes.sort(key=lambda code: code != exact_code)
+    scheduled_codes = set(load_scheduled_codes())
+    codes.sort(key=lambda code: (code not in scheduled_codes, code != exact_code))
+    if exact_code in codes[limit:]:
+        codes[limit - 1] = exact_code
     return [load_airports()[code] for code in codes[:limit]]
 
 

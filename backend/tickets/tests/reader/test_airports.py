@@ -29,6 +29,10 @@ def test_unknown_code_finds_nothing():
     ("query", "expected"),
     [
         ("ein", "EIN"),
+        ("buc", "OTP"),
+        ("pra", "PRG"),
+        ("war", "WAW"),
+        ("bri", "BRI"),
         ("Boekarest", "OTP"),
         ("dusseld", "DUS"),
         ("london gat", "LGW"),
@@ -37,6 +41,11 @@ def test_unknown_code_finds_nothing():
 )
 def test_search_ranks_expected_airport_first(query, expected):
     assert search_airports(query)[0].code == expected
+
+
+@pytest.mark.parametrize("limit", [2, 10])
+def test_exact_code_without_scheduled_service_stays_in_the_results(limit):
+    assert "BUC" in [airport.code for airport in search_airports("buc", limit)]
 
 
 @pytest.mark.parametrize("query", ["", " - ", "qqqqq"])
