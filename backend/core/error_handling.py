@@ -10,8 +10,9 @@ from django.http import HttpRequest, JsonResponse
 from drf_standardized_errors.formatter import ExceptionFormatter
 from drf_standardized_errors.handler import ExceptionHandler
 from drf_standardized_errors.types import VALIDATION_ERROR, ErrorResponse
-from rest_framework import exceptions
+from rest_framework import exceptions, status
 from rest_framework.fields import get_error_detail
+from rest_framework.response import Response
 
 from core.errors import (
     CodedError,
@@ -44,6 +45,13 @@ class ApiExceptionHandler(ExceptionHandler):
         if isinstance(exc, OperationalError):
             return UnavailableError("database_unavailable", "The database failed; retry later.")
         return super().convert_known_exceptions(exc)
+
+    def get_response(self, exc: exceptions.APIException, data: dict[str, Any]) -> Response:
+        """An unknown or foreign id in the body is 404, like one in the path; `attr` names it."""
+        response = super().get_response(exc, data)
+        if any(error["code"] == "does_not_exist" for error in data["errors"]):
+            response.status_code = status.HTTP_404_NOT_FOUND
+        return response
 
 
 class ApiExceptionFormatter(ExceptionFormatter):

@@ -6,8 +6,9 @@ from drf_spectacular.generators import EndpointEnumerator
 
 from core.models import CompanyOwnedModel
 from core.roles import Role
+from fleet.tests.factories import VesselFactory
 from tests.permissions.table import Tenant, collect_rows
-from tests.support import create_client
+from tests.support import create_client, get_errors
 
 ROWS = collect_rows()
 PRIVATE_ROWS = [row for row in ROWS if not row.is_public]
@@ -87,7 +88,7 @@ def test_list_names_no_record_of_another_company(row, tenant, foreign_tenant):
 
 
 @parametrize_rows([row for row in PRIVATE_ROWS if row.method in ("POST", "PATCH")])
-def test_relation_to_another_company_is_refused(row, tenant, foreign_tenant):
+def test_relation_to_another_company_is_not_found(row, tenant, foreign_tenant):
     client = create_client(get_permitted_user(row, tenant))
     path, foreign_data = row.build_path(tenant), row.data(foreign_tenant)
     relation_keys = [key for key in foreign_data if key.lower().endswith(("id", "ids"))]
@@ -98,4 +99,17 @@ def test_relation_to_another_company_is_refused(row, tenant, foreign_tenant):
         if foreign_data[key] and key != "clientId"
     }
 
-    assert {key: status for key, status in statuses.items() if status not in (400, 404)} == {}
+    assert statuses == dict.fromkeys(statuses, 404)
+
+
+def test_foreign_and_unknown_relation_get_the_same_error_at_the_field(office_client, other_company):
+    vessel = VesselFactory(company=other_company)
+    body = {"vesselId": vessel.id, "title": "Bilge pump leaks"}
+
+    foreign_response = office_client.post("/api/tasks", body)
+    vessel.delete()
+    unknown_response = office_client.post("/api/tasks", body)
+
+    assert foreign_response.status_code == unknown_response.status_code == 404
+    assert foreign_response.json() == unknown_response.json()
+    assert get_errors(foreign_response) == [("does_not_exist", "vesselId")]
