@@ -1,6 +1,7 @@
 from typing import Any
 
 from django.db.models import QuerySet
+from django_filters import rest_framework as filters
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.decorators import action
@@ -19,12 +20,17 @@ from notifications.serializers import (
 )
 
 
+class NotificationFilter(filters.FilterSet):  # type: ignore[misc]
+    user_id = filters.UUIDFilter()
+    read = filters.BooleanFilter()
+
+
 class NotificationViewSet(ReadMixin[Notification]):
     queryset = Notification.objects.none()
     serializer_class = NotificationSerializer
     resource = services.RESOURCE
     roles = ALL_ROLES
-    filterset_fields = ["read"]
+    filterset_class = NotificationFilter
 
     def get_queryset(self) -> QuerySet[Notification]:
         return super().get_queryset().filter(user=self.user)

@@ -8,6 +8,7 @@ from django_filters import rest_framework as filters
 from core.fields import SUPPORTED_YEARS
 from planning.models import AbsenceStatus
 from planning.rules.intervals import get_day_start
+from planning.serializers.certificates import CertificateStatus, get_expiry_ranges
 
 
 class PeriodFilter(filters.FilterSet):  # type: ignore[misc]
@@ -65,3 +66,8 @@ class OutOfServicePeriodFilter(DatePeriodFilter):
 
 class CertificateFilter(filters.FilterSet):  # type: ignore[misc]
     user_id = filters.UUIDFilter()
+    status = filters.ChoiceFilter(choices=CertificateStatus.choices, method="filter_status")
+
+    def filter_status(self, queryset: QuerySet[Any], name: str, value: str) -> QuerySet[Any]:
+        expiry_ranges = get_expiry_ranges(self.request.user.company.get_today())
+        return queryset.filter(expires_on__range=expiry_ranges[CertificateStatus(value)])

@@ -7,7 +7,7 @@ from django_filters import rest_framework as filters
 
 from planning.models import Assignment
 from planning.services.rotations import list_following
-from tickets.models import Ticket
+from tickets.models import Ticket, TicketStatus
 
 # A delayed flight's ticket is still needed after its planned arrival.
 DELAY_MARGIN = timedelta(days=1)
@@ -17,6 +17,7 @@ class TicketFilter(filters.FilterSet):  # type: ignore[misc]
     user_id = filters.UUIDFilter()
     assignment_id = filters.UUIDFilter()
     vessel_id = filters.UUIDFilter("assignment__vessel_id")
+    status = filters.ChoiceFilter(choices=TicketStatus.choices, help_text="Confirmed by default.")
     from_assignment_id = filters.UUIDFilter(
         method="filter_following",
         help_text="This assignment and the person's later ones of its rotation.",

@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from typing import Any, cast
 
 from django.db.models import QuerySet
@@ -55,16 +56,23 @@ class TicketViewSet(StoredFileMixin, CompanyModelViewSet[Ticket]):
     queryset = Ticket.objects.none()
     serializer_class = TicketSerializer
     filterset_class = TicketFilter
-    ordering = ("arrive_at", "id")
     resource = services.RESOURCE
     records_history = True
     roles_by_action = dict.fromkeys(["list", "retrieve", "get_file"], ALL_ROLES)
+
+    @property
+    def ordering(self) -> Sequence[str]:  # type: ignore[override]
+        """A draft has no arrival time for the cursor."""
+        lists_drafts = self.request.query_params.get("status") == TicketStatus.DRAFT
+        return ("created_at", "id") if lists_drafts else ("arrive_at", "id")
 
     def get_queryset(self) -> QuerySet[Ticket]:
         tickets = select_related_fields(super().get_queryset(), *RELATED_FIELDS)
         if not self.user.is_office:
             return tickets.filter(user=self.user, status=TicketStatus.CONFIRMED)
-        return tickets.filter(status=TicketStatus.CONFIRMED) if self.action == "list" else tickets
+        if self.action == "list" and not self.request.query_params.get("status"):
+            return tickets.filter(status=TicketStatus.CONFIRMED)
+        return tickets
 
     def get_serializer_class(self) -> type[BaseSerializer[Any]]:
         return REQUEST_SERIALIZERS.get(self.action, TicketSerializer)
@@ -147,7 +155,7 @@ class AirportSearchView(CompanyView):
         parameters=[AirportQuerySerializer], responses=describe_payload(AirportListPayload)
     )
     def get(self, request: Request) -> Response:
-        """Up to ten airports, an exact code and those with scheduled flights first."""
+        """Up to ten airports, those with scheduled flights first. An exact code is included."""
         search = parse_query(AirportQuerySerializer, request).validated_data["search"]
         airports = [describe_airport(airport) for airport in search_airports(search)]
         return Response(AirportListPayload(results=airports))

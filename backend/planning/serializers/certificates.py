@@ -1,3 +1,4 @@
+from datetime import date, timedelta
 from typing import Any
 
 from django.db import models
@@ -17,6 +18,16 @@ class CertificateStatus(models.TextChoices):
     VALID = "valid"
     EXPIRING = "expiring"
     EXPIRED = "expired"
+
+
+def get_expiry_ranges(today: date) -> dict[CertificateStatus, tuple[date, date]]:
+    """Return the first and the last expiry date that have each status."""
+    warning_end = today + timedelta(days=max(REMINDER_DAYS))
+    return {
+        CertificateStatus.EXPIRED: (date.min, today - timedelta(days=1)),
+        CertificateStatus.EXPIRING: (today, warning_end),
+        CertificateStatus.VALID: (warning_end + timedelta(days=1), date.max),
+    }
 
 
 class CertificateSerializer(RecordSerializer[Certificate]):
@@ -47,12 +58,11 @@ class CertificateSerializer(RecordSerializer[Certificate]):
     @extend_schema_field(serializers.ChoiceField(CertificateStatus.choices))
     def get_status(self, certificate: Certificate) -> CertificateStatus:
         today = self.context["request"].user.company.get_today()
-        remaining_days = (certificate.expires_on - today).days
-        if remaining_days < 0:
-            return CertificateStatus.EXPIRED
-        if remaining_days <= max(REMINDER_DAYS):
-            return CertificateStatus.EXPIRING
-        return CertificateStatus.VALID
+        return next(
+            status
+            for status, (first_date, last_date) in get_expiry_ranges(today).items()
+            if first_date <= certificate.expires_on <= last_date
+        )
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         if attrs.get("kind", getattr(self.instance, "kind", None)) != CertificateKind.OTHER:

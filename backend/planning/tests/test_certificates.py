@@ -44,6 +44,16 @@ def test_status_follows_the_expiry_date(crew_client, crew, day, status):
     assert [item["status"] for item in results] == [status]
 
 
+@pytest.mark.parametrize(("status", "count"), [("expired", 1), ("expiring", 2), ("valid", 1)])
+def test_list_is_filtered_by_status(office_client, status, count):
+    for day in (0, 1, 91, 92):
+        CertificateFactory(expires_on=to_date(day))
+
+    results = office_client.get("/api/certificates", {"status": status}).json()["results"]
+
+    assert [item["status"] for item in results] == [status] * count
+
+
 def test_reminders_go_out_at_ninety_thirty_and_seven_days(company, office, crew, time_machine):
     CertificateFactory(user=crew, expires_on=to_date(100))
     counts = []

@@ -34,6 +34,28 @@ def test_crew_cannot_see_a_draft_or_its_file(crew_client, draft):
     assert crew_client.get(f"/api/tickets/{draft.id}/file").status_code == 404
 
 
+@pytest.mark.usefixtures("draft", "ticket")
+@pytest.mark.parametrize(
+    ("status", "expected"), [("", "confirmed"), ("confirmed", "confirmed"), ("draft", "draft")]
+)
+def test_list_is_filtered_by_status(office_client, status, expected):
+    assert [item["status"] for item in list_tickets(office_client, status=status)] == [expected]
+
+
+def test_status_filter_shows_crew_no_draft(crew_client, draft):
+    assert list_tickets(crew_client, status="draft") == []
+
+
+def test_drafts_are_paginated(office_client, assignment):
+    drafts = DraftFactory.create_batch(2, assignment=assignment)
+    first_page = office_client.get("/api/tickets", {"status": "draft", "pageSize": 1}).json()
+
+    second_page = office_client.get(first_page["next"]).json()
+
+    listed_ids = {item["id"] for item in first_page["results"] + second_page["results"]}
+    assert listed_ids == {str(draft.id) for draft in drafts}
+
+
 def test_legs_share_the_file_and_one_notification(office_client, crew_client, draft, crew):
     confirm(office_client, draft, RETURN_LEG, build_leg())
 
