@@ -70,10 +70,6 @@ export function useExpenseSummary(filter: ExpenseFilter = {}): UseQueryResult<Ex
   });
 }
 
-export function useSubmittedExpenseCount(): number {
-  return useExpenseSummary().data?.submitted.count ?? 0;
-}
-
 /** What the signed-in user has claimed and not yet received, by currency. */
 export function useOutstandingTotals(): Money[] | undefined {
   const { data } = useExpenseSummary({ userId: useCurrentUser().id });

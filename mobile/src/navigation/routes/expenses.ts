@@ -1,8 +1,8 @@
-import { useSubmittedExpenseCount } from "../../core/api/expenses";
 import { ClaimDetailScreen } from "../../screens/expenses/ClaimDetailScreen";
 import { ClaimFormScreen } from "../../screens/expenses/ClaimFormScreen";
 import { ExpenseInboxScreen } from "../../screens/expenses/ExpenseInboxScreen";
 import { MyExpensesScreen } from "../../screens/expenses/MyExpensesScreen";
+import { useUndecidedExpenseCount } from "../../screens/expenses/pendingApproval";
 import type { RouteDefinition } from "../routeDefinition";
 
 declare module "../../core/navigation/params" {
@@ -17,7 +17,7 @@ export const expensesRoutes: RouteDefinition[] = [
     kind: "tab",
     name: "ExpenseInbox",
     component: ExpenseInboxScreen,
-    useBadgeCount: useSubmittedExpenseCount,
+    useBadgeCount: useUndecidedExpenseCount,
   },
   {
     kind: "tab",

@@ -3,7 +3,7 @@ import { focusManager } from "@tanstack/react-query";
 import { create } from "zustand";
 
 import { getErrorMessage } from "../../core/api/errors";
-import { type Expense, approveExpenses } from "../../core/api/expenses";
+import { type Expense, approveExpenses, useExpenseSummary } from "../../core/api/expenses";
 import { i18n } from "../../core/i18n/i18n";
 import { confirmBeforeUnload } from "../../platform/browserPage";
 import { playHaptic } from "../../platform/haptics";
@@ -12,7 +12,13 @@ import { showToast } from "../../ui/Toast";
 export const UNDO_DELAY_MS = 5000;
 const DOUBLE_TAP_MS = 400;
 
-const useStore = create<{ ids: string[] }>(() => ({ ids: [] }));
+interface PendingApproval {
+  ids: string[];
+  /** Undefined while Undo is offered. */
+  sentAt?: number;
+}
+
+const useStore = create<{ approvals: PendingApproval[] }>(() => ({ approvals: [] }));
 
 /** Sends the approval that Undo is offered for, if there is one. */
 let sendHeldApproval: (() => Promise<void>) | undefined;
@@ -20,7 +26,23 @@ let heldSince = 0;
 
 /** The claims whose approval is held or on its way. The server still lists them as submitted. */
 export function usePendingApprovalIds(): string[] {
-  return useStore((state) => state.ids);
+  return useStore().approvals.flatMap((approval) => approval.ids);
+}
+
+/** The number of submitted claims without a held or unanswered approval. */
+export function useUndecidedExpenseCount(): number {
+  const { data, dataUpdatedAt } = useExpenseSummary();
+  // A summary that arrived after an approval was sent has deducted its claims already.
+  const pendingCount = useStore()
+    .approvals.filter(({ sentAt = Infinity }) => sentAt >= dataUpdatedAt)
+    .flatMap((approval) => approval.ids).length;
+  return Math.max((data?.submitted.count ?? 0) - pendingCount, 0);
+}
+
+/** Replaces the entry of `ids` with `approval`, or removes it without one. */
+function setPendingApproval(ids: string[], approval?: PendingApproval): void {
+  const others = useStore.getState().approvals.filter((other) => other.ids !== ids);
+  useStore.setState({ approvals: approval ? [...others, approval] : others });
 }
 
 export function approveWithUndo(expenses: readonly Expense[]): void {
@@ -45,11 +67,12 @@ export function approveWithUndo(expenses: readonly Expense[]): void {
 
   function clearPendingState(): void {
     stopConfirmingUnload();
-    useStore.setState((state) => ({ ids: state.ids.filter((id) => !ids.includes(id)) }));
+    setPendingApproval(ids);
   }
 
   async function send(): Promise<void> {
     stopHolding();
+    setPendingApproval(ids, { ids, sentAt: Date.now() });
     await approveExpenses(expenses).catch((error: unknown) => {
       playHaptic("error");
       const message = i18n.t("expenses:actions.notApproved", { cause: getErrorMessage(error) });
@@ -69,7 +92,7 @@ export function approveWithUndo(expenses: readonly Expense[]): void {
 
   sendHeldApproval = send;
   heldSince = Date.now();
-  useStore.setState((state) => ({ ids: [...state.ids, ...ids] }));
+  setPendingApproval(ids, { ids });
   playHaptic("success");
   showToast({
     message: i18n.t("expenses:actions.approved", { count: ids.length }),
