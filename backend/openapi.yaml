@@ -210,8 +210,8 @@ paths:
   /api/airports:
     get:
       operationId: airports_retrieve
-      description: Up to ten airports, an exact code and those with scheduled flights
-        first.
+      description: Up to ten airports, those with scheduled flights first. An exact
+        code is included.
       parameters:
       - in: query
         name: search
@@ -817,6 +817,14 @@ paths:
         description: Number of results to return per page.
         schema:
           type: integer
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - expired
+          - expiring
+          - valid
       - in: query
         name: userId
         schema:
@@ -2031,6 +2039,11 @@ paths:
         name: read
         schema:
           type: boolean
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
       tags:
       - notifications
       security:
@@ -2694,6 +2707,16 @@ paths:
         description: Number of results to return per page.
         schema:
           type: integer
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - confirmed
+          - draft
+        description: |+
+          Confirmed by default.
+
       - in: query
         name: userId
         schema:
@@ -3770,6 +3793,8 @@ components:
           nullable: true
         userPhone:
           type: string
+        userHasEmail:
+          type: boolean
         travelsByAir:
           type: boolean
         startLocation:
@@ -3804,6 +3829,7 @@ components:
       - startLocation
       - travelsByAir
       - updatedAt
+      - userHasEmail
       - userId
       - userName
       - userPhone
@@ -4717,6 +4743,8 @@ components:
           type: boolean
         isAcknowledged:
           type: boolean
+        awaitsAcknowledgement:
+          type: boolean
         counterpartName:
           type: string
           nullable: true
@@ -4724,6 +4752,7 @@ components:
           type: boolean
       required:
       - assignmentId
+      - awaitsAcknowledgement
       - counterpartName
       - flightNo
       - hasNoRelief

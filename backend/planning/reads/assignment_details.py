@@ -28,6 +28,7 @@ class CounterpartPayload(TypedDict):
 
 class AssignmentDetailPayload(TypedDict):
     user_phone: str
+    user_has_email: bool
     travels_by_air: bool
     start_location: str
     end_location: str
@@ -83,6 +84,7 @@ def describe_assignments(
     return [
         {
             "user_phone": assignment.user.phone,
+            "user_has_email": assignment.user.email is not None,
             "travels_by_air": assignment.user.travels_by_air,
             "start_location": locations.get(get_key(assignment, assignment.start), ""),
             "end_location": locations.get(get_key(assignment, assignment.end), ""),

@@ -20,6 +20,8 @@ class CrewChangeParticipantPayload(TicketSummaryPayload):
     time: datetime
     travels_by_air: bool
     is_acknowledged: bool
+    # False for a person without an e-mail address, who cannot sign in to acknowledge.
+    awaits_acknowledgement: bool
     # The person whom a joiner relieves, or who relieves a leaver.
     counterpart_name: str | None
     has_no_relief: bool
@@ -94,6 +96,7 @@ def _describe_participant(
         "time": to_datetime(time),
         "travels_by_air": person.travels_by_air,
         "is_acknowledged": row.is_acknowledged,
+        "awaits_acknowledgement": person.has_email and not row.is_acknowledged,
         "counterpart_name": plan.people[counterpart.user_id].name if counterpart else None,
         "has_no_relief": time == row.end and counterpart is None and _leaves_gap(plan, row),
     }

@@ -106,6 +106,7 @@ class VesselRow(NamedTuple):
 class PersonRow(NamedTuple):
     id: str
     deactivated_at: Timestamp | None
+    has_email: bool
     name: str
     role: Role
     rank: Rank | None
@@ -138,7 +139,7 @@ def load_people(**filters: Any) -> dict[str, PersonRow]:
     rows = (
         User.objects.filter(**filters)
         .order_by("name")
-        .values_list(Text("id"), Epoch("deactivated_at"), *PersonRow._fields[2:])
+        .values_list(Text("id"), Epoch("deactivated_at"), IsSet("email"), *PersonRow._fields[3:])
     )
     return {row[0]: PersonRow._make(row) for row in rows}
 

@@ -128,3 +128,14 @@ def test_move_across_two_vessels_is_refused(office_client, vessel):
     response = move(office_client, leaver, joiner, to_iso(11))
 
     assert get_errors(response) == [("invalid_crew_change", None)]
+
+
+@pytest.mark.parametrize(("email", "expected"), [("jan@example.com", True), (None, False)])
+def test_only_a_joiner_with_an_address_awaits_acknowledgement(
+    office_client, vessel, email, expected
+):
+    assign(vessel, UserFactory(email=email), 10, 30)
+
+    [change] = list_changes(office_client)
+
+    assert change["joiners"][0]["awaitsAcknowledgement"] is expected

@@ -44,6 +44,7 @@ from planning.services.rotations import list_following, update_following
 RELATED_FIELDS = (
     "vessel__name",
     "user__name",
+    "user__email",
     "user__phone",
     "user__travels_by_air",
     "user__deactivated_at",

@@ -46,7 +46,7 @@ function ParticipantRow({ participant, direction }: ParticipantRowProps): ReactE
   const user = useCurrentUser();
   const isOffice = user.role === "office";
   const { assignmentId, userName, phone } = participant;
-  const isUnconfirmed = isOffice && direction === "boards" && !participant.isAcknowledged;
+  const isUnconfirmed = isOffice && direction === "boards" && participant.awaitsAcknowledgement;
   const facts = [
     participant.roleOnBoard === "captain" && t("common:roles.captain"),
     preventLineBreaks(t(`${direction}At`, { time: formatTime(participant.time) })),

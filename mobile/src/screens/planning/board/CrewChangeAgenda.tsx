@@ -17,7 +17,7 @@ import { CrewChangeAgendaRow } from "./CrewChangeAgendaRow";
 function needsAttention({ joiners, leavers }: CrewChange): boolean {
   return (
     leavers.some((leaver) => leaver.hasNoRelief) ||
-    joiners.some((joiner) => !joiner.isAcknowledged) ||
+    joiners.some((joiner) => joiner.awaitsAcknowledgement) ||
     [...joiners, ...leavers].some(
       ({ ticketMark }) => ticketMark === "missing" || ticketMark === "warning",
     )

@@ -16,18 +16,12 @@ export function AssignedPersonCard({ assignment }: { assignment: AssignmentDetai
   const { t } = useTranslation(["planning", "common", "rotations"]);
   const navigation = useAppNavigation();
   const { userId, userName, userPhone, roleOnBoard, rotationId } = assignment;
-  const isAcknowledged = assignment.acknowledgedAt !== null;
   const facts = [t(`common:roles.${roleOnBoard}`), rotationId && t("rotations:action")];
   return (
     <SummaryCard
       label={joinFacts(...facts)}
       headline={userName}
-      badge={
-        <Chip
-          tone={isAcknowledged ? "success" : "warning"}
-          label={t(isAcknowledged ? "detail.confirmed" : "detail.unconfirmed")}
-        />
-      }
+      badge={<AcknowledgementChip assignment={assignment} />}
       action={<CallButton name={userName} phone={userPhone} />}
     >
       <AssignmentFigures period={assignment} />
@@ -51,4 +45,11 @@ export function AssignedPersonCard({ assignment }: { assignment: AssignmentDetai
       </Row>
     </SummaryCard>
   );
+}
+
+function AcknowledgementChip({ assignment }: { assignment: AssignmentDetail }): ReactElement {
+  const { t } = useTranslation("planning");
+  if (assignment.acknowledgedAt) return <Chip tone="success" label={t("detail.confirmed")} />;
+  if (assignment.userHasEmail) return <Chip tone="warning" label={t("detail.unconfirmed")} />;
+  return <Chip tone="neutral" label={t("detail.withoutApp")} />;
 }
