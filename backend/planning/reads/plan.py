@@ -39,6 +39,7 @@ class Plan:
         self.window = window
         self.now = timezone.now().timestamp()
         self.today = timezone.localdate(timezone=window.time_zone)
+        self.today_start = get_day_start(self.today, window.time_zone).timestamp()
         days_before = min(max((window.start_date - self.today).days, 0), margin_days)
         self.gap_window = window.extend(days_before, margin_days)
         self.grid = self.gap_window.extend(1, 1)
@@ -75,6 +76,7 @@ class Plan:
                 sorted(presences[vessel.id]),
                 out_of_service.get(vessel.id, ()),
                 adn_expiries,
+                Interval(self.today_start, self.now),
             )
             for vessel in self.vessels
         }
@@ -89,9 +91,8 @@ class Plan:
     @cached_property
     def gaps(self) -> dict[str, list[Gap]]:
         """The gaps that overlap the window and have not ended, from today, by vessel id."""
-        today_start = get_day_start(self.today, self.window.time_zone).timestamp()
         bounds = self.gap_window.interval
-        future = Interval(max(bounds.start, today_start), bounds.end)
+        future = Interval(max(bounds.start, self.today_start), bounds.end)
         return {
             vessel_id: [
                 gap

@@ -87,7 +87,7 @@ def compute_coverage(crewing: Crewing, grid: DayGrid) -> Coverage:
         )
         understaffed = find_missing(crewing.presences, crewing.min_crew, days)
         excluded_days = out_of_service_days.union(no_captain, understaffed)
-        handover_days = _find_handover_days(shortages, excluded_days, grid)
+        handover_days = _find_handover_days(shortages, excluded_days, grid, crewing.elapsed_today)
         missing_counts = {
             CoverageKind.UNDERSTAFFED: understaffed,
             CoverageKind.NO_CAPTAIN: no_captain,
@@ -111,11 +111,13 @@ def _get_adn_presences(crewing: Crewing) -> list[Presence]:
 
 
 def _find_handover_days(
-    shortages: Sequence[Shortage], excluded_days: set[int], grid: DayGrid
+    shortages: Sequence[Shortage], excluded_days: set[int], grid: DayGrid, elapsed_today: Interval
 ) -> list[int]:
     """Return the days that pass the day rule although they contain a shortage of their own."""
     indexes: list[int] = []
     for period in merge_intervals(Interval(item.start, item.end) for item in shortages):
+        if elapsed_today.start < period.end <= elapsed_today.end:
+            continue
         days = grid.get_day_indexes(*period)
         if excluded_days.isdisjoint(days):
             indexes.extend(days)

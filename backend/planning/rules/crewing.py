@@ -6,6 +6,8 @@ from typing import NamedTuple
 
 from planning.rules.intervals import Interval, Timestamp
 
+EMPTY_INTERVAL = Interval(0, 0)
+
 
 class Presence(NamedTuple):
     """An assignment, or the part of it in which the person is neither absent nor deactivated."""
@@ -27,6 +29,8 @@ class Crewing:
     out_of_service: Sequence[Interval] = ()
     # The end of the last valid day of each holder's ADN certificate, by user id.
     adn_expiries: Mapping[str, Timestamp] = field(default_factory=dict)
+    # From today's start to now. Nobody can be planned for a shortage that ended within it.
+    elapsed_today: Interval = EMPTY_INTERVAL
 
 
 class Shortage(NamedTuple):

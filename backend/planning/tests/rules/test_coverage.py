@@ -56,6 +56,22 @@ def test_captain_relieved_hours_after_leaving_gives_handover_gap():
     assert get_gaps(crewing) == [Gap(*build_interval(10, 10, 8, 18), True, is_handover=True)]
 
 
+@pytest.mark.parametrize(
+    ("today", "hour", "expected"),
+    [(10, 17, {10: ["handover_gap"]}), (10, 18, {}), (11, 9, {10: ["handover_gap"]})],
+    ids=["still open", "ended earlier today", "ended on an earlier day"],
+)
+def test_shortage_that_ended_earlier_today_gives_no_handover_gap(today, hour, expected):
+    crewing = build_crewing(
+        1,
+        build_presence("captain-1", -5, 10, end_hour=8),
+        build_presence("captain-2", 10, 40, start_hour=18),
+        elapsed_today=build_interval(today, today, 0, hour),
+    )
+
+    assert get_warnings(crewing) == expected
+
+
 def test_two_relieved_by_two_on_vessel_needing_three_gives_handover_gap():
     crewing = build_crewing(
         3,
