@@ -7,6 +7,7 @@ from uuid import UUID
 from accounts.models import User
 from core.errors import ConflictError, InvalidInputError
 from fleet.models import Vessel
+from planning.gap_filling.extensions import merge_into_adjoining
 from planning.gap_filling.loading import load_plan, load_problem
 from planning.gap_filling.results import StoredProposal, get_result, restore_position
 from planning.models import Assignment, GapFill, GapFillStatus
@@ -38,7 +39,8 @@ def apply_proposals(actor: User, gap_fill: GapFill, indexes: Collection[int]) ->
                 "proposals": [{"index": index, "code": code} for index, code in outdated.items()]
             },
         )
-    save_assignments(actor, created=_build_assignments(selected.values()))
+    created, extended = merge_into_adjoining(_build_assignments(selected.values()))
+    save_assignments(actor, created=created, updated=extended)
     gap_fill.status = GapFillStatus.APPLIED
     gap_fill.save()
 

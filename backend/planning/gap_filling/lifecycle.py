@@ -9,7 +9,7 @@ from django.utils import timezone
 
 from accounts.models import Company
 from core.tenancy import company_scope
-from planning.gap_filling.loading import load_plan, load_problem
+from planning.gap_filling.loading import load_plan, load_problem, remove_elapsed_time
 from planning.gap_filling.results import build_result
 from planning.models import GapFill, GapFillStatus
 from planning.solver.problem import Problem, Score, count_hours
@@ -69,7 +69,8 @@ class GapFillRun:
             return
         try:
             with company_scope(self._company_id):
-                problem = load_problem(load_plan(Company.objects.get(), gap_fill.vessel_id))
+                plan = load_plan(Company.objects.get(), gap_fill.vessel_id)
+                problem = remove_elapsed_time(load_problem(plan), plan.now)
             search = Search(
                 problem,
                 gap_fill.time_limit_seconds,

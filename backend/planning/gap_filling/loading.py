@@ -1,12 +1,15 @@
+from dataclasses import replace
 from datetime import datetime, time
 from uuid import UUID
 
 from accounts.models import Company
 from planning.reads.plan import Plan, get_coverage_window
 from planning.reads.workforce import Workforce
+from planning.rules.intervals import Timestamp
 from planning.solver.problem import Problem
 
 CHANGE_TIME = time(12)
+START_STEP_SECONDS = 15 * 60
 
 
 def load_plan(company: Company, vessel_id: UUID | None) -> Plan:
@@ -27,3 +30,13 @@ def load_problem(plan: Plan) -> Problem:
             datetime.combine(day, CHANGE_TIME, window.time_zone).timestamp() for day in window.dates
         ],
     )
+
+
+def remove_elapsed_time(problem: Problem, now: Timestamp) -> Problem:
+    """Start each open gap at `now`, rounded down so that a proposal leaves no gap before it."""
+    earliest_start = now - now % START_STEP_SECONDS
+    gaps = [
+        gap._replace(interval=gap.interval._replace(start=max(gap.interval.start, earliest_start)))
+        for gap in problem.gaps
+    ]
+    return replace(problem, gaps=gaps)

@@ -115,6 +115,49 @@ def test_applying_twice_saves_and_notifies_once(office_client, vessel, captain):
     assert office_client.get("/api/dashboard").json()["vessels"][0]["coverage"] == []
 
 
+@pytest.mark.parametrize(
+    ("own_days", "other_days", "expected_days"),
+    [((-5, 10), [(11, 70)], (-5, 11)), ((11, 25), [(-5, 10), (25, 70)], (10, 25))],
+    ids=["stays longer", "boards earlier"],
+)
+def test_adjoining_proposal_extends_the_assignment_and_notifies_once(
+    office_client, captain, own_days, other_days, expected_days
+):
+    vessel, other = VesselFactory(min_crew=1), UserFactory(role="captain", notice_days=60)
+    assign(vessel, captain, *own_days)
+    for days in other_days:
+        assign(vessel, other, *days)
+
+    apply(office_client, run_solver(office_client), [0])
+
+    assert list_periods(captain) == [tuple(map(to_time, expected_days))]
+    assert list_messages(captain) == ["assignment_changed"]
+
+
+def test_adjoining_proposal_in_another_role_is_a_new_assignment(office_client, captain):
+    vessel, other = VesselFactory(min_crew=1), UserFactory(role="captain", notice_days=60)
+    assign(vessel, captain, 5, 10, role_on_board="crew")
+    assign(vessel, other, -5, 10)
+    assign(vessel, other, 11, 70)
+
+    apply(office_client, run_solver(office_client), [0])
+
+    assert list_periods(captain) == [(to_time(5), to_time(10)), (to_time(10), to_time(11))]
+
+
+def test_open_gap_is_proposed_from_now_and_still_applies_later(
+    office_client, captain, time_machine
+):
+    assign(VesselFactory(min_crew=1), UserFactory(role="captain", notice_days=60), 5, 70)
+    time_machine.shift(timedelta(minutes=10))
+    gap_fill = run_solver(office_client)
+    time_machine.shift(timedelta(hours=1))
+
+    apply(office_client, gap_fill, [0])
+
+    assert list_periods(captain) == [(to_time(1, 9), to_time(5))]
+
+
 def test_only_the_chosen_proposals_are_saved(office_client, vessel, captain):
     apply(office_client, run_solver(office_client), [1])
 
