@@ -801,6 +801,30 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /api/calendars/{token}.ics:
+    get:
+      operationId: calendars_.ics_retrieve
+      description: Serve a feed to a calendar app, which can send no token but the
+        one in the URL.
+      parameters:
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - calendars
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            text/calendar:
+              schema:
+                type: string
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /api/certificates:
     get:
       operationId: certificates_list

@@ -11,6 +11,7 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 
 from core.errors import UnavailableError
+from core.negotiation import AnyMediaTypeNegotiation
 from core.parsing import parse_query
 from core.views import CompanyView
 from files.cleanup import discard_uncommitted_files
@@ -30,14 +31,11 @@ class StoredFileMixin(CompanyView):
     """Accepts multipart bodies, and leaves no content in storage when a request rolls back."""
 
     parser_classes = [CamelCaseJSONParser, CamelCaseMultiPartParser]
+    content_negotiation_class = AnyMediaTypeNegotiation
 
     def dispatch(self, request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponseBase:
         with discard_uncommitted_files():
             return super().dispatch(request, *args, **kwargs)
-
-    def perform_content_negotiation(self, request: Request, force: bool = False) -> Any:
-        # An image loader sends `Accept: image/*`, which no renderer offers.
-        return super().perform_content_negotiation(request, force=True)
 
 
 def serve_file(request: Request, stored_file: StoredFile) -> HttpResponse:

@@ -25,7 +25,7 @@ urlpatterns = [
     path("availability", plans.AvailabilityView.as_view()),
     path("board", plans.BoardView.as_view()),
     path("calendar-feed", calendar_feed.CalendarFeedView.as_view()),
-    path("calendars/<token>.ics", calendar_feed.serve_calendar),
+    path("calendars/<str:token>.ics", calendar_feed.CalendarView.as_view()),
     path("crew-changes", crew_changes.CrewChangeListView.as_view()),
     path("crew-changes/location", crew_changes.CrewChangeLocationView.as_view()),
     path("crew-changes/move", crew_changes.CrewChangeMoveView.as_view()),

@@ -54,3 +54,9 @@ def test_feed_stops_when_the_subscription_lapses(anonymous_client, feed_path, co
 
 def test_mistyped_url_is_not_found(anonymous_client, feed_path):
     assert anonymous_client.get(feed_path.replace(".ics", "x.ics")).status_code == 404
+
+
+def test_feed_is_served_to_a_client_that_accepts_only_calendars(anonymous_client, feed_path):
+    response = anonymous_client.get(feed_path, headers={"Accept": "text/calendar"})
+
+    assert (response.status_code, response["Content-Type"]) == (200, "text/calendar; charset=utf-8")

@@ -1,4 +1,8 @@
+from pathlib import PurePosixPath
+
 from files.tests.factories import StoredFileFactory
+from planning.calendar_feed import build_feed_url
+from planning.models import CalendarFeed
 from planning.tests.factories import (
     AbsenceFactory,
     AssignmentFactory,
@@ -64,6 +68,12 @@ def build_move_data(tenant):
     leaver = create_assignment(tenant)
     joiner = AssignmentFactory(company=tenant.company, vessel=tenant.vessel, start=leaver.end)
     return {"leaverIds": [leaver.id], "joinerIds": [joiner.id], "time": leaver.end}
+
+
+def create_feed_token(tenant):
+    create_assignment(tenant)
+    feed = CalendarFeed.objects.create(company=tenant.company, user=tenant.crew)
+    return {"token": PurePosixPath(build_feed_url(feed)).stem}
 
 
 def build_user_data(tenant):
@@ -152,4 +162,5 @@ ROWS = [
     Row("GET /calendar-feed", 200, 200, 200),
     Row("POST /calendar-feed", 200, 200, 200),
     Row("DELETE /calendar-feed", 204, 204, 204),
+    Row("GET /calendars/{token}.ics", 200, 200, 200, target=create_feed_token, is_public=True),
 ]
