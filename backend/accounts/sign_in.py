@@ -22,15 +22,21 @@ MAX_FAILED_ATTEMPTS = 5
 def request_code(email: str) -> None:
     """Send a new code. Earlier codes stay valid, since a retry may overtake the first mail."""
     user = _get_user_with_access(email)
-    code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}}"
     with company_scope(user.company_id):
-        SignInCode.objects.create(
-            user=user, code_hash=_hash_code(user, code), expires_at=timezone.now() + CODE_LIFETIME
-        )
+        code = issue_code(user)
     try:
         send_sign_in_code(user, code, CODE_LIFETIME)
     except MAIL_ERRORS as error:
         raise UnavailableError("mail_unavailable", "The code could not be sent.") from error
+
+
+def issue_code(user: User) -> str:
+    """Store the hash of a new code for `user`, and return the code."""
+    code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}}"
+    SignInCode.objects.create(
+        user=user, code_hash=_hash_code(user, code), expires_at=timezone.now() + CODE_LIFETIME
+    )
+    return code
 
 
 def verify_code(email: str, code: str, device_name: str) -> tuple[User, str]:
