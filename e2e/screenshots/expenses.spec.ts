@@ -1,19 +1,15 @@
 import type { Page } from "@playwright/test";
 
 import { createUser } from "../support/companies";
+import { chooseFiles, getButton } from "../support/controls";
 import { DEMO_LOGINS } from "../support/demoLogins";
-import { attachReceipt, createClaim, createReceiptPhoto, submitClaim } from "../support/expenses";
+import { createClaim, createReceiptPhoto, submitClaim } from "../support/expenses";
 import { test } from "../support/fixtures";
-import { captureScreen } from "../support/screens";
+import { captureScreen, captureWithText } from "../support/screens";
 import { signIn } from "../support/session";
 
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true }).first().click();
-}
-
-async function captureWithText(page: Page, text: string | RegExp, name: string) {
-  await page.getByText(text).filter({ visible: true }).first().waitFor();
-  await captureScreen(page, name);
+function pressFirstButton(page: Page, name: string | RegExp) {
+  return getButton(page, name).first().click();
 }
 
 test("expense inbox", async ({ page, hasTouch }) => {
@@ -21,12 +17,12 @@ test("expense inbox", async ({ page, hasTouch }) => {
   await page.goto("/expenses");
   await captureWithText(page, "Mooring line", "expense-inbox");
 
-  await pressButton(page, "Reject");
-  await pressButton(page, "Reject claim");
+  await pressFirstButton(page, "Reject");
+  await pressFirstButton(page, "Reject claim");
   await captureWithText(page, "Give a reason", "expense-reject");
-  await pressButton(page, "Close");
+  await pressFirstButton(page, "Close");
 
-  if (hasTouch) await pressButton(page, "Select claims");
+  if (hasTouch) await pressFirstButton(page, "Select claims");
   await page.getByRole("checkbox", { name: /Andrei/ }).click();
   await page.getByRole("checkbox", { name: /Tomáš/ }).click();
   await captureWithText(page, "2 selected", "expense-selection");
@@ -35,7 +31,7 @@ test("expense inbox", async ({ page, hasTouch }) => {
   await captureWithText(page, "Marked paid by", "expense-paid");
 
   await page.getByRole("tab", { name: "Submitted" }).click();
-  await pressButton(page, /Possible duplicate/);
+  await pressFirstButton(page, /Possible duplicate/);
   await captureWithText(page, "Compare", "expense-duplicate");
 });
 
@@ -44,12 +40,12 @@ test("month end", async ({ page }) => {
   await page.goto("/expenses?status=approved");
   await captureWithText(page, "Airport bus", "expense-month-end");
 
-  await pressButton(page, "Mark paid: Andrei Popescu");
+  await pressFirstButton(page, "Mark paid: Andrei Popescu");
   await captureWithText(page, "cannot be undone", "expense-mark-paid");
-  await pressButton(page, "Cancel");
+  await pressFirstButton(page, "Cancel");
 
-  await pressButton(page, /Airport bus/);
-  await pressButton(page, /No euro amount/);
+  await pressFirstButton(page, /Airport bus/);
+  await pressFirstButton(page, /No euro amount/);
   await captureWithText(page, "Amount in euros", "expense-euro-amount");
 });
 
@@ -58,14 +54,14 @@ test("own claims", async ({ page }) => {
   await page.goto("/my-expenses");
   await captureWithText(page, "Headphones", "my-expenses");
 
-  await pressButton(page, /Headphones/);
+  await pressFirstButton(page, /Headphones/);
   await captureWithText(page, "Rejected by", "claim-rejected");
 
   await page.goto("/my-expenses/new");
-  await pressButton(page, "Submit claim");
+  await pressFirstButton(page, "Submit claim");
   await captureWithText(page, "Enter the amount.", "claim-form-errors");
 
-  await attachReceipt(page, await createReceiptPhoto(page));
+  await chooseFiles(page, await createReceiptPhoto(page));
   await page.getByRole("button", { name: "Remove photo 1" }).waitFor();
   await page.getByLabel("Amount").fill("42.50");
   await captureScreen(page, "claim-form");
@@ -89,7 +85,7 @@ test("inbox states", async ({ page, office }) => {
   await createClaim(office, await createReceiptPhoto(page));
   await signIn(page, office.email);
   await page.goto("/expenses");
-  await pressButton(page, "Approve");
+  await pressFirstButton(page, "Approve");
   await captureWithText(page, "Nothing to approve", "expense-inbox-empty");
 
   await page.route("**/api/expenses?*", (route) => route.fulfill({ status: 500 }));

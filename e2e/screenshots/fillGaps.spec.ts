@@ -3,12 +3,11 @@ import type { Page } from "@playwright/test";
 import { createVessel } from "../support/companies";
 import { DEMO_LOGINS } from "../support/demoLogins";
 import { expect, test } from "../support/fixtures";
-import { createPerson } from "../support/planning";
+import { createPerson, SOLVER_TIMEOUT } from "../support/planning";
 import { captureScreen } from "../support/screens";
 import { signIn } from "../support/session";
 
 const RUN_URL = /\/api\/gap-fills\/[^/]+$/;
-const SOLVER_TIMEOUT = { timeout: 40_000 };
 
 async function showRunState(page: Page, state: object): Promise<void> {
   await page.route(RUN_URL, async (route) => {

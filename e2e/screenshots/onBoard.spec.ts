@@ -1,13 +1,8 @@
 import { createUser, createVessel } from "../support/companies";
+import { pressButtons } from "../support/controls";
 import { DEMO_LOGINS } from "../support/demoLogins";
 import { test } from "../support/fixtures";
-import {
-  attachPhotos,
-  createCrewedVessel,
-  createPhotos,
-  createReading,
-  pressButtons,
-} from "../support/onBoard";
+import { attachPhotos, createCrewedVessel, createPhotos, createReading } from "../support/onBoard";
 import { createAssignment } from "../support/planning";
 import { captureScreen } from "../support/screens";
 import { signIn } from "../support/session";

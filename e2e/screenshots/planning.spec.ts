@@ -1,20 +1,10 @@
 import type { Page } from "@playwright/test";
 
 import { DEMO_LOGINS } from "../support/demoLogins";
-import { expect, test } from "../support/fixtures";
-import { chooseOption } from "../support/planning";
-import { captureScreen } from "../support/screens";
+import { test } from "../support/fixtures";
+import { chooseOption, openBoard } from "../support/planning";
+import { captureScreen, captureWithText } from "../support/screens";
 import { signIn } from "../support/session";
-
-async function openBoard(page: Page, email: string) {
-  await signIn(page, email);
-  await page.goto("/planning");
-}
-
-async function captureWhenShown(page: Page, text: string | RegExp, name: string) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
-}
 
 async function openCrewPlan(page: Page) {
   await openBoard(page, DEMO_LOGINS.office);
@@ -24,30 +14,30 @@ async function openCrewPlan(page: Page) {
 
 test("planning board", async ({ page }) => {
   await openBoard(page, DEMO_LOGINS.office);
-  await captureWhenShown(page, "Loreley", "board-vessels");
+  await captureWithText(page, "Loreley", "board-vessels");
   await page.getByRole("radio", { name: /^8 w/ }).click();
   await captureScreen(page, "board-eight-weeks");
   await page.getByRole("radio", { name: /^4 w/ }).click();
   await page.getByRole("tab", { name: "People" }).first().click();
-  await captureWhenShown(page, "Andrei Popescu", "board-people");
+  await captureWithText(page, "Andrei Popescu", "board-people");
   await page.getByRole("tab", { name: "Crew changes" }).click();
-  await captureWhenShown(page, /^Boards/, "board-crew-changes");
+  await captureWithText(page, /^Boards/, "board-crew-changes");
   await page.getByRole("button", { name: "Move crew change" }).first().click();
-  await captureWhenShown(page, "Who moves along", "crew-change-move");
+  await captureWithText(page, "Who moves along", "crew-change-move");
 });
 
 test("crew plan and gap", async ({ page }) => {
   await openCrewPlan(page);
-  await captureWhenShown(page, /free$/, "crew-plan");
+  await captureWithText(page, /free$/, "crew-plan");
   await page
     .getByRole("button", { name: /^No captain.*Fill$/ })
     .first()
     .click();
-  await captureWhenShown(page, /^Rested/, "gap-candidates");
+  await captureWithText(page, /^Rested/, "gap-candidates");
   await page.getByRole("button", { name: "Other person or dates" }).click();
-  await captureWhenShown(page, "Role on board", "assignment-form");
+  await captureWithText(page, "Role on board", "assignment-form");
   await page.getByRole("button", { name: "Person:" }).click();
-  await captureWhenShown(page, /· free$/, "assignment-person-picker");
+  await captureWithText(page, /· free$/, "assignment-person-picker");
 });
 
 test("crew change detail", async ({ page }) => {
@@ -56,11 +46,11 @@ test("crew change detail", async ({ page }) => {
     .getByRole("button", { name: /Boards \d/ })
     .first()
     .click();
-  await captureWhenShown(page, "Duration", "crew-change-detail");
+  await captureWithText(page, "Duration", "crew-change-detail");
   await page.getByRole("button", { name: "Edit assignment" }).click();
-  await captureWhenShown(page, "Role on board", "assignment-edit");
+  await captureWithText(page, "Role on board", "assignment-edit");
   await page.getByRole("button", { name: "Delete assignment" }).click();
-  await captureWhenShown(page, "Delete this assignment?", "assignment-delete");
+  await captureWithText(page, "Delete this assignment?", "assignment-delete");
 });
 
 test("rotation", async ({ page }) => {
@@ -69,23 +59,23 @@ test("rotation", async ({ page }) => {
   await chooseOption(page, "Person", "Dirk Albers");
   await captureScreen(page, "rotation-form");
   await page.getByRole("button", { name: "Preview" }).click();
-  await captureWhenShown(page, "Change rotation", "rotation-preview");
+  await captureWithText(page, "Change rotation", "rotation-preview");
 });
 
 test("empty board", async ({ page, office }) => {
   await openBoard(page, office.email);
-  await captureWhenShown(page, "Nothing to plan yet", "board-empty");
+  await captureWithText(page, "Nothing to plan yet", "board-empty");
 });
 
 test("schedule", async ({ page }) => {
   await signIn(page, DEMO_LOGINS.captain);
   await page.goto("/schedule");
-  await captureWhenShown(page, /^Crew change ·/, "schedule");
+  await captureWithText(page, /^Crew change ·/, "schedule");
   await page.getByRole("tab", { name: "Past" }).click();
-  await captureWhenShown(page, /· Captain$/, "schedule-past");
+  await captureWithText(page, /· Captain$/, "schedule-past");
   await page
     .getByRole("button", { name: /· Captain$/ })
     .first()
     .click();
-  await captureWhenShown(page, "Shipmates", "schedule-assignment");
+  await captureWithText(page, "Shipmates", "schedule-assignment");
 });

@@ -1,8 +1,9 @@
 import { createVessel } from "../support/companies";
+import { chooseFiles } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 import { captureScreen } from "../support/screens";
 import { signIn } from "../support/session";
-import { buildCsv, chooseFile, importFile } from "../support/spreadsheets";
+import { buildCsv, importFile } from "../support/spreadsheets";
 
 const PEOPLE = buildCsv("Bemanning 2027.csv", [
   "Naam;Functie;E-mail;Mobiel;Schoenmaat",
@@ -20,11 +21,11 @@ test("importing people", async ({ page, office }) => {
   await page.getByRole("button", { name: /^People Name/ }).click();
   await captureScreen(page, "import-start");
 
-  await chooseFile(page, buildCsv("broken.csv", ["Naam;Rol", '"Jan;crew', "Piet;crew"]));
+  await chooseFiles(page, buildCsv("broken.csv", ["Naam;Rol", '"Jan;crew', "Piet;crew"]));
   await page.getByText("Could not read the file").waitFor();
   await captureScreen(page, "import-unreadable");
 
-  await chooseFile(page, PEOPLE);
+  await chooseFiles(page, PEOPLE);
   await page.getByText("Ready to import").waitFor();
   await captureScreen(page, "import-ready");
 
@@ -40,7 +41,7 @@ test("correcting a plan", async ({ page, office }) => {
   await importFile(page, buildCsv("people.csv", ["Naam;Rol", "Pieter de Wit;kapitein"]));
   await page.getByRole("button", { name: "Import assignments" }).click();
 
-  await chooseFile(
+  await chooseFiles(
     page,
     buildCsv("Planning mei.csv", [
       "Schip;Wie;Van;Tot",

@@ -1,27 +1,22 @@
 import type { Page, Route } from "@playwright/test";
 
+import { chooseFiles, pressButton } from "../support/controls";
 import { DEMO_LOGINS } from "../support/demoLogins";
 import { FAILING_READER_BASE_URL } from "../support/environment";
 import { test } from "../support/fixtures";
 import { getNoon } from "../support/planning";
-import { captureScreen } from "../support/screens";
+import { captureScreen, captureWithText } from "../support/screens";
 import { signIn } from "../support/session";
 import {
   CORRUPT_PDF,
+  generateTicket,
   HOMEBOUND_FLIGHT,
   INBOUND_FLIGHT,
-  PASSENGER_NAME,
-  chooseTicketFile,
-  generateTicket,
   openTicketImport,
+  PASSENGER_NAME,
   planPassenger,
-  pressButton,
+  READ_TIMEOUT,
 } from "../support/tickets";
-
-async function captureWithText(page: Page, text: string, name: string) {
-  await page.getByText(text).filter({ visible: true }).first().waitFor({ timeout: 65_000 });
-  await captureScreen(page, name);
-}
 
 /** Lowers the confidence of the booking reference, which the reader is sure of in a clean PDF. */
 async function markBookingRefAsDoubtful(page: Page) {
@@ -45,10 +40,10 @@ test("ticket import and edit", async ({ page, office }) => {
   await captureScreen(page, "ticket-import");
 
   const heldRequest = new Promise<Route>((resolve) => void page.route("**/extract", resolve));
-  await chooseTicketFile(page, filePath);
+  await chooseFiles(page, filePath);
   await captureWithText(page, "Reading ticket…", "ticket-reading");
   await (await heldRequest).continue();
-  await captureWithText(page, "Flight 1 of 2", "ticket-check");
+  await captureWithText(page, "Flight 1 of 2", "ticket-check", READ_TIMEOUT);
 
   await pressButton(page, "Confirm and go to flight 2");
   await pressButton(page, "Confirm 2 flights");
@@ -69,11 +64,11 @@ test.describe("with a failing reader", () => {
     const { assignment } = await planPassenger(office);
     await signIn(page, office.email);
     await openTicketImport(page, assignment.id);
-    await chooseTicketFile(page, CORRUPT_PDF);
+    await chooseFiles(page, CORRUPT_PDF);
     await captureWithText(page, "This file is damaged", "ticket-refused");
 
-    await chooseTicketFile(page, await generateTicket());
-    await captureWithText(page, "Could not read ticket", "ticket-failed");
+    await chooseFiles(page, await generateTicket());
+    await captureWithText(page, "Could not read ticket", "ticket-failed", READ_TIMEOUT);
 
     await pressButton(page, "From: Airport");
     await page.getByLabel("Search airports").fill("buc");

@@ -1,12 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import type { TestUser } from "./companies";
-
-export interface FilePayload {
-  name: string;
-  mimeType: string;
-  buffer: Buffer;
-}
+import { chooseFiles, type FilePayload } from "./controls";
 
 const RECEIPT_HTML = `
   <pre style="width: 300px; padding: 40px; background: #fcfbf7; font-size: 20px">
@@ -38,16 +33,10 @@ export async function listClaims(user: TestUser) {
   return (await user.api.GET("/api/expenses")).data.results;
 }
 
-export async function attachReceipt(page: Page, file: FilePayload): Promise<void> {
-  const fileChooser = page.waitForEvent("filechooser");
-  await page.getByRole("button", { name: "Choose file" }).click();
-  await (await fileChooser).setFiles(file);
-}
-
 /** Submits the claim form, starting from My Expenses. */
 export async function submitClaim(page: Page, receipt: FilePayload, amount: string): Promise<void> {
   await page.getByRole("button", { name: "New claim" }).click();
-  await attachReceipt(page, receipt);
+  await chooseFiles(page, receipt);
   await page.getByRole("button", { name: "Remove photo 1" }).waitFor();
   await page.getByLabel("Amount").fill(amount);
   await page.getByRole("button", { name: "Submit claim" }).click();

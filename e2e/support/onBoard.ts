@@ -2,7 +2,7 @@
 import type { Page } from "@playwright/test";
 
 import { createUser, createVessel, type TestUser } from "./companies";
-import type { FilePayload } from "./expenses";
+import { chooseFiles, type FilePayload } from "./controls";
 import { createAssignment } from "./planning";
 
 const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000;
@@ -25,14 +25,8 @@ export async function createReading(
   await user.api.POST("/api/bunker-readings", { body: { vesselId, levelLitres, takenAt } });
 }
 
-export async function pressButtons(page: Page, ...names: string[]): Promise<void> {
-  for (const name of names) await page.getByRole("button", { name, exact: true }).click();
-}
-
 export async function attachPhotos(page: Page, photos: FilePayload[]): Promise<void> {
-  const fileChooser = page.waitForEvent("filechooser");
-  await pressButtons(page, "Choose photo");
-  await (await fileChooser).setFiles(photos);
+  await chooseFiles(page, photos);
   await page.getByRole("button", { name: "Remove photo 1" }).waitFor();
 }
 

@@ -5,11 +5,15 @@ import timezone from "dayjs/plugin/timezone";
 import utc from "dayjs/plugin/utc";
 
 import type { TestUser } from "./companies";
+import { signIn } from "./session";
 
 dayjs.extend(utc);
 dayjs.extend(timezone);
 
 const COMPANY_TIME_ZONE = "Europe/Amsterdam";
+
+// The solver shares its worker with other tests' jobs.
+export const SOLVER_TIMEOUT = { timeout: 40_000 };
 
 /** The company's calendar day `dayOffset` days from today. */
 export function getDay(dayOffset: number) {
@@ -62,4 +66,9 @@ export async function chooseDates(page: Page, days: [number, number]): Promise<v
   await page.getByRole("button", { name: "Dates:" }).click();
   for (const dayOffset of days) await pressCalendarDay(page, dayOffset);
   await page.getByRole("button", { name: "Done" }).click();
+}
+
+export async function openBoard(page: Page, email: string): Promise<void> {
+  await signIn(page, email);
+  await page.goto("/planning");
 }

@@ -48,3 +48,14 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     await saveTranslatedScreenshots(page, name);
   }
 }
+
+/** Captures the page once `text` is visible. */
+export async function captureWithText(
+  page: Page,
+  text: string | RegExp,
+  name: string,
+  waitOptions?: { timeout: number },
+): Promise<void> {
+  await page.getByText(text).filter({ visible: true }).first().waitFor(waitOptions);
+  await captureScreen(page, name);
+}

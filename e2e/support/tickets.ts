@@ -2,8 +2,10 @@
 import { expect, type Page, test } from "@playwright/test";
 
 import { createUser, createVessel, runManagementCommand, type TestUser } from "./companies";
+import { pressButton } from "./controls";
 import { createAssignment, getDate, pressCalendarDay } from "./planning";
 
+export const READ_TIMEOUT = { timeout: 65_000 };
 export const PASSENGER_NAME = "Andrei Popescu";
 const [BOARDING_DAY, LEAVING_DAY] = [8, 22];
 
@@ -39,20 +41,10 @@ export async function generateTicket({
   return filePath;
 }
 
-export function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole("button", { name, exact: true }).click();
-}
-
 export async function openTicketImport(page: Page, assignmentId: string): Promise<void> {
   await page.goto(`/assignments/${assignmentId}`);
   await pressButton(page, "Add ticket");
   await expect(page.getByRole("button", { name: "Choose file" })).toBeVisible();
-}
-
-export async function chooseTicketFile(page: Page, file: string | typeof CORRUPT_PDF) {
-  const fileChooser = page.waitForEvent("filechooser");
-  await pressButton(page, "Choose file");
-  await (await fileChooser).setFiles(file);
 }
 
 async function chooseAirport(page: Page, label: string, search: string, code: string) {

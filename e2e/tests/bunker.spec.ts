@@ -1,7 +1,8 @@
 import { COMPUTER } from "../support/browser";
 import { runManagementCommand, type TestUser } from "../support/companies";
+import { pressButtons } from "../support/controls";
 import { expect, test } from "../support/fixtures";
-import { createCrewedVessel, createReading, pressButtons } from "../support/onBoard";
+import { createCrewedVessel, createReading } from "../support/onBoard";
 import { signIn } from "../support/session";
 
 async function listLevels(user: TestUser): Promise<number[]> {

@@ -1,22 +1,11 @@
-import type { Page } from "@playwright/test";
-
 import { COMPUTER } from "../support/browser";
 import { createUser } from "../support/companies";
-import {
-  attachReceipt,
-  createClaim,
-  createReceiptPhoto,
-  listClaims,
-  submitClaim,
-} from "../support/expenses";
+import { chooseFiles, getButton } from "../support/controls";
+import { createClaim, createReceiptPhoto, listClaims, submitClaim } from "../support/expenses";
 import { expect, test } from "../support/fixtures";
 import { signIn } from "../support/session";
 
 const CREW = { name: "Andrei Popescu" };
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true });
-}
 
 test("a submitted claim is approved and paid, and the crew member sees it", async ({
   page,
@@ -120,7 +109,7 @@ test("a bad file gets a message that names the cause, and the form keeps its val
     ["image/jpeg", "not a photo", /damaged/],
     ["application/pdf", "%PDF-".padEnd(11 * 1024 * 1024), /10 MB/],
   ] as const) {
-    await attachReceipt(page, { name: "receipt", mimeType, buffer: Buffer.from(content) });
+    await chooseFiles(page, { name: "receipt", mimeType, buffer: Buffer.from(content) });
     await expect(page.getByRole("alert")).toHaveText(expectedMessage);
   }
 
@@ -140,7 +129,7 @@ test("a claim whose PDF the server refuses is corrected without retyping", async
 
   await getButton(page, /Not sent.*damaged/).click();
   await getButton(page, "Remove photo 1").click();
-  await attachReceipt(page, await createReceiptPhoto(page));
+  await chooseFiles(page, await createReceiptPhoto(page));
   await getButton(page, "Remove photo 1").waitFor();
   await getButton(page, "Submit claim").click();
 

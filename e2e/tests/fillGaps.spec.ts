@@ -1,10 +1,7 @@
 import { createUser, createVessel, type TestUser } from "../support/companies";
 import { expect, test } from "../support/fixtures";
-import { createAssignment, createPerson, getDate } from "../support/planning";
+import { createAssignment, createPerson, getDate, SOLVER_TIMEOUT } from "../support/planning";
 import { signIn } from "../support/session";
-
-// The solver shares its worker with other tests' jobs.
-const SOLVER_TIMEOUT = { timeout: 40_000 };
 
 /** A vessel for two that lacks its captain on days 10-17 and its crew member on days 20-25. */
 async function createVesselWithGaps(office: TestUser) {

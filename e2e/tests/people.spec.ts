@@ -1,4 +1,5 @@
 import { createEmailAddress, createUser, createVessel } from "../support/companies";
+import { chooseFiles } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 import { createAssignment } from "../support/planning";
 import { signIn } from "../support/session";
@@ -73,11 +74,11 @@ test("crew see the certificate and scan that the office adds", async ({
   await page.getByRole("button", { name: /^Valid until/ }).click();
   await page.getByRole("button", { name: "Next month" }).click();
   await page.getByTestId(/^day-.*-15$/).click();
-  const fileChooser = page.waitForEvent("filechooser");
-  await page.getByRole("button", { name: "Choose file" }).click();
-  await (
-    await fileChooser
-  ).setFiles({ name: "scan.png", mimeType: "image/png", buffer: await page.screenshot() });
+  await chooseFiles(page, {
+    name: "scan.png",
+    mimeType: "image/png",
+    buffer: await page.screenshot(),
+  });
   await expect(page.getByRole("button", { name: "Remove scan" })).toBeVisible();
   await page.getByRole("button", { name: "Save" }).click();
   await expect(page.getByText(/^Expires soon/)).toBeVisible();

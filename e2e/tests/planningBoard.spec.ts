@@ -3,13 +3,14 @@ import type { Locator, Page } from "@playwright/test";
 import { COMPUTER } from "../support/browser";
 import { createVessel, type TestUser } from "../support/companies";
 import { expect, test } from "../support/fixtures";
-import { chooseOption, createAssignment, createPerson, getNoon } from "../support/planning";
+import {
+  chooseOption,
+  createAssignment,
+  createPerson,
+  getNoon,
+  openBoard,
+} from "../support/planning";
 import { signIn } from "../support/session";
-
-async function openBoard(page: Page, email: string) {
-  await signIn(page, email);
-  await page.goto("/planning");
-}
 
 async function listPeriods(office: TestUser) {
   const { data } = await office.api.GET("/api/assignments");

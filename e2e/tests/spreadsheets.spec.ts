@@ -1,8 +1,9 @@
 import { COMPUTER } from "../support/browser";
 import { createVessel } from "../support/companies";
+import { chooseFiles } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 import { signIn } from "../support/session";
-import { buildCsv, chooseFile, formatDayFirst, importFile } from "../support/spreadsheets";
+import { buildCsv, formatDayFirst, importFile } from "../support/spreadsheets";
 
 const PERIOD = `${formatDayFirst(-3)};${formatDayFirst(70)}`;
 const PEOPLE = buildCsv(
@@ -69,7 +70,7 @@ test.describe("on a computer", () => {
     const exportPath = await (await download).path();
     await page.waitForURL(/\/planning/);
     await page.goto("/import/assignments");
-    await chooseFile(page, exportPath);
+    await chooseFiles(page, exportPath);
 
     await expect(page.getByText("Nothing to change")).toBeVisible();
     await expect(page.getByText("Test Barge · Captain")).toBeVisible();
@@ -80,7 +81,7 @@ test.describe("on a computer", () => {
     await signIn(page, office.email);
     await page.goto("/import/people");
 
-    await chooseFile(page, buildCsv("people.csv", ["Name;Role", ...lines]));
+    await chooseFiles(page, buildCsv("people.csv", ["Name;Role", ...lines]));
 
     await page.getByRole("button", { name: "Import 10,000 rows" }).waitFor();
     await expect(page.getByText("Person 0", { exact: true })).toBeVisible();

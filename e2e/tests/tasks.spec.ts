@@ -1,6 +1,7 @@
 import type { TestUser } from "../support/companies";
+import { pressButtons } from "../support/controls";
 import { expect, test } from "../support/fixtures";
-import { attachPhotos, createCrewedVessel, createPhotos, pressButtons } from "../support/onBoard";
+import { attachPhotos, createCrewedVessel, createPhotos } from "../support/onBoard";
 import { createAssignment } from "../support/planning";
 import { signIn } from "../support/session";
 

@@ -3,22 +3,20 @@ import { readFileSync } from "node:fs";
 import type { Page } from "@playwright/test";
 
 import { COMPUTER } from "../support/browser";
+import { chooseFiles, pressButton } from "../support/controls";
 import { FAILING_READER_BASE_URL } from "../support/environment";
 import { expect, test } from "../support/fixtures";
 import { signIn } from "../support/session";
 import {
   CORRUPT_PDF,
-  HOMEBOUND_FLIGHT,
-  INBOUND_FLIGHT,
-  chooseTicketFile,
   enterFlight,
   generateTicket,
+  HOMEBOUND_FLIGHT,
+  INBOUND_FLIGHT,
   openTicketImport,
   planPassenger,
-  pressButton,
+  READ_TIMEOUT,
 } from "../support/tickets";
-
-const READ_TIMEOUT = { timeout: 65_000 };
 
 async function expectSavedFlight(page: Page) {
   const card = page.getByRole("group", { name: "Tickets" });
@@ -38,7 +36,7 @@ test("an uploaded ticket fills the form, and the crew member gets a push and the
   await signIn(page, office.email);
   await openTicketImport(page, assignment.id);
 
-  await chooseTicketFile(page, filePath);
+  await chooseFiles(page, filePath);
   await expect(page.getByLabel("Flight number")).toHaveValue("KL1372", READ_TIMEOUT);
   await expect(page.getByLabel("Departs (local time)")).toHaveValue("06:00");
   await expect(page.getByLabel("Arrives (local time)")).toHaveValue("07:55");
@@ -76,7 +74,7 @@ test.describe("with a failing reader", () => {
     await signIn(page, office.email);
     await openTicketImport(page, assignment.id);
 
-    await chooseTicketFile(page, await generateTicket());
+    await chooseFiles(page, await generateTicket());
     await expect(page.getByText("Could not read ticket")).toBeVisible(READ_TIMEOUT);
     await expect(page.getByLabel("Flight number")).toHaveValue("");
     await enterFlight(page);
@@ -97,7 +95,7 @@ test("a corrupt file is refused with its cause, and manual entry works", async (
   await signIn(page, office.email);
   await openTicketImport(page, assignment.id);
 
-  await chooseTicketFile(page, CORRUPT_PDF);
+  await chooseFiles(page, CORRUPT_PDF);
   await expect(page.getByText("This file is damaged")).toBeVisible();
   await pressButton(page, "Enter manually");
   await enterFlight(page);
