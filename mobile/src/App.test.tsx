@@ -29,8 +29,6 @@ function listTabs(name: RegExp) {
   return screen.queryAllByRole("tab", { name });
 }
 
-beforeEach(() => jest.useFakeTimers());
-
 it.each([
   ["office", /^(Fleet|Planning|Expenses|People|More)$/],
   ["crew", /^(Home|Schedule|On board|Expenses|Settings)$/],

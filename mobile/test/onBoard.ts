@@ -3,14 +3,8 @@ import type { Task } from "../src/core/api/tasks";
 import { buildUser } from "./buildUser";
 import { buildPage, mockApi } from "./mockApi";
 
-export const NOW = "2027-01-11T07:00:00.000Z";
-
 export const captain = buildUser({ id: "captain-1", name: "Pieter de Wit", role: "captain" });
 export const crewMember = buildUser({ id: "crew-1", name: "Andrei Popescu", role: "crew" });
-
-export function freezeDate() {
-  jest.useFakeTimers({ now: Date.parse(NOW) });
-}
 
 /** Gives the signed-in user one assignment on Rijnstroom, by default a current one. */
 export function mockAssignment(overrides: object = {}) {

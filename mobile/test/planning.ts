@@ -1,13 +1,8 @@
-/** Planning records around Monday 11 January 2027, and steps of the planning forms. */
-import { act, fireEvent, screen } from "@testing-library/react-native";
+/** Planning records around Monday 11 January 2027. */
 
 import type { AssignmentDetail, Reason } from "../src/core/api/assignments";
 import type { CrewChange, CrewChangeParticipant } from "../src/core/api/crewChanges";
 import type { Availability, BoardVessel, Conflict } from "../src/core/api/plans";
-
-export function setPlanningClock() {
-  jest.spyOn(Date, "now").mockReturnValue(Date.parse("2027-01-11T09:00:00+01:00"));
-}
 
 /** Noon on a day of January 2027, in the company's time zone. */
 export function getNoon(day: number) {
@@ -115,13 +110,3 @@ export const AVAILABILITY: Availability[] = [
   { userId: "joost", name: "Joost Smeets", role: "captain", rank: null, conflict: null },
   { userId: "pieter", name: "Pieter de Wit", role: "captain", rank: null, conflict: null },
 ];
-
-export async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
-}
-
-export async function chooseOption(fieldLabel: string, option: string) {
-  await pressButton(new RegExp(`^${fieldLabel}:`));
-  fireEvent.press(await screen.findByRole("radio", { name: new RegExp(option) }));
-}

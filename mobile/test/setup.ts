@@ -7,6 +7,7 @@ import { queryClient } from "../src/core/api/queryClient";
 import { i18n } from "../src/core/i18n/i18n";
 import { closeOutbox } from "../src/core/offline/outboxStore";
 import { useSessionStore } from "../src/core/session/session";
+import { NOW } from "./clock";
 import { resetWebSockets } from "./fakeWebSocket";
 import { resetApi } from "./mockApi";
 
@@ -21,14 +22,12 @@ configure({ asyncUtilTimeout: 5000 });
 // A query may settle at any moment of a test.
 notifyManager.setNotifyFunction((notify) => void act(notify));
 
-// Garbage collection timers would keep Jest running.
-const { queries, mutations } = queryClient.getDefaultOptions();
-queryClient.setDefaultOptions({
-  queries: { ...queries, gcTime: Infinity },
-  mutations: { ...mutations, gcTime: Infinity },
-});
+let consoleSpies: jest.SpyInstance[] = [];
 
 beforeEach(async () => {
+  // `waitFor` advances fake timers inside `act`, so no timer updates a component outside it.
+  jest.useFakeTimers({ now: Date.parse(NOW) });
+  consoleSpies = [jest.spyOn(console, "error"), jest.spyOn(console, "warn")];
   resetApi();
   resetWebSockets();
   useSessionStore.setState({ session: null, endReason: undefined });
@@ -42,4 +41,6 @@ beforeEach(async () => {
 
 afterEach(() => {
   jest.useRealTimers();
+  // A test that expects console output restores the spy, which also clears its calls.
+  for (const spy of consoleSpies) expect(spy).not.toHaveBeenCalled();
 });

@@ -26,7 +26,6 @@ function CompanyName() {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   mockApi({ "GET /company": { name: "Waal Shipping" } });
 });
 

@@ -3,7 +3,6 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { showToast, ToastHost } from "./Toast";
 
 it("hides a toast after a few seconds", () => {
-  jest.useFakeTimers();
   render(<ToastHost />);
   act(() => showToast({ message: "Saved" }));
   expect(screen.getByText("Saved")).toBeOnTheScreen();

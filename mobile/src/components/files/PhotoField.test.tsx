@@ -1,9 +1,10 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import * as ImagePicker from "expo-image-picker";
 import { useState } from "react";
 import { Linking } from "react-native";
 
 import { renderScreen } from "../../../test";
+import { pressButton } from "../../../test/controls";
 import type { LocalFile } from "../../platform/localFile";
 import { PhotoField } from "./PhotoField";
 
@@ -25,10 +26,6 @@ function buildPickerResult(photoCount: number) {
 function Photos() {
   const [photos, setPhotos] = useState<LocalFile[]>([]);
   return <PhotoField label="Photos" maxCount={2} value={photos} onChange={setPhotos} />;
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 beforeEach(() => renderScreen(<Photos />));

@@ -9,7 +9,7 @@ import {
   setOnline,
   throwNetworkError,
 } from "../../../test";
-import { pressButton, setPlanningClock } from "../../../test/planning";
+import { pressButton } from "../../../test/controls";
 import { buildFlight } from "../../../test/tickets";
 import { useOfflineTickets } from "../../core/offline/useOfflineTickets";
 import { NextFlightCard } from "./OwnFlightCards";
@@ -24,8 +24,6 @@ function CardWithDownloads() {
 function buildLeg(flightNo: string, departAt: string, arriveAt: string) {
   return buildFlight({ id: flightNo, flightNo, departAt, arriveAt });
 }
-
-beforeEach(setPlanningClock);
 
 it("shows the next flight with its connection, in airport-local time", async () => {
   const flights = [

@@ -1,9 +1,9 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { z } from "zod";
 
 import { buildErrorResponse, getRequests, mockApi, renderScreen, setOnline } from "../../../test";
-import { enterText, pressButton } from "../../../test/pressControls";
+import { enterText, pressButton } from "../../../test/controls";
 import { type Schemas, api, unwrap } from "../../core/api/client";
 import { TextField } from "../../ui/TextField";
 import { QueryView } from "../QueryView";
@@ -50,8 +50,10 @@ beforeEach(async () => {
 });
 
 it("saves once on a double tap, and goes back without asking", async () => {
-  pressButton("Save");
-  pressButton("Save");
+  const saveButton = screen.getByRole("button", { name: "Save" });
+
+  fireEvent.press(saveButton);
+  fireEvent.press(saveButton);
 
   expect(await screen.findByText("Previous screen")).toBeOnTheScreen();
   expect(screen.getByText("Saved")).toBeOnTheScreen();
@@ -66,7 +68,7 @@ it.each([
 ])("explains the invalid value %j", async (name, message) => {
   await enterText("Name", name);
 
-  pressButton("Save");
+  await pressButton("Save");
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
@@ -76,7 +78,7 @@ it("places a server error at its field and keeps the input", async () => {
     "PATCH /vessels/:id": buildErrorResponse(400, { code: "max_length", attr: "registrationNo" }),
   });
 
-  pressButton("Save");
+  await pressButton("Save");
 
   expect(await screen.findByText("This text is too long.")).toBeOnTheScreen();
   expect(screen.getByLabelText("ENI")).toHaveProp("aria-invalid", true);
@@ -86,24 +88,24 @@ it("places a server error at its field and keeps the input", async () => {
 it("says You are offline without sending", async () => {
   await setOnline(false);
 
-  pressButton("Save");
+  await pressButton("Save");
 
   expect(await screen.findByText("You are offline")).toBeOnTheScreen();
   expect(getRequests("PATCH /vessels/:id")).toEqual([]);
 });
 
-it("keeps the input when the user declines to discard it", () => {
-  pressButton("Back");
+it("keeps the input when the user declines to discard it", async () => {
+  await pressButton("Back");
 
-  pressButton("Keep editing");
+  await pressButton("Keep editing");
 
   expect(screen.getByLabelText("Name")).toHaveDisplayValue("Rijnstroom");
 });
 
 it("goes back when the user confirms discarding", async () => {
-  pressButton("Back");
+  await pressButton("Back");
 
-  pressButton("Discard");
+  await pressButton("Discard");
 
   expect(await screen.findByText("Previous screen")).toBeOnTheScreen();
 });
@@ -116,7 +118,7 @@ describe("after a stale edit", () => {
       "GET /vessels/:id": newerVessel,
       "PATCH /vessels/:id": buildErrorResponse(409, { code: "stale_edit" }),
     });
-    pressButton("Save");
+    await pressButton("Save");
     await screen.findByText("Someone else changed this");
   });
 
@@ -128,8 +130,8 @@ describe("after a stale edit", () => {
     await screen.findByDisplayValue("Maas");
     mockApi({ "PATCH /vessels/:id": newerVessel });
 
-    pressButton(/Use mine/);
-    pressButton("Save");
+    await pressButton(/Use mine/);
+    await pressButton("Save");
 
     await screen.findByText("Previous screen");
     expect(getRequests("PATCH /vessels/:id")[1]?.body).toEqual({

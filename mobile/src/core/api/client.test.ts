@@ -23,7 +23,6 @@ it("sends the token and returns the body", async () => {
 });
 
 it("retries once, with the same body, after 15 seconds", async () => {
-  jest.useFakeTimers();
   const requests = mockApi({
     "PATCH /me": jest.fn(() => ({ language: "de" })).mockImplementationOnce(waitForAbort as never),
   });
@@ -38,7 +37,6 @@ it("retries once, with the same body, after 15 seconds", async () => {
 });
 
 it("gives up after the second timeout", async () => {
-  jest.useFakeTimers();
   mockApi({ "GET /me": waitForAbort });
   const failure = api.GET("/api/me").catch((error) => error);
 

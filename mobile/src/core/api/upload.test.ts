@@ -35,7 +35,6 @@ it("sends a picked file under its own name instead of the picker's random one", 
 });
 
 it("waits 120 seconds and does not retry", async () => {
-  jest.useFakeTimers();
   const requests = mockApi({ "POST /tasks": waitForAbort });
   const failure = uploadFiles("/api/tasks", {}, { photos: [createPhoto()] }).catch(
     (error) => error,

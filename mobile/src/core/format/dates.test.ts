@@ -14,7 +14,7 @@ import {
 } from "./dates";
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: new Date("2027-01-11T09:00:00Z") });
+  jest.setSystemTime(new Date("2027-01-11T09:00:00Z"));
   setCompanyTimeZone("Europe/Amsterdam");
 });
 

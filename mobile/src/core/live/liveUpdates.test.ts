@@ -11,7 +11,6 @@ let stopLiveUpdates: () => void;
 let stopObserving: () => void;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   signInAs();
   stopObserving = new QueryObserver(queryClient, {
     queryKey: ["dashboard"],

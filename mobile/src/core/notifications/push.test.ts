@@ -47,7 +47,6 @@ it.each([
 ])(
   "with the setting %s, the background task shows %j once",
   async (notificationsEnabled, expectedIds) => {
-    jest.useFakeTimers();
     await storeSession({ token: "secret", user: buildUser({ notificationsEnabled }) });
     mockApi({
       "GET /notifications": buildPage([

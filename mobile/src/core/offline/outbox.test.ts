@@ -31,7 +31,6 @@ function listSentTitles() {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   mockApi({ "POST /tasks": {}, "POST /auth/sign-out": null });
   await startSession(PIETER);
 });

@@ -23,7 +23,6 @@ async function restartApp() {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   await startSession(SESSION);
 });
 

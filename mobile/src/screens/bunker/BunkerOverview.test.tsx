@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { LineChart } from "react-native-gifted-charts";
 
 import { buildErrorResponse, getRequests, mockApi, renderScreen } from "../../../test";
-import { buildBunkerStatus, captain, freezeDate } from "../../../test/onBoard";
+import { buildBunkerStatus, captain } from "../../../test/onBoard";
 import type { BunkerSummary } from "../../core/api/bunker";
 import { OnBoardBunkerScreen } from "./OnBoardBunkerScreen";
 import { VesselBunkerTab } from "./VesselBunkerTab";
@@ -28,7 +28,6 @@ function renderTab() {
 }
 
 beforeEach(() => {
-  freezeDate();
   mockApi({
     "GET /vessels/:id": { id: "vessel-1", name: "Rijnstroom", minCrew: 4 },
     "GET /bunker-status": { vessels: [buildBunkerStatus()] },

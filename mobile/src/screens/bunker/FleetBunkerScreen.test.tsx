@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { mockApi, renderScreen } from "../../../test";
-import { buildBunkerStatus, freezeDate } from "../../../test/onBoard";
+import { buildBunkerStatus } from "../../../test/onBoard";
 import { FleetBunkerScreen } from "./FleetBunkerScreen";
 
 const loreley = buildBunkerStatus({
@@ -11,8 +11,6 @@ const loreley = buildBunkerStatus({
   isOverdue: false,
   emptyAt: "2027-01-15T12:00:00Z",
 });
-
-beforeEach(freezeDate);
 
 it.each([false, true])("lists each vessel's figures and opens it (wide: %s)", async (isWide) => {
   mockApi({ "GET /bunker-status": { vessels: [loreley, buildBunkerStatus()] } });

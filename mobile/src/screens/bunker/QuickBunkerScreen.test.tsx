@@ -9,21 +9,15 @@ import {
   setOnline,
   signInAs,
 } from "../../../test";
-import {
-  NOW,
-  buildBunkerStatus,
-  captain,
-  crewMember,
-  freezeDate,
-  mockAssignment,
-} from "../../../test/onBoard";
+import { NOW } from "../../../test/clock";
+import { buildBunkerStatus, captain, crewMember, mockAssignment } from "../../../test/onBoard";
 import { bunkerOutbox } from "../../core/api/bunker";
 import { invalidateResources } from "../../core/api/queryClient";
 import { flushOutbox } from "../../core/offline/outboxSender";
 import { getOutboxItems } from "../../core/offline/outboxStore";
 import { QuickBunkerScreen } from "./QuickBunkerScreen";
 
-function press(...names: (string | RegExp)[]) {
+function pressButtons(...names: (string | RegExp)[]) {
   for (const name of names) fireEvent.press(screen.getByRole("button", { name }));
 }
 
@@ -33,13 +27,12 @@ async function renderQuickBunker(params?: object) {
 }
 
 async function saveReading() {
-  press(/^Save/);
+  pressButtons(/^Save/);
   await screen.findByText("Previous screen");
   return getOutboxItems().map((item) => item.payload);
 }
 
 beforeEach(() => {
-  freezeDate();
   mockAssignment();
   mockApi({ "GET /bunker-status": { vessels: [buildBunkerStatus()] } });
 });
@@ -49,7 +42,7 @@ it("queues a level for the current vessel while offline, and sends it later", as
   await renderQuickBunker();
   await setOnline(false);
 
-  press("1", "5", "000");
+  pressButtons("1", "5", "000");
   await saveReading();
   expect(screen.getByText("15,000 L saved. We send it when you have a signal.")).toBeVisible();
 
@@ -73,7 +66,7 @@ it.each([
 ])("shows what the keys %j imply", async (keys, expectedHint) => {
   await renderQuickBunker();
 
-  press(...keys);
+  pressButtons(...keys);
 
   expect(screen.getByText("Last: 18,400 L on 7 Jan")).toBeVisible();
   expect(screen.getByText(expectedHint)).toBeVisible();
@@ -96,7 +89,7 @@ it("compares with a level that is still queued", async () => {
 it("refuses a level above the limit and keeps the digits", async () => {
   await renderQuickBunker();
 
-  press("2", "000", "0", "0", "1", "Save");
+  pressButtons("2", "000", "0", "0", "1", "Save");
   await act(async () => undefined);
 
   expect(screen.getByText("Enter a level from 0 to 2,000,000 L.")).toBeVisible();
@@ -107,7 +100,7 @@ it("refuses a level above the limit and keeps the digits", async () => {
 it("does not take an untouched keypad for an empty tank", async () => {
   await renderQuickBunker();
 
-  press("Save");
+  pressButtons("Save");
 
   expect(await screen.findByText("Enter the level in litres.")).toBeVisible();
 });
@@ -115,7 +108,7 @@ it("does not take an untouched keypad for an empty tank", async () => {
 it("saves a typed zero", async () => {
   await renderQuickBunker();
 
-  press("7", "Delete last digit", "000");
+  pressButtons("7", "Delete last digit", "000");
 
   expect(await saveReading()).toMatchObject([{ levelLitres: 0 }]);
 });
@@ -123,13 +116,13 @@ it("saves a typed zero", async () => {
 it("saves the counter reading and an earlier time", async () => {
   await renderQuickBunker();
 
-  press("9", "000", "Counter reading: Optional");
+  pressButtons("9", "000", "Counter reading: Optional");
   fireEvent.changeText(screen.getByDisplayValue(""), "48.210");
-  press("Done");
+  pressButtons("Done");
   await screen.findByRole("button", { name: "Counter reading: 48,210" });
-  press("Time: Now");
+  pressButtons("Time: Now");
   fireEvent.changeText(screen.getByLabelText("Time"), "06:30");
-  press("Done");
+  pressButtons("Done");
   await screen.findByRole("button", { name: "Time: 11 Jan, 06:30" });
 
   expect(await saveReading()).toMatchObject([
@@ -140,9 +133,9 @@ it("saves the counter reading and an earlier time", async () => {
 it("refuses a time in the future", async () => {
   await renderQuickBunker();
 
-  press("Time: Now");
+  pressButtons("Time: Now");
   fireEvent.changeText(screen.getByLabelText("Time"), "09:00");
-  press("Done");
+  pressButtons("Done");
 
   expect(await screen.findByText(/This time is in the future/)).toBeVisible();
 });
@@ -160,14 +153,14 @@ it("replaces a refused reading with its correction, keeping its time", async () 
   await flushOutbox();
   await renderQuickBunker({ outboxItemId });
 
-  press("0");
+  pressButtons("0");
 
   expect(await saveReading()).toEqual([{ ...payload, levelLitres: 15_000 }]);
 });
 
 it("keeps the typed level when the assignment ends", async () => {
   await renderQuickBunker();
-  press("1", "5");
+  pressButtons("1", "5");
 
   mockApi({ "GET /schedule": buildPage([]) });
   await act(() => invalidateResources(["assignments"]));

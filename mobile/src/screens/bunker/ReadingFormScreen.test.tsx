@@ -1,7 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { getRequests, mockApi, renderScreen } from "../../../test";
-import { freezeDate } from "../../../test/onBoard";
 import { ReadingFormScreen } from "./ReadingFormScreen";
 
 const updatedAt = "2027-01-07T07:10:43Z";
@@ -12,7 +11,6 @@ async function correctField(label: string, text: string) {
 }
 
 beforeEach(async () => {
-  freezeDate();
   mockApi({
     "GET /bunker-readings/:id": {
       id: "reading-1",

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { buildErrorResponse, buildUser, getRequests, mockApi, renderScreen } from "../../../test";
+import { pressButton } from "../../../test/controls";
 import { buildExpense } from "../../../test/expenses";
 import type { Expense } from "../../core/api/expenses";
 import { ClaimDetailScreen } from "./ClaimDetailScreen";
@@ -11,10 +12,6 @@ async function renderClaim(values: Partial<Expense>, user = buildUser()) {
   mockApi({ "GET /expenses/:id": buildExpense(values) });
   await renderScreen(<ClaimDetailScreen />, { user, params: { expenseId: "expense-1" } });
   await screen.findByText("Train to Nijmegen");
-}
-
-function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole("button", { name }));
 }
 
 it("says who decided and when, and no longer offers deletion", async () => {
@@ -32,8 +29,8 @@ it("lets the submitter delete a submitted claim", async () => {
   mockApi({ "DELETE /expenses/:id": null });
   await renderClaim({}, SUBMITTER);
 
-  pressButton("Delete claim");
-  pressButton("Delete");
+  await pressButton("Delete claim");
+  await pressButton("Delete");
 
   expect(await screen.findByText("Previous screen")).toBeVisible();
   expect(getRequests("DELETE /expenses/:id")).toHaveLength(1);
@@ -43,8 +40,8 @@ it("explains a deletion that lost the race with the approval", async () => {
   mockApi({ "DELETE /expenses/:id": buildErrorResponse(409, { code: "expense_is_approved" }) });
   await renderClaim({}, SUBMITTER);
 
-  pressButton("Delete claim");
-  pressButton("Delete");
+  await pressButton("Delete claim");
+  await pressButton("Delete");
 
   expect(await screen.findByText("This claim has already been approved.")).toBeVisible();
 });
@@ -56,9 +53,9 @@ it.each([
   mockApi({ "PATCH /expenses/:id": buildExpense() });
   await renderClaim({ status: "approved", currency: "CZK", reimbursedEur: "1.00" });
 
-  pressButton(/Reimbursed as/);
+  await pressButton(/Reimbursed as/);
   fireEvent.changeText(screen.getByLabelText("Amount in euros"), text);
-  pressButton("Save");
+  await pressButton("Save");
 
   await screen.findByText("Saved");
   expect(getRequests("PATCH /expenses/:id")[0]?.body.reimbursedEur).toBe(expectedAmount);

@@ -12,6 +12,7 @@ import {
   setOnline,
   signInAs,
 } from "../../../test";
+import { pressButton } from "../../../test/controls";
 import { buildExpense } from "../../../test/expenses";
 import { addDays, getToday, toTimestamp } from "../../core/format/dates";
 import { flushOutbox } from "../../core/offline/outboxSender";
@@ -33,10 +34,6 @@ function buildAssignment(vesselName: string, startDayOffset: number, endDayOffse
     start: toTimestamp(addDays(getToday(), startDayOffset), "00:00"),
     end: toTimestamp(addDays(getToday(), endDayOffset), "00:00"),
   };
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 async function submitWithPhoto(amount: string) {

@@ -42,7 +42,7 @@ async function renderInbox(expenses: Expense[], options = {}) {
   return renderScreen(<ExpenseInboxScreen />, options);
 }
 
-async function pressButton(name: string | RegExp) {
+async function pressFirstButton(name: string | RegExp) {
   fireEvent.press((await screen.findAllByRole("button", { name }))[0]);
 }
 
@@ -68,9 +68,8 @@ it("totals each currency and flags a duplicate", async () => {
 
 describe("approving", () => {
   beforeEach(async () => {
-    jest.useFakeTimers();
     await renderInbox([TRAIN, DINNER]);
-    await pressButton("Approve");
+    await pressFirstButton("Approve");
   });
 
   afterEach(passUndoDelay);
@@ -86,7 +85,7 @@ describe("approving", () => {
   });
 
   it("sends nothing after Undo", async () => {
-    await pressButton("Undo");
+    await pressFirstButton("Undo");
     await passUndoDelay();
 
     expect(screen.getByText("Train to Nijmegen")).toBeVisible();
@@ -95,15 +94,15 @@ describe("approving", () => {
 
   it("undoes only the last of two approvals", async () => {
     await act(() => jest.advanceTimersByTimeAsync(1000));
-    await pressButton("Approve");
-    await pressButton("Undo");
+    await pressFirstButton("Approve");
+    await pressFirstButton("Undo");
     await passUndoDelay();
 
     expect(listSentBodies("approve")).toEqual([{ ids: ["train"] }]);
   });
 
   it("takes a double tap for one approval", async () => {
-    await pressButton("Approve");
+    await pressFirstButton("Approve");
 
     expect(screen.getByText("Dinner")).toBeVisible();
   });
@@ -141,7 +140,7 @@ it("refuses to approve offline", async () => {
   await screen.findByText("Train to Nijmegen");
   await setOnline(false);
 
-  await pressButton("Approve");
+  await pressFirstButton("Approve");
 
   expect(screen.getByText("You are offline")).toBeVisible();
   expect(screen.getByText("Train to Nijmegen")).toBeVisible();
@@ -149,10 +148,10 @@ it("refuses to approve offline", async () => {
 
 it("takes a blank reason for no reason", async () => {
   await renderInbox([TRAIN]);
-  await pressButton("Reject");
+  await pressFirstButton("Reject");
   fireEvent.changeText(screen.getByLabelText("Reason"), "  ");
 
-  await pressButton("Reject claim");
+  await pressFirstButton("Reject claim");
 
   expect(await screen.findByText("Give a reason for rejecting.")).toBeVisible();
   expect(listSentBodies("reject")).toEqual([]);
@@ -160,12 +159,12 @@ it("takes a blank reason for no reason", async () => {
 
 it("rejects several claims with one reason", async () => {
   await renderInbox([TRAIN, DINNER]);
-  await pressButton("Select claims");
+  await pressFirstButton("Select claims");
   fireEvent.press(screen.getByRole("checkbox", { name: "Select all" }));
-  await pressButton("Reject");
+  await pressFirstButton("Reject");
   fireEvent.changeText(screen.getByLabelText("Reason"), "Private");
 
-  await pressButton("Reject 2 claims");
+  await pressFirstButton("Reject 2 claims");
 
   await screen.findByText("2 claims rejected");
   expect(listSentBodies("reject")).toEqual([{ ids: ["train", "dinner"], reason: "Private" }]);
@@ -179,7 +178,7 @@ it("totals approved claims by person and pays one person in one go", async () =>
   );
   expect(await screen.findByText(/^€25.60 and CZK\s640.00$/)).toBeVisible();
 
-  await pressButton("Mark paid: Tomáš Dvořák");
+  await pressFirstButton("Mark paid: Tomáš Dvořák");
   fireEvent.press(screen.getAllByRole("button", { name: "Mark paid" }).at(-1));
 
   await screen.findByText("2 claims marked paid");
@@ -188,7 +187,7 @@ it("totals approved claims by person and pays one person in one go", async () =>
 
 it("filters the list and the totals by person", async () => {
   await renderInbox([TRAIN]);
-  await pressButton("Person: All people");
+  await pressFirstButton("Person: All people");
 
   fireEvent.press(await screen.findByRole("radio", { name: "Andrei Popescu" }));
 
@@ -199,7 +198,7 @@ it("filters the list and the totals by person", async () => {
 it("shows a claim beside the list on a computer instead of opening it", async () => {
   const { navigations } = await renderInbox([TRAIN, DINNER], { isWide: true });
 
-  await pressButton(/Dinner/);
+  await pressFirstButton(/Dinner/);
 
   expect(screen.getByRole("heading", { name: /CZK\s640.00/ })).toBeVisible();
   expect(navigations).toEqual([]);

@@ -1,7 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { buildErrorResponse, getRequests, mockApi, renderScreen, setOnline } from "../../../test";
-import { setClockToJanuary } from "../../../test/buildPeople";
 import type { GapFill, OpenGap, Proposal } from "../../core/api/gapFills";
 import { FillGapsScreen } from "./FillGapsScreen";
 
@@ -71,8 +70,6 @@ function mockGapFill(overrides: Partial<GapFill> = {}) {
 function renderFillGaps(params: object = { gapFillId: "run-1" }) {
   return renderScreen(<FillGapsScreen />, { params });
 }
-
-beforeEach(setClockToJanuary);
 
 it("starts a run for the vessel and shows each proposal with its reasons", async () => {
   mockGapFill();

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { buildPage, buildUser, mockApi, renderScreen, throwNetworkError } from "../../../test";
-import { buildPerson, setClockToJanuary } from "../../../test/buildPeople";
+import { buildPerson } from "../../../test/people";
 import type { Dashboard, DashboardVessel } from "../../core/api/dashboard";
 import { FleetScreen } from "./FleetScreen";
 
@@ -61,8 +61,6 @@ async function searchFor(text: string) {
   fireEvent.press(screen.getByRole("button", { name: "Search" }));
   fireEvent.changeText(screen.getByLabelText("Search vessels and people"), text);
 }
-
-beforeEach(setClockToJanuary);
 
 it.each([
   "1 vessel needs crew",

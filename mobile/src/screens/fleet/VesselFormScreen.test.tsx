@@ -1,8 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { buildErrorResponse, buildPage, getRequests, mockApi, renderScreen } from "../../../test";
-import { setClockToJanuary } from "../../../test/buildPeople";
-import { chooseDateRange, pressButton } from "../../../test/pressControls";
+import { chooseDateRange, pressButton } from "../../../test/controls";
 import { OutOfServiceFormScreen } from "./OutOfServiceFormScreen";
 import { VesselFormScreen } from "./VesselFormScreen";
 
@@ -24,7 +23,6 @@ async function renderEditor() {
 }
 
 beforeEach(() => {
-  setClockToJanuary();
   mockApi({ "GET /vessels/:id": VESSEL, "GET /out-of-service-periods": buildPage([]) });
 });
 
@@ -34,8 +32,8 @@ it("adds a vessel and keeps the leading zero of its registration number", async 
 
   fireEvent.changeText(screen.getByLabelText("Name"), " Test Barge ");
   fireEvent.changeText(screen.getByLabelText("Registration number (ENI)"), "02334517");
-  pressButton("Increase Minimum crew");
-  pressButton("Save");
+  await pressButton("Increase Minimum crew");
+  await pressButton("Save");
 
   await screen.findByText("Previous screen");
   expect(getRequests("POST /vessels")[0]?.body).toMatchObject({
@@ -48,7 +46,7 @@ it("adds a vessel and keeps the leading zero of its registration number", async 
 it("requires a name", async () => {
   await renderScreen(<VesselFormScreen />);
 
-  pressButton("Save");
+  await pressButton("Save");
 
   expect(await screen.findByText("Fill in this field.")).toBeOnTheScreen();
   expect(getRequests("POST /vessels")).toEqual([]);
@@ -61,7 +59,7 @@ it("keeps a refused phone number in the form", async () => {
   await renderEditor();
 
   fireEvent.changeText(screen.getByLabelText("Phone number"), "ask Jan");
-  pressButton("Save");
+  await pressButton("Save");
 
   expect(await screen.findByText(/^Enter a phone number/)).toBeOnTheScreen();
   expect(screen.getByLabelText("Phone number")).toHaveDisplayValue("ask Jan");
@@ -71,9 +69,9 @@ it("sends the crewing rules with the version they were based on", async () => {
   mockApi({ "PATCH /vessels/:id": VESSEL });
   await renderEditor();
 
-  pressButton("Increase Minimum captains");
+  await pressButton("Increase Minimum captains");
   fireEvent(screen.getByLabelText("Carries dangerous goods"), "valueChange", true);
-  pressButton("Save");
+  await pressButton("Save");
 
   await screen.findByText("Previous screen");
   expect(getRequests("PATCH /vessels/:id")[0]?.body).toMatchObject({
@@ -87,8 +85,8 @@ it("explains why a vessel with assignments cannot be deleted", async () => {
   mockApi({ "DELETE /vessels/:id": buildErrorResponse(409, { code: "vessel_has_assignments" }) });
   await renderEditor();
 
-  pressButton("Delete vessel");
-  pressButton("Delete");
+  await pressButton("Delete vessel");
+  await pressButton("Delete");
 
   expect(await screen.findByText(/has current or future assignments/)).toBeOnTheScreen();
 });
@@ -97,8 +95,8 @@ it("returns to the fleet after a deletion", async () => {
   mockApi({ "DELETE /vessels/:id": null });
   const { navigations } = await renderEditor();
 
-  pressButton("Delete vessel");
-  pressButton("Delete");
+  await pressButton("Delete vessel");
+  await pressButton("Delete");
 
   await screen.findByText("Rijnstroom deleted");
   expect(navigations).toEqual([{ name: "Tabs", params: { screen: "Fleet" } }]);
@@ -109,8 +107,8 @@ describe("an out-of-service period", () => {
     mockApi({ "POST /out-of-service-periods": {} });
     await renderScreen(<OutOfServiceFormScreen />, { params: { vesselId: "vessel-1" } });
 
-    chooseDateRange("First and last day", "Monday 18 January 2027", "Friday 22 January 2027");
-    pressButton("Save");
+    await chooseDateRange("First and last day", "Monday 18 January 2027", "Friday 22 January 2027");
+    await pressButton("Save");
 
     await screen.findByText("Previous screen");
     expect(getRequests("POST /out-of-service-periods")[0]?.body).toMatchObject({
@@ -123,7 +121,7 @@ describe("an out-of-service period", () => {
   it("requires dates", async () => {
     await renderScreen(<OutOfServiceFormScreen />, { params: { vesselId: "vessel-1" } });
 
-    pressButton("Save");
+    await pressButton("Save");
 
     expect(await screen.findByText("Fill in this field.")).toBeOnTheScreen();
   });

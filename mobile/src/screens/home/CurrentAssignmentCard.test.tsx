@@ -1,20 +1,13 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { mockApi, renderScreen } from "../../../test";
-import {
-  NOW,
-  buildBunkerStatus,
-  captain,
-  crewMember,
-  freezeDate,
-  mockAssignment,
-} from "../../../test/onBoard";
+import { NOW } from "../../../test/clock";
+import { buildBunkerStatus, captain, crewMember, mockAssignment } from "../../../test/onBoard";
 import type { AssignmentDetail } from "../../core/api/assignments";
 import { bunkerOutbox } from "../../core/api/bunker";
 import { CurrentAssignmentCard } from "./CurrentAssignmentCard";
 
 function renderCard(user: typeof captain) {
-  freezeDate();
   mockApi({ "GET /bunker-status": { vessels: [buildBunkerStatus()] } });
   return renderScreen(<CurrentAssignmentCard assignment={mockAssignment() as AssignmentDetail} />, {
     user,

@@ -1,13 +1,12 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildPage, getRequests, mockApi, renderScreen, signInAs } from "../../../test";
+import { NOW } from "../../../test/clock";
 import {
-  NOW,
   buildBunkerStatus,
   buildTask,
   captain,
   crewMember,
-  freezeDate,
   mockAssignment,
 } from "../../../test/onBoard";
 import { bunkerOutbox } from "../../core/api/bunker";
@@ -17,7 +16,6 @@ import { OnBoardScreen } from "./OnBoardScreen";
 const MARK_DONE = { name: "Mark as done: Bilge pump leaks" };
 
 beforeEach(() => {
-  freezeDate();
   mockAssignment();
   mockApi({
     "GET /tasks": buildPage([buildTask({ status: "in_progress" })]),

@@ -1,12 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { buildPage, mockApi, renderScreen, throwNetworkError } from "../../../test";
-import {
-  buildAbsence,
-  buildCurrentAssignment,
-  buildPerson,
-  setClockToJanuary,
-} from "../../../test/buildPeople";
+import { buildAbsence, buildCurrentAssignment, buildPerson } from "../../../test/people";
 import type { Absence } from "../../core/api/absences";
 import { PeopleScreen } from "./PeopleScreen";
 
@@ -18,7 +13,6 @@ function mockAbsences(absences: Absence[]) {
 }
 
 beforeEach(() => {
-  setClockToJanuary();
   mockAbsences([]);
   mockApi({
     "GET /users": buildPage([

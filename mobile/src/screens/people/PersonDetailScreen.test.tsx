@@ -8,12 +8,7 @@ import {
   renderScreen,
   throwNetworkError,
 } from "../../../test";
-import {
-  buildCertificate,
-  buildCurrentAssignment,
-  buildPerson,
-  setClockToJanuary,
-} from "../../../test/buildPeople";
+import { buildCertificate, buildCurrentAssignment, buildPerson } from "../../../test/people";
 import { PersonDetailScreen } from "./PersonDetailScreen";
 
 const LONG_PERIOD_WARNING = {
@@ -39,7 +34,6 @@ function getConfirmButton() {
 }
 
 beforeEach(() => {
-  setClockToJanuary();
   mockApi({
     "GET /users/:id": buildPerson(),
     "GET /users/:id/work-summary": {

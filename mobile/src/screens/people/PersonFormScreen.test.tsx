@@ -1,8 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { buildErrorResponse, getRequests, mockApi, renderScreen } from "../../../test";
-import { buildPerson } from "../../../test/buildPeople";
-import { enterText } from "../../../test/pressControls";
+import { enterText } from "../../../test/controls";
+import { buildPerson } from "../../../test/people";
 import { PersonFormScreen } from "./PersonFormScreen";
 
 async function fillNewPerson(email: string) {

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor, within } from "@testing-library/react-nativ
 import { shareAsync } from "expo-sharing";
 
 import { buildErrorResponse, getRequests, mockApi, renderScreen } from "../../../test";
+import { pressButton } from "../../../test/controls";
 import type { User } from "../../core/api/users";
 import { PersonalDataCard } from "./PersonalDataCard";
 
@@ -19,10 +20,6 @@ function renderCard(overrides: Partial<User> = {}) {
   return renderScreen(<PersonalDataCard user={user as User} />);
 }
 
-function pressButton(name: RegExp) {
-  fireEvent.press(screen.getByRole("button", { name }));
-}
-
 function confirmDialog(title: string, name: string) {
   fireEvent.press(within(screen.getByLabelText(title)).getByRole("button", { name }));
 }
@@ -31,7 +28,7 @@ it("signs the person out everywhere after confirmation", async () => {
   mockApi({ "POST /users/:id/sign-out": null });
   await renderCard();
 
-  pressButton(/Sign out everywhere/);
+  await pressButton(/Sign out everywhere/);
   confirmDialog("Sign Jan Smit out everywhere?", "Sign out everywhere");
 
   expect(await screen.findByText("Signed out on every device")).toBeOnTheScreen();
@@ -42,7 +39,7 @@ it("shares the export under a valid file name", async () => {
   mockApi({ "GET /users/:id/export": new Response("archive") });
   await renderCard({ name: "Jan/Smit" });
 
-  pressButton(/Export personal data/);
+  await pressButton(/Export personal data/);
 
   await waitFor(() =>
     expect(shareAsync).toHaveBeenCalledWith(expect.any(String), {
@@ -61,7 +58,7 @@ it("anonymises a deactivated person after confirmation", async () => {
   mockApi({ "POST /users/:id/anonymize": {} });
   await renderCard({ active: false });
 
-  pressButton(/Anonymise/);
+  await pressButton(/Anonymise/);
   confirmDialog("Anonymise Jan Smit?", "Anonymise");
 
   expect(await screen.findByText("Person anonymised")).toBeOnTheScreen();
@@ -71,7 +68,7 @@ it("shows a refusal in the confirmation", async () => {
   mockApi({ "POST /users/:id/anonymize": buildErrorResponse(409, { code: "user_active" }) });
   await renderCard({ active: false });
 
-  pressButton(/Anonymise/);
+  await pressButton(/Anonymise/);
   confirmDialog("Anonymise Jan Smit?", "Anonymise");
 
   expect(await screen.findByText("Deactivate this person first.")).toBeOnTheScreen();

@@ -9,13 +9,8 @@ import {
   renderScreen,
   setOnline,
 } from "../../../test";
-import {
-  buildAbsence,
-  buildCurrentAssignment,
-  buildPerson,
-  setClockToJanuary,
-} from "../../../test/buildPeople";
-import { chooseDateRange, pressButton } from "../../../test/pressControls";
+import { chooseDateRange, pressButton } from "../../../test/controls";
+import { buildAbsence, buildCurrentAssignment, buildPerson } from "../../../test/people";
 import { AbsenceFormScreen } from "./AbsenceFormScreen";
 import { LeaveRequestScreen } from "./LeaveRequestScreen";
 import { MyAbsencesScreen } from "./MyAbsencesScreen";
@@ -29,7 +24,6 @@ const VACANCY = {
 };
 
 beforeEach(() => {
-  setClockToJanuary();
   mockApi({
     "GET /users/:id": buildPerson(),
     "GET /assignments": buildPage([buildCurrentAssignment()]),
@@ -51,7 +45,7 @@ describe("a sick report", () => {
     await renderSickReport();
 
     fireEvent.press(screen.getByRole("radio", { name: "Shorten" }));
-    pressButton("Save");
+    await pressButton("Save");
 
     await screen.findByText("Previous screen");
     expect(getRequests("POST /absences")[0]?.body).toMatchObject({
@@ -67,7 +61,7 @@ describe("a sick report", () => {
     mockApi({ "POST /absences": { vacatedPositions: [VACANCY] } });
     const { navigations } = await renderSickReport();
 
-    pressButton("Save");
+    await pressButton("Save");
 
     await screen.findByText("Saved");
     expect(navigations).toEqual([{ name: "GapCandidates", params: VACANCY }]);
@@ -82,7 +76,7 @@ describe("a sick report", () => {
     mockApi({ "POST /absences": { vacatedPositions } });
     const { navigations } = await renderSickReport();
 
-    pressButton("Save");
+    await pressButton("Save");
 
     await screen.findByText("Saved");
     expect(navigations).toEqual([{ name: "GapCandidates", params: VACANCY }]);
@@ -93,7 +87,7 @@ describe("a sick report", () => {
     mockApi({ "POST /absences": buildErrorResponse(409, { code: "absence_duplicate", meta }) });
     await renderSickReport();
 
-    pressButton("Save");
+    await pressButton("Save");
 
     expect(
       await screen.findByText("This is already entered from 10 Jan to 12 Jan."),
@@ -111,7 +105,7 @@ describe("the office's decision on leave", () => {
     mockApi({ "POST /absences/:id/approve": { status: "approved", vacatedPositions: [] } });
     await renderRequest();
 
-    pressButton("Approve");
+    await pressButton("Approve");
 
     await screen.findByText("Leave approved");
     expect(getRequests("POST /absences/:id/approve")[0]?.body).toEqual({
@@ -123,7 +117,7 @@ describe("the office's decision on leave", () => {
     mockApi({ "POST /absences/:id/decline": { status: "declined", vacatedPositions: [] } });
     await renderRequest();
 
-    pressButton("Decline");
+    await pressButton("Decline");
 
     expect(await screen.findByText("Leave declined")).toBeOnTheScreen();
   });
@@ -132,7 +126,7 @@ describe("the office's decision on leave", () => {
     await renderRequest();
     await setOnline(false);
 
-    pressButton("Approve");
+    await pressButton("Approve");
 
     expect(await screen.findByText("You are offline")).toBeOnTheScreen();
   });
@@ -143,8 +137,12 @@ describe("a crew member", () => {
     mockApi({ "POST /absences": buildAbsence() });
     await renderScreen(<AbsenceFormScreen />, { user: CREW_MEMBER });
 
-    chooseDateRange("First and last day", "Monday 18 January 2027", "Wednesday 20 January 2027");
-    pressButton("Send request");
+    await chooseDateRange(
+      "First and last day",
+      "Monday 18 January 2027",
+      "Wednesday 20 January 2027",
+    );
+    await pressButton("Send request");
 
     await screen.findByText("Request sent to the office");
     expect(getRequests("POST /absences")[0]?.body).toMatchObject({
@@ -165,7 +163,7 @@ describe("a crew member", () => {
     await renderScreen(<MyAbsencesScreen />, { user: CREW_MEMBER });
 
     fireEvent.press(await screen.findByRole("button", { name: "Delete request" }));
-    pressButton("Delete");
+    await pressButton("Delete");
 
     await screen.findByText("Request deleted");
     expect(getRequests("DELETE /absences/:id")).toMatchObject([{ params: { id: "absence-1" } }]);

@@ -9,8 +9,8 @@ import {
   mockApi,
   renderScreen,
 } from "../../../test";
-import { buildCertificate, buildPerson, setClockToJanuary } from "../../../test/buildPeople";
-import { pressButton } from "../../../test/pressControls";
+import { pressButton } from "../../../test/controls";
+import { buildCertificate, buildPerson } from "../../../test/people";
 import { CertificateFormScreen } from "./CertificateFormScreen";
 import { MyCertificatesScreen } from "./MyCertificatesScreen";
 
@@ -24,13 +24,12 @@ async function renderEditor() {
 }
 
 async function saveEdit() {
-  pressButton("Save");
+  await pressButton("Save");
   await screen.findByText("Previous screen");
   return getRequests("PATCH /certificates/:id")[0]?.body;
 }
 
 beforeEach(() => {
-  setClockToJanuary();
   mockApi({
     "GET /users/:id": buildPerson(),
     "GET /certificates/:id": buildCertificate({ scanContentType: "application/pdf" }),
@@ -42,7 +41,7 @@ beforeEach(() => {
 it("requires an expiry date", async () => {
   await renderScreen(<CertificateFormScreen />, { params: { userId: "person-1" } });
 
-  pressButton("Save");
+  await pressButton("Save");
 
   expect(await screen.findByText("Fill in this field.")).toBeOnTheScreen();
 });
@@ -55,12 +54,12 @@ it("uploads a new certificate with its scan", async () => {
   });
   await renderScreen(<CertificateFormScreen />, { params: { userId: "person-1" } });
 
-  pressButton("Valid until: Choose");
+  await pressButton("Valid until: Choose");
   fireEvent.press(screen.getByLabelText("Next year"));
   fireEvent.press(screen.getByLabelText("Monday 31 January 2028"));
-  pressButton("Choose PDF");
+  await pressButton("Choose PDF");
   await screen.findByText("scan.pdf");
-  pressButton("Save");
+  await pressButton("Save");
 
   await screen.findByText("Previous screen");
   expect(getRequests("POST /certificates")[0]?.body).toMatchObject({
@@ -79,7 +78,7 @@ it("keeps the stored scan on an edit", async () => {
 it("removes the stored scan", async () => {
   await renderEditor();
 
-  pressButton("Remove scan");
+  await pressButton("Remove scan");
 
   expect(await saveEdit()).toMatchObject({ scan: null });
 });

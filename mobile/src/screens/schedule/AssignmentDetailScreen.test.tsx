@@ -7,7 +7,7 @@ import {
   renderScreen,
   throwNetworkError,
 } from "../../../test";
-import { buildAssignment, setPlanningClock } from "../../../test/planning";
+import { buildAssignment } from "../../../test/planning";
 import { AssignmentDetailScreen } from "./AssignmentDetailScreen";
 
 const assignment = buildAssignment({ note: "Bring boots" });
@@ -22,8 +22,6 @@ function renderDetail() {
     user: buildUser({ role: "crew" }),
   });
 }
-
-beforeEach(setPlanningClock);
 
 it("reads from the schedule when the assignment cannot be fetched", async () => {
   mockApi({ "GET /assignments/:id": throwNetworkError });

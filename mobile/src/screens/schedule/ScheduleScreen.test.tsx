@@ -1,13 +1,12 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { buildPage, buildUser, getRequests, mockApi, renderScreen } from "../../../test";
+import { pressButton } from "../../../test/controls";
 import {
   buildAssignment,
   buildCrewChange,
   buildParticipant,
   getNoon,
-  pressButton,
-  setPlanningClock,
 } from "../../../test/planning";
 import { ScheduleScreen } from "./ScheduleScreen";
 
@@ -35,8 +34,6 @@ function renderSchedule(results = [current, later]) {
   });
   return renderScreen(<ScheduleScreen />, { user: buildUser({ id: "pieter", role: "crew" }) });
 }
-
-beforeEach(setPlanningClock);
 
 it("shows the current assignment with its shipmates, and the later ones", async () => {
   await renderSchedule();

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildPage, getRequests, mockApi, renderScreen, setOnline } from "../../../test";
 import { DevicesCard } from "./DevicesCard";
@@ -29,7 +29,7 @@ it("signs another device out after confirmation", async () => {
 
   expect(await screen.findByText("Device signed out")).toBeOnTheScreen();
   expect(getRequests("DELETE /devices/device-2")).toHaveLength(1);
-  expect(screen.queryByText("Pixel 8")).not.toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText("Pixel 8")).not.toBeOnTheScreen());
 });
 
 it("keeps the device and says why while offline", async () => {

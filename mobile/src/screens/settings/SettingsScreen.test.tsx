@@ -8,7 +8,7 @@ import {
   renderScreen,
   setOnline,
 } from "../../../test";
-import { enterText } from "../../../test/pressControls";
+import { enterText } from "../../../test/controls";
 import { getSession } from "../../core/session/session";
 import { CompanyFormScreen } from "./CompanyFormScreen";
 import { PhoneFormScreen } from "./PhoneFormScreen";

@@ -115,7 +115,6 @@ it("offers a new code for an expired one", async () => {
 });
 
 it("offers a new code when the retry of a timed-out attempt is refused", async () => {
-  jest.useFakeTimers();
   const verify = jest
     .fn(() => buildErrorResponse(400, { code: "code_incorrect" }))
     .mockImplementationOnce(waitForAbort as never);
@@ -130,7 +129,6 @@ it("offers a new code when the retry of a timed-out attempt is refused", async (
 });
 
 it("offers to send the code again after 30 seconds", async () => {
-  jest.useFakeTimers();
   submitEmail();
   await screen.findByText("Send again in 0:30");
 

@@ -3,6 +3,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { shareAsync } from "expo-sharing";
 
 import { buildErrorResponse, createPhoto, getRequests, mockApi, renderScreen } from "../../../test";
+import { pressButton } from "../../../test/controls";
 import type { ImportPreview, ImportRow } from "../../core/api/spreadsheets";
 import { ImportScreen } from "./ImportScreen";
 
@@ -58,10 +59,6 @@ function buildPreview(rows: ImportRow[], overrides: Partial<ImportPreview> = {})
     rows,
     ...overrides,
   };
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 async function chooseFile(previewReply: object, size = 100) {

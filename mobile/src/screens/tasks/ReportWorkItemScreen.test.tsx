@@ -10,7 +10,7 @@ import {
   setOnline,
   signInAs,
 } from "../../../test";
-import { crewMember, freezeDate, mockAssignment } from "../../../test/onBoard";
+import { crewMember, mockAssignment } from "../../../test/onBoard";
 import { workItemOutbox } from "../../core/api/tasks";
 import { flushOutbox } from "../../core/offline/outboxSender";
 import { getOutboxItems } from "../../core/offline/outboxStore";
@@ -36,8 +36,6 @@ async function renderRefusedReport(photoCount: number) {
   await flushOutbox();
   await renderScreen(<ReportWorkItemScreen />, { user: crewMember, params: { outboxItemId } });
 }
-
-beforeEach(freezeDate);
 
 it("queues a report for the current vessel while offline", async () => {
   mockAssignment();

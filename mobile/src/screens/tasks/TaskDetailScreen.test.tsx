@@ -9,7 +9,7 @@ import {
   setOnline,
   throwNetworkError,
 } from "../../../test";
-import { buildTask, captain, crewMember, freezeDate, mockAssignment } from "../../../test/onBoard";
+import { buildTask, captain, crewMember, mockAssignment } from "../../../test/onBoard";
 import { queryClient } from "../../core/api/queryClient";
 import { TaskDetailScreen } from "./TaskDetailScreen";
 
@@ -21,7 +21,6 @@ const task = buildTask({
 const params = { taskId: task.id };
 
 beforeEach(() => {
-  freezeDate();
   mockAssignment();
   const event = { userName: "Eva Bakker", createdAt: "2027-01-06T09:00:00Z" };
   mockApi({

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildPage, buildUser, getRequests, mockApi, renderScreen } from "../../../test";
-import { buildTask, captain, crewMember, freezeDate, mockAssignment } from "../../../test/onBoard";
+import { buildTask, captain, crewMember, mockAssignment } from "../../../test/onBoard";
 import { TaskFormScreen } from "./TaskFormScreen";
 
 const PHOTOS_PATH = "/api/tasks/task-1/photos";
@@ -12,7 +12,6 @@ async function saveForm() {
 }
 
 beforeEach(() => {
-  freezeDate();
   mockAssignment();
   mockApi({
     "GET /vessels": buildPage([{ id: "vessel-1", name: "Rijnstroom" }]),

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildErrorResponse, buildPage, getRequests, mockApi, renderScreen } from "../../../test";
-import { buildTask, crewMember, freezeDate, mockAssignment } from "../../../test/onBoard";
+import { buildTask, crewMember, mockAssignment } from "../../../test/onBoard";
 import { FleetTasksScreen } from "./FleetTasksScreen";
 import { OnBoardTasksScreen } from "./OnBoardTasksScreen";
 import { VesselTasksTab } from "./VesselTasksTab";
@@ -9,7 +9,6 @@ import { VesselTasksTab } from "./VesselTasksTab";
 const vessel = { id: "vessel-1", name: "Rijnstroom", minCrew: 4 };
 
 beforeEach(() => {
-  freezeDate();
   mockApi({
     "GET /vessels": buildPage([vessel]),
     "GET /vessels/:id": vessel,

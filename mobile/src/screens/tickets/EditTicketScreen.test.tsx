@@ -1,14 +1,13 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { getRequests, mockApi, renderScreen } from "../../../test";
-import { pressButton, setPlanningClock } from "../../../test/planning";
+import { pressButton } from "../../../test/controls";
 import { buildFlight } from "../../../test/tickets";
 import { EditTicketScreen } from "./EditTicketScreen";
 
 const CLUJ = { code: "CLJ", name: "Avram Iancu", city: "Cluj", timeZone: "Europe/Bucharest" };
 
 beforeEach(async () => {
-  setPlanningClock();
   mockApi({
     "GET /tickets/:id": buildFlight(),
     "PATCH /tickets/:id": buildFlight(),

@@ -1,11 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildPage, mockApi, renderScreen, throwNetworkError } from "../../../test";
-import { setPlanningClock } from "../../../test/planning";
 import { buildFlight } from "../../../test/tickets";
 import { TicketDetailScreen } from "./TicketDetailScreen";
-
-beforeEach(setPlanningClock);
 
 it("shows the flight from the user's own list when its request fails", async () => {
   mockApi({ "GET /tickets": buildPage([buildFlight()]), "GET /tickets/:id": throwNetworkError });

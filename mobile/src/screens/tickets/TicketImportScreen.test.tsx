@@ -2,7 +2,8 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 
 import { buildErrorResponse, createPhoto, getRequests, mockApi, renderScreen } from "../../../test";
-import { buildAssignment, pressButton, setPlanningClock } from "../../../test/planning";
+import { pressButton } from "../../../test/controls";
+import { buildAssignment } from "../../../test/planning";
 import { buildField, buildFlight, buildSuggestedLeg, buildSuggestion } from "../../../test/tickets";
 import type { Suggestion, Ticket } from "../../core/api/tickets";
 import { TicketImportScreen } from "./TicketImportScreen";
@@ -46,7 +47,6 @@ async function getConfirmedLegs() {
 }
 
 beforeEach(() => {
-  setPlanningClock();
   mockApi({
     "GET /assignments/:id": buildAssignment(),
     "POST /tickets/check": { warnings: [] },

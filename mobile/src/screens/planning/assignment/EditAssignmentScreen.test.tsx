@@ -7,14 +7,8 @@ import {
   mockApi,
   renderScreen,
 } from "../../../../test";
-import {
-  AVAILABILITY,
-  buildAssignment,
-  getNoon,
-  pressButton,
-  setPlanningClock,
-  VESSEL,
-} from "../../../../test/planning";
+import { pressButton } from "../../../../test/controls";
+import { AVAILABILITY, buildAssignment, getNoon, VESSEL } from "../../../../test/planning";
 import { EditAssignmentScreen } from "./EditAssignmentScreen";
 
 async function renderForm(assignment = buildAssignment()) {
@@ -28,8 +22,6 @@ async function renderForm(assignment = buildAssignment()) {
   await renderScreen(<EditAssignmentScreen />, { params: { assignmentId: assignment.id } });
   await screen.findByLabelText("Note");
 }
-
-beforeEach(setPlanningClock);
 
 it("does not count the assignment itself as a conflict", async () => {
   await renderForm();

@@ -7,14 +7,12 @@ import {
   mockApi,
   renderScreen,
 } from "../../../../test";
+import { chooseOption, pressButton } from "../../../../test/controls";
 import {
   AVAILABILITY,
   buildAssignment,
-  chooseOption,
   getNoon,
   LORELEY_CONFLICT,
-  pressButton,
-  setPlanningClock,
   VESSEL,
 } from "../../../../test/planning";
 import { NewAssignmentScreen } from "./NewAssignmentScreen";
@@ -30,7 +28,6 @@ async function saveAndGetBody() {
 }
 
 beforeEach(() => {
-  setPlanningClock();
   mockApi({
     "GET /vessels": buildPage([VESSEL]),
     "GET /availability": { results: AVAILABILITY },

@@ -3,6 +3,7 @@ import { State, type PanGesture } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { buildErrorResponse, getRequests, mockApi, renderScreen } from "../../../../test";
+import { pressButton } from "../../../../test/controls";
 import {
   buildAssignment,
   buildBoardVessel,
@@ -10,8 +11,6 @@ import {
   buildParticipant,
   getNoon,
   LORELEY_CONFLICT,
-  pressButton,
-  setPlanningClock,
 } from "../../../../test/planning";
 import { timelineSizes } from "../../../components/timeline/timelineSizes";
 import type { Board } from "../../../core/api/plans";
@@ -45,7 +44,6 @@ const board: Board = {
 };
 
 beforeEach(() => {
-  setPlanningClock();
   mockApi({ "GET /board": board });
 });
 

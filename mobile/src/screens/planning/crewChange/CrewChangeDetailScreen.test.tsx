@@ -1,12 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { getRequests, mockApi, renderScreen } from "../../../../test";
-import {
-  buildAssignment,
-  buildReason,
-  pressButton,
-  setPlanningClock,
-} from "../../../../test/planning";
+import { pressButton } from "../../../../test/controls";
+import { buildAssignment, buildReason } from "../../../../test/planning";
 import { CrewChangeDetailScreen } from "./CrewChangeDetailScreen";
 
 function renderDetail(assignment = buildAssignment()) {
@@ -16,8 +12,6 @@ function renderDetail(assignment = buildAssignment()) {
   });
   return renderScreen(<CrewChangeDetailScreen />, { params: { assignmentId: assignment.id } });
 }
-
-beforeEach(setPlanningClock);
 
 it("shows the person, the dates, the location and whom they relieve", async () => {
   const relieves = { assignmentId: "assignment-0", name: "Karel Novák", phone: "+420123456" };

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { buildUser, getRequests, mockApi, renderScreen } from "../../../../test";
-import { pressButton } from "../../../../test/planning";
+import { pressButton } from "../../../../test/controls";
 import { CrewChangeLocationScreen } from "./CrewChangeLocationScreen";
 
 it.each([

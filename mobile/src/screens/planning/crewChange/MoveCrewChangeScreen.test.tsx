@@ -1,13 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { getRequests, mockApi, renderScreen } from "../../../../test";
-import {
-  buildCrewChange,
-  buildParticipant,
-  pressButton,
-  setPlanningClock,
-  VESSEL,
-} from "../../../../test/planning";
+import { pressButton } from "../../../../test/controls";
+import { buildCrewChange, buildParticipant, VESSEL } from "../../../../test/planning";
 import { MoveCrewChangeScreen } from "./MoveCrewChangeScreen";
 
 const crewChange = buildCrewChange({
@@ -27,8 +22,6 @@ async function moveAndGetBodies() {
   await screen.findByText("Previous screen");
   return getRequests("POST /crew-changes/move").map((request) => request.body);
 }
-
-beforeEach(setPlanningClock);
 
 it("moves leavers and joiners in one request, starting from the earliest time", async () => {
   await renderForm();

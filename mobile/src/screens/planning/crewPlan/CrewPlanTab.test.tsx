@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildErrorResponse, mockApi, renderScreen } from "../../../../test";
+import { pressButton } from "../../../../test/controls";
 import {
   buildAssignment,
   buildBoardVessel,
@@ -8,8 +9,6 @@ import {
   buildParticipant,
   buildReason,
   getNoon,
-  pressButton,
-  setPlanningClock,
   VESSEL,
 } from "../../../../test/planning";
 import type { VesselPlan } from "../../../core/api/plans";
@@ -41,8 +40,6 @@ function renderPlan(overrides: Partial<VesselPlan> = {}) {
   });
   return renderScreen(<CrewPlanTab vesselId={VESSEL.id} />);
 }
-
-beforeEach(setPlanningClock);
 
 it("says so when there is no gap", async () => {
   await renderPlan();

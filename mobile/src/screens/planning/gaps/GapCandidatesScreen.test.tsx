@@ -1,13 +1,12 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildErrorResponse, getRequests, mockApi, renderScreen } from "../../../../test";
+import { pressButton } from "../../../../test/controls";
 import {
   buildAssignment,
   buildReason,
   getNoon,
   LORELEY_CONFLICT,
-  pressButton,
-  setPlanningClock,
   VESSEL,
 } from "../../../../test/planning";
 import { GapCandidatesScreen } from "./GapCandidatesScreen";
@@ -46,8 +45,6 @@ function renderCandidates(results = [joost], gap = vacancy) {
   });
   return renderScreen(<GapCandidatesScreen />, { params: gap });
 }
-
-beforeEach(setPlanningClock);
 
 it("gives the reasons in words, with Call beside Plan", async () => {
   await renderCandidates();

@@ -7,15 +7,8 @@ import {
   mockApi,
   renderScreen,
 } from "../../../../test";
-import {
-  AVAILABILITY,
-  chooseOption,
-  getNoon,
-  LORELEY_CONFLICT,
-  pressButton,
-  setPlanningClock,
-  VESSEL,
-} from "../../../../test/planning";
+import { chooseOption, pressButton } from "../../../../test/controls";
+import { AVAILABILITY, getNoon, LORELEY_CONFLICT, VESSEL } from "../../../../test/planning";
 import { RotationFormScreen } from "./RotationFormScreen";
 
 const freePeriod = {
@@ -38,8 +31,6 @@ async function renderForm(
   await renderScreen(<RotationFormScreen />, { params: { vesselId: VESSEL.id } });
   await chooseOption("Person", "Joost Smeets");
 }
-
-beforeEach(setPlanningClock);
 
 it("saves an alternating pair for a year after the preview", async () => {
   await renderForm();

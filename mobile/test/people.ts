@@ -2,6 +2,7 @@ import type { Absence } from "../src/core/api/absences";
 import type { AssignmentDetail } from "../src/core/api/assignments";
 import type { Certificate } from "../src/core/api/certificates";
 import type { User } from "../src/core/api/users";
+import { buildAssignment, getNoon } from "./planning";
 
 const RECORD = {
   companyId: "company-1",
@@ -9,11 +10,6 @@ const RECORD = {
   updatedAt: "2027-01-02T00:00:00Z",
 };
 const OWNER = { userId: "person-1", userName: "Tomáš Dvořák" };
-
-/** Sets the clock to Monday 11 January 2027, the day that these records are relative to. */
-export function setClockToJanuary() {
-  jest.useFakeTimers({ now: Date.parse("2027-01-11T09:00:00+01:00") });
-}
 
 export function buildPerson(overrides: Partial<User> = {}): User {
   return {
@@ -64,25 +60,10 @@ export function buildCertificate(overrides: Partial<Certificate> = {}): Certific
 export function buildCurrentAssignment(
   overrides: Partial<AssignmentDetail> = {},
 ): AssignmentDetail {
-  return {
-    ...RECORD,
+  return buildAssignment({
     ...OWNER,
-    id: "assignment-1",
-    vesselId: "vessel-1",
-    vesselName: "Rijnstroom",
     roleOnBoard: "crew",
-    start: "2027-01-04T12:00:00+01:00",
-    end: "2027-01-25T12:00:00+01:00",
-    note: "",
-    rotationId: null,
-    acknowledgedAt: RECORD.updatedAt,
-    userPhone: "",
-    travelsByAir: false,
-    startLocation: "",
-    endLocation: "",
-    relieves: null,
-    relievedBy: null,
-    warnings: [],
+    end: getNoon(25),
     ...overrides,
-  };
+  });
 }
