@@ -31,6 +31,7 @@ INSTALLED_APPS = [
 MIDDLEWARE = [
     "core.middleware.log_requests",
     "core.middleware.add_default_headers",
+    "core.middleware.compress_json",
     "core.middleware.TextCompressionMiddleware",
     "django.middleware.security.SecurityMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
@@ -83,6 +84,8 @@ REST_FRAMEWORK = {
     "DEFAULT_PAGINATION_CLASS": "core.pagination.ResultsPagination",
     "DEFAULT_SCHEMA_CLASS": "core.schema.ResponseSchema",
     "DEFAULT_METADATA_CLASS": None,
+    # Leaves timestamps to the renderer, which formats them several times faster.
+    "DATETIME_FORMAT": None,
     "EXCEPTION_HANDLER": "drf_standardized_errors.handler.exception_handler",
     "NUM_PROXIES": 0,
     "TEST_REQUEST_DEFAULT_FORMAT": "json",

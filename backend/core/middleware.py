@@ -5,6 +5,9 @@ from collections.abc import Callable
 from django.conf import settings
 from django.http import HttpRequest, HttpResponseBase
 from django.middleware.gzip import GZipMiddleware
+from django.utils.cache import patch_vary_headers
+from isal import igzip
+from rest_framework.response import Response
 
 from core.log_formatting import get_route
 
@@ -12,11 +15,12 @@ request_logger = logging.getLogger("walboord.request")
 
 RequestHandler = Callable[[HttpRequest], HttpResponseBase]
 
-COMPRESSIBLE_TYPES = ("text/", "application/json", "image/svg+xml", "font/ttf")
+COMPRESSIBLE_TYPES = ("text/", "image/svg+xml", "font/ttf")
+MIN_COMPRESSED_BYTES = 1000
 
 
 class TextCompressionMiddleware(GZipMiddleware):
-    """Skips photos, PDFs and archives, which are compressed already."""
+    """Compresses the web app and text downloads. Photos, PDFs and archives are compressed."""
 
     def process_response(
         self, request: HttpRequest, response: HttpResponseBase
@@ -24,6 +28,25 @@ class TextCompressionMiddleware(GZipMiddleware):
         if response.get("Content-Type", "").startswith(COMPRESSIBLE_TYPES):
             return super().process_response(request, response)
         return response
+
+
+def compress_json(get_response: RequestHandler) -> RequestHandler:
+    """Compress with ISA-L, which takes a tenth of the time of Django's zlib for 6% more bytes.
+
+    BREACH padding is not needed: without cookies, no other site can make an authenticated request.
+    """
+
+    def handle_request(request: HttpRequest) -> HttpResponseBase:
+        response = get_response(request)
+        if isinstance(response, Response) and len(response.content) >= MIN_COMPRESSED_BYTES:
+            patch_vary_headers(response, ["Accept-Encoding"])
+            if "gzip" in request.headers.get("Accept-Encoding", ""):
+                response.content = igzip.compress(response.content)
+                response["Content-Encoding"] = "gzip"
+                response["Content-Length"] = len(response.content)
+        return response
+
+    return handle_request
 
 
 def add_default_headers(get_response: RequestHandler) -> RequestHandler:

@@ -1,6 +1,6 @@
-"""Describes a TypedDict response in OpenAPI.
+"""Describes a response of TypedDicts and `RowPayload`s in OpenAPI.
 
-Large reads return plain dictionaries, which is several times faster than running a serializer.
+Large reads return these directly, which is several times faster than running a serializer.
 Deriving their schema from the type that mypy checks keeps the two in step.
 """
 
@@ -13,6 +13,8 @@ from uuid import UUID
 
 from django.db.models import Choices
 from rest_framework import serializers
+
+from core.rendering import RowPayload
 
 SerializerClass = type[serializers.Serializer[Any]]
 AnyField = serializers.Field[Any, Any, Any, Any]
@@ -46,7 +48,7 @@ def _build_field(hint: Any, **options: Any) -> AnyField:
         return _build_field(arguments[0], allow_null=True)
     if get_origin(hint) is list:
         return serializers.ListField(child=_build_field(arguments[0]), **options)
-    if is_typeddict(hint):
+    if is_typeddict(hint) or issubclass(hint, RowPayload):
         return describe_payload(hint)(**options)
     if issubclass(hint, Choices):
         return serializers.ChoiceField(hint.choices, **options)

@@ -7,13 +7,17 @@ row, which took a third of the time of a large read.
 from collections.abc import Mapping
 from typing import Any
 
-import orjson
+import msgspec
+from django.utils.functional import Promise
 from rest_framework.renderers import BaseRenderer
-from rest_framework.utils.encoders import JSONEncoder
 
 from core.naming import convert_to_camel_case
 
 CONTAINER_TYPES = (dict, list, tuple)
+
+
+class RowPayload(msgspec.Struct, rename="camel"):
+    """An item of a long list. It renders its own keys, so it cannot contain a dictionary."""
 
 
 class CamelCaseRenderer(BaseRenderer):
@@ -29,7 +33,14 @@ class CamelCaseRenderer(BaseRenderer):
     ) -> bytes:
         if data is None:
             return b""
-        return orjson.dumps(_camelize_keys(data), JSONEncoder().default, orjson.OPT_UTC_Z)
+        return msgspec.json.encode(_camelize_keys(data), enc_hook=_encode_text)
+
+
+def _encode_text(value: Any) -> str:
+    """Convert the string types that msgspec does not know: error details and lazy translations."""
+    if not isinstance(value, str | Promise):
+        raise NotImplementedError(f"A response cannot contain {type(value).__name__}.")
+    return str(value)
 
 
 def _camelize_keys(data: Any) -> Any:
@@ -41,5 +52,7 @@ def _camelize_keys(data: Any) -> Any:
             for key, value in data.items()
         }
     if isinstance(data, CONTAINER_TYPES):
-        return [_camelize_keys(item) for item in data]
+        return [
+            _camelize_keys(item) if isinstance(item, CONTAINER_TYPES) else item for item in data
+        ]
     return data

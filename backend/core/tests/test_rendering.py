@@ -3,7 +3,7 @@ from uuid import UUID
 
 from django.utils.translation import gettext_lazy
 
-from core.rendering import CamelCaseRenderer
+from core.rendering import CamelCaseRenderer, RowPayload
 
 
 def test_keys_are_camel_case_at_every_depth_and_values_are_not():
@@ -24,4 +24,13 @@ def test_values_have_the_formats_of_serializer_fields():
 
     assert CamelCaseRenderer().render(data).decode() == (
         '["2027-05-01T10:00:00Z","2027-05-01","00000000-0000-0000-0000-000000000001","Łódź"]'
+    )
+
+
+def test_row_payload_has_camel_case_keys():
+    class CrewMember(RowPayload):
+        user_name: str
+
+    assert CamelCaseRenderer().render({"on_board": [CrewMember("Ana")]}) == (
+        b'{"onBoard":[{"userName":"Ana"}]}'
     )
