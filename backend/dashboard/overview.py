@@ -1,10 +1,13 @@
 """The state of the fleet, read in a constant number of queries."""
 
 from datetime import date, datetime
-from typing import TypedDict
+from typing import Any, TypedDict
+
+from django.db.models import QuerySet
 
 from accounts.models import Company
 from bunker.reminders import has_interval_elapsed
+from core.compiled_queries import CompiledQuery
 from core.roles import Role
 from expenses.queries import count_submitted_by_vessel
 from planning.models import Absence, AbsenceStatus, Assignment
@@ -50,6 +53,12 @@ class DashboardPayload(TypedDict):
     vessels: list[DashboardVesselPayload]
 
 
+@CompiledQuery
+def _select_absence_requests(today: date) -> QuerySet[Absence, Any]:
+    requests = Absence.objects.filter(end_date__gte=today, status=AbsenceStatus.REQUESTED)
+    return requests.values_list("id")
+
+
 def read_dashboard(company: Company) -> DashboardPayload:
     plan = Plan(get_coverage_window(company), coverage_only=True)
     expense_counts = count_submitted_by_vessel()
@@ -69,9 +78,7 @@ def read_dashboard(company: Company) -> DashboardPayload:
         "on_board_count": sum(vessel["crew_count"] for vessel in vessels),
         "crew_change_count": _count_crew_changes(plan),
         "vessels_needing_crew_count": sum(map(_needs_crew, vessels)),
-        "absence_request_count": Absence.objects.filter(
-            end_date__gte=plan.today, status=AbsenceStatus.REQUESTED
-        ).count(),
+        "absence_request_count": len(_select_absence_requests(today=plan.today)),
         "pending_expense_count": expense_counts.total(),
         "overdue_task_count": sum(task_counts.overdue[vessel.id] for vessel in plan.vessels),
         "vessels": vessels,

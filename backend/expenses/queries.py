@@ -8,6 +8,7 @@ from django.db.models import Case, Count, F, OuterRef, Q, QuerySet, Subquery, Su
 from django.db.models.functions import Coalesce
 from django.utils import timezone
 
+from core.compiled_queries import CompiledQuery
 from expenses.models import EURO, Expense, ExpenseStatus
 from files.inspection import ContentType
 
@@ -42,10 +43,15 @@ def annotate_duplicates(expenses: QuerySet[Expense]) -> QuerySet[Expense]:
     return expenses.annotate(duplicate_id=Subquery(duplicates.values("id")[:1]))
 
 
+@CompiledQuery
+def _select_submitted_counts() -> QuerySet[Expense, Any]:
+    submitted = Expense.objects.filter(status=ExpenseStatus.SUBMITTED)
+    return submitted.values_list("vessel_id").annotate(Count("id"))
+
+
 def count_submitted_by_vessel() -> Counter[str]:
     """The keys are vessel ids as text, and "None" for the claims without a vessel."""
-    rows = Expense.objects.filter(status=ExpenseStatus.SUBMITTED).values_list("vessel_id")
-    return Counter({str(vessel_id): count for vessel_id, count in rows.annotate(Count("id"))})
+    return Counter({str(vessel_id): count for vessel_id, count in _select_submitted_counts()})
 
 
 def summarize_expenses(expenses: QuerySet[Expense]) -> dict[str, dict[str, Any]]:

@@ -1,9 +1,10 @@
 from collections import Counter
 from datetime import date
-from typing import NamedTuple
+from typing import Any, NamedTuple
 
-from django.db.models import Count, Q
+from django.db.models import Count, Q, QuerySet
 
+from core.compiled_queries import CompiledQuery
 from tasks.models import IS_UNFINISHED, Task
 
 
@@ -14,14 +15,18 @@ class TaskCounts(NamedTuple):
     overdue: Counter[str]
 
 
-def count_tasks_by_vessel(today: date) -> TaskCounts:
-    rows = (
+@CompiledQuery
+def _select_counts(today: date) -> QuerySet[Task, Any]:
+    return (
         Task.objects.filter(IS_UNFINISHED)
         .values_list("vessel_id")
         .annotate(unfinished=Count("*"), overdue=Count("deadline", filter=Q(deadline__lt=today)))
     )
+
+
+def count_tasks_by_vessel(today: date) -> TaskCounts:
     counts = TaskCounts(Counter(), Counter())
-    for vessel_id, unfinished_count, overdue_count in rows:
+    for vessel_id, unfinished_count, overdue_count in _select_counts(today=today):
         counts.unfinished[str(vessel_id)] = unfinished_count
         counts.overdue[str(vessel_id)] = overdue_count
     return counts

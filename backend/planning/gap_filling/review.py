@@ -75,7 +75,7 @@ class CoverageComparisonPayload(TypedDict):
 
 def describe_gap_fill(gap_fill: GapFill) -> GapFillPayload:
     result = get_result(gap_fill)
-    people = rows.load_people(id__in={item["user_id"] for item in result["proposals"]})
+    people = rows.load_people(id__any=[item["user_id"] for item in result["proposals"]])
     elapsed = timezone.now() - (gap_fill.started_at or timezone.now())
     return {
         "id": gap_fill.id,

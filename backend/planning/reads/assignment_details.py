@@ -61,10 +61,10 @@ def describe_assignments(
     if not assignments:
         return []
     grid = DayGrid.from_interval(get_span(item.interval for item in assignments), time_zone)
-    vessel_ids = {assignment.vessel_id for assignment in assignments}
-    neighbours = rows.load_assignments(grid.interval.widen(1), vessel_id__in=vessel_ids)
-    people = rows.load_people(id__in={row.user_id for row in neighbours})
-    locations = rows.load_locations(grid, vessel_id__in=vessel_ids)
+    vessel_ids = [assignment.vessel_id for assignment in assignments]
+    neighbours = rows.load_assignments(grid.interval.widen(1), vessel_id__any=vessel_ids)
+    people = rows.load_people(id__any=[row.user_id for row in neighbours])
+    locations = rows.load_locations(grid, vessel_id__any=vessel_ids)
     changes = group_crew_changes(neighbours, grid.interval, time_zone)
     ranks = {person.id: person.rank for person in people.values()}
 

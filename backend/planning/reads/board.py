@@ -5,6 +5,7 @@ from typing import TypedDict
 from uuid import UUID
 
 from accounts.models import Rank
+from core.rendering import RowPayload
 from core.roles import Role
 from planning.models import AbsenceKind, AbsenceStatus, RoleOnBoard
 from planning.reads.crew_changes import CrewChangePayload, list_crew_changes
@@ -18,7 +19,7 @@ from planning.rules.intervals import DayGrid
 GAP_MARGIN_DAYS = 21
 
 
-class GapPayload(TypedDict):
+class GapPayload(RowPayload):
     start: datetime
     end: datetime
     role_on_board: RoleOnBoard
@@ -34,14 +35,14 @@ class BoardVesselPayload(TypedDict):
     gaps: list[GapPayload]
 
 
-class BoardPersonPayload(TypedDict):
+class BoardPersonPayload(RowPayload):
     id: str
     name: str
     role: Role
     rank: Rank | None
 
 
-class BoardAssignmentPayload(TypedDict):
+class BoardAssignmentPayload(RowPayload):
     id: str
     vessel_id: str
     user_id: str
@@ -53,7 +54,7 @@ class BoardAssignmentPayload(TypedDict):
     ticket_mark: TicketMark | None
 
 
-class BoardAbsencePayload(TypedDict):
+class BoardAbsencePayload(RowPayload):
     id: str
     user_id: str
     kind: AbsenceKind
@@ -84,12 +85,12 @@ class VesselPlanPayload(TimelinePayload):
 def read_board(window: DayGrid) -> BoardPayload:
     plan = Plan(window, margin_days=GAP_MARGIN_DAYS)
     timeline = _describe_timeline(plan, PlanFlights(plan))
-    planned_ids = {assignment["user_id"] for assignment in timeline["assignments"]}
+    planned_ids = {assignment.user_id for assignment in timeline["assignments"]}
     return {
         **timeline,
         "vessels": [_describe_vessel(plan, vessel) for vessel in plan.vessels],
         "people": [
-            {"id": person.id, "name": person.name, "role": person.role, "rank": person.rank}
+            BoardPersonPayload(id=person.id, name=person.name, role=person.role, rank=person.rank)
             for person in plan.people.values()
             if person.id in planned_ids
             or (person.deactivated_at is None and person.role != Role.OFFICE)
@@ -117,29 +118,29 @@ def _describe_timeline(plan: Plan, flights: PlanFlights) -> TimelinePayload:
         "start_date": window.start_date,
         "day_count": window.day_count,
         "assignments": [
-            {
-                "id": row.id,
-                "vessel_id": row.vessel_id,
-                "user_id": row.user_id,
-                "user_name": plan.people[row.user_id].name,
-                "role_on_board": to_role_on_board(row.is_captain),
-                "start": to_datetime(row.start),
-                "end": to_datetime(row.end),
-                "updated_at": to_datetime(row.updated_at),
-                "ticket_mark": flights.get_mark(row),
-            }
+            BoardAssignmentPayload(
+                id=row.id,
+                vessel_id=row.vessel_id,
+                user_id=row.user_id,
+                user_name=plan.people[row.user_id].name,
+                role_on_board=to_role_on_board(row.is_captain),
+                start=to_datetime(row.start),
+                end=to_datetime(row.end),
+                updated_at=to_datetime(row.updated_at),
+                ticket_mark=flights.get_mark(row),
+            )
             for row in plan.assignments
             if row.start < window_end and row.end > window_start and row.vessel_id in vessel_ids
         ],
         "absences": [
-            {
-                "id": row.id,
-                "user_id": row.user_id,
-                "kind": row.kind,
-                "status": row.status,
-                "start_date": row.start_date,
-                "end_date": row.end_date,
-            }
+            BoardAbsencePayload(
+                id=row.id,
+                user_id=row.user_id,
+                kind=row.kind,
+                status=row.status,
+                start_date=row.start_date,
+                end_date=row.end_date,
+            )
             for row in plan.absences
             if row.start_date <= window.end_date and row.end_date >= window.start_date
         ],
@@ -154,12 +155,12 @@ def _describe_vessel(plan: Plan, vessel: VesselRow) -> BoardVesselPayload:
         "min_captains": vessel.min_captains,
         "coverage": list_coverage_ranges(plan.coverages[vessel.id], plan.window),
         "gaps": [
-            {
-                "start": to_datetime(gap.start),
-                "end": to_datetime(gap.end),
-                "role_on_board": to_role_on_board(gap.is_captain),
-                "is_handover": gap.is_handover,
-            }
+            GapPayload(
+                start=to_datetime(gap.start),
+                end=to_datetime(gap.end),
+                role_on_board=to_role_on_board(gap.is_captain),
+                is_handover=gap.is_handover,
+            )
             for gap in plan.gaps[vessel.id]
         ],
     }

@@ -3,15 +3,18 @@
 from datetime import date, datetime
 from typing import TypedDict
 
+from core.rendering import RowPayload
 from planning.models import RoleOnBoard
-from planning.reads.flights import NO_TICKET_SUMMARY, PlanFlights, TicketSummaryPayload
+from planning.reads.flights import PlanFlights, TicketMark, TicketSummary
 from planning.reads.plan import Plan
 from planning.reads.rows import load_locations, to_datetime, to_role_on_board
 from planning.rules.crew_changes import AssignmentRow, group_crew_changes, pair_reliefs
 from planning.rules.intervals import Timestamp
 
 
-class CrewChangeParticipantPayload(TicketSummaryPayload):
+class CrewChangeParticipantPayload(RowPayload):
+    ticket_mark: TicketMark | None
+    flight_no: str | None
     assignment_id: str
     user_id: str
     user_name: str
@@ -85,21 +88,22 @@ def _describe_participant(
     counterpart: AssignmentRow | None,
 ) -> CrewChangeParticipantPayload:
     person = plan.people[row.user_id]
-    tickets = flights.summarize_journey(row, time == row.start) if flights else NO_TICKET_SUMMARY
-    return {
-        **tickets,
-        "assignment_id": row.id,
-        "user_id": person.id,
-        "user_name": person.name,
-        "phone": person.phone,
-        "role_on_board": to_role_on_board(row.is_captain),
-        "time": to_datetime(time),
-        "travels_by_air": person.travels_by_air,
-        "is_acknowledged": row.is_acknowledged,
-        "awaits_acknowledgement": person.has_email and not row.is_acknowledged,
-        "counterpart_name": plan.people[counterpart.user_id].name if counterpart else None,
-        "has_no_relief": time == row.end and counterpart is None and _leaves_gap(plan, row),
-    }
+    tickets = flights.summarize_journey(row, time == row.start) if flights else TicketSummary()
+    return CrewChangeParticipantPayload(
+        ticket_mark=tickets.mark,
+        flight_no=tickets.flight_no,
+        assignment_id=row.id,
+        user_id=person.id,
+        user_name=person.name,
+        phone=person.phone,
+        role_on_board=to_role_on_board(row.is_captain),
+        time=to_datetime(time),
+        travels_by_air=person.travels_by_air,
+        is_acknowledged=row.is_acknowledged,
+        awaits_acknowledgement=person.has_email and not row.is_acknowledged,
+        counterpart_name=plan.people[counterpart.user_id].name if counterpart else None,
+        has_no_relief=time == row.end and counterpart is None and _leaves_gap(plan, row),
+    )
 
 
 def _leaves_gap(plan: Plan, leaver: AssignmentRow) -> bool:

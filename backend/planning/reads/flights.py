@@ -2,15 +2,16 @@
 
 from collections import defaultdict
 from enum import StrEnum
-from operator import attrgetter
-from typing import TypedDict
+from typing import Any, NamedTuple, TypedDict
 
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import F
+from django.db.models import QuerySet
 
+from core.compiled_queries import CompiledQuery
+from core.sql_functions import Epoch, Text
 from planning.models import Assignment
 from planning.reads.plan import Plan
-from planning.reads.rows import Epoch, InArray, Text, to_datetime
+from planning.reads.rows import to_datetime
 from planning.rules.crew_changes import AssignmentRow
 from planning.rules.flights import Flight, FlightWarning, list_flight_warnings
 
@@ -21,9 +22,9 @@ class TicketMark(StrEnum):
     MISSING = "missing"
 
 
-class TicketSummaryPayload(TypedDict):
-    ticket_mark: TicketMark | None
-    flight_no: str | None
+class TicketSummary(NamedTuple):
+    mark: TicketMark | None = None
+    flight_no: str | None = None
 
 
 class TicketWarningPayload(TypedDict):
@@ -33,7 +34,24 @@ class TicketWarningPayload(TypedDict):
     code: FlightWarning
 
 
-NO_TICKET_SUMMARY: TicketSummaryPayload = {"ticket_mark": None, "flight_no": None}
+@CompiledQuery
+def _select_flights(**assignment_filters: Any) -> QuerySet[Any, Any]:
+    """An array keeps PostgreSQL from hashing every ticket of the company, as a join would."""
+    assignment_ids = ArraySubquery(Assignment.objects.filter(**assignment_filters).values("id"))
+    tickets: QuerySet[Any] = Assignment.tickets.field.model._default_manager.all()
+    return (
+        tickets.filter(assignment_id__any=assignment_ids, status="confirmed")
+        .order_by("depart_at")
+        .values_list(
+            Text("assignment_id"),
+            Text("user_id"),
+            "passenger_name",
+            "is_inbound",
+            Epoch("depart_at"),
+            Epoch("arrive_at"),
+            "flight_no",
+        )
+    )
 
 
 class PlanFlights:
@@ -43,32 +61,18 @@ class PlanFlights:
         self._plan = plan
         self._flights: dict[str, list[Flight]] = defaultdict(list)
         window = plan.window.interval
-        assignment_ids = Assignment.objects.filter(
+        rows = _select_flights(
             end__gte=to_datetime(window.start),
             start__lt=to_datetime(window.end),
             **plan.vessel_filters,
-        ).values("id")
-        rows = Assignment.objects.filter(
-            InArray(F("tickets__assignment_id"), ArraySubquery(assignment_ids)),
-            tickets__status="confirmed",
-        ).values_list(
-            Text("id"),
-            Text("tickets__user_id"),
-            "tickets__passenger_name",
-            "tickets__is_inbound",
-            Epoch("tickets__depart_at"),
-            Epoch("tickets__arrive_at"),
-            "tickets__flight_no",
         )
-        for assignment_id, *values in rows:
-            self._flights[assignment_id].append(Flight._make(values))
-        for flights in self._flights.values():
-            flights.sort(key=attrgetter("depart_at"))
+        for row in rows:
+            self._flights[row[0]].append(Flight._make(row[1:]))
 
     def get_mark(self, row: AssignmentRow) -> TicketMark | None:
         return self._get_mark(row, self._flights.get(row.id, []))
 
-    def summarize_journey(self, row: AssignmentRow, is_inbound: bool) -> TicketSummaryPayload:
+    def summarize_journey(self, row: AssignmentRow, is_inbound: bool) -> TicketSummary:
         """Describe one direction by the leg nearest to the vessel."""
         flights = [item for item in self._flights.get(row.id, []) if item.is_inbound == is_inbound]
         mark = self._get_mark(row, flights)
@@ -76,7 +80,7 @@ class PlanFlights:
         if mark is None and self._plan.people[row.user_id].travels_by_air:
             mark = TicketMark.MISSING
         flight_no = own_numbers[-1 if is_inbound else 0] if own_numbers else None
-        return {"ticket_mark": mark, "flight_no": flight_no}
+        return TicketSummary(mark, flight_no)
 
     def list_warnings(self) -> list[TicketWarningPayload]:
         return [

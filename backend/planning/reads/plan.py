@@ -56,9 +56,9 @@ class Plan:
             self.presences = [Presence._make(row[:5]) for row in self.assignments]
 
         if vessel_id:
-            user_ids = {presence.user_id for presence in self.presences}
-            self.people = rows.load_people(id__in=user_ids)
-            self.absences = rows.load_absences(self.grid, user_id__in=user_ids)
+            user_ids = list({presence.user_id for presence in self.presences})
+            self.people = rows.load_people(id__any=user_ids)
+            self.absences = rows.load_absences(self.grid, user_id__any=user_ids)
         else:
             self.people = rows.load_people()
             self.absences = rows.load_absences(self.grid)

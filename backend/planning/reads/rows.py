@@ -1,29 +1,18 @@
-"""Loads plain rows. Ids arrive as text and instants as timestamps, which need no conversion.
-
-Rows are sorted here unless the order depends on a collation: with `order_by`, Django hashes every
-selected expression, which takes longer than the sort.
-"""
+"""Loads plain rows. Ids arrive as text and instants as timestamps, which need no conversion."""
 
 from collections import defaultdict
 from collections.abc import Iterable
 from datetime import UTC, date, datetime, tzinfo
 from functools import lru_cache
-from operator import attrgetter, itemgetter
+from operator import itemgetter
 from typing import Any, NamedTuple, TypeVar
 
-from django.db.models import (
-    BooleanField,
-    FloatField,
-    Func,
-    Lookup,
-    Max,
-    Model,
-    QuerySet,
-    TextField,
-)
+from django.db.models import BooleanField, ExpressionWrapper, Max, Model, Q, QuerySet
 
 from accounts.models import Rank, User
+from core.compiled_queries import CompiledQuery
 from core.roles import Role
+from core.sql_functions import Epoch, IsSet, Text
 from fleet.models import Vessel
 from planning.models import (
     Absence,
@@ -43,37 +32,13 @@ from planning.rules.intervals import DayGrid, Interval, Timestamp, get_date_inte
 ModelT = TypeVar("ModelT", bound=Model)
 
 
-class Epoch(Func):
-    template = "date_part('epoch', %(expressions)s)"
-    output_field = FloatField()
-
-    def get_db_converters(self, connection: Any) -> list[Any]:
-        """The driver returns a float already; Django would convert every value again."""
-        return []
-
-
-class Text(Func):
-    template = "%(expressions)s::text"
-    output_field = TextField()
-
-
-class IsSet(Func):
-    template = "(%(expressions)s IS NOT NULL)"
-    output_field = BooleanField()
-
-
-class IsCaptain(Func):
-    template = f"(%(expressions)s = '{RoleOnBoard.CAPTAIN}')"
-    output_field = BooleanField()
-
-
-class InArray(Lookup):  # type: ignore[type-arg]
-    """Unlike an `IN` subquery, PostgreSQL cannot turn this into a hash join over a whole table."""
-
-    def as_sql(self, compiler: Any, connection: Any) -> tuple[str, list[Any]]:
-        value_sql, value_params = self.process_lhs(compiler, connection)
-        array_sql, array_params = self.process_rhs(compiler, connection)
-        return f"{value_sql} = ANY({array_sql})", [*value_params, *array_params]
+PRESENCE_COLUMNS = (
+    Epoch("start"),
+    Epoch("end"),
+    Text("user_id"),
+    ExpressionWrapper(Q(role_on_board=RoleOnBoard.CAPTAIN), BooleanField()),
+    Text("vessel_id"),
+)
 
 
 def select_related_fields(records: QuerySet[ModelT], *paths: str) -> QuerySet[ModelT]:
@@ -124,61 +89,83 @@ class AbsenceRow(NamedTuple):
     end_date: date
 
 
-def load_vessels(**filters: Any) -> list[VesselRow]:
+@CompiledQuery
+def _select_vessels(**filters: Any) -> QuerySet[Vessel, Any]:
     vessels = Vessel.objects.filter(archived=False, **filters).order_by("name")
-    return list(map(VesselRow._make, vessels.values_list(Text("id"), *VesselRow._fields[1:])))
+    return vessels.values_list(Text("id"), *VesselRow._fields[1:])
+
+
+def load_vessels(**filters: Any) -> list[VesselRow]:
+    return list(map(VesselRow._make, _select_vessels(**filters)))
+
+
+@CompiledQuery
+def _select_vessel_names() -> QuerySet[Vessel, Any]:
+    return Vessel.objects.values_list(Text("id"), "name")
 
 
 def load_vessel_names() -> dict[str, str]:
     """Return the names by id, including those of archived vessels."""
-    return dict(Vessel.objects.values_list(Text("id"), "name"))
+    return dict(_select_vessel_names())
 
 
-def load_people(**filters: Any) -> dict[str, PersonRow]:
-    """Return the people by id, in name order."""
-    rows = (
+@CompiledQuery
+def _select_people(**filters: Any) -> QuerySet[User, Any]:
+    return (
         User.objects.filter(**filters)
         .order_by("name")
         .values_list(Text("id"), Epoch("deactivated_at"), IsSet("email"), *PersonRow._fields[3:])
     )
-    return {row[0]: PersonRow._make(row) for row in rows}
+
+
+def load_people(**filters: Any) -> dict[str, PersonRow]:
+    """Return the people by id, in name order."""
+    return {row[0]: PersonRow._make(row) for row in _select_people(**filters)}
+
+
+def build_overlap_filters(window: Interval) -> dict[str, datetime]:
+    return {"end__gt": to_datetime(window.start), "start__lt": to_datetime(window.end)}
+
+
+@CompiledQuery
+def _select_presences(**filters: Any) -> QuerySet[Assignment, Any]:
+    return Assignment.objects.filter(**filters).values_list(*PRESENCE_COLUMNS)
 
 
 def load_presences(window: Interval, **filters: Any) -> list[Presence]:
     """Like `load_assignments`, with only the columns that coverage and eligibility need."""
-    return list(map(Presence._make, _select_assignments(window, filters)))
+    rows = _select_presences(**build_overlap_filters(window), **filters)
+    return list(map(Presence._make, sorted(rows, key=itemgetter(0))))
+
+
+@CompiledQuery
+def _select_assignments(**filters: Any) -> QuerySet[Assignment, Any]:
+    return Assignment.objects.filter(**filters).values_list(
+        *PRESENCE_COLUMNS, Text("id"), Epoch("updated_at"), IsSet("acknowledged_at")
+    )
 
 
 def load_assignments(window: Interval, **filters: Any) -> list[AssignmentRow]:
     """Return the assignments that overlap `window`, ordered by start."""
-    columns = (Text("id"), Epoch("updated_at"), IsSet("acknowledged_at"))
-    return list(map(AssignmentRow._make, _select_assignments(window, filters, *columns)))
+    rows = _select_assignments(**build_overlap_filters(window), **filters)
+    return list(map(AssignmentRow._make, sorted(rows, key=itemgetter(0))))
 
 
-def _select_assignments(window: Interval, filters: dict[str, Any], *columns: Func) -> list[Any]:
-    assignments = Assignment.objects.filter(
-        end__gt=to_datetime(window.start), start__lt=to_datetime(window.end), **filters
+@CompiledQuery
+def _select_absences(**filters: Any) -> QuerySet[Absence, Any]:
+    return (
+        Absence.objects.filter(
+            status__in=[AbsenceStatus.REQUESTED, AbsenceStatus.APPROVED], **filters
+        )
+        .order_by("start_date")
+        .values_list(Text("id"), Text("user_id"), *AbsenceRow._fields[2:])
     )
-    rows = assignments.values_list(
-        Epoch("start"),
-        Epoch("end"),
-        Text("user_id"),
-        IsCaptain("role_on_board"),
-        Text("vessel_id"),
-        *columns,
-    )
-    return sorted(rows, key=itemgetter(0))
 
 
 def load_absences(grid: DayGrid, **filters: Any) -> list[AbsenceRow]:
     """Return the requested and approved absences that overlap `grid`."""
-    rows = Absence.objects.filter(
-        end_date__gte=grid.start_date,
-        start_date__lte=grid.end_date,
-        status__in=[AbsenceStatus.REQUESTED, AbsenceStatus.APPROVED],
-        **filters,
-    ).values_list(Text("id"), Text("user_id"), *AbsenceRow._fields[2:])
-    return sorted(map(AbsenceRow._make, rows), key=attrgetter("start_date"))
+    rows = _select_absences(end_date__gte=grid.start_date, start_date__lte=grid.end_date, **filters)
+    return list(map(AbsenceRow._make, rows))
 
 
 def group_approved_absences(
@@ -203,36 +190,52 @@ def group_unavailable_intervals(
     return intervals
 
 
+@CompiledQuery
+def _select_out_of_service_periods(**filters: Any) -> QuerySet[OutOfServicePeriod, Any]:
+    periods = OutOfServicePeriod.objects.filter(**filters)
+    return periods.values_list(Text("vessel_id"), "start_date", "end_date")
+
+
 def load_out_of_service_intervals(grid: DayGrid) -> dict[str, list[Interval]]:
     """Return the out-of-service intervals that overlap `grid`, by vessel id."""
-    rows = OutOfServicePeriod.objects.filter(
+    rows = _select_out_of_service_periods(
         end_date__gte=grid.start_date, start_date__lte=grid.end_date
-    ).values_list(Text("vessel_id"), "start_date", "end_date")
+    )
     intervals = defaultdict(list)
     for vessel_id, start_date, end_date in rows:
         intervals[vessel_id].append(get_date_interval(start_date, end_date, grid.time_zone))
     return intervals
 
 
-def load_certificate_expiries(
-    time_zone: tzinfo, expires_before: date = date.max, **filters: Any
-) -> dict[str, list[CertificateExpiry]]:
-    """Return the latest expiry of each certificate by user id, if it precedes `expires_before`."""
-    rows = (
+@CompiledQuery
+def _select_last_expiries(expires_before: date, **filters: Any) -> QuerySet[Certificate, Any]:
+    return (
         Certificate.objects.filter(**filters)
         .values_list(Text("user_id"), "kind", "name")
         .annotate(last_day=Max("expires_on"))
         .filter(last_day__lt=expires_before)
+        .order_by("last_day")
     )
+
+
+def load_certificate_expiries(
+    time_zone: tzinfo, expires_before: date = date.max, **filters: Any
+) -> dict[str, list[CertificateExpiry]]:
+    """Return the latest expiry of each certificate by user id, if it precedes `expires_before`."""
+    rows = _select_last_expiries(expires_before=expires_before, **filters)
     expiries = defaultdict(list)
-    for user_id, kind, _, last_day in sorted(rows, key=itemgetter(3)):
+    for user_id, kind, _, last_day in rows:
         valid_until = get_date_interval(last_day, last_day, time_zone).end
         expiries[user_id].append(CertificateExpiry(kind, last_day, valid_until))
     return expiries
 
 
+@CompiledQuery
+def _select_locations(**filters: Any) -> QuerySet[CrewChangeLocation, Any]:
+    locations = CrewChangeLocation.objects.filter(**filters)
+    return locations.values_list("date", Text("vessel_id"), "location")
+
+
 def load_locations(grid: DayGrid, **filters: Any) -> dict[CrewChangeKey, str]:
-    rows = CrewChangeLocation.objects.filter(
-        date__range=(grid.start_date, grid.end_date), **filters
-    ).values_list("date", Text("vessel_id"), "location")
+    rows = _select_locations(date__gte=grid.start_date, date__lte=grid.end_date, **filters)
     return {CrewChangeKey(day, vessel_id): location for day, vessel_id, location in rows}

@@ -1,12 +1,15 @@
 """Rest and certificate warnings on saved assignments."""
 
 from collections import defaultdict
-from collections.abc import Collection, Mapping
+from collections.abc import Mapping
 from datetime import date, datetime, tzinfo
-from typing import TypedDict
+from typing import Any, TypedDict
 
+from django.db.models import QuerySet
 from django.utils import timezone
 
+from core.compiled_queries import CompiledQuery
+from core.sql_functions import Text
 from planning.models import Assignment, CertificateKind
 from planning.reads import rows
 from planning.rules.crew_changes import AssignmentRow
@@ -45,18 +48,19 @@ def describe_reason(reason: Reason) -> ReasonPayload:
     }
 
 
+@CompiledQuery
+def _select_dismissed_codes(ids: list[str]) -> QuerySet[Assignment, Any]:
+    return Assignment.objects.filter(id__any=ids).values_list(Text("id"), "dismissed_warnings")
+
+
 def list_assignment_warnings(
     people: Mapping[str, rows.PersonRow], window: DayGrid, vessel_id: str | None = None
 ) -> list[AssignmentWarningPayload]:
     """Return the undismissed warnings on the unfinished assignments of `people` in `window`."""
-    found = _find_warnings(people.keys(), window, vessel_id)
+    found = _find_warnings(list(people), window, vessel_id)
     if not found:
         return []
-    dismissed_codes = dict(
-        Assignment.objects.filter(id__in={row.id for row, _ in found}).values_list(
-            rows.Text("id"), "dismissed_warnings"
-        )
-    )
+    dismissed_codes = dict(_select_dismissed_codes(ids=[row.id for row, _ in found]))
     return [
         {
             "assignment_id": row.id,
@@ -82,9 +86,9 @@ def list_warning_reasons(assignment: Assignment, time_zone: tzinfo) -> list[Reas
 
 
 def _find_warnings(
-    user_ids: Collection[str], window: DayGrid, vessel_id: str | None = None
+    user_ids: list[str], window: DayGrid, vessel_id: str | None = None
 ) -> list[tuple[AssignmentRow, Reason]]:
-    context = rows.load_assignments(window.interval.widen(REST_CONTEXT_DAYS), user_id__in=user_ids)
+    context = rows.load_assignments(window.interval.widen(REST_CONTEXT_DAYS), user_id__any=user_ids)
     now = timezone.now().timestamp()
     assignments = [
         row
@@ -100,7 +104,7 @@ def _find_warnings(
     for row in context:
         intervals[row.user_id].append(row.interval)
     last_date = get_local_date(get_span(row.interval for row in assignments).end, window.time_zone)
-    expiries = rows.load_certificate_expiries(window.time_zone, last_date, user_id__in=user_ids)
+    expiries = rows.load_certificate_expiries(window.time_zone, last_date, user_id__any=user_ids)
     return [
         (row, reason)
         for row in assignments

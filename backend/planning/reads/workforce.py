@@ -4,9 +4,10 @@ from collections import defaultdict
 from datetime import timedelta
 from typing import Any
 
-from django.db.models import Count
+from django.db.models import Count, QuerySet
 from django.utils import timezone
 
+from core.compiled_queries import CompiledQuery
 from core.roles import Role
 from planning.models import Assignment
 from planning.reads import rows
@@ -66,13 +67,15 @@ class Workforce:
         return Position(vessel_id, interval, is_captain, leaver_rank)
 
 
+@CompiledQuery
+def _select_vessel_counts(**filters: Any) -> QuerySet[Assignment, Any]:
+    assignments = Assignment.objects.filter(**filters)
+    return assignments.values_list("user_id", "vessel_id").annotate(assignment_count=Count("*"))
+
+
 def _load_vessel_counts(**filters: Any) -> dict[str, dict[str, int]]:
     now = timezone.now()
-    counts = (
-        Assignment.objects.filter(end__gt=now - FAMILIARITY_PERIOD, start__lt=now, **filters)
-        .values_list("user_id", "vessel_id")
-        .annotate(assignment_count=Count("*"))
-    )
+    counts = _select_vessel_counts(end__gt=now - FAMILIARITY_PERIOD, start__lt=now, **filters)
     vessel_counts: dict[str, dict[str, int]] = defaultdict(dict)
     for user_id, vessel_id, count in counts:
         vessel_counts[str(user_id)][str(vessel_id)] = count

@@ -96,7 +96,7 @@ def find_conflicts(
         get_span(item.interval for item in assignments),
         company.zone_info,
         excluded_ids=[*previous, *(item.id for item in deleted)],
-        user_id__in={item.user_id for item in assignments},
+        user_id__any=list({item.user_id for item in assignments}),
     )
     added_intervals = [_get_added_intervals(item, previous) for item in assignments]
     for item, added in zip(assignments, added_intervals, strict=True):
