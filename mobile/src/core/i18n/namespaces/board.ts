@@ -22,7 +22,7 @@ export const board = defineNamespace({
   },
   nl: {
     title: "Planning",
-    views: { label: "Weergave", vessels: "Schepen", people: "Mensen", changes: "Aflossingen" },
+    views: { label: "Weergave", vessels: "Schepen", people: "Personeel", changes: "Aflossingen" },
     search: "Zoek in de planning",
     range: "Periode",
     weeks: "{{count}} weken",

@@ -31,7 +31,7 @@ export const crewHome = defineNamespace({
     ashore: "Aan wal",
     boardsToday: "Vandaag aan boord",
     boardsInDays_one: "Morgen aan boord",
-    boardsInDays_other: "Over {{count}} dagen aan boord",
+    boardsInDays_other: "Over {{count}} dagen aan\u00a0boord",
     boarding: "Aan boord",
     location: "Locatie",
     vessel: "Schip",

@@ -97,17 +97,17 @@ export const fillGaps = defineNamespace({
     restart: "Opnieuw zoeken",
     before: "Nu",
     after: "Met de voorstellen",
-    selectAll: "Alles aan",
-    deselectAll: "Alles uit",
-    apply_one: "{{count}} vaarperiode toepassen",
-    apply_other: "{{count}} vaarperiodes toepassen",
+    selectAll: "Alles aanvinken",
+    deselectAll: "Alles uitvinken",
+    apply_one: "{{count}} vaarperiode inplannen",
+    apply_other: "{{count}} vaarperiodes inplannen",
     applied_one: "{{count}} vaarperiode is ingepland",
     applied_other: "{{count}} vaarperiodes zijn ingepland",
     progress: {
       label: "Er is nog niets opgeslagen",
       headline: "De beste planning zoeken…",
       waiting: "Wordt gestart",
-      best: "De beste planning tot nu toe vult {{share}} van de open tijd",
+      best: "De beste planning tot nu toe vult {{share}} van de gaten",
     },
     rules: {
       title: "Elk voorstel houdt rekening met",
@@ -118,17 +118,17 @@ export const fillGaps = defineNamespace({
     },
     summary: {
       allFilled: "Alle gaten zijn te vullen",
-      daysLeft_one: "Nog {{count}} dag met tekort",
-      daysLeft_other: "Nog {{count}} dagen met tekort",
+      daysLeft_one: "Nog {{count}} dag tekort",
+      daysLeft_other: "Nog {{count}} dagen tekort",
       selection: "{{count}} van {{total}} voorstellen aangevinkt",
       optimal: "Dit is de best mogelijke planning.",
       bestFound: "Dit is de beste planning die binnen de tijd is gevonden.",
       nobody: "Niemand is vrij",
       nobodyHint:
-        "Bij elk gat staat waarom. Voeg mensen toe of kijk wie met een waarschuwing kan invallen.",
+        "Bij elk gat staat waarom. Voeg mensen toe of kijk wie ondanks een waarschuwing kan invallen.",
       shortNow: "Tekort nu",
       shortAfter: "Daarna",
-      people: "Mensen",
+      people: "Personen",
       days_one: "{{count}} dag",
       days_other: "{{count}} dagen",
     },
@@ -136,14 +136,14 @@ export const fillGaps = defineNamespace({
       action: "Opties",
       captain: {
         title: "Nog geen kapitein, {{dates}}",
-        nobody: "Het bedrijf heeft geen actieve kapitein.",
+        nobody: "Er is geen actieve kapitein.",
         all_one: "De enige kapitein {{obstacle}}.",
         all_other: "Alle {{count}} kapiteins {{obstacle}}.",
         mixed: "{{count}} kapiteins: {{obstacles}}.",
       },
       crew: {
         title: "Nog bemanning nodig, {{dates}}",
-        nobody: "Het bedrijf heeft geen actieve bemanning.",
+        nobody: "Er is geen actieve bemanning.",
         all_one: "Het enige bemanningslid {{obstacle}}.",
         all_other: "Alle {{count}} mensen {{obstacle}}.",
         mixed: "{{count}} mensen: {{obstacles}}.",
@@ -159,19 +159,19 @@ export const fillGaps = defineNamespace({
     },
     outdated: {
       title: "De planning is gewijzigd, dus er is niets opgeslagen",
-      message_one: "Het voorstel voor {{names}} past niet meer. Pas de rest toe of zoek opnieuw.",
+      message_one: "Het voorstel voor {{names}} past niet meer. Plan de rest in of zoek opnieuw.",
       message_other:
-        "Voorstellen voor {{names}} passen niet meer. Pas de rest toe of zoek opnieuw.",
+        "Voorstellen voor {{names}} passen niet meer. Plan de rest in of zoek opnieuw.",
       gap_closed: "Dit gat is inmiddels gevuld of gewijzigd",
       person_unavailable: "Niet meer beschikbaar in deze periode",
     },
     ended: {
       done: {
         title: "Er zijn geen gaten",
-        message: "De komende 60 dagen hoef je niets te vullen.",
+        message: "De planning voor de komende 60 dagen is rond.",
       },
       applied: {
-        title: "Deze voorstellen zijn toegepast",
+        title: "Deze voorstellen zijn ingepland",
         message: "Iedereen heeft bericht gekregen.",
       },
       cancelled: { title: "Het zoeken is geannuleerd", message: "Er is niets opgeslagen." },
@@ -180,9 +180,9 @@ export const fillGaps = defineNamespace({
         message: "Er is niets opgeslagen. Probeer het opnieuw.",
       },
       unavailable: {
-        title: "De planningsdienst antwoordt niet",
+        title: "Automatisch plannen lukt nu niet",
         message:
-          "De dienst is bezet of staat uit. Probeer het opnieuw of vul de gaten één voor één in de planning.",
+          "De server is bezet of niet beschikbaar. Probeer het opnieuw of vul de gaten één voor één in de planning.",
       },
     },
   },
@@ -204,7 +204,7 @@ export const fillGaps = defineNamespace({
       label: "Noch ist nichts gespeichert",
       headline: "Der beste Plan wird gesucht…",
       waiting: "Wird gestartet",
-      best: "Der bisher beste Plan füllt {{share}} der offenen Zeit",
+      best: "Der bisher beste Plan füllt {{share}} der Lücken",
     },
     rules: {
       title: "Jeder Vorschlag beachtet",
@@ -233,14 +233,14 @@ export const fillGaps = defineNamespace({
       action: "Optionen",
       captain: {
         title: "Schiffsführer fehlt, {{dates}}",
-        nobody: "Das Unternehmen hat keinen aktiven Schiffsführer.",
+        nobody: "Es gibt keinen aktiven Schiffsführer.",
         all_one: "Der einzige Schiffsführer {{obstacle}}.",
         all_other: "Alle {{count}} Schiffsführer {{obstacle}}.",
         mixed: "{{count}} Schiffsführer: {{obstacles}}.",
       },
       crew: {
         title: "Besatzung fehlt, {{dates}}",
-        nobody: "Das Unternehmen hat keine aktive Besatzung.",
+        nobody: "Es gibt keine aktive Besatzung.",
         all_one: "Das einzige Besatzungsmitglied {{obstacle}}.",
         all_other: "Alle {{count}} Personen {{obstacle}}.",
         mixed: "{{count}} Personen: {{obstacles}}.",
@@ -266,7 +266,7 @@ export const fillGaps = defineNamespace({
     ended: {
       done: {
         title: "Es gibt keine Lücken",
-        message: "In den nächsten 60 Tagen ist nichts zu füllen.",
+        message: "Die nächsten 60 Tage sind vollständig besetzt.",
       },
       applied: {
         title: "Diese Vorschläge sind übernommen",
@@ -278,9 +278,9 @@ export const fillGaps = defineNamespace({
         message: "Es wurde nichts gespeichert. Versuchen Sie es erneut.",
       },
       unavailable: {
-        title: "Der Planungsdienst antwortet nicht",
+        title: "Automatisch planen geht gerade nicht",
         message:
-          "Er ist ausgelastet oder ausgeschaltet. Versuchen Sie es erneut oder füllen Sie die Lücken einzeln in der Planung.",
+          "Der Server ist ausgelastet oder nicht verfügbar. Versuchen Sie es erneut oder füllen Sie die Lücken einzeln in der Planung.",
       },
     },
   },

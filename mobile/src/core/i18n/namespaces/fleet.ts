@@ -109,12 +109,12 @@ export const fleet = defineNamespace({
     vesselCount_one: "{{count}} schip",
     vesselCount_other: "{{count}} schepen",
     addVessel: "Schip toevoegen",
-    search: "Zoek schepen en mensen",
+    search: "Zoek schip of persoon",
     noMatches: "Geen schip of persoon gevonden voor ‘{{query}}’.",
-    matchingPeople: "Mensen",
+    matchingPeople: "Personeel",
     fullyCrewed: "Volledig bemand",
-    warningNow: "{{warning}} vandaag",
-    warningFrom: "{{warning}} {{date}}",
+    warningNow: "{{warning}} · nu",
+    warningFrom: "{{warning}} · {{date}}",
     coverageKinds: {
       understaffed: "Onderbemand",
       no_captain: "Geen kapitein",
@@ -130,7 +130,7 @@ export const fleet = defineNamespace({
       onBoard: "Aan boord",
       changes: "Aflossingen",
       thisWeek: "{{count}} deze week",
-      toApprove: "Te beoordelen",
+      toApprove: "Declaraties",
       crewChanges: "Aflossingen deze week",
       claimsToApprove: "Te beoordelen declaraties",
       tasksOverdue: "Taken te laat",
@@ -156,11 +156,11 @@ export const fleet = defineNamespace({
       progress: "{{doneCount}} van {{stepCount}} stappen klaar",
       vessel: {
         title: "Je eerste schip",
-        description: "De naam en de minimumbemanning zijn genoeg.",
+        description: "Naam en minimumbemanning zijn genoeg.",
         action: "Voeg je eerste schip toe",
       },
       people: {
-        title: "Je mensen",
+        title: "Je personeel",
         description: "De kapiteins en bemanning die je inplant.",
         action: "Voeg de eerste persoon toe",
       },
@@ -192,7 +192,7 @@ export const fleet = defineNamespace({
     },
     outOfService: {
       explanation:
-        "Op deze dagen, bijvoorbeeld op de werf, krijg je geen bemanningswaarschuwingen of bunkerherinneringen.",
+        "Op deze dagen, bijvoorbeeld op de werf, krijg je geen meldingen over bemanning of bunkerstand.",
       add: "Periode uit de vaart toevoegen",
       dates: "Eerste en laatste dag",
       note: "Notitie",
@@ -206,7 +206,7 @@ export const fleet = defineNamespace({
         "Dit schip heeft lopende of toekomstige vaarperiodes. Verwijder of verplaats die eerst.",
       captains_exceed_crew: "Dit kan niet meer zijn dan de minimumbemanning.",
     },
-    bunkerOverdue: "Bunkerstand te laat",
+    bunkerOverdue: "Bunkerstand verouderd",
   },
   de: {
     title: "Flotte",
@@ -217,8 +217,8 @@ export const fleet = defineNamespace({
     noMatches: "Kein Schiff und keine Person passt zu „{{query}}“.",
     matchingPeople: "Personen",
     fullyCrewed: "Voll besetzt",
-    warningNow: "{{warning}} heute",
-    warningFrom: "{{warning}} {{date}}",
+    warningNow: "{{warning}} · jetzt",
+    warningFrom: "{{warning}} · {{date}}",
     coverageKinds: {
       understaffed: "Unterbesetzt",
       no_captain: "Kein Schiffsführer",
@@ -283,7 +283,7 @@ export const fleet = defineNamespace({
       name: "Name",
       registrationNo: "ENI-Nummer",
       minCrew: "Mindestbesatzung",
-      minCrewHint: "Einschließlich Schiffsführer",
+      minCrewHint: "Inkl. Schiffsführer",
       minCaptains: "Davon Schiffsführer",
       minCaptainsHint: "Zwei bei ständiger Fahrt",
       requiresAdn: "Befördert Gefahrgut",
@@ -296,7 +296,7 @@ export const fleet = defineNamespace({
     },
     outOfService: {
       explanation:
-        "An diesen Tagen, etwa in der Werft, gibt es keine Besatzungswarnungen und keine Bunkererinnerungen.",
+        "An diesen Tagen, etwa in der Werft, gibt es keine Hinweise zu Besatzung und Bunkerstand.",
       add: "Zeitraum außer Betrieb hinzufügen",
       dates: "Erster und letzter Tag",
       note: "Notiz",

@@ -24,7 +24,7 @@ export const navigation = defineNamespace({
       Fleet: "Vloot",
       Planning: "Planning",
       ExpenseInbox: "Declaraties",
-      People: "Mensen",
+      People: "Personeel",
       FleetBunker: "Bunker",
       FleetTasks: "Taken",
       Home: "Start",

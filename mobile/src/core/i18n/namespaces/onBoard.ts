@@ -18,7 +18,8 @@ export const onBoard = defineNamespace({
     undo: "Undo",
     notOnBoard: "You are not on board",
     notCaptain: "Only the captain enters the level",
-    callOffice: "This follows your schedule. Call the office if it is wrong.",
+    callOffice: "That is what your schedule says. Call the office if it is wrong.",
+    callOfficeAction: "Call the office",
   },
   nl: {
     title: "Aan boord",
@@ -37,7 +38,8 @@ export const onBoard = defineNamespace({
     undo: "Ongedaan maken",
     notOnBoard: "Je bent niet aan boord",
     notCaptain: "Alleen de kapitein voert de stand in",
-    callOffice: "Dit volgt uit je rooster. Bel kantoor als dat niet klopt.",
+    callOffice: "Zo staat het in je rooster. Bel kantoor als dat niet klopt.",
+    callOfficeAction: "Kantoor bellen",
   },
   de: {
     title: "An Bord",
@@ -56,7 +58,7 @@ export const onBoard = defineNamespace({
     undo: "Rückgängig",
     notOnBoard: "Sie sind nicht an Bord",
     notCaptain: "Nur der Schiffsführer gibt den Stand ein",
-    callOffice:
-      "Das richtet sich nach Ihrem Dienstplan. Rufen Sie das Büro an, wenn er nicht stimmt.",
+    callOffice: "So steht es in Ihrem Dienstplan. Rufen Sie das Büro an, wenn das nicht stimmt.",
+    callOfficeAction: "Büro anrufen",
   },
 });

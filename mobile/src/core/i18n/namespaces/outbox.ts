@@ -24,9 +24,9 @@ export const outbox = defineNamespace({
     discardMessage: "It is removed from this device and will not be sent.",
   },
   nl: {
-    title: "Postvak UIT",
-    subtitle: "Staat nog alleen op dit apparaat",
-    view: "Bekijk",
+    title: "Nog te versturen",
+    subtitle: "Staat alleen nog op dit apparaat",
+    view: "Bekijken",
     queuedCount_one: "1 item nog te versturen",
     queuedCount_other: "{{count}} items nog te versturen",
     failedCount_one: "1 item is niet verstuurd",

@@ -60,7 +60,7 @@ export const planning = defineNamespace({
   nl: {
     vesselTabs: { label: "Schip", crew: "Bemanning", bunker: "Bunker", tasks: "Taken" },
     registration: "ENI {{number}}",
-    minimumCrew: "min. bemanning {{count}}",
+    minimumCrew: "min. {{count}} man",
     editVessel: "Schip bewerken",
     addAssignment: "Vaarperiode toevoegen",
     fields: {
@@ -73,10 +73,10 @@ export const planning = defineNamespace({
       note: "Notitie",
     },
     form: {
-      editTitle: "Vaarperiode bewerken",
-      noteHint: "De persoon ziet deze notitie.",
+      editTitle: "Vaarperiode wijzigen",
+      noteHint: "Het bemanningslid ziet deze notitie.",
       free: "{{role}} · vrij",
-      onVessel: "Op {{vesselName}}, {{dates}}",
+      onVessel: "Op de {{vesselName}}, {{dates}}",
       invalidTime: "Vul een tijd in, zoals 08:30.",
       details: "Tickets en details",
     },
@@ -84,7 +84,8 @@ export const planning = defineNamespace({
     deletion: {
       action: "Vaarperiode verwijderen",
       title: "Deze vaarperiode verwijderen?",
-      message: "{{userName}} vaart {{dates}} dan niet op {{vesselName}} en krijgt een melding.",
+      message:
+        "{{userName}} vaart dan niet op de {{vesselName}} ({{dates}}) en krijgt een melding.",
       done: "Vaarperiode verwijderd",
     },
     detail: {
@@ -105,10 +106,10 @@ export const planning = defineNamespace({
       user_inactive: "Deze persoon is gedeactiveerd. Kies iemand anders.",
       vessel_archived: "Dit schip is verwijderd. Kies een ander.",
       rotation_too_long: "Een vaarsysteem loopt maximaal 18 maanden vooruit.",
-      partner_is_user: "Kies twee verschillende mensen.",
+      partner_is_user: "Kies twee verschillende personen.",
       invalid_crew_change: "Kies minstens één persoon die op dit schip aan of van boord gaat.",
       assignment_overlap:
-        "Dit overlapt: {{userName}} vaart al op {{vesselName}} van {{start, dateTime}} tot {{end, dateTime}}.",
+        "Dit overlapt: {{userName}} vaart al op de {{vesselName}} van {{start, dateTime}} tot {{end, dateTime}}.",
       absence_overlap:
         "Dit overlapt: {{userName}} is afwezig van {{start, dateTime}} tot {{end, dateTime}}.",
     },
@@ -116,7 +117,7 @@ export const planning = defineNamespace({
   de: {
     vesselTabs: { label: "Schiff", crew: "Besatzung", bunker: "Bunker", tasks: "Aufgaben" },
     registration: "ENI {{number}}",
-    minimumCrew: "min. {{count}} Pers.",
+    minimumCrew: "mind. {{count}} Pers.",
     editVessel: "Schiff bearbeiten",
     addAssignment: "Einsatz hinzufügen",
     fields: {
@@ -132,7 +133,7 @@ export const planning = defineNamespace({
       editTitle: "Einsatz bearbeiten",
       noteHint: "Die Person sieht diese Notiz.",
       free: "{{role}} · frei",
-      onVessel: "Auf {{vesselName}}, {{dates}}",
+      onVessel: "Auf der {{vesselName}}, {{dates}}",
       invalidTime: "Geben Sie eine Uhrzeit wie 08:30 ein.",
       details: "Tickets und Details",
     },
@@ -141,7 +142,7 @@ export const planning = defineNamespace({
       action: "Einsatz löschen",
       title: "Diesen Einsatz löschen?",
       message:
-        "{{userName}} fährt dann {{dates}} nicht auf {{vesselName}} und wird benachrichtigt.",
+        "{{userName}} fährt dann nicht auf der {{vesselName}} ({{dates}}) und wird benachrichtigt.",
       done: "Einsatz gelöscht",
     },
     detail: {
@@ -166,9 +167,9 @@ export const planning = defineNamespace({
       invalid_crew_change:
         "Wählen Sie mindestens eine Person, die auf diesem Schiff an oder von Bord geht.",
       assignment_overlap:
-        "Überschneidung: {{userName}} ist von {{start, dateTime}} bis {{end, dateTime}} bereits auf {{vesselName}}.",
+        "Überschneidung: {{userName}} ist vom {{start, dateTime}} bis {{end, dateTime}} bereits auf der {{vesselName}}.",
       absence_overlap:
-        "Überschneidung: {{userName}} ist von {{start, dateTime}} bis {{end, dateTime}} abwesend.",
+        "Überschneidung: {{userName}} ist vom {{start, dateTime}} bis {{end, dateTime}} abwesend.",
     },
   },
 });

@@ -44,7 +44,7 @@ export const settings = defineNamespace({
     company: {
       edit: "Bedrijf bewerken",
       name: "Bedrijfsnaam",
-      phone: "Telefoonnummer kantoor",
+      phone: "Telefoon kantoor",
       phoneHint: "De bemanning kan dit nummer vanuit de app bellen.",
       timeZone: "Tijdzone",
       timeZoneHint: "Iedereen ziet de planning in deze tijdzone, ook in het buitenland.",
@@ -76,7 +76,7 @@ export const settings = defineNamespace({
     company: {
       edit: "Unternehmen bearbeiten",
       name: "Name des Unternehmens",
-      phone: "Telefonnummer des Büros",
+      phone: "Bürotelefon",
       phoneHint: "Die Besatzung kann diese Nummer aus der App anrufen.",
       timeZone: "Zeitzone",
       timeZoneHint: "Alle sehen die Planung in dieser Zeitzone, auch im Ausland.",

@@ -53,12 +53,12 @@ export const signIn = defineNamespace({
     },
     emailTitle: "Welkom aan boord",
     emailMessage:
-      "Vul het adres in dat bij je bedrijf bekend is. We sturen je een code om in te loggen.",
+      "Vul het e-mailadres in dat bij je bedrijf bekend is. We sturen je een code om in te loggen.",
     email: "E-mailadres",
     sendCode: "Code versturen",
     sessionEnded:
       "Je bent uitgelogd. Wat nog niet is verstuurd, versturen we zodra je weer inlogt.",
-    codeTitle: "Kijk in je e-mail",
+    codeTitle: "Check je e-mail",
     codeMessage: "We stuurden een code van zes cijfers naar",
     code: "Inlogcode",
     codeIncomplete: "Vul alle zes cijfers in.",

@@ -22,6 +22,7 @@ export const tasks = defineNamespace({
     },
     noDeadline: "No deadline",
     unassigned: "Nobody",
+    overdueCount: "{{count}} overdue",
     overdueSince: "Overdue · {{day}}",
     photoCount_one: "{{count}} photo",
     photoCount_other: "{{count}} photos",
@@ -42,7 +43,7 @@ export const tasks = defineNamespace({
         done: "Nothing is done yet",
       },
       emptyMessage: "Tasks that you add and work items reported on board appear here.",
-      subtitle: "Work on the whole fleet",
+      subtitle: "Across the fleet",
       noMatch: "No task matches these filters",
     },
     detail: {
@@ -91,6 +92,7 @@ export const tasks = defineNamespace({
     },
     noDeadline: "Geen deadline",
     unassigned: "Niemand",
+    overdueCount: "{{count}} te laat",
     overdueSince: "Te laat · {{day}}",
     photoCount_one: "{{count}} foto",
     photoCount_other: "{{count}} foto’s",
@@ -112,7 +114,7 @@ export const tasks = defineNamespace({
       },
       emptyMessage:
         "Hier staan de taken die je toevoegt en de werkpunten die aan boord worden gemeld.",
-      subtitle: "Werk aan de hele vloot",
+      subtitle: "Van de hele vloot",
       noMatch: "Geen taak past bij deze filters",
     },
     detail: {
@@ -161,6 +163,7 @@ export const tasks = defineNamespace({
     },
     noDeadline: "Keine Frist",
     unassigned: "Niemand",
+    overdueCount: "{{count}} überfällig",
     overdueSince: "Überfällig · {{day}}",
     photoCount_one: "{{count}} Foto",
     photoCount_other: "{{count}} Fotos",
@@ -181,7 +184,7 @@ export const tasks = defineNamespace({
         done: "Noch nichts erledigt",
       },
       emptyMessage: "Hier erscheinen Ihre Aufgaben und die an Bord gemeldeten Mängel.",
-      subtitle: "Arbeiten in der ganzen Flotte",
+      subtitle: "Für die ganze Flotte",
       noMatch: "Keine Aufgabe passt zu diesen Filtern",
     },
     detail: {
