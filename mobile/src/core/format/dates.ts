@@ -6,13 +6,17 @@
  */
 import dayjs, { type Dayjs } from "dayjs";
 import "dayjs/locale/de";
-import "dayjs/locale/nl";
+import dutchLocale from "dayjs/locale/nl";
+import updateLocale from "dayjs/plugin/updateLocale";
 import utc from "dayjs/plugin/utc";
 
 import { getLanguage, i18n } from "../i18n/i18n";
 import { getUtcOffset, resolveLocalTime } from "./utcOffsets";
 
 dayjs.extend(utc);
+dayjs.extend(updateLocale);
+// "ma 25 jan": Day.js gives Dutch weekdays a full stop, but not the months.
+dayjs.updateLocale("nl", { weekdaysShort: dutchLocale.weekdaysMin });
 
 /** An ISO timestamp, a calendar date, epoch milliseconds or a Day.js object. */
 export type DateInput = string | number | Dayjs;
@@ -22,7 +26,9 @@ const LOCAL_TIME_PATTERN = /^\d{4}-\d\d-\d\d(T[\d:.]+)?$/;
 const DAY_OF_MONTH_FORMATS = { en: "D", nl: "D", de: "D." };
 const WEEKDAY_SEPARATORS = { en: " ", nl: " ", de: ", " };
 const DAYS_PER_WEEK = 7;
+const DAYS_PER_MONTH = 30.4;
 const MAX_RELATIVE_DAYS = 20;
+const MAX_RELATIVE_WEEKS = 12;
 const MINUTES_PER_HOUR = 60;
 
 let companyTimeZone = "Europe/Amsterdam";
@@ -137,7 +143,11 @@ export function formatRelativeDay(value: DateInput, timeZone?: string): string {
     return i18n.t(dayOffset > 0 ? "relative.inDays" : "relative.daysAgo", { count: dayCount });
   }
   const weekCount = Math.round(dayCount / DAYS_PER_WEEK);
-  return i18n.t(dayOffset > 0 ? "relative.inWeeks" : "relative.weeksAgo", { count: weekCount });
+  if (weekCount <= MAX_RELATIVE_WEEKS) {
+    return i18n.t(dayOffset > 0 ? "relative.inWeeks" : "relative.weeksAgo", { count: weekCount });
+  }
+  const monthCount = Math.round(dayCount / DAYS_PER_MONTH);
+  return i18n.t(dayOffset > 0 ? "relative.inMonths" : "relative.monthsAgo", { count: monthCount });
 }
 
 /** A past instant: "Just now", "12 min ago", "Yesterday, 08:05", "3 Jan, 08:05" */

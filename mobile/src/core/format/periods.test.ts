@@ -1,4 +1,10 @@
-import { doPeriodsOverlap, getLastDate, toWholeDayPeriod } from "./periods";
+import {
+  doPeriodsOverlap,
+  formatPeriod,
+  formatPeriodWithTimes,
+  getLastDate,
+  toWholeDayPeriod,
+} from "./periods";
 
 it.each([
   ["2027-05-10T00:00:00+02:00", "2027-05-09"],
@@ -21,4 +27,16 @@ it.each([
   const earlier = { start: "2027-05-01T12:00:00+02:00", end: "2027-05-10T12:00:00+02:00" };
 
   expect(doPeriodsOverlap(earlier, { start, end: "2027-05-20T10:00:00Z" })).toBe(expected);
+});
+
+it("gives a period no line break opportunity", () => {
+  const period = { start: "2027-03-28T12:00:00+02:00", end: "2027-04-18T12:00:00+02:00" };
+
+  expect(formatPeriod(period)).toMatch(/^28\u00a0Mar\u00a0–\u00a018\u00a0Apr/);
+});
+
+it("names the date once for a period within one day", () => {
+  const period = { start: "2027-01-17T08:00:00+01:00", end: "2027-01-17T18:00:00+01:00" };
+
+  expect(formatPeriodWithTimes(period)).toMatch(/08:00 – 18:00$/);
 });

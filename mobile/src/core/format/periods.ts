@@ -3,9 +3,11 @@ import {
   countDaysBetween,
   formatDateRange,
   formatDateTime,
+  formatTime,
   toCalendarDate,
   toZonedTime,
 } from "./dates";
+import { preventLineBreaks } from "./text";
 
 /** A half-open period between two ISO timestamps. */
 export interface Period {
@@ -46,12 +48,14 @@ export function doPeriodsOverlap(first: Period, second: Period): boolean {
   );
 }
 
-/** "25 – 31 Jan" */
+/** "25 – 31 Jan", on one line. */
 export function formatPeriod(period: Period): string {
-  return formatDateRange(period.start, getLastDate(period));
+  return preventLineBreaks(formatDateRange(period.start, getLastDate(period)));
 }
 
-/** "25 Jan, 12:00 – 8 Feb, 12:00" */
+/** "25 Jan, 12:00 – 8 Feb, 12:00" or "25 Jan, 08:00 – 18:00". A line breaks only at the dash. */
 export function formatPeriodWithTimes(period: Period): string {
-  return `${formatDateTime(period.start)} – ${formatDateTime(period.end)}`;
+  const isSameDay = countDaysBetween(period.start, period.end) === 0;
+  const endText = isSameDay ? formatTime(period.end) : formatDateTime(period.end);
+  return [formatDateTime(period.start), endText].map(preventLineBreaks).join(" – ");
 }
