@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AcknowledgementNotice } from "../../components/AcknowledgementNotice";
-import { ClaimShortcutCard } from "../../components/ClaimShortcutCard";
 import { NextFlightCard } from "../../components/flights/OwnFlightCards";
 import { LastUpdated } from "../../components/LastUpdated";
 import { NotificationBell } from "../../components/NotificationBell";
@@ -12,10 +11,12 @@ import { refetchActiveQueries } from "../../core/api/queryClient";
 import { formatLongDate, getToday } from "../../core/format/dates";
 import { getFirstName } from "../../core/format/text";
 import { useCurrentUser } from "../../core/session/session";
+import { useIsWide } from "../../theme";
 import { Panes } from "../../ui/Panes";
 import { Screen } from "../../ui/Screen";
 import { SkeletonCards } from "../../ui/Skeleton";
 import { AshoreCard } from "./AshoreCard";
+import { ClaimShortcutCard } from "./ClaimShortcutCard";
 import { CurrentAssignmentCard } from "./CurrentAssignmentCard";
 import { LatestNotificationsCard } from "./LatestNotificationsCard";
 import { NextAssignmentCard } from "./NextAssignmentCard";
@@ -25,6 +26,7 @@ import { ShortcutsCard } from "./ShortcutsCard";
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation("crewHome");
   const user = useCurrentUser();
+  const isWide = useIsWide();
   const { query, current, next } = useCurrentAssignment();
   return (
     <Screen
@@ -35,24 +37,27 @@ export function HomeScreen(): ReactElement {
     >
       <Panes
         primary={
-          <QueryView query={query} skeleton={<SkeletonCards count={2} />}>
-            {(assignments) => (
-              <>
-                {current ? (
-                  <CurrentAssignmentCard assignment={current} />
-                ) : (
-                  <AshoreCard next={next} />
-                )}
-                <AcknowledgementNotice assignments={assignments} />
-                <NextFlightCard />
-                {next && <NextAssignmentCard assignment={next} />}
-              </>
-            )}
-          </QueryView>
+          <>
+            <QueryView query={query} skeleton={<SkeletonCards count={1} />}>
+              {(assignments) => (
+                <>
+                  {current ? (
+                    <CurrentAssignmentCard assignment={current} />
+                  ) : (
+                    <AshoreCard next={next} />
+                  )}
+                  <AcknowledgementNotice assignments={assignments} />
+                </>
+              )}
+            </QueryView>
+            {!isWide && <ClaimShortcutCard />}
+            <NextFlightCard />
+            {next && <NextAssignmentCard assignment={next} />}
+          </>
         }
         secondary={
           <>
-            <ClaimShortcutCard />
+            {isWide && <ClaimShortcutCard />}
             <LatestNotificationsCard />
             <ShortcutsCard />
           </>

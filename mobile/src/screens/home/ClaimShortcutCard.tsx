@@ -1,15 +1,15 @@
 import Camera from "lucide-react-native/icons/camera";
-import ReceiptText from "lucide-react-native/icons/receipt-text";
+import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useRecentAssignments } from "../core/api/assignments";
-import { useOutstandingTotals, useOwnExpenses } from "../core/api/expenses";
-import { formatTotals } from "../core/format/money";
-import { useAppNavigation } from "../core/navigation/hooks";
-import { Button } from "../ui/Button";
-import { Card } from "../ui/Card";
-import { CardHeader } from "../ui/CardHeader";
+import { useRecentAssignments } from "../../core/api/assignments";
+import { useOutstandingTotals, useOwnExpenses } from "../../core/api/expenses";
+import { formatTotals } from "../../core/format/money";
+import { useAppNavigation } from "../../core/navigation/hooks";
+import { Card } from "../../ui/Card";
+import { CardHeader } from "../../ui/CardHeader";
+import { Icon } from "../../ui/Icon";
 
 /** The way from Home to a new claim. */
 export function ClaimShortcutCard(): ReactElement {
@@ -21,23 +21,17 @@ export function ClaimShortcutCard(): ReactElement {
   useRecentAssignments();
 
   return (
-    <Card>
+    <Card onPress={() => navigation.navigate("ClaimForm")}>
       <CardHeader
-        icon={ReceiptText}
+        icon={Camera}
         tone="success"
-        title={t("title")}
+        title={t("newClaim")}
         subtitle={
           totals.length > 0
             ? t("own.homeOutstanding", { total: formatTotals(totals) })
             : t("own.homeCaption")
         }
-      />
-      <Button
-        label={t("newClaim")}
-        icon={Camera}
-        variant="secondary"
-        compact
-        onPress={() => navigation.navigate("ClaimForm")}
+        trailing={<Icon icon={Plus} size="large" color="link" />}
       />
     </Card>
   );
