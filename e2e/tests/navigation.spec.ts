@@ -23,6 +23,19 @@ test("a screen survives a reload, and its back button leads to the first tab", a
   await expect(page).toHaveURL("/fleet");
 });
 
+for (const title of ["Bunker", "Tasks", "Settings"]) {
+  test(`the back button of ${title} returns to More`, async ({ page, office }) => {
+    await signIn(page, office.email);
+    await page.getByRole("tab", { name: "More" }).tap();
+    await page.getByRole("button", { name: title }).tap();
+    await page.getByRole("heading", { name: title, exact: true }).waitFor();
+
+    await page.getByRole("button", { name: "Back" }).tap();
+
+    await expect(page).toHaveURL("/more");
+  });
+}
+
 test("an office URL takes a crew member to Home", async ({ page, office }) => {
   const crew = await createUser(office, { name: "Andrei Popescu" });
   await signIn(page, crew.email);

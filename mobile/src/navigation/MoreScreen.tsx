@@ -2,7 +2,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { SpreadsheetsCard } from "../components/SpreadsheetsCard";
+import { useDashboard } from "../core/api/dashboard";
 import { useOpenTab } from "../core/navigation/hooks";
+import type { TabName } from "../core/navigation/params";
 import { useCurrentUser } from "../core/session/session";
 import { Card } from "../ui/Card";
 import { IconTile } from "../ui/IconTile";
@@ -28,8 +30,22 @@ export function MoreScreen(): ReactElement {
   );
 }
 
+/** What is overdue behind each tab, since More hides these tabs from view. */
+function useOverdueWarnings(): Partial<Record<TabName, string>> {
+  const { t } = useTranslation(["bunker", "tasks"]);
+  const { vessels = [], overdueTaskCount = 0 } = useDashboard().data ?? {};
+  const overdueReadingCount = vessels.filter((vessel) => vessel.isBunkerOverdue).length;
+  return {
+    FleetBunker:
+      overdueReadingCount > 0 ? t("fleet.overdue", { count: overdueReadingCount }) : undefined,
+    FleetTasks:
+      overdueTaskCount > 0 ? t("tasks:overdueCount", { count: overdueTaskCount }) : undefined,
+  };
+}
+
 function MenuCard({ title, items }: { title?: string; items: MenuItem[] }): ReactElement {
   const openTab = useOpenTab();
+  const warnings = useOverdueWarnings();
   return (
     <Card>
       {title ? (
@@ -42,6 +58,8 @@ function MenuCard({ title, items }: { title?: string; items: MenuItem[] }): Reac
           <ListRow
             key={name}
             title={label}
+            subtitle={warnings[name]}
+            subtitleColor="danger"
             leading={<IconTile icon={icon} />}
             onPress={() => openTab(name)}
           />

@@ -34,5 +34,6 @@ export const opacities = {
 
 export const shadows = {
   raised: "0 1px 3px rgba(0, 0, 0, 0.14)",
+  footer: "0 -3px 10px 3px rgba(0, 0, 0, 0.1)",
   overlay: "0 12px 40px rgba(0, 0, 0, 0.22)",
 };

@@ -7,6 +7,7 @@ import { Column } from "./Column";
 import { TableHeader, TableRow, type TableDefinition } from "./Table";
 import { useBottomInset } from "./useBottomInset";
 import { useRefreshControl, type RefreshHandler } from "./useRefreshControl";
+import { useScrollEdges } from "./useScrollEdges";
 
 export interface ListProps<Item> {
   items: readonly Item[];
@@ -42,11 +43,13 @@ export function List<Item>({
   const gutter = useGutter();
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
+  const scrollEdgeProps = useScrollEdges();
   const activeTable = isWide ? table : undefined;
   const sectionGap = isWide ? "lg" : "md";
 
   return (
     <FlashList
+      {...scrollEdgeProps}
       data={items}
       keyExtractor={getKey}
       renderItem={({ item, index }) =>

@@ -2,6 +2,8 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import {
   createContext,
   useContext,
+  useMemo,
+  useState,
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
@@ -11,15 +13,19 @@ import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { createThemedStyles, sizes, spacing, useGutter, useIsWide } from "../theme";
+import { createThemedStyles, shadows, sizes, spacing, useGutter, useIsWide } from "../theme";
 import { Column } from "./Column";
 import { RoundButton } from "./RoundButton";
 import { Row } from "./Row";
 import { TitleBlock } from "./TitleBlock";
 import { useBottomInset } from "./useBottomInset";
+import { ScrollEdgesContext } from "./useScrollEdges";
 
 /** A notice for the whole app, shown on every screen that has no `banner` of its own. */
 export const ScreenBannerContext = createContext<ReactNode>(null);
+
+/** The back action of a screen that has no `onBack` of its own. */
+export const ScreenBackContext = createContext<(() => void) | undefined>(undefined);
 
 export interface ScreenFrameProps extends PropsWithChildren {
   title: string;
@@ -40,7 +46,7 @@ export interface ScreenFrameProps extends PropsWithChildren {
 export function ScreenFrame({
   title,
   subtitle,
-  onBack,
+  onBack: onOwnBack,
   actions,
   toolbar,
   banner,
@@ -55,6 +61,11 @@ export function ScreenFrame({
   const isWide = useIsWide();
   const gutter = { paddingHorizontal: useGutter() };
   const appBanner = useContext(ScreenBannerContext);
+  const onDefaultBack = useContext(ScreenBackContext);
+  const onBack = onOwnBack ?? onDefaultBack;
+  const [hasContentAbove, setHasContentAbove] = useState(false);
+  const [hasContentBelow, setHasContentBelow] = useState(false);
+  const scrollEdgeListeners = useMemo(() => ({ setHasContentAbove, setHasContentBelow }), []);
   const safeArea = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
 
   return (
@@ -80,7 +91,15 @@ export function ScreenFrame({
           {banner ?? appBanner}
           {toolbar}
         </Column>
-        <Column grow>{children}</Column>
+        <Column grow>
+          <ScrollEdgesContext value={isWide ? null : scrollEdgeListeners}>
+            {children}
+          </ScrollEdgesContext>
+          {!isWide && hasContentAbove && <View testID="content-above" style={styles.topEdge} />}
+          {!isWide && hasContentBelow && footer ? (
+            <View testID="content-below" style={styles.bottomEdge} />
+          ) : null}
+        </Column>
         {footer ? (
           <KeyboardStickyView offset={{ opened: bottomInset.windowOffset }}>
             <View
@@ -100,6 +119,14 @@ export function ScreenFrame({
   );
 }
 
+const EDGE_STYLE = {
+  position: "absolute",
+  left: 0,
+  right: 0,
+  height: sizes.border,
+  pointerEvents: "none",
+} as const;
+
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   column: { flex: 1, width: "100%" },
@@ -109,5 +136,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   wideTitle: { minWidth: sizes.minTitleWidth },
   wideActions: { flexShrink: 1 },
   footer: { gap: spacing.sm, paddingTop: spacing.md, backgroundColor: colors.page },
+  topEdge: { ...EDGE_STYLE, top: 0, backgroundColor: colors.border },
+  bottomEdge: {
+    ...EDGE_STYLE,
+    bottom: 0,
+    backgroundColor: colors.border,
+    boxShadow: shadows.footer,
+  },
   wideFooter: { width: "100%", maxWidth: sizes.narrowDialogWidth, alignSelf: "flex-end" },
 }));

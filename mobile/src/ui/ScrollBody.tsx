@@ -4,6 +4,7 @@ import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { sizes, spacing, useGutter, useIsWide, type Spacing } from "../theme";
 import { useBottomInset } from "./useBottomInset";
 import { useRefreshControl, type RefreshHandler } from "./useRefreshControl";
+import { useScrollEdges } from "./useScrollEdges";
 
 /** Keeps the focused field and its error clear of the pinned footer. */
 const KEYBOARD_CLEARANCE = 2.5 * sizes.control;
@@ -19,8 +20,10 @@ export function ScrollBody({ onRefresh, gap, children }: ScrollBodyProps): React
   const gutter = useGutter();
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
+  const scrollEdgeProps = useScrollEdges();
   return (
     <KeyboardAwareScrollView
+      {...scrollEdgeProps}
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
