@@ -3,12 +3,19 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
 
+import { i18n } from "../core/i18n/i18n";
 import { RoundButton } from "../ui/RoundButton";
 import { showToast } from "../ui/Toast";
 
 /** "+31 (0)6 1234-5678" gives "tel:+31612345678": a trunk zero is not dialled after a country code. */
 function toPhoneUrl(phone: string): string {
   return `tel:${phone.replace(/^((?:\+|00)\d+\s*)\(0\)/, "$1").replace(/[^\d+]/g, "")}`;
+}
+
+export function startCall(phone: string): void {
+  Linking.openURL(toPhoneUrl(phone)).catch(() =>
+    showToast({ tone: "danger", message: i18n.t("people:callUnavailable", { phone }) }),
+  );
 }
 
 interface CallButtonProps {
@@ -22,12 +29,6 @@ interface CallButtonProps {
 export function CallButton({ name, phone, plain }: CallButtonProps): ReactElement | null {
   const { t } = useTranslation("people");
   if (!phone) return null;
-
-  function startCall(number: string): void {
-    Linking.openURL(toPhoneUrl(number)).catch(() =>
-      showToast({ tone: "danger", message: t("callUnavailable", { phone: number }) }),
-    );
-  }
 
   return (
     <RoundButton

@@ -1,12 +1,15 @@
 import Anchor from "lucide-react-native/icons/anchor";
+import Phone from "lucide-react-native/icons/phone";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useVessels } from "../../core/api/vessels";
 import { useCurrentAssignment } from "../../core/api/currentAssignment";
 import { useAppNavigation } from "../../core/navigation/hooks";
+import { useCurrentUser } from "../../core/session/session";
 import { EmptyView } from "../../ui/EmptyView";
 import { FormFrame } from "../../ui/FormFrame";
+import { startCall } from "../CallButton";
 import { QueryFallback } from "../QueryView";
 
 export interface EntryVessel {
@@ -33,6 +36,7 @@ export function VesselEntryGate({
   const navigation = useAppNavigation();
   const { query, current: assignment, isCaptain } = useCurrentAssignment();
   const { data: vessels } = useVessels();
+  const officePhone = useCurrentUser().company.phone;
   const ownVesselId = isCaptain || !needsCaptain ? assignment?.vesselId : undefined;
 
   // Once chosen, the vessel stays, so an assignment that ends cannot remove a half-typed form.
@@ -51,6 +55,11 @@ export function VesselEntryGate({
           tone="neutral"
           title={t(assignment ? "notCaptain" : "notOnBoard")}
           message={t("callOffice")}
+          action={
+            officePhone
+              ? { label: t("callOfficeAction"), icon: Phone, onPress: () => startCall(officePhone) }
+              : undefined
+          }
         />
       </QueryFallback>
     </FormFrame>
