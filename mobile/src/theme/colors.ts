@@ -29,6 +29,8 @@ export const lightColors = {
   panel: "#F4F4F5",
   /** A surface that lies on `panel`, such as the selected segment. */
   raised: "#FFFFFF",
+  /** Translucent, so that a neutral chip shows on `card` and on `panel`. */
+  chip: "rgba(17, 17, 27, 0.06)",
   hover: "#F8F8F9",
   border: "#E5E7EB",
   fieldBorder: "#D4D7DD",
@@ -54,6 +56,7 @@ export const darkColors: Colors = {
   card: "#141414",
   panel: "#1F1F22",
   raised: "#3A3A3F",
+  chip: "rgba(255, 255, 255, 0.1)",
   hover: "#1A1A1C",
   border: "#2C2C2E",
   fieldBorder: "#3F3F46",

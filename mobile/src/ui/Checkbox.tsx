@@ -59,6 +59,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,
+    paddingVertical: spacing.xs,
     borderRadius: radii.sm,
   },
   boxOnly: { width: sizes.touchTarget, justifyContent: "center" },

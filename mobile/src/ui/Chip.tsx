@@ -14,8 +14,9 @@ interface ChipProps {
 
 export function Chip({ label, tone = "neutral", icon }: ChipProps): ReactElement {
   const { colors } = useTheme();
+  const backgroundColor = tone === "neutral" ? colors.chip : colors.tones[tone].background;
   return (
-    <View style={[styles.chip, { backgroundColor: colors.tones[tone].background }]}>
+    <View style={[styles.chip, { backgroundColor }]}>
       {icon && <Icon icon={icon} size="small" color={tone} />}
       <Text variant="small" color={tone}>
         {label}

@@ -36,7 +36,7 @@ export function SummaryCard({
   return (
     <View style={[styles.card, style]}>
       <DarkSurface>
-        <Column gap="xs">
+        <Column gap={badge && action ? "sm" : "xs"}>
           {badge ? (
             <Row justify="space-between">
               {labelText}

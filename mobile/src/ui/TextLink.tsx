@@ -30,6 +30,7 @@ export function TextLink({
 
 const styles = StyleSheet.create({
   link: {
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     justifyContent: "center",
     paddingHorizontal: spacing.sm,

@@ -41,12 +41,18 @@ export function ImagePreview({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  target: { flexGrow: 1 },
+  target: { flexGrow: 1, borderRadius: radii.lg },
   image: {
     flexGrow: 1,
     borderWidth: sizes.border,
     borderColor: colors.border,
     borderRadius: radii.lg,
   },
-  hint: { position: "absolute", right: spacing.md, bottom: spacing.md },
+  hint: {
+    position: "absolute",
+    right: spacing.md,
+    bottom: spacing.md,
+    borderRadius: radii.md,
+    backgroundColor: colors.card,
+  },
 }));

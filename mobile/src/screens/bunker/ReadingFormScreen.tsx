@@ -9,6 +9,7 @@ import {
   useCorrectReading,
   useDeleteReading,
 } from "../../core/api/bunker";
+import { useVessel } from "../../core/api/vessels";
 import { formatDate, getToday, toTimestamp } from "../../core/format/dates";
 import { formatLitres } from "../../core/format/numbers";
 import { useRouteParams } from "../../core/navigation/hooks";
@@ -47,6 +48,7 @@ function ReadingForm({ reading }: { reading: BunkerReading }): ReactElement {
   const { t } = useTranslation("bunker");
   const correctReading = useCorrectReading(reading.id);
   const deleteReading = useDeleteReading(reading.id);
+  const { data: vessel } = useVessel(reading.vesselId);
   const storedValues = toFormValues(reading);
   const form = useZodForm(schema, storedValues);
 
@@ -63,6 +65,7 @@ function ReadingForm({ reading }: { reading: BunkerReading }): ReactElement {
     <FormScreen
       form={form}
       title={t("correction.title")}
+      subtitle={vessel?.name}
       latestValues={storedValues}
       onSubmit={saveCorrection}
       deletion={{

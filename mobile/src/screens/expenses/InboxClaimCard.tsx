@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { EURO, type Expense } from "../../core/api/expenses";
 import { formatMoney } from "../../core/format/money";
-import { createThemedStyles, radii, useIsWide } from "../../theme";
+import { createThemedStyles, radii, spacing, useIsWide } from "../../theme";
 import { Card } from "../../ui/Card";
 import { Checkbox } from "../../ui/Checkbox";
 import { Chip } from "../../ui/Chip";
@@ -57,7 +57,10 @@ export function InboxClaimCard({
 
   return (
     <Card padding={isWide ? "md" : "lg"} style={isCurrent && styles.current}>
-      <Row gap="xs">
+      <Row
+        gap={isSelectingByTouch ? "none" : "xs"}
+        style={isSelectingByTouch && styles.checkableRow}
+      >
         {selection.isActive && (
           <Checkbox
             label={t("inbox.selectClaim", { name: userName, amount })}
@@ -114,5 +117,7 @@ export function InboxClaimCard({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   current: { borderColor: colors.link, backgroundColor: colors.hover },
+  // Aligns the box, which is smaller than its touch target, with the card's padding.
+  checkableRow: { marginLeft: -spacing.md },
   summary: { flex: 1, borderRadius: radii.md },
 }));

@@ -2,8 +2,10 @@ import ReceiptText from "lucide-react-native/icons/receipt-text";
 import Wrench from "lucide-react-native/icons/wrench";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import type { DashboardVessel } from "../../core/api/dashboard";
+import { spacing } from "../../theme";
 import { Card } from "../../ui/Card";
 import { Column } from "../../ui/Column";
 import { IconLabel } from "../../ui/IconLabel";
@@ -33,7 +35,7 @@ export function VesselCard({ vessel, horizon, onPress }: VesselCardProps): React
         </Column>
       </Row>
       <VesselCoverage vessel={vessel} horizon={horizon} />
-      <Row gap="md" wrap>
+      <Row gap="md" wrap style={styles.facts}>
         <LastBunker vessel={vessel} />
         <IconLabel icon={Wrench} label={t("taskCount", { count: vessel.openTaskCount })} />
         <IconLabel
@@ -44,3 +46,5 @@ export function VesselCard({ vessel, horizon, onPress }: VesselCardProps): React
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ facts: { rowGap: spacing.xs } });
