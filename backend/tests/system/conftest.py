@@ -45,6 +45,13 @@ def session(deployment, port):
         yield OfficeSession(email, client.get("/company").json()["id"], client)
 
 
+@pytest.fixture
+def compute_worker(deployment):
+    worker = deployment.start_worker("compute")
+    yield worker
+    worker.stop()
+
+
 @pytest.fixture(autouse=True)
 def _restart_stopped_services(deployment):
     yield

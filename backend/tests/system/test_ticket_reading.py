@@ -24,14 +24,6 @@ CONTENT = generate_pdf(ONE_WAY)
 
 
 @pytest.fixture
-def worker(deployment):
-    worker = deployment.start_worker("compute")
-    yield worker
-    worker.stop()
-    (deployment.directory / "worker-compute.pid").unlink(missing_ok=True)
-
-
-@pytest.fixture
 def passenger(session):
     return invite_person(session.client)
 
@@ -82,7 +74,9 @@ def get_extraction(client, draft_path):
     return client.get(draft_path).json()["extraction"]
 
 
-def test_slow_read_does_not_delay_a_push(deployment, port, session, worker, passenger, draft_path):
+def test_slow_read_does_not_delay_a_push(
+    deployment, port, session, compute_worker, passenger, draft_path
+):
     client = session.client
     manual_ticket = build_leg(assignmentId=client.get(draft_path).json()["assignmentId"])
 
@@ -98,15 +92,15 @@ def test_slow_read_does_not_delay_a_push(deployment, port, session, worker, pass
 
 
 def test_read_fails_when_its_worker_is_killed_and_the_next_succeeds(
-    deployment, session, worker, draft_path
+    deployment, session, compute_worker, draft_path
 ):
     client = session.client
     with block_read(deployment, client, draft_path):
-        worker.stop()
+        compute_worker.stop()
     assert get_extraction(client, draft_path) == "pending"
 
     wait_until(lambda: get_extraction(client, draft_path) == "failed")
-    worker.start()
+    compute_worker.start()
     client.post(f"{draft_path}/extract").raise_for_status()
 
     wait_until(lambda: get_extraction(client, draft_path) != "pending")
