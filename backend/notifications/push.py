@@ -3,6 +3,7 @@
 # The PushSender interface names a parameter `type`.
 # ruff: noqa: A002
 
+import json
 from datetime import timedelta
 from typing import Protocol
 from uuid import UUID
@@ -10,9 +11,9 @@ from uuid import UUID
 from django.conf import settings
 from django.utils import timezone
 from django.utils.module_loading import import_string
-from djangorestframework_camel_case.util import camelize
 
 from core.live import Audience, send_after_commit
+from core.rendering import CamelCaseRenderer
 from notifications.models import Notification
 from notifications.serializers import NotificationSerializer
 
@@ -31,7 +32,9 @@ class WebsocketPushSender:
         )
         for notification in notifications.select_related("company").order_by("created_at"):
             context = {"language": language, "time_zone": notification.company.zone_info}
-            payload = camelize(NotificationSerializer(notification, context=context).data)
+            data = NotificationSerializer(notification, context=context).data
+            # The channel layer carries only JSON values, and `data` holds a datetime.
+            payload = json.loads(CamelCaseRenderer().render(data))
             send_after_commit(
                 Audience.for_users([user_id]), {"type": "live.push", "notification": payload}
             )
