@@ -12,6 +12,10 @@ def build_storage_name(stored_file: "StoredFile", filename: str) -> str:
     return f"{stored_file.company_id}/{random_name[:2]}/{random_name}"
 
 
+def get_extension(content_type: str) -> str:
+    return mimetypes.guess_extension(content_type) or ""
+
+
 class StoredFile(CompanyOwnedModel):
     """An upload with its previews. Refer to it with a `ForeignKey(on_delete=PROTECT)`.
 
@@ -32,7 +36,7 @@ class StoredFile(CompanyOwnedModel):
 
     @property
     def extension(self) -> str:
-        return mimetypes.guess_extension(self.content_type) or ""
+        return get_extension(self.content_type)
 
     def get_storage_names(self) -> set[str]:
         return {file.name for file in (self.original, self.preview, self.thumbnail) if file.name}

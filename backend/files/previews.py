@@ -8,13 +8,21 @@ THUMBNAIL_EDGE_PIXELS = 320
 JPEG_QUALITY = 82
 
 
-def encode_preview(image: Image.Image) -> bytes:
-    # A new canvas has no EXIF, XMP or comment, and replaces transparency with white.
+def flatten_image(image: Image.Image) -> Image.Image:
+    """Return a copy of `image` in RGB, with white behind transparent pixels and no metadata."""
+    # A new canvas has no EXIF, XMP or comment.
     canvas = Image.new("RGB", image.size, "white")
-    foreground = image.convert("RGBA")
-    canvas.paste(foreground, mask=foreground)
+    if image.has_transparency_data:
+        foreground = image.convert("RGBA")
+        canvas.paste(foreground, mask=foreground)
+    else:
+        canvas.paste(image)
+    return canvas
+
+
+def encode_preview(image: Image.Image) -> bytes:
     output = io.BytesIO()
-    canvas.save(output, "JPEG", quality=JPEG_QUALITY)
+    flatten_image(image).save(output, "JPEG", quality=JPEG_QUALITY)
     return output.getvalue()
 
 

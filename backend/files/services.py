@@ -1,16 +1,13 @@
-import logging
 from dataclasses import dataclass
 from pathlib import PurePath
 
 from django.core.files.base import ContentFile
 
-from core.errors import UnavailableError
 from files.cleanup import track_written_file
 from files.inspection import ContentType, inspect_file
 from files.models import StoredFile
 from files.previews import encode_preview, encode_thumbnail
-
-logger = logging.getLogger(__name__)
+from files.storage_errors import convert_storage_errors
 
 MAX_NAME_LENGTH = 100
 
@@ -46,7 +43,7 @@ def store_file(upload: Upload, *, keep_original: bool = False) -> StoredFile:
     """
     stored_file = StoredFile(name=upload.name, content_type=upload.content_type)
     track_written_file(stored_file)
-    try:
+    with convert_storage_errors():
         stored_file.thumbnail.save("thumbnail", ContentFile(upload.thumbnail), save=False)
         stored_file.preview.save("preview", ContentFile(upload.preview), save=False)
         if keep_original or stored_file.is_pdf:
@@ -54,8 +51,5 @@ def store_file(upload: Upload, *, keep_original: bool = False) -> StoredFile:
         else:
             stored_file.original = stored_file.preview.name
             stored_file.content_type = ContentType.JPEG
-    except OSError as error:
-        logger.exception("Could not write file %s to storage.", stored_file.pk)
-        raise UnavailableError("storage_unavailable", "File storage is not writable.") from error
     stored_file.save()
     return stored_file

@@ -1,16 +1,14 @@
 """What a resource needs to accept and serve its own files. Files have no route of their own."""
 
-import logging
 from typing import Any
 
-from django.http import HttpRequest, HttpResponse, HttpResponseBase
+from django.http import Http404, HttpRequest, HttpResponse, HttpResponseBase
 from django.utils.http import content_disposition_header
 from djangorestframework_camel_case.parser import CamelCaseJSONParser, CamelCaseMultiPartParser
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 
-from core.errors import UnavailableError
 from core.negotiation import AnyMediaTypeNegotiation
 from core.parsing import parse_query
 from core.views import CompanyView
@@ -18,8 +16,7 @@ from files.cleanup import discard_uncommitted_files
 from files.inspection import ContentType
 from files.models import StoredFile
 from files.serializers import FileVariant, FileVariantSerializer
-
-logger = logging.getLogger(__name__)
+from files.storage_errors import convert_storage_errors
 
 file_response_schema = extend_schema(
     parameters=[FileVariantSerializer],
@@ -38,16 +35,14 @@ class StoredFileMixin(CompanyView):
             return super().dispatch(request, *args, **kwargs)
 
 
-def serve_file(request: Request, stored_file: StoredFile) -> HttpResponse:
+def serve_file(request: Request, stored_file: StoredFile | None) -> HttpResponse:
     """Respond with the `variant` in the query. The caller has checked the owner's permission."""
+    if stored_file is None:
+        raise Http404
     variant = parse_query(FileVariantSerializer, request).validated_data["variant"]
-    try:
-        # Files are at most 10 MB, and Django buffers a synchronous stream under ASGI anyway.
-        with getattr(stored_file, variant).open("rb") as file:
-            content = file.read()
-    except OSError as error:
-        logger.exception("Could not read file %s from storage.", stored_file.pk)
-        raise UnavailableError("storage_unavailable", "File storage is not readable.") from error
+    # Files are at most 10 MB, and Django buffers a synchronous stream under ASGI anyway.
+    with convert_storage_errors(), getattr(stored_file, variant).open("rb") as file:
+        content = file.read()
 
     is_original = variant == FileVariant.ORIGINAL
     filename = stored_file.name + (stored_file.extension if is_original else ".jpg")

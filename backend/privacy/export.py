@@ -1,27 +1,23 @@
-"""Writes a ZIP archive with one JSON file for each kind of record, and the uploaded files."""
+"""Selects the records of a company or a person for their data export."""
 
-import json
-from collections.abc import Iterable
 from typing import IO, Any
-from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile
 
-from django.core.serializers.json import DjangoJSONEncoder
 from django.db.models import Model, Q, QuerySet
 
 from accounts.models import Company, SignInCode, User
 from core.models import CompanyOwnedModel, IdempotencyKey
 from files.models import StoredFile
+from privacy.archive import write_archive
 from privacy.registry import get_subject_field_name, list_company_models, list_relations
 
 # These hold no information beyond the records that they guard.
 UNEXPORTED_MODELS = (IdempotencyKey, SignInCode)
-SECRET_FIELD_NAMES = {"key_hash"}
 
 
 def export_company(output: IO[bytes]) -> None:
     """Export every record of the active company."""
     querysets = [model.objects.all() for model in _list_exported_models()]
-    _write_archive(output, [Company.objects.all(), *querysets])
+    write_archive(output, [Company.objects.all(), *querysets])
 
 
 def export_person(user: User, output: IO[bytes]) -> None:
@@ -49,7 +45,7 @@ def export_person(user: User, output: IO[bytes]) -> None:
         for model, records in querysets.items()
         for field in list_relations(model, StoredFile)
     ]
-    _write_archive(output, [*querysets.values(), _filter_by_any(StoredFile, file_conditions)])
+    write_archive(output, [*querysets.values(), _filter_by_any(StoredFile, file_conditions)])
 
 
 def _list_exported_models() -> list[type[CompanyOwnedModel]]:
@@ -67,23 +63,3 @@ def _filter_by_any(model: type[CompanyOwnedModel], conditions: list[Q]) -> Query
     if not conditions:
         return model.objects.none()
     return model.objects.filter(Q(*conditions, _connector=Q.OR))
-
-
-def _write_archive(output: IO[bytes], querysets: Iterable[QuerySet[Any]]) -> None:
-    with ZipFile(output, "w", ZIP_DEFLATED) as archive:
-        for records in querysets:
-            options = records.model._meta
-            names = [f.attname for f in options.fields if f.name not in SECRET_FIELD_NAMES]
-            rows = list(records.order_by("created_at").values(*names))
-            if rows:
-                content = json.dumps(rows, cls=DjangoJSONEncoder, ensure_ascii=False, indent=2)
-                archive.writestr(f"{options.label_lower}.json", content)
-            if records.model is StoredFile:
-                _write_files(archive, records)
-
-
-def _write_files(archive: ZipFile, stored_files: QuerySet[StoredFile]) -> None:
-    for stored_file in stored_files.iterator():
-        with stored_file.original.open("rb") as original:
-            name = f"files/{stored_file.id}{stored_file.extension}"
-            archive.writestr(name, original.read(), compress_type=ZIP_STORED)

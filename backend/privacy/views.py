@@ -10,9 +10,9 @@ from rest_framework.response import Response
 from accounts.models import User
 from accounts.serializers import UserSerializer
 from core.downloads import build_download
-from core.errors import UnavailableError
 from core.live import Audience, publish_event
 from core.views import CompanyViewSet
+from files.storage_errors import convert_storage_errors
 from privacy.erasure import anonymize_user
 from privacy.export import export_person
 
@@ -27,10 +27,8 @@ class PersonalDataViewSet(CompanyViewSet[User]):
         """Download the person's records and files."""
         user = self.get_object()
         filename = f"walboord-{slugify(user.name, allow_unicode=True)}.zip"
-        try:
+        with convert_storage_errors():
             return build_download(filename, lambda output: export_person(user, output))
-        except OSError as error:
-            raise UnavailableError("storage_unavailable", "A file is not readable.") from error
 
     @extend_schema(request=None)
     @action(detail=True, methods=["post"])

@@ -10,12 +10,7 @@ from typing import IO, Any, NamedTuple
 from defusedcsv import csv
 from django.utils import timezone
 from django.utils.formats import get_format
-from openpyxl import Workbook
-from openpyxl.cell import WriteOnlyCell
-from openpyxl.styles import Font, PatternFill
-from openpyxl.utils import get_column_letter
-from openpyxl.worksheet.cell_range import MultiCellRange
-from openpyxl.worksheet.datavalidation import DataValidation
+from xlsxwriter import Workbook
 
 from spreadsheets.cells import remove_invisible_characters
 
@@ -23,10 +18,9 @@ Value = str | int | Decimal | date | datetime | None
 
 TEXT_FORMAT = "@"
 NUMBER_FORMATS = {datetime: "dd-mm-yyyy hh:mm", date: "dd-mm-yyyy", Decimal: "#,##0.00"}
-HEADER_FONT = Font(bold=True, color="FFFFFF")
-HEADER_FILL = PatternFill("solid", fgColor="0B5FD0")
+HEADER_FORMAT = {"bold": True, "font_color": "#FFFFFF", "bg_color": "#0B5FD0"}
 FILTER_BUTTON_WIDTH = 5
-LAST_VALIDATED_ROW = 10_001
+VALIDATED_ROW_COUNT = 10_000
 
 
 class Column(NamedTuple):
@@ -47,16 +41,12 @@ class Table:
 
 def write_xlsx(output: IO[bytes], *tables: Table) -> None:
     """Write one sheet for each of `tables`. Times are written in the active time zone."""
-    workbook = Workbook(write_only=True)
-    for table in tables:
-        sheet = workbook.create_sheet(table.title)
-        _write_header(sheet, table.columns)
-        last_row_number = 1
-        for row in table.rows:
-            sheet.append([_build_cell(sheet, value) for value in row])
-            last_row_number += 1
-        sheet.auto_filter.ref = f"A1:{get_column_letter(len(table.columns))}{last_row_number}"
-    workbook.save(output)
+    with Workbook(output, {"constant_memory": True}) as workbook:
+        for table in tables:
+            sheet = workbook.add_worksheet(table.title)
+            _write_header(workbook, sheet, table.columns)
+            row_count = _write_rows(workbook, sheet, table.rows)
+            sheet.autofilter(0, 0, row_count, len(table.columns) - 1)
 
 
 def write_csv(output: IO[bytes], table: Table) -> None:
@@ -77,40 +67,44 @@ def _format_csv_value(value: Value, decimal_separator: str) -> Value:
     return remove_invisible_characters(value).strip() if isinstance(value, str) else value
 
 
-def _write_header(sheet: Any, columns: Sequence[Column]) -> None:
-    sheet.freeze_panes = "A2"
-    cells = []
-    for column_number, column in enumerate(columns, 1):
-        letter = get_column_letter(column_number)
-        dimension = sheet.column_dimensions[letter]
-        dimension.width = max(column.width, len(column.title) + FILTER_BUTTON_WIDTH)
-        if column.is_text:
-            dimension.number_format = TEXT_FORMAT
+def _write_header(workbook: Workbook, sheet: Any, columns: Sequence[Column]) -> None:
+    header_format = workbook.add_format(HEADER_FORMAT)
+    text_format = workbook.add_format({"num_format": TEXT_FORMAT})
+    sheet.freeze_panes(1, 0)
+    for index, column in enumerate(columns):
+        width = max(column.width, len(column.title) + FILTER_BUTTON_WIDTH)
+        sheet.set_column(index, index, width, text_format if column.is_text else None)
         if column.choices:
-            cell_range = MultiCellRange(f"{letter}2:{letter}{LAST_VALIDATED_ROW}")
-            choices = f'"{",".join(column.choices)}"'
-            sheet.data_validations.append(
-                DataValidation("list", choices, allow_blank=True, sqref=cell_range)
-            )
-        cell = WriteOnlyCell(sheet, column.title)
-        cell.font, cell.fill = HEADER_FONT, HEADER_FILL
-        cells.append(cell)
-    sheet.append(cells)
+            # The list only suggests: the import also accepts synonyms.
+            validation = {"validate": "list", "source": list(column.choices), "show_error": False}
+            sheet.data_validation(1, index, VALIDATED_ROW_COUNT, index, validation)
+        sheet.write_string(0, index, column.title, header_format)
 
 
-def _build_cell(sheet: Any, value: Value) -> Any:
-    if value is None or value == "":
-        return None
-    if isinstance(value, str):
-        cell = WriteOnlyCell(sheet, remove_invisible_characters(value))
-        # openpyxl would store "=1+1" as a formula and "#N/A" as an error.
-        cell.data_type = "s"
-        return cell
-    if isinstance(value, int):
-        return value
-    if isinstance(value, datetime):
-        value = timezone.make_naive(value).replace(second=0, microsecond=0)
-    cell = WriteOnlyCell(sheet)
-    cell.value = value
-    cell.number_format = NUMBER_FORMATS[type(value)]
-    return cell
+def _write_rows(workbook: Workbook, sheet: Any, rows: Iterable[Sequence[Value]]) -> int:
+    """Return the row count. `sheet.write` is avoided, since it stores "=1+1" as a formula."""
+    formats = {
+        value_type: workbook.add_format({"num_format": number_format})
+        for value_type, number_format in NUMBER_FORMATS.items()
+    }
+    time_zone = timezone.get_current_timezone()
+    row_index = 0
+    for row_index, row in enumerate(rows, 1):
+        for column_index, value in enumerate(row):
+            if isinstance(value, str):
+                if value:
+                    sheet.write_string(row_index, column_index, _normalize_text(value))
+            elif isinstance(value, int | Decimal):
+                sheet.write_number(row_index, column_index, value, formats.get(type(value)))
+            elif value is not None:
+                if isinstance(value, datetime):
+                    value = value.astimezone(time_zone).replace(
+                        tzinfo=None, second=0, microsecond=0
+                    )
+                sheet.write_datetime(row_index, column_index, value, formats[type(value)])
+    return row_index
+
+
+def _normalize_text(text: str) -> str:
+    """XlsxWriter would store a carriage return as "_x000D_", which the import reads literally."""
+    return remove_invisible_characters(text).replace("\r\n", "\n").replace("\r", "\n")

@@ -1,13 +1,15 @@
 """The bunker readings of a period, with the consumption since each previous reading."""
 
 from collections.abc import Iterator
+from datetime import datetime
 from decimal import Decimal
 
 from django.db.models import OuterRef, Subquery
 from django.utils.translation import gettext as _
 
-from bunker.consumption import Interval
+from bunker.consumption import Interval, LevelSample
 from bunker.models import BunkerReading
+from core.sql_functions import Text
 from fleet.models import Vessel
 from planning.reads.rows import to_datetime
 from planning.rules.intervals import DayGrid
@@ -31,36 +33,43 @@ def build_bunker_table(grid: DayGrid) -> Table:
 
 def _build_rows(grid: DayGrid) -> Iterator[list[Value]]:
     start, end = map(to_datetime, grid.interval)
-    earlier_readings = BunkerReading.objects.filter(vessel=OuterRef("pk"), taken_at__lt=start)
-    latest_earlier_id = earlier_readings.order_by("-taken_at", "-created_at").values("id")[:1]
-    previous_ids = Vessel.objects.values(reading_id=Subquery(latest_earlier_id))
-    previous_by_vessel = {
-        reading.vessel_id: reading for reading in BunkerReading.objects.filter(id__in=previous_ids)
-    }
+    previous_by_vessel = _load_last_samples(before=start)
     readings = (
         BunkerReading.objects.filter(taken_at__gte=start, taken_at__lt=end)
-        .select_related("vessel", "user")
         .order_by("vessel__name", "vessel_id", "taken_at", "created_at")
+        .values_list(
+            Text("vessel_id"),
+            "vessel__name",
+            "vessel__registration_no",
+            "taken_at",
+            "level_litres",
+            "counter_reading",
+            "user__name",
+        )
     )
-    for reading in readings.iterator():
-        yield [
-            reading.vessel.name,
-            reading.vessel.registration_no,
-            reading.taken_at,
-            reading.level_litres,
-            reading.counter_reading,
-            *_describe_change(previous_by_vessel.get(reading.vessel_id), reading),
-            reading.user.name,
-        ]
-        previous_by_vessel[reading.vessel_id] = reading
+    for vessel_id, *vessel_cells, taken_at, level, counter, user_name in readings.iterator():
+        sample = LevelSample(taken_at, level)
+        change_cells = _describe_change(previous_by_vessel.get(vessel_id), sample)
+        yield [*vessel_cells, taken_at, level, counter, *change_cells, user_name]
+        previous_by_vessel[vessel_id] = sample
 
 
-def _describe_change(previous: BunkerReading | None, reading: BunkerReading) -> list[Value]:
+def _load_last_samples(before: datetime) -> dict[str, LevelSample]:
+    earlier_readings = BunkerReading.objects.filter(vessel=OuterRef("pk"), taken_at__lt=before)
+    last_id = earlier_readings.order_by("-taken_at", "-created_at").values("id")[:1]
+    last_ids = Vessel.objects.values(reading_id=Subquery(last_id))
+    rows = BunkerReading.objects.filter(id__in=last_ids).values_list(
+        Text("vessel_id"), "taken_at", "level_litres"
+    )
+    return {vessel_id: LevelSample(taken_at, level) for vessel_id, taken_at, level in rows}
+
+
+def _describe_change(previous: LevelSample | None, sample: LevelSample) -> list[Value]:
     """Return the litres consumed, the litres per day and the rise."""
     if previous is None:
         return [None, None, None]
-    consumed_litres = previous.level_litres - reading.level_litres
-    interval = Interval(previous.taken_at, reading.taken_at, consumed_litres)
+    consumed_litres = previous.level_litres - sample.level_litres
+    interval = Interval(previous.taken_at, sample.taken_at, consumed_litres)
     if interval.is_refuel:
         return [None, None, -consumed_litres]
     rate = interval.litres_per_day

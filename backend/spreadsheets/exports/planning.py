@@ -1,12 +1,15 @@
 """The crew plan, and the days that each person spends on board."""
 
 from collections import Counter
+from functools import cache
 
 from django.utils import dateformat
 from django.utils.translation import gettext as _
 
 from accounts.models import User
-from planning.models import Assignment
+from core.roles import Role
+from core.sql_functions import Text
+from planning.models import Assignment, RoleOnBoard
 from planning.reads import rows
 from planning.reads.work_summary import read_dates_on_board
 from planning.rules.intervals import DayGrid
@@ -34,12 +37,13 @@ def build_plan_table(grid: DayGrid) -> Table:
     assignments = Assignment.objects.filter(
         end__gt=rows.to_datetime(grid.interval.start), start__lt=rows.to_datetime(grid.interval.end)
     ).order_by("vessel__name", "vessel_id", "start", "role_on_board", "user__name")
+    role_labels = {role: ROLES_ON_BOARD.get_label(role) for role in RoleOnBoard}
     records = assignments.values_list(*PLAN_LOOKUPS.values()).iterator()
     return Table(
         str(AssignmentImporter.title),
         [fields[name].build_column() for name in PLAN_LOOKUPS],
         (
-            [*references, ROLES_ON_BOARD.get_label(role), start, end, note, str(assignment_id)]
+            [*references, role_labels[role], start, end, note, str(assignment_id)]
             for *references, role, start, end, note, assignment_id in records
         ),
     )
@@ -47,19 +51,24 @@ def build_plan_table(grid: DayGrid) -> Table:
 
 def build_days_on_board_table(grid: DayGrid) -> Table:
     """Count each person's days by month, as their page does."""
-    users = list(User.objects.order_by("name"))
+    users = User.objects.order_by("name").values_list(
+        Text("id"), "name", "email", "role", "rank", "active"
+    )
     dates_by_user = read_dates_on_board(rows.load_people(), grid)
-    months = sorted({day.replace(day=1) for day in grid.dates[: grid.day_count]})
+    months_by_date = {day: day.replace(day=1) for day in grid.dates[: grid.day_count]}
+    months = sorted(set(months_by_date.values()))
+
+    @cache
+    def get_position(role: str, rank: str | None) -> str:
+        return RANKS.get_label(rank) or ROLES.get_label(role)
 
     table_rows: list[list[Value]] = []
-    for user in users:
-        dates = dates_by_user[str(user.id)]
-        if dates or (user.active and not user.is_office):
-            day_counts = Counter(day.replace(day=1) for day in dates)
-            position = RANKS.get_label(user.rank) or ROLES.get_label(user.role)
-            table_rows.append(
-                [user.name, user.email, position, len(dates), *(day_counts[m] for m in months)]
-            )
+    for user_id, name, email, role, rank, is_active in users:
+        dates = dates_by_user.get(user_id, [])
+        if dates or (is_active and role != Role.OFFICE):
+            day_counts = Counter(months_by_date[day] for day in dates)
+            month_cells = (day_counts[month] for month in months)
+            table_rows.append([name, email, get_position(role, rank), len(dates), *month_cells])
     columns = [
         Column(_("Person"), 28),
         Column(_("E-mail"), 30),

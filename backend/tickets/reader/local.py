@@ -7,9 +7,9 @@ from typing import IO
 import pypdfium2
 from django.conf import settings
 from PIL.Image import Image
-from PIL.Image import new as new_image
 
 from files import inspection
+from files.previews import flatten_image
 from tickets.reader import pdf
 from tickets.reader.barcode import BoardingPass, find_boarding_passes
 from tickets.reader.boarding_passes import merge_boarding_passes
@@ -29,15 +29,6 @@ def recognize_image(image: Image) -> tuple[list[Word], list[BoardingPass]]:
 
     page = ocr.recognize_page(image, settings.OCR_MODEL_DIRECTORY)
     return list(map(repair_word, page.words)), find_boarding_passes(image, page.rotation_degrees)
-
-
-def flatten_image(image: Image) -> Image:
-    """Return `image` in RGB, with white behind transparent pixels."""
-    if not image.has_transparency_data:
-        return image.convert("RGB")
-    background = new_image("RGBA", image.size, "white")
-    background.alpha_composite(image.convert("RGBA"))
-    return background.convert("RGB")
 
 
 def is_complete(reading: TicketReading) -> bool:
