@@ -16,7 +16,7 @@ MAIL_ERRORS = (SMTPException, OSError)
 def send_sign_in_code(user: User, code: str, lifetime: timedelta) -> None:
     values = {"code": code, "minutes": lifetime // timedelta(minutes=1)}
     with translation.override(user.language):
-        _send_to_user(
+        send_user_mail(
             user,
             _("%(code)s is your Walboord code") % values,
             _("Your sign-in code is %(code)s. It is valid for %(minutes)d minutes.") % values,
@@ -27,7 +27,7 @@ def send_sign_in_code(user: User, code: str, lifetime: timedelta) -> None:
 def send_invitation(user: User) -> None:
     values = {"company": user.company.name, "email": user.email}
     with translation.override(user.language):
-        _send_to_user(
+        send_user_mail(
             user,
             _("%(company)s invites you to Walboord") % values,
             _("%(company)s has given you access to Walboord, its crew planning app.") % values,
@@ -36,7 +36,8 @@ def send_invitation(user: User) -> None:
         )
 
 
-def _send_to_user(user: User, subject: str, *paragraphs: str) -> None:
+def send_user_mail(user: User, subject: str, *paragraphs: str) -> None:
+    """Greet `user` in the active language. A line break in `subject` becomes a space."""
     greeting = _("Hello %(name)s,") % {"name": user.name}
     body = "\n\n".join([greeting, *paragraphs])
     send_mail(" ".join(subject.split()), body, None, [str(user.email)])

@@ -41,7 +41,7 @@ class ProfileView(CompanyView, RetrieveUpdateAPIView[User]):
 
     def perform_update(self, serializer: BaseSerializer[User]) -> None:
         user = serializer.save()
-        audience = Audience.for_office(user.company_id) | Audience.for_users([user.id])
+        audience = Audience.for_office_and_users(user.company_id, [user.id])
         publish_event("users", user.id, audience)
 
 

@@ -7,7 +7,7 @@ from accounts.models import Company
 from accounts.services import list_office_user_ids
 from fleet.models import Vessel
 from notifications.messages import Message
-from notifications.services import notify
+from notifications.services import Notice, send_notices
 from planning.presence import get_captain_ids_by_vessel, get_out_of_service_vessel_ids
 
 
@@ -38,9 +38,8 @@ def send_bunker_reminders(company: Company) -> None:
     if not vessels:
         return
 
-    # The office goes first: the shared key then skips an office user who is also a captain.
     once_key = f"bunker_reminder:{today}"
-    notify(
+    office_notice = Notice(
         list_office_user_ids(),
         Message.FLEET_BUNKER_REMINDER if len(vessels) > 1 else Message.BUNKER_REMINDER,
         vessels[0].id,
@@ -48,11 +47,15 @@ def send_bunker_reminders(company: Company) -> None:
         once_key=once_key,
     )
     captain_ids_by_vessel = get_captain_ids_by_vessel(timezone.now())
-    for vessel in vessels:
-        notify(
+    captain_notices = [
+        Notice(
             captain_ids_by_vessel.get(vessel.id, []),
             Message.BUNKER_REMINDER,
             vessel.id,
             params={"vessels": [vessel.name]},
             once_key=once_key,
         )
+        for vessel in vessels
+    ]
+    # The office goes first: the shared key then skips an office user who is also a captain.
+    send_notices([office_notice, *captain_notices])

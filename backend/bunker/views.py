@@ -53,7 +53,7 @@ class BunkerReadingViewSet(CompanyModelViewSet[BunkerReading]):
 
     def get_audience(self, record: BunkerReading) -> Audience:
         captain_ids = get_user_ids_on_board(record.vessel_id, timezone.now(), captains_only=True)
-        return Audience.for_office(record.company_id) | Audience.for_users(captain_ids)
+        return Audience.for_office_and_users(record.company_id, captain_ids)
 
     def perform_create(self, serializer: BaseSerializer[BunkerReading]) -> None:
         client_id = parse_body(ClientIdSerializer, self.request).get("client_id", "")

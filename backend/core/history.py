@@ -1,8 +1,9 @@
 """Records who changed a record, what and when."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping
 from datetime import UTC, datetime
 from typing import TYPE_CHECKING, Any
+from uuid import UUID
 
 from django.db import models
 
@@ -36,11 +37,18 @@ def record_change(
 
 
 def record_changes(
-    actor: "User", resource: str, records: Iterable[CompanyOwnedModel], action: ChangeAction
+    actor: "User",
+    resource: str,
+    records: Iterable[CompanyOwnedModel],
+    action: ChangeAction,
+    snapshots: Mapping[UUID, Snapshot] | None = None,
 ) -> None:
-    """Add one history entry for each of `records`, without field values, in one query."""
+    """Like `record_change`, in one query. For updates, `snapshots` holds each `before` by id."""
     ChangeRecord.objects.bulk_create(
-        (_build_change_record(actor, resource, record, action, None) for record in records),
+        (
+            _build_change_record(actor, resource, record, action, (snapshots or {}).get(record.id))
+            for record in records
+        ),
         batch_size=1000,
     )
 

@@ -2,15 +2,18 @@
 
 import asyncio
 import logging
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
-from typing import Any
+from typing import TYPE_CHECKING, Any
 from uuid import UUID
 
 from asgiref.sync import async_to_sync
 from channels.layers import get_channel_layer
 from django.db import transaction
 from redis import RedisError
+
+if TYPE_CHECKING:
+    from core.models import CompanyOwnedModel
 
 logger = logging.getLogger(__name__)
 
@@ -39,6 +42,10 @@ class Audience:
         return cls(frozenset(f"user.{user_id}" for user_id in user_ids if user_id))
 
     @classmethod
+    def for_office_and_users(cls, company_id: UUID, user_ids: Iterable[UUID | None]) -> "Audience":
+        return cls.for_office(company_id) | cls.for_users(user_ids)
+
+    @classmethod
     def for_token(cls, token_id: UUID) -> "Audience":
         return cls(frozenset({f"token.{token_id}"}))
 
@@ -47,6 +54,14 @@ def publish_event(resource: str, record_id: UUID | None, audience: Audience) -> 
     """Send `{resource, id}`. A `record_id` of None stands for several records."""
     event_id = str(record_id) if record_id else None
     send_after_commit(audience, {"type": "live.event", "resource": resource, "id": event_id})
+
+
+def publish_changes(
+    resource: str, records: Sequence["CompanyOwnedModel"], user_ids: Iterable[UUID]
+) -> None:
+    """Send one event about `records`, which must not be empty, to the office and `user_ids`."""
+    audience = Audience.for_office_and_users(records[0].company_id, user_ids)
+    publish_event(resource, records[0].id if len(records) == 1 else None, audience)
 
 
 def close_sockets(audience: Audience) -> None:

@@ -9,12 +9,12 @@ from rest_framework.exceptions import NotFound
 
 from accounts.models import User
 from core.errors import ConflictError
-from core.history import record_change, take_snapshot
-from core.live import Audience, publish_event
+from core.history import record_changes, take_snapshot
+from core.live import publish_changes
 from core.models import ChangeAction
 from expenses.models import EURO, Expense, ExpenseStatus
 from notifications.messages import Message
-from notifications.services import notify
+from notifications.services import Notice, send_notices
 
 RESOURCE = "expenses"
 
@@ -71,18 +71,11 @@ def apply_transition(
         values |= {"decided_by": actor, "decided_at": now, "reject_reason": reason}
     Expense.objects.filter(id__in=[expense.id for expense in expenses]).update(**values)
 
-    expenses_by_user: dict[UUID, list[Expense]] = defaultdict(list)
+    snapshots = {expense.id: take_snapshot(expense) for expense in expenses}
     for expense in expenses:
-        before = take_snapshot(expense)
         expense.status, expense.reject_reason = transition.target, reason
-        record_change(actor, RESOURCE, expense, ChangeAction.UPDATED, before)
-        expenses_by_user[expense.user_id].append(expense)
-
-    publish_event(RESOURCE, _get_event_id(expenses), Audience.for_office(actor.company_id))
-    for user_id, user_expenses in expenses_by_user.items():
-        publish_event(RESOURCE, _get_event_id(user_expenses), Audience.for_users([user_id]))
-        if user_id != actor.id:
-            _notify_submitter(user_expenses, transition)
+    record_changes(actor, RESOURCE, expenses, ChangeAction.UPDATED, snapshots)
+    _announce_transition(actor, expenses, transition)
 
 
 def require_status(expense: Expense, *allowed_statuses: ExpenseStatus) -> None:
@@ -94,17 +87,27 @@ def require_status(expense: Expense, *allowed_statuses: ExpenseStatus) -> None:
         )
 
 
-def _get_event_id(expenses: list[Expense]) -> UUID | None:
-    return expenses[0].id if len(expenses) == 1 else None
+def _announce_transition(actor: User, expenses: list[Expense], transition: Transition) -> None:
+    expenses_by_user: dict[UUID, list[Expense]] = defaultdict(list)
+    for expense in expenses:
+        expenses_by_user[expense.user_id].append(expense)
+    publish_changes(RESOURCE, expenses, expenses_by_user.keys())
+    send_notices(
+        [
+            _build_notice(user_expenses, transition)
+            for user_id, user_expenses in expenses_by_user.items()
+            if user_id != actor.id
+        ]
+    )
 
 
-def _notify_submitter(expenses: list[Expense], transition: Transition) -> None:
+def _build_notice(expenses: list[Expense], transition: Transition) -> Notice:
     amounts: dict[str, Decimal] = defaultdict(Decimal)
     for expense in expenses:
         currency = EURO if expense.reimbursed_eur else expense.currency
         amounts[currency] += expense.reimbursed_eur or expense.amount
     first = expenses[0]
-    notify(
+    return Notice(
         [first.user_id],
         transition.message if len(expenses) == 1 else transition.batch_message,
         first.id,

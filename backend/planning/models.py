@@ -63,6 +63,7 @@ class Assignment(CompanyOwnedModel):
             models.Index(fields=["vessel", "end"], name="assignment_vessel_end"),
             models.Index(fields=["user", "end"], name="assignment_user_end"),
             models.Index(fields=["company", "start"], name="assignment_company_start"),
+            models.Index(fields=["rotation_id"], name="assignment_rotation"),
         ]
 
     @property

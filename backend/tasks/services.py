@@ -1,6 +1,6 @@
 """Writes to tasks, with their follow-up entries and notifications."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from accounts.models import User
@@ -8,7 +8,7 @@ from accounts.services import list_office_user_ids
 from core.errors import InvalidInputError
 from files.services import Upload, store_file
 from notifications.messages import Message
-from notifications.services import notify
+from notifications.services import Notice, send_notices
 from tasks.access import get_reader_ids
 from tasks.models import MAX_PHOTO_COUNT, Task, TaskEvent, TaskPhoto
 
@@ -18,7 +18,7 @@ def create_task(task: Task, uploads: Sequence[Upload]) -> None:
     add_photos(task, uploads)
     author = task.created_by
     if not author.is_office:
-        notify_about_task(list_office_user_ids(), Message.TASK_REPORTED, task, person=author.name)
+        _notify_about_task(list_office_user_ids(), Message.TASK_REPORTED, task, person=author.name)
     _notify_assignee(author, task)
 
 
@@ -58,16 +58,23 @@ def add_comment(author: User, task: Task, text: str) -> TaskEvent:
     }
     reader_ids = get_reader_ids(task).union(list_office_user_ids())
     recipient_ids = reader_ids.intersection(user_ids) - {author.id}
-    notify_about_task(recipient_ids, Message.TASK_COMMENTED, task, person=author.name)
+    _notify_about_task(recipient_ids, Message.TASK_COMMENTED, task, person=author.name)
     return comment
 
 
-def notify_about_task(
-    user_ids: Iterable[UUID], message: Message, task: Task, **params: object
+def build_task_notice(
+    user_ids: Collection[UUID], message: Message, task: Task, **params: object
+) -> Notice:
+    params = {"title": task.title, "vessel": task.vessel.name, **params}
+    return Notice(user_ids, message, task.id, params)
+
+
+def _notify_about_task(
+    user_ids: Collection[UUID], message: Message, task: Task, **params: object
 ) -> None:
-    notify(user_ids, message, task.id, {"title": task.title, "vessel": task.vessel.name, **params})
+    send_notices([build_task_notice(user_ids, message, task, **params)])
 
 
 def _notify_assignee(actor: User, task: Task) -> None:
     if task.assignee_id and task.assignee_id != actor.id:
-        notify_about_task([task.assignee_id], Message.TASK_ASSIGNED, task)
+        _notify_about_task([task.assignee_id], Message.TASK_ASSIGNED, task)

@@ -95,7 +95,7 @@ class TaskViewSet(StoredFileMixin, CompanyModelViewSet[Task]):
         return filter_visible_tasks(tasks.exclude(vessel__in=archived_vessels), self.user)
 
     def get_audience(self, record: Task) -> Audience:
-        return Audience.for_office(record.company_id) | Audience.for_users(get_reader_ids(record))
+        return Audience.for_office_and_users(record.company_id, get_reader_ids(record))
 
     def perform_create(self, serializer: BaseSerializer[Task]) -> None:
         uploads = serializer.validated_data.pop("photos", [])

@@ -8,7 +8,7 @@ from accounts.models import Company, User
 from core.errors import ConflictError
 from core.history import record_changes
 from core.job_queue import enqueue_after_commit
-from core.live import Audience, publish_event
+from core.live import Audience, publish_changes, publish_event
 from core.models import ChangeAction
 from notifications.messages import Message
 from notifications.services import notify
@@ -91,9 +91,7 @@ def move_homebound_tickets(assignment: Assignment, remainder: Assignment, **kwar
     """Attach the flights home to `remainder`, whose end they were booked for."""
     tickets = assignment.tickets.filter(is_inbound=False, depart_at__gte=remainder.start)
     if tickets.update(assignment=remainder):
-        audience = Audience.for_office(remainder.company_id) | Audience.for_users(
-            [remainder.user_id]
-        )
+        audience = Audience.for_office_and_users(remainder.company_id, [remainder.user_id])
         publish_event(RESOURCE, None, audience)
 
 
@@ -136,12 +134,7 @@ def _report_changes(actor: User, tickets: Sequence[Ticket], action: ChangeAction
     if not tickets:
         return
     record_changes(actor, RESOURCE, tickets, action)
-    passengers = Audience.for_users(ticket.user_id for ticket in tickets)
-    publish_event(
-        RESOURCE,
-        tickets[0].id if len(tickets) == 1 else None,
-        Audience.for_office(actor.company_id) | passengers,
-    )
+    publish_changes(RESOURCE, tickets, {ticket.user_id for ticket in tickets})
 
 
 def _notify_passenger(ticket: Ticket, message: Message) -> None:

@@ -4,6 +4,8 @@ from django.utils import timezone
 from accounts.models import Company, User
 from core.roles import Role
 
+SAME_COMPANY = factory.SelfAttribute("..company")
+
 
 class CompanyFactory(factory.django.DjangoModelFactory):
     """Returns the same company for the same name, so records share one company by default."""

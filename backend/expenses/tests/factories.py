@@ -3,7 +3,7 @@ from decimal import Decimal
 
 import factory
 
-from accounts.tests.factories import CompanyOwnedFactory, UserFactory
+from accounts.tests.factories import SAME_COMPANY, CompanyOwnedFactory, UserFactory
 from expenses.models import Expense, ExpenseCategory
 from files.tests.factories import StoredFileFactory
 from files.tests.samples import build_upload
@@ -13,8 +13,8 @@ class ExpenseFactory(CompanyOwnedFactory):
     class Meta:
         model = Expense
 
-    user = factory.SubFactory(UserFactory, company=factory.SelfAttribute("..company"))
-    receipt = factory.SubFactory(StoredFileFactory, company=factory.SelfAttribute("..company"))
+    user = factory.SubFactory(UserFactory, company=SAME_COMPANY)
+    receipt = factory.SubFactory(StoredFileFactory, company=SAME_COMPANY)
     amount = Decimal("42.50")
     currency = "EUR"
     spent_on = date(2027, 1, 9)

@@ -1,6 +1,8 @@
 import uuid
 
 import pytest
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
 
 from core.models import ChangeRecord
 from expenses.models import Expense
@@ -170,3 +172,14 @@ def test_edit_changes_nothing_but_the_euro_amount(office_client):
 
     assert (edited["reimbursedEur"], edited["amount"]) == ("1.70", "42.50")
     assert edited["status"] == "submitted"
+
+
+def test_batch_query_count_does_not_grow_with_the_number_of_people(office_client):
+    query_counts = []
+    for claim_count in (2, 6):
+        claims = ExpenseFactory.create_batch(claim_count, user__notifications_enabled=False)
+        with CaptureQueriesContext(connection) as queries:
+            post_batch(office_client, claims, "approve")
+        query_counts.append(len(queries))
+
+    assert query_counts[0] == query_counts[1]

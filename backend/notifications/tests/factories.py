@@ -2,7 +2,7 @@ import uuid
 
 import factory
 
-from accounts.tests.factories import CompanyOwnedFactory, UserFactory
+from accounts.tests.factories import SAME_COMPANY, CompanyOwnedFactory, UserFactory
 from notifications.messages import Message, NotificationType
 from notifications.models import Notification
 
@@ -11,7 +11,7 @@ class NotificationFactory(CompanyOwnedFactory):
     class Meta:
         model = Notification
 
-    user = factory.SubFactory(UserFactory, company=factory.SelfAttribute("..company"))
+    user = factory.SubFactory(UserFactory, company=SAME_COMPANY)
     type = NotificationType.BUNKER_REMINDER
     message = Message.BUNKER_REMINDER
     params = {"vessels": ["Rijnstroom"]}

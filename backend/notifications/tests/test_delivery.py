@@ -114,6 +114,12 @@ class TestProductionSender:
         assert push["notification"]["title"] == "Bunkerstand fehlt"
         assert push["notification"]["refId"] == str(vessel.id)
 
+    def test_push_holds_the_json_of_the_api(self, crew, crew_client, vessel, live_messages):
+        send_reminder(crew, vessel)
+
+        [push] = [message for _, message in live_messages if message["type"] == "live.push"]
+        assert [push["notification"]] == crew_client.get("/api/notifications").json()["results"]
+
     def test_no_email_before_ten_minutes(self, crew, vessel, mailoutbox, time_machine):
         send_reminder(crew, vessel)
         time_machine.move_to(timezone.now() + timedelta(minutes=9))
@@ -164,7 +170,7 @@ class TestProductionSender:
         send_reminder(crew, vessel)
         time_machine.move_to(timezone.now() + timedelta(minutes=11))
         with monkeypatch.context() as patch:
-            patch.setattr("notifications.mail.send_mail", Mock(side_effect=SMTPServerDisconnected))
+            patch.setattr("accounts.mail.send_mail", Mock(side_effect=SMTPServerDisconnected))
             send_overdue_notifications()
 
         send_overdue_notifications()

@@ -111,7 +111,13 @@ def vacate_assignments(
             for start, end in subtract_intervals(assignment.interval, parts)
         ]
     if action != AssignmentAction.KEEP:
-        save_assignments(actor, created=list(remainders.values()), updated=updated, deleted=deleted)
+        save_assignments(
+            actor,
+            created=list(remainders.values()),
+            updated=updated,
+            deleted=deleted,
+            origins={remainder.id: assignment for assignment, remainder in remainders.items()},
+        )
         for assignment, remainder in remainders.items():
             assignment_split.send(Assignment, assignment=assignment, remainder=remainder)
     return vacated

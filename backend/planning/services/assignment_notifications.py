@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from notifications.messages import Message
-from notifications.services import notify
+from notifications.services import Notice, send_notices
 from planning.models import Assignment
 
 BATCH_MESSAGES = {
@@ -32,11 +32,10 @@ def notify_assignees(
     events_by_user = defaultdict(list)
     for message, assignment in sorted(events, key=lambda event: event[1].start):
         events_by_user[assignment.user_id].append((message, assignment))
-    for user_id, user_events in events_by_user.items():
-        _notify_user(user_id, user_events)
+    send_notices([_build_notice(user_id, items) for user_id, items in events_by_user.items()])
 
 
-def _notify_user(user_id: UUID, events: Sequence[tuple[Message, Assignment]]) -> None:
+def _build_notice(user_id: UUID, events: Sequence[tuple[Message, Assignment]]) -> Notice:
     message, first = events[0]
     params: dict[str, object]
     if len(events) == 1:
@@ -45,4 +44,4 @@ def _notify_user(user_id: UUID, events: Sequence[tuple[Message, Assignment]]) ->
         is_uniform = all(other == message for other, _ in events)
         message = BATCH_MESSAGES[message] if is_uniform else Message.ASSIGNMENTS_CHANGED
         params = {"count": len(events), "start": first.start}
-    notify([user_id], message, first.id, params)
+    return Notice([user_id], message, first.id, params)

@@ -9,8 +9,8 @@ from django.utils import timezone
 
 from accounts.models import Company, User
 from core.errors import ConflictError, InvalidInputError
-from core.history import record_change, record_changes, take_snapshot
-from core.live import Audience, publish_event
+from core.history import record_changes, take_snapshot
+from core.live import publish_changes
 from core.models import ChangeAction
 from fleet.models import Vessel
 from planning.models import Assignment
@@ -41,18 +41,21 @@ def save_assignments(
     created: Sequence[Assignment] = (),
     updated: Sequence[Assignment] = (),
     deleted: Sequence[Assignment] = (),
+    origins: Mapping[UUID, Assignment] | None = None,
 ) -> None:
     """Apply all changes or raise a CodedError, and notify each affected person once.
 
-    Pass assignments with `user` and `vessel` loaded.
+    Pass assignments with `user` and `vessel` loaded. `origins` maps the id of a created assignment
+    to the stored one that it is split from, whose time does not count as added.
     """
     lock_plan()
     saved = [*created, *updated]
     if not saved and not deleted:
         return
     previous = Assignment.objects.select_related("vessel").in_bulk(item.id for item in updated)
-    _validate_assignments(saved, previous)
-    for conflict in find_conflicts(saved, actor.company, previous, deleted):
+    stored_by_id = {**previous, **(origins or {})}
+    _validate_assignments(saved, stored_by_id)
+    for conflict in find_conflicts(saved, actor.company, stored_by_id, deleted):
         if conflict:
             raise ConflictError(
                 conflict["code"],
@@ -70,12 +73,7 @@ def save_assignments(
 
     notify_assignees(created, [(previous[item.id], item) for item in updated], deleted)
     changed = [*saved, *deleted]
-    user_ids = {item.user_id for item in (*changed, *previous.values())}
-    publish_event(
-        RESOURCE,
-        changed[0].id if len(changed) == 1 else None,
-        Audience.for_office(actor.company_id) | Audience.for_users(user_ids),
-    )
+    publish_changes(RESOURCE, changed, {item.user_id for item in (*changed, *previous.values())})
 
 
 def find_conflicts(
@@ -152,7 +150,8 @@ def _update_assignments(
         item.acknowledged_at = None
         if (item.user_id, item.interval) != (stored.user_id, stored.interval):
             item.dismissed_warnings = []
-        record_change(actor, RESOURCE, item, ChangeAction.UPDATED, take_snapshot(stored))
+    snapshots = {item.id: take_snapshot(previous[item.id]) for item in assignments}
+    record_changes(actor, RESOURCE, assignments, ChangeAction.UPDATED, snapshots)
     # One statement, because the overlap constraint is checked at its end. It is an upsert, since
     # the CASE expressions of bulk_update take quadratic time.
     Assignment.objects.bulk_create(

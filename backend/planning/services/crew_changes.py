@@ -57,6 +57,4 @@ def set_location(actor: User, vessel_id: UUID, day: date, location: str) -> None
         vessel_id=vessel_id, end__gte=day_start, start__lt=day_start + timedelta(days=1)
     )
     user_ids = [actor.id, *on_board.values_list("user_id", flat=True)]
-    publish_event(
-        RESOURCE, None, Audience.for_office(actor.company_id) | Audience.for_users(user_ids)
-    )
+    publish_event(RESOURCE, None, Audience.for_office_and_users(actor.company_id, user_ids))

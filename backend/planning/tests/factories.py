@@ -3,11 +3,9 @@ from datetime import timedelta
 import factory
 from django.utils import timezone
 
-from accounts.tests.factories import CompanyOwnedFactory, UserFactory
+from accounts.tests.factories import SAME_COMPANY, CompanyOwnedFactory, UserFactory
 from fleet.tests.factories import VesselFactory
 from planning.models import Absence, Assignment, Certificate, GapFill, OutOfServicePeriod
-
-SAME_COMPANY = factory.SelfAttribute("..company")
 
 
 class AssignmentFactory(CompanyOwnedFactory):

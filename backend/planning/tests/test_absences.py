@@ -109,6 +109,18 @@ def test_sick_report_vacates_the_position(
     assert (position["start"], position["end"]) == (to_iso(10, 0), vacated_until)
 
 
+def test_assignment_can_be_split_although_it_was_kept_over_a_later_absence(
+    office_client, vessel, crew
+):
+    assign(vessel, crew, 1, 20)
+    create_absence(crew, 16, 17)
+    body = LEAVE | {"userId": crew.id, "kind": "sick", "assignmentAction": "split"}
+
+    office_client.post("/api/absences", body)
+
+    assert list_periods(crew) == [(to_time(1), to_time(10, 0)), (to_time(13, 0), to_time(20))]
+
+
 def test_approval_removes_an_assignment_wholly_within_the_absence(office_client, vessel, crew):
     assign(vessel, crew, 10, 12)
     absence = create_absence(crew, 9, 14, status="requested")

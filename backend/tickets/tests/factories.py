@@ -2,9 +2,9 @@ from datetime import timedelta
 
 import factory
 
-from accounts.tests.factories import CompanyOwnedFactory
+from accounts.tests.factories import SAME_COMPANY, CompanyOwnedFactory
 from files.tests.factories import StoredFileFactory
-from planning.tests.factories import SAME_COMPANY, AssignmentFactory
+from planning.tests.factories import AssignmentFactory
 from tickets.models import Ticket
 
 
