@@ -2,10 +2,11 @@
 
 import shutil
 from contextlib import suppress
+from typing import Any
 
 from django.core.files.storage import default_storage
 from django.db import connection
-from django.db.models import Q
+from django.db.models import Q, QuerySet
 from django.utils import timezone
 from django.utils.translation import gettext as _
 
@@ -13,8 +14,9 @@ from accounts.models import Company, User
 from core.errors import ConflictError
 from core.live import Audience, close_sockets
 from core.tenancy import company_scope
+from files.models import StoredFile
 from notifications.models import Notification
-from privacy.registry import get_subject_field_name, list_company_models
+from privacy.registry import get_subject_field_name, list_company_models, list_relations
 
 # A test requires every model that can hold personal data to be in one of these two collections.
 DELETED_RECORDS = {
@@ -50,14 +52,14 @@ def anonymize_user(user: User) -> None:
     if user.anonymized_at:
         return
 
+    _delete_notifications_about(user)
     for model in list_company_models():
         if subject_name := get_subject_field_name(model):
             records = model.objects.filter(**{subject_name: user})
             if model._meta.label in DELETED_RECORDS:
                 records.delete()
             else:
-                records.update(**RETAINED_RECORDS[model._meta.label])
-    Notification.objects.filter(Q(params__person=user.name) | Q(ref_id=user.id)).delete()
+                _clear_records(records)
 
     for field in User._meta.fields:
         if field.name not in RETAINED_USER_FIELDS:
@@ -65,6 +67,26 @@ def anonymize_user(user: User) -> None:
     user.name = f"{_('Anonymised person')} {user.id.hex[:4].upper()}"
     user.anonymized_at = timezone.now()
     user.save()
+
+
+def _delete_notifications_about(user: User) -> None:
+    """Those about the user's tasks may hold a name that the user no longer has."""
+    task_ids = {
+        *user.created_tasks.values_list("id", flat=True),
+        *user.task_events.values_list("task_id", flat=True),
+    }
+    Notification.objects.filter(
+        Q(ref_id=user.id)
+        | Q(params__person=user.name)
+        | Q(params__has_key="person", ref_id__in=task_ids)
+    ).delete()
+
+
+def _clear_records(records: QuerySet[Any]) -> None:
+    records.update(**RETAINED_RECORDS[records.model._meta.label])
+    # The name that a file was uploaded under often holds the person's.
+    for field in list_relations(records.model, StoredFile):
+        StoredFile.objects.filter(pk__in=records.values(field.attname)).update(name=field.name)
 
 
 def delete_company(company: Company) -> None:

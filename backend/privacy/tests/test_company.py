@@ -3,7 +3,8 @@ from pathlib import Path
 import pytest
 from django.core.management import CommandError, call_command
 
-from accounts.models import Company
+from accounts.models import Company, SignInCode
+from core.models import IdempotencyKey
 from expenses.tests.factories import ExpenseFactory
 from privacy.registry import list_company_models
 from privacy.tests.archives import read_archive
@@ -23,7 +24,8 @@ def test_export_holds_every_record_and_file_of_one_company(
     expected_counts = {
         model._meta.label_lower: count
         for model in list_company_models()
-        if (count := model.objects.filter(company=company).count())
+        if model not in (IdempotencyKey, SignInCode)
+        and (count := model.objects.filter(company=company).count())
     }
     exported_counts = {label: len(rows) for label, rows in records.items()}
     assert exported_counts == expected_counts | {"accounts.company": 1}
