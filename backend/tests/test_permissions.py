@@ -1,12 +1,14 @@
 """Runs every route of the permission table as every role and as another company."""
 
+from io import BytesIO
+from zipfile import ZipFile, is_zipfile
+
 import pytest
-from django.apps import apps
 from drf_spectacular.generators import EndpointEnumerator
 
-from core.models import CompanyOwnedModel
 from core.roles import Role
 from fleet.tests.factories import VesselFactory
+from privacy.registry import list_company_models
 from tests.permissions.table import Tenant, collect_rows
 from tests.support import create_client, get_errors
 
@@ -32,13 +34,22 @@ def get_permitted_user(row, tenant):
     return next((getattr(tenant, role) for role in Role if getattr(row, role) < 400), tenant.office)
 
 
-def list_record_ids(company):
-    return [
+def list_identifiers(tenant):
+    """Spreadsheets hold names instead of ids."""
+    record_ids = [
         str(record_id)
-        for model in apps.get_models()
-        if issubclass(model, CompanyOwnedModel)
-        for record_id in model.objects.filter(company=company).values_list("id", flat=True)
+        for model in list_company_models()
+        for record_id in model.objects.filter(company=tenant.company).values_list("id", flat=True)
     ]
+    return [*record_ids, tenant.vessel.name, tenant.captain.name, tenant.crew.name]
+
+
+def read_text(response):
+    content = response.getvalue()
+    if is_zipfile(BytesIO(content)):
+        archive = ZipFile(BytesIO(content))
+        content = b"".join(map(archive.read, archive.namelist()))
+    return content.decode(errors="replace")
 
 
 def test_every_route_has_a_row():
@@ -60,6 +71,17 @@ def test_role_gets_its_status(row, role, tenant):
     assert response.status_code == getattr(row, role), getattr(response, "data", None)
 
 
+@parametrize_rows([row for row in ROWS if row.method == "GET"])
+def test_row_arranges_a_record_for_its_list(row, tenant):
+    """An empty list would pass the isolation test and the schema check whatever its items are."""
+    path, data = row.build_path(tenant), row.data(tenant)
+    clients = [create_client(getattr(tenant, role)) for role in Role if getattr(row, role) < 400]
+
+    responses = [row.send_request(client, path, data) for client in clients]
+
+    assert not all(b'"results":[]' in response.getvalue() for response in responses)
+
+
 @parametrize_rows(PRIVATE_ROWS)
 def test_request_without_token_is_refused(row, tenant, anonymous_client):
     response = row.send_request(anonymous_client, row.build_path(tenant), row.data(tenant))
@@ -79,12 +101,13 @@ def test_record_of_another_company_is_not_found(row, tenant, foreign_tenant):
 @parametrize_rows([row for row in PRIVATE_ROWS if row.method == "GET" and "{" not in row.route])
 def test_list_names_no_record_of_another_company(row, tenant, foreign_tenant):
     row.build_path(foreign_tenant)
+    row.data(foreign_tenant)
     client = create_client(get_permitted_user(row, tenant))
 
     response = row.send_request(client, row.build_path(tenant), row.data(tenant))
 
-    body = response.getvalue().decode(errors="replace")
-    assert [id_ for id_ in list_record_ids(foreign_tenant.company) if id_ in body] == []
+    text = read_text(response)
+    assert [value for value in list_identifiers(foreign_tenant) if value in text] == []
 
 
 @parametrize_rows([row for row in PRIVATE_ROWS if row.method in ("POST", "PATCH")])

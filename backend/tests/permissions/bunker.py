@@ -1,3 +1,7 @@
+from datetime import timedelta
+
+from django.utils import timezone
+
 from bunker.tests.factories import BunkerReadingFactory
 from tests.permissions.planning import board_captain, create_assignment
 from tests.permissions.table import Row
@@ -9,10 +13,15 @@ def board_vessel(tenant):
     return tenant.vessel
 
 
-def create_reading(tenant):
+def create_reading(tenant, **values):
     return BunkerReadingFactory(
-        company=tenant.company, vessel=board_vessel(tenant), user=tenant.captain
+        company=tenant.company, vessel=board_vessel(tenant), user=tenant.captain, **values
     )
+
+
+def create_two_readings(tenant):
+    create_reading(tenant, taken_at=timezone.now() - timedelta(days=1), level_litres=21_000)
+    return create_reading(tenant).vessel
 
 
 def build_reading_body(tenant):
@@ -24,11 +33,11 @@ def build_correction_body(tenant):
 
 
 ROWS = [
-    Row("GET /bunker-readings", 200, 200),
+    Row("GET /bunker-readings", 200, 200, target=create_reading),
     Row("POST /bunker-readings", 201, 201, data=build_reading_body),
     Row("GET /bunker-readings/{id}", 200, 200, target=create_reading),
     Row("PATCH /bunker-readings/{id}", 200, target=create_reading, data=build_correction_body),
     Row("DELETE /bunker-readings/{id}", 204, target=create_reading),
-    Row("GET /bunker-status", 200, 200),
-    Row("GET /vessels/{id}/bunker-summary", 200, 200, target=board_vessel),
+    Row("GET /bunker-status", 200, 200, target=create_two_readings),
+    Row("GET /vessels/{id}/bunker-summary", 200, 200, target=create_two_readings),
 ]

@@ -7,7 +7,7 @@ def create_crew_notification(tenant):
 
 
 ROWS = [
-    Row("GET /notifications", 200, 200, 200),
+    Row("GET /notifications", 200, 200, 200, target=create_crew_notification),
     Row("GET /notifications/unread-count", 200, 200, 200),
     Row("POST /notifications/mark-all-read", 204, 204, 204),
     Row("GET /notifications/{id}", 404, 404, 200, target=create_crew_notification),

@@ -29,6 +29,16 @@ def board_captain(tenant):
     return {}
 
 
+def create_shared_assignment(tenant):
+    board_captain(tenant)
+    return create_assignment(tenant)
+
+
+def create_planned_vessel(tenant):
+    create_leave_request(tenant)
+    return create_shared_assignment(tenant).vessel
+
+
 def create_leave_request(tenant):
     return AbsenceFactory(company=tenant.company, user=tenant.crew, status="requested")
 
@@ -86,7 +96,7 @@ ROWS = [
     Row("GET /assignments/{id}", 200, 404, 200, target=create_assignment),
     Row("PATCH /assignments/{id}", 200, target=create_assignment, data=build_assignment_data),
     Row("DELETE /assignments/{id}", 204, target=create_assignment),
-    Row("GET /assignments/{id}/shipmates", 200, 404, 200, target=create_assignment),
+    Row("GET /assignments/{id}/shipmates", 200, 404, 200, target=create_shared_assignment),
     Row("POST /assignments/{id}/acknowledge", 404, 404, 200, target=create_assignment),
     Row(
         "POST /assignments/{id}/dismiss-warning",
@@ -96,10 +106,10 @@ ROWS = [
     ),
     Row("GET /schedule", 200, 200, 200, target=create_assignment),
     Row("GET /dashboard", 200, target=create_assignment),
-    Row("GET /board", 200, target=create_assignment),
+    Row("GET /board", 200, target=create_planned_vessel),
     Row("GET /availability", 200, data=lambda tenant: PERIOD),
     Row("GET /vessels/{id}/coverage", 200, target=get_vessel),
-    Row("GET /vessels/{id}/plan", 200, target=get_vessel),
+    Row("GET /vessels/{id}/plan", 200, target=create_planned_vessel),
     Row(
         "GET /vessels/{id}/candidates",
         200,

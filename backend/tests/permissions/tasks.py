@@ -10,6 +10,12 @@ def create_task(tenant):
     )
 
 
+def create_commented_task(tenant):
+    task = create_task(tenant)
+    task.events.create(company=tenant.company, user=tenant.office, text="Ordered")
+    return task
+
+
 def create_photo(tenant):
     photo = TaskPhotoFactory(company=tenant.company, task=create_task(tenant))
     return {"id": photo.task_id, "photo": photo.id}
@@ -25,12 +31,12 @@ def build_report_body(tenant):
 
 
 ROWS = [
-    Row("GET /tasks", 200, 200, 200),
+    Row("GET /tasks", 200, 200, 200, target=create_photo),
     Row("POST /tasks", 201, 201, 201, data=build_report_body),
     Row("GET /tasks/{id}", 200, 200, 200, target=create_task),
     Row("PATCH /tasks/{id}", 200, 200, target=create_task, data=build_task_body),
     Row("DELETE /tasks/{id}", 204, target=create_task),
-    Row("GET /tasks/{id}/events", 200, 200, 200, target=create_task),
+    Row("GET /tasks/{id}/events", 200, 200, 200, target=create_commented_task),
     Row(
         "POST /tasks/{id}/comments",
         201,

@@ -1,24 +1,18 @@
-from planning.tests.factories import AssignmentFactory
+from tests.permissions.planning import create_assignment
 from tests.permissions.table import Row
 from tickets.tests.factories import DraftFactory, TicketFactory, build_leg
 
 
-def assign_crew(tenant):
-    return tenant.crew.assignments.first() or AssignmentFactory(
-        company=tenant.company, vessel=tenant.vessel, user=tenant.crew
-    )
-
-
 def create_ticket(tenant):
-    return TicketFactory(company=tenant.company, assignment=assign_crew(tenant))
+    return TicketFactory(company=tenant.company, assignment=create_assignment(tenant))
 
 
 def create_draft(tenant):
-    return DraftFactory(company=tenant.company, assignment=assign_crew(tenant))
+    return DraftFactory(company=tenant.company, assignment=create_assignment(tenant))
 
 
 def build_flight(tenant):
-    return build_leg(assignmentId=assign_crew(tenant).id)
+    return build_leg(assignmentId=create_assignment(tenant).id)
 
 
 ROWS = [
