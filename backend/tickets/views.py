@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from typing import Any, cast
 
 from django.db.models import QuerySet
-from django.http import Http404, HttpResponse
+from django.http import HttpResponse
 from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework import status
 from rest_framework.decorators import action
@@ -26,16 +26,14 @@ from tickets.airports import AirportListPayload, describe_airport
 from tickets.filters import TicketFilter
 from tickets.models import Ticket, TicketStatus
 from tickets.reader.airports import search_airports
-from tickets.serializers import (
+from tickets.request_serializers import (
     AirportQuerySerializer,
     ConfirmationSerializer,
-    ConfirmedTicketsSerializer,
     FlightCheckSerializer,
-    FlightWarningsPayload,
     TicketCreationSerializer,
     TicketEditSerializer,
-    TicketSerializer,
 )
+from tickets.serializers import ConfirmedTicketsSerializer, FlightWarningsPayload, TicketSerializer
 
 RELATED_FIELDS = (
     "user__name",
@@ -109,10 +107,7 @@ class TicketViewSet(StoredFileMixin, CompanyModelViewSet[Ticket]):
     @file_response_schema
     @action(detail=True, url_path="file")
     def get_file(self, request: Request, pk: str) -> HttpResponse:
-        stored_file = self.get_object().file
-        if stored_file is None:
-            raise Http404
-        return serve_file(request, stored_file)
+        return serve_file(request, self.get_object().file)
 
     @extend_schema(request=None, responses={202: TicketSerializer})
     @action(detail=True, methods=["post"])

@@ -1,5 +1,5 @@
 from django.db.models import QuerySet
-from django.http import Http404, HttpResponse
+from django.http import HttpResponse
 from rest_framework.decorators import action
 from rest_framework.request import Request
 
@@ -29,7 +29,4 @@ class CertificateViewSet(StoredFileMixin, CompanyModelViewSet[Certificate]):
     @file_response_schema
     @action(detail=True, url_path="scan")
     def get_scan(self, request: Request, pk: str) -> HttpResponse:
-        stored_file = self.get_object().scan
-        if stored_file is None:
-            raise Http404
-        return serve_file(request, stored_file)
+        return serve_file(request, self.get_object().scan)

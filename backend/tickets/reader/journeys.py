@@ -18,13 +18,13 @@ Route = tuple[str, str]
 
 def find_connection(legs: Sequence[DatedLeg], journey_route: Route) -> range | None:
     """Return the indexes of the first legs without times that lead along `journey_route`."""
-    start, position = 0, journey_route[0]
+    start, current_code = 0, journey_route[0]
     for index, leg in enumerate(legs):
         route = None if leg.parts.departure or leg.parts.arrival else leg.parts.route
         if route and route[0] == journey_route[0]:
-            start, position = index, route[0]
-        position = route[1] if route and route[0] == position else ""
-        if position == journey_route[1]:
+            start, current_code = index, route[0]
+        current_code = route[1] if route and route[0] == current_code else ""
+        if current_code == journey_route[1]:
             return range(start, index + 1)
     return None
 
