@@ -40,12 +40,14 @@ def export_person(user: User, output: IO[bytes]) -> None:
         ]
         querysets[model] = _filter_by_any(model, conditions)
 
-    file_conditions = [
-        Q(pk__in=records.values(field.attname))
+    file_ids = [
+        records.values(field.attname)
         for model, records in querysets.items()
         for field in list_relations(model, StoredFile)
     ]
-    write_archive(output, [*querysets.values(), _filter_by_any(StoredFile, file_conditions)])
+    # With OR instead of a union, PostgreSQL would scan every file of the company.
+    files = StoredFile.objects.filter(pk__in=file_ids[0].union(*file_ids[1:]))
+    write_archive(output, [*querysets.values(), files])
 
 
 def _list_exported_models() -> list[type[CompanyOwnedModel]]:
