@@ -5,25 +5,54 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 
-import { INVALIDATES_ASSIGNMENTS, PLAN_RESOURCES } from "./assignments";
+import { countDaysBetween, getToday } from "../format/dates";
+import { INVALIDATES_ASSIGNMENTS, PLAN_RESOURCES, type Assignment } from "./assignments";
 import { api, unwrap, type Schemas } from "./client";
 import type { DayWindow } from "./plans";
 
 export type CrewChange = Schemas["CrewChange"];
 export type CrewChangeParticipant = Schemas["CrewChangeParticipant"];
 
+const MAX_UPCOMING_DAY_COUNT = 60;
+
+async function fetchCrewChanges(
+  { startDate, dayCount }: DayWindow,
+  vesselId: string | undefined,
+): Promise<CrewChange[]> {
+  const query = { from: startDate, days: dayCount, vesselId };
+  return (await unwrap(api.GET("/api/crew-changes", { params: { query } }))).results;
+}
+
 /** Without `vesselId`, the office gets the whole fleet. */
 export function useCrewChanges(
-  { startDate, dayCount }: DayWindow,
+  dayWindow: DayWindow,
   vesselId?: string,
 ): UseQueryResult<CrewChange[]> {
-  const query = { from: startDate, days: dayCount, vesselId };
   return useQuery({
-    queryKey: ["crew-changes", query],
-    queryFn: async () =>
-      (await unwrap(api.GET("/api/crew-changes", { params: { query } }))).results,
-    // A captain reads the crew changes of one vessel, often without a signal.
-    meta: { dependsOn: [...PLAN_RESOURCES, "tickets"], persist: vesselId !== undefined },
+    queryKey: ["crew-changes", dayWindow, vesselId],
+    queryFn: () => fetchCrewChanges(dayWindow, vesselId),
+    meta: { dependsOn: [...PLAN_RESOURCES, "tickets"] },
+  });
+}
+
+/**
+ * For a captain: the crew changes from today to the end of the current assignment. The key holds
+ * no start date, so that the stored result is still found offline on a later day.
+ */
+export function useUpcomingCrewChanges(
+  { vesselId, end }: Assignment,
+  { enabled = true } = {},
+): UseQueryResult<CrewChange[]> {
+  return useQuery({
+    queryKey: ["crew-changes", "upcoming", vesselId, end],
+    queryFn() {
+      const startDate = getToday();
+      const dayCount = Math.min(countDaysBetween(startDate, end) + 1, MAX_UPCOMING_DAY_COUNT);
+      return fetchCrewChanges({ startDate, dayCount }, vesselId);
+    },
+    select: (crewChanges) => crewChanges.filter(({ date }) => date >= getToday()),
+    enabled,
+    meta: { dependsOn: PLAN_RESOURCES, persist: true },
   });
 }
 

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { OnBoardCard } from "../../components/OnBoardCard";
 import { type AssignmentDetail, useShipmates } from "../../core/api/assignments";
 import { useBunkerStatus, useUnsentReadings } from "../../core/api/bunker";
+import { useUpcomingCrewChanges } from "../../core/api/crewChanges";
 import { useTasks } from "../../core/api/tasks";
 import { useCurrentAssignment } from "../../core/api/currentAssignment";
 import { formatRelativeDay } from "../../core/format/dates";
@@ -28,9 +29,10 @@ export function CurrentAssignmentCard({
   const { vesselId, relievedBy } = assignment;
   const { data: status } = useBunkerStatus(vesselId, { enabled: isCaptain });
   const [unsentReading] = useUnsentReadings(vesselId);
-  // Loaded here, so that the On board tab is readable offline before it has been opened.
+  // Loaded here, so that On board and Schedule are readable offline before they have been opened.
   useTasks({ view: "unfinished", vesselId });
   useShipmates(assignment.id);
+  useUpcomingCrewChanges(assignment, { enabled: isCaptain });
 
   function listBunkerFigures(): Figure[] {
     const label = t("lastBunker");

@@ -4,13 +4,11 @@ import { useTranslation } from "react-i18next";
 import { CrewChangeCard } from "../../components/crewChanges/CrewChangeCard";
 import { QueryView } from "../../components/QueryView";
 import type { Assignment } from "../../core/api/assignments";
-import { useCrewChanges } from "../../core/api/crewChanges";
-import { countDaysBetween, getToday } from "../../core/format/dates";
+import { useUpcomingCrewChanges } from "../../core/api/crewChanges";
 import { useCurrentUser } from "../../core/session/session";
 import { CollapsedList } from "../../ui/CollapsedList";
 
 const INITIAL_COUNT = 3;
-const MAX_DAY_COUNT = 60;
 
 /** For the captain on board: the crew changes until the end of the current `assignment`. */
 export function IncomingReliefs({ assignment }: { assignment: Assignment }): ReactElement | null {
@@ -21,9 +19,7 @@ export function IncomingReliefs({ assignment }: { assignment: Assignment }): Rea
 
 function CrewChangeList({ assignment }: { assignment: Assignment }): ReactElement {
   const { t } = useTranslation("crewChanges");
-  const startDate = getToday();
-  const dayCount = Math.min(countDaysBetween(startDate, assignment.end) + 1, MAX_DAY_COUNT);
-  const query = useCrewChanges({ startDate, dayCount }, assignment.vesselId);
+  const query = useUpcomingCrewChanges(assignment);
   return (
     <QueryView query={query}>
       {(crewChanges) => (

@@ -1,3 +1,4 @@
+import { onlineManager } from "@tanstack/react-query";
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { buildPage, buildUser, getRequests, mockApi, renderScreen } from "../../../test";
@@ -84,6 +85,21 @@ it("shows the captain on board the incoming relief and the location, but no Move
   ]);
   expect(screen.getByRole("button", { name: "Call Joost Smeets" })).toBeOnTheScreen();
   expect(screen.queryByText("Move")).toBeNull();
+});
+
+it("shows the captain the remaining crew changes offline on a later day", async () => {
+  const results = [buildCrewChange({ date: "2027-01-12" }), buildCrewChange()];
+  mockApi({ "GET /crew-changes": { results } });
+  await renderSchedule([buildAssignment({ roleOnBoard: "captain" })]);
+  await screen.findByText("Crew change · Tue 12 Jan");
+  screen.unmount();
+  onlineManager.setOnline(false);
+  jest.setSystemTime(Date.parse(getNoon(13)));
+
+  await renderSchedule();
+
+  expect(await screen.findByText("Crew change · Mon 18 Jan")).toBeOnTheScreen();
+  expect(screen.queryByText("Crew change · Tue 12 Jan")).toBeNull();
 });
 
 it("lists the user's own past assignments", async () => {
