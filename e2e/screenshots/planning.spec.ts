@@ -15,6 +15,9 @@ async function openCrewPlan(page: Page) {
 test("planning board", async ({ page }) => {
   await openBoard(page, DEMO_LOGINS.office);
   await captureWithText(page, "Loreley", "board-vessels");
+  await page.getByRole("button", { name: /^Captain needed on Loreley/ }).click();
+  await captureWithText(page, /^Stays on board/, "board-gap");
+  await page.goto("/planning");
   await page.getByRole("radio", { name: /^8 w/ }).click();
   await captureScreen(page, "board-eight-weeks");
   await page.getByRole("radio", { name: /^4 w/ }).click();

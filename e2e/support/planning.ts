@@ -72,3 +72,13 @@ export async function openBoard(page: Page, email: string): Promise<void> {
   await signIn(page, email);
   await page.goto("/planning");
 }
+
+/** The start and end of each assignment of the company, in the form of `toPeriod`. */
+export async function listPeriods(office: TestUser) {
+  const { data } = await office.api.GET("/api/assignments");
+  return data.results.map(({ start, end }) => [Date.parse(start), Date.parse(end)]);
+}
+
+export function toPeriod(...days: [number, number]) {
+  return days.map((dayOffset) => Date.parse(getNoon(dayOffset)));
+}

@@ -2,17 +2,10 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { radii, sizes, useTheme, type Tone } from "../theme";
+import { getInitials } from "./getInitials";
 import { Text } from "./Text";
 
 const AVATAR_TONES: Tone[] = ["info", "success", "warning"];
-
-function getInitials(name: string): string {
-  const [first = "", ...others] = name.trim().split(/\s+/);
-  return [first, others.at(-1) ?? ""]
-    .map((word) => [...word][0] ?? "")
-    .join("")
-    .toUpperCase();
-}
 
 function getNameTone(name: string): Tone {
   const checksum = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);

@@ -1,55 +1,56 @@
-import { useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector, type PanGesture } from "react-native-gesture-handler";
 
-import { formatPeriod, type Period } from "../../core/format/periods";
 import { spacing } from "../../theme";
+import type { Bar } from "./bar";
+import { useDragController, type Drag } from "./dragController";
 import { getDragMode, snapDraggedPeriod, type DragMode } from "./dragSnapping";
-import { TimelineBar, type Bar } from "./TimelineBar";
+import { TimelineBar } from "./TimelineBar";
 import { timelineSizes } from "./timelineSizes";
 import { useTimeline } from "./TimelineViewport";
 import { getDaySpan } from "./timeScale";
 
-const ACTIVATION_DISTANCE = spacing.xs;
 const LONG_PRESS_MS = 350;
 
 interface Grab {
   mode: DragMode;
   /** The gesture's own translation starts at its activation, which a fast pointer overshoots. */
   absoluteX: number;
+  laneTop: number;
 }
 
 /** On a tablet a swipe scrolls the timeline, so a drag there starts with a long press. */
 function createPanGesture(): PanGesture {
   return Platform.OS === "web"
-    ? Gesture.Pan().activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    ? Gesture.Pan().minDistance(spacing.xs)
     : Gesture.Pan().activateAfterLongPress(LONG_PRESS_MS);
 }
 
-interface DraggableBarProps {
-  bar: Bar;
-  onPeriodChange: (period: Period) => Promise<void>;
-}
-
-/** A bar that moves by its middle and resizes by its ends, showing the dates it would get. */
-export function DraggableBar({ bar, onPeriodChange }: DraggableBarProps): ReactElement {
+/** A bar that moves by its middle, also to another row, and resizes by its ends. */
+export function DraggableBar({ bar }: { bar: Bar }): ReactElement {
   const { scale, dayWidth } = useTimeline();
-  const [grab, setGrab] = useState<Grab>({ mode: "move", absoluteX: 0 });
-  const [dayDistance, setDayDistance] = useState(0);
-  const [droppedPeriod, setDroppedPeriod] = useState<Period | null>(null);
+  const controller = useDragController();
+  const [grab, setGrab] = useState<Grab>({ mode: "move", absoluteX: 0, laneTop: 0 });
+  const [status, setStatus] = useState<"idle" | "dragging" | "saving">("idle");
   const [hasDragged, setHasDragged] = useState(false);
   const span = getDaySpan(scale, bar);
+  const isResizable =
+    (span.endOffset - span.startOffset) * dayWidth >= timelineSizes.minResizableBarWidth;
 
-  function getDayDistance(absoluteX: number): number {
-    return Math.round((absoluteX - grab.absoluteX) / dayWidth);
+  // Another planner's change can unmount the bar during its drag, which then never ends.
+  useEffect(() => (status === "dragging" ? controller.endDrag : undefined), [status, controller]);
+
+  function toDrag(pointer: { absoluteX: number; absoluteY: number }): Drag {
+    const { mode, absoluteX, laneTop } = grab;
+    const period = snapDraggedPeriod(bar, mode, (pointer.absoluteX - absoluteX) / dayWidth);
+    return { bar, period, laneTop, pointerY: mode === "move" ? pointer.absoluteY : undefined };
   }
 
-  async function dropBar(absoluteX: number): Promise<void> {
-    const period = snapDraggedPeriod(bar, grab.mode, getDayDistance(absoluteX));
-    if (period === bar) return;
-    setDroppedPeriod(period);
-    await onPeriodChange(period);
-    setDroppedPeriod(null);
+  async function dropBar(drag: Drag): Promise<void> {
+    setStatus("saving");
+    await controller.dropBar(drag);
+    setStatus("idle");
   }
 
   // A browser sends a click when a drag ends.
@@ -61,31 +62,28 @@ export function DraggableBar({ bar, onPeriodChange }: DraggableBarProps): ReactE
   const gesture = createPanGesture()
     .withTestId(bar.key)
     .runOnJS(true)
-    .enabled(droppedPeriod === null)
-    .onBegin((event) => {
+    .enabled(status !== "saving")
+    .onBegin(({ x, y, absoluteX, absoluteY }) => {
       setHasDragged(false);
-      const mode = getDragMode(
-        span,
-        event.x / dayWidth,
-        timelineSizes.resizeHandleWidth / dayWidth,
-      );
-      setGrab({ mode, absoluteX: event.absoluteX });
+      const handleWidth = timelineSizes.resizeHandleWidth / dayWidth;
+      const mode = isResizable ? getDragMode(span, x / dayWidth, handleWidth) : "move";
+      setGrab({ mode, absoluteX, laneTop: controller.toContentY(absoluteY - y) });
     })
-    .onStart(() => setHasDragged(true))
-    .onUpdate((event) => setDayDistance(getDayDistance(event.absoluteX)))
+    .onStart(() => {
+      setHasDragged(true);
+      setStatus("dragging");
+    })
+    .onUpdate((event) => controller.updateDrag(toDrag(event)))
     .onEnd((event, isCompleted) => {
-      if (isCompleted) void dropBar(event.absoluteX);
-    })
-    .onFinalize(() => setDayDistance(0));
+      if (isCompleted) void dropBar(toDrag(event));
+      else setStatus("idle");
+    });
 
-  const period = droppedPeriod ?? snapDraggedPeriod(bar, grab.mode, dayDistance);
-  const isDisplaced = period !== bar;
-  const label = isDisplaced ? formatPeriod(period) : bar.label;
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <TimelineBar bar={{ ...bar, ...period, label, onPress: handlePress }} isRaised={isDisplaced}>
-        {span.isStartVisible && <View style={[styles.handle, styles.startHandle]} />}
-        {span.isEndVisible && <View style={[styles.handle, styles.endHandle]} />}
+      <TimelineBar bar={{ ...bar, onPress: handlePress }} isDimmed={status !== "idle"}>
+        {isResizable && span.isStartVisible && <View style={[styles.handle, styles.startHandle]} />}
+        {isResizable && span.isEndVisible && <View style={[styles.handle, styles.endHandle]} />}
       </TimelineBar>
     </GestureDetector>
   );

@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import type { Bar } from "./bar";
 import { DraggableBar } from "./DraggableBar";
-import { TimelineBar, type Bar } from "./TimelineBar";
+import { TimelineBar } from "./TimelineBar";
 import { useTimeline } from "./TimelineViewport";
 
 export function TimelineLanes({ lanes }: { lanes: readonly Bar[][] }): ReactElement {
@@ -12,8 +13,8 @@ export function TimelineLanes({ lanes }: { lanes: readonly Bar[][] }): ReactElem
       {lanes.map((bars, laneIndex) => (
         <View key={laneIndex} style={{ height: laneHeight }}>
           {bars.map((bar) =>
-            bar.onPeriodChange ? (
-              <DraggableBar key={bar.key} bar={bar} onPeriodChange={bar.onPeriodChange} />
+            bar.onDrop ? (
+              <DraggableBar key={bar.key} bar={bar} />
             ) : (
               <TimelineBar key={bar.key} bar={bar} />
             ),

@@ -21,6 +21,7 @@ interface Timeline {
   scale: TimeScale;
   dayWidth: number;
   laneHeight: number;
+  minTargetWidth: number;
   startInset: number;
   scrollOffset: SharedValue<number>;
 }
@@ -52,7 +53,9 @@ export function TimelineViewport({
   grow,
   children,
 }: TimelineViewportProps): ReactElement {
-  const { minDayWidth, laneHeight } = useIsWide() ? timelineSizes.pointer : timelineSizes.touch;
+  const { minDayWidth, laneHeight, minTargetWidth } = useIsWide()
+    ? timelineSizes.pointer
+    : timelineSizes.touch;
   const { fontScale } = useWindowDimensions();
   const [viewportWidth, setViewportWidth] = useState(0);
   const scrollOffset = useSharedValue(0);
@@ -68,16 +71,18 @@ export function TimelineViewport({
       scale,
       dayWidth,
       laneHeight: laneHeight * Math.max(1, fontScale),
+      minTargetWidth,
       startInset,
       scrollOffset,
     }),
-    [scale, dayWidth, laneHeight, fontScale, startInset, scrollOffset],
+    [scale, dayWidth, laneHeight, minTargetWidth, fontScale, startInset, scrollOffset],
   );
 
   return (
     <Animated.ScrollView
       horizontal
       bounces={false}
+      keyboardShouldPersistTaps="handled"
       style={grow && styles.grow}
       onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
       onScroll={handleScroll}

@@ -8,15 +8,18 @@ import type { paths } from "./schema";
 type AssignmentFilter = NonNullable<paths["/api/assignments"]["get"]["parameters"]["query"]>;
 
 /** Every assignment that matches `filter`, which must bound the result by date or by person. */
+export function fetchAssignments(filter: AssignmentFilter): Promise<Assignment[]> {
+  return fetchAllPages((cursor) =>
+    unwrap(
+      api.GET("/api/assignments", { params: { query: { ...filter, cursor, pageSize: 500 } } }),
+    ),
+  );
+}
+
 export function useAssignmentList(filter: AssignmentFilter): UseQueryResult<Assignment[]> {
   return useQuery({
     queryKey: ["assignments", "list", filter],
-    queryFn: () =>
-      fetchAllPages((cursor) =>
-        unwrap(
-          api.GET("/api/assignments", { params: { query: { ...filter, cursor, pageSize: 500 } } }),
-        ),
-      ),
+    queryFn: () => fetchAssignments(filter),
     meta: { dependsOn: ["vessels"] },
   });
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { CoverageStrip } from "../../components/CoverageStrip";
-import type { Bar } from "../../components/timeline/TimelineBar";
+import type { Bar } from "../../components/timeline/bar";
 import { TimelineLanes } from "../../components/timeline/TimelineLanes";
 import type { BoardVessel, DayWindow } from "../../core/api/plans";
 import { useIsWide } from "../../theme";

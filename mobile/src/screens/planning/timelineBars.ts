@@ -5,9 +5,11 @@ import ShipWheel from "lucide-react-native/icons/ship-wheel";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import UserX from "lucide-react-native/icons/user-x";
 import Wrench from "lucide-react-native/icons/wrench";
+import type { LayoutRectangle } from "react-native";
 
+import type { CoverageKind } from "../../components/coverage";
+import type { Bar, BarDrop } from "../../components/timeline/bar";
 import { packLanes, packLanesByRole } from "../../components/timeline/lanes";
-import type { Bar } from "../../components/timeline/TimelineBar";
 import type { RoleOnBoard } from "../../core/api/assignments";
 import type { BoardAbsence, BoardAssignment, BoardVessel, Vacancy } from "../../core/api/plans";
 import {
@@ -19,13 +21,29 @@ import {
 } from "../../core/format/periods";
 import { formatShortName } from "../../core/format/text";
 import { i18n } from "../../core/i18n/i18n";
+import { getInitials } from "../../ui/getInitials";
+
+/** The kinds of coverage that no gap shows. */
+const COVERAGE_BARS: Partial<Record<CoverageKind, Pick<Bar, "variant" | "icon">>> = {
+  no_adn: { variant: "handoverGap", icon: TriangleAlert },
+  out_of_service: { variant: "inactive", icon: Wrench },
+};
+const VESSEL_ABBREVIATION_LENGTH = 3;
+
+/** The field of an assignment that decides its row. */
+type RowField = "vesselId" | "userId";
+
+export type MoveAssignment = (
+  assignment: BoardAssignment,
+  changes: Period & Partial<Record<RowField, string>>,
+) => Promise<void>;
 
 export interface BarActions {
   openAssignment: (assignment: BoardAssignment) => void;
-  openGap: (vacancy: Vacancy) => void;
+  openGap: (vacancy: Vacancy, anchor?: LayoutRectangle) => void;
   openPerson: (userId: string) => void;
   editVessel: (vesselId: string) => void;
-  changePeriod?: (assignment: BoardAssignment, period: Period) => Promise<void>;
+  moveAssignment?: MoveAssignment;
 }
 
 interface LaneContext {
@@ -35,18 +53,18 @@ interface LaneContext {
 
 type RoleBar = Bar & { roleOnBoard: RoleOnBoard };
 
-/** Captains, crew and their gaps, then the periods out of service. */
+/** Captains, crew and their gaps, then the periods without ADN or out of service. */
 export function buildVesselLanes(
   vessel: BoardVessel,
   assignments: readonly BoardAssignment[],
   context: LaneContext,
 ): Bar[][] {
   const assignmentBars = assignments.map((assignment) =>
-    buildAssignmentBar(assignment, vessel.name, context),
+    buildAssignmentBar(assignment, vessel.name, "vesselId", context),
   );
   return [
     ...packLanesByRole([...assignmentBars, ...buildGapBars(vessel, context.actions)]),
-    ...packLanes(buildOutOfServiceBars(vessel, context.actions)),
+    ...packLanes(buildCoverageBars(vessel, context.actions)),
   ];
 }
 
@@ -59,7 +77,11 @@ export function buildPersonLanes(
 ): Bar[][] {
   const assignmentBars = assignments.map((assignment) => {
     const vesselName = vessels.find(({ id }) => id === assignment.vesselId)?.name ?? "";
-    return { ...buildAssignmentBar(assignment, vesselName, context), label: vesselName };
+    return {
+      ...buildAssignmentBar(assignment, vesselName, "userId", context),
+      label: vesselName,
+      abbreviation: vesselName.slice(0, VESSEL_ABBREVIATION_LENGTH),
+    };
   });
   const absenceBars = context.absences
     .filter((absence) => absence.userId === userId)
@@ -70,7 +92,8 @@ export function buildPersonLanes(
 function buildAssignmentBar(
   assignment: BoardAssignment,
   vesselName: string,
-  { absences, actions: { openAssignment, changePeriod } }: LaneContext,
+  rowField: RowField,
+  { absences, actions: { openAssignment, moveAssignment } }: LaneContext,
 ): RoleBar {
   const { id, userId, userName, roleOnBoard, start, end, ticketMark } = assignment;
   const isAbsent = absences.some(
@@ -94,6 +117,7 @@ function buildAssignmentBar(
     roleOnBoard,
     variant: roleOnBoard,
     label: formatShortName(userName),
+    abbreviation: getInitials(userName),
     description: facts.filter(Boolean).join(", "),
     icon: roleOnBoard === "captain" ? ShipWheel : undefined,
     marks: [
@@ -102,7 +126,10 @@ function buildAssignmentBar(
       ticketMark === "warning" && TriangleAlert,
     ].filter((mark) => !!mark),
     onPress: () => openAssignment(assignment),
-    onPeriodChange: changePeriod && ((period) => changePeriod(assignment, period)),
+    onDrop:
+      moveAssignment &&
+      (({ period, rowId }: BarDrop) =>
+        moveAssignment(assignment, { start: period.start, end: period.end, [rowField]: rowId })),
   };
 }
 
@@ -122,25 +149,27 @@ function buildGapBars(vessel: BoardVessel, actions: BarActions): RoleBar[] {
         dates: formatPeriodWithTimes({ start, end }),
       }),
       icon: Plus,
-      onPress: () => actions.openGap({ vesselId: vessel.id, roleOnBoard, start, end }),
+      onPress: (bounds) =>
+        actions.openGap({ vesselId: vessel.id, roleOnBoard, start, end }, bounds),
     };
   });
 }
 
-function buildOutOfServiceBars(vessel: BoardVessel, actions: BarActions): Bar[] {
-  const label = i18n.t("fleet:coverageKinds.out_of_service");
-  return vessel.coverage
-    .filter((range) => range.kind === "out_of_service")
-    .map(toWholeDayPeriod)
-    .map((period) => ({
+function buildCoverageBars(vessel: BoardVessel, actions: BarActions): Bar[] {
+  return vessel.coverage.flatMap((range) => {
+    const appearance = COVERAGE_BARS[range.kind];
+    if (!appearance) return [];
+    const period = toWholeDayPeriod(range);
+    const label = i18n.t(`fleet:coverageKinds.${range.kind}`);
+    return {
       ...period,
-      key: period.start,
-      variant: "inactive",
+      ...appearance,
+      key: `${range.kind}-${range.startDate}`,
       label,
       description: `${label}, ${vessel.name}, ${formatPeriod(period)}`,
-      icon: Wrench,
       onPress: () => actions.editVessel(vessel.id),
-    }));
+    };
+  });
 }
 
 function buildAbsenceBar(absence: BoardAbsence, actions: BarActions): Bar {

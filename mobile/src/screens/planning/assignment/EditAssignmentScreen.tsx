@@ -6,7 +6,9 @@ import { FormLoader, FormScreen, useZodForm } from "../../../components/form";
 import { useAssignment, useUpdateAssignment, type Assignment } from "../../../core/api/assignments";
 import { useAppNavigation, useRouteParams } from "../../../core/navigation/hooks";
 import { Button } from "../../../ui/Button";
+import { Row } from "../../../ui/Row";
 import { ScopeField } from "../fields";
+import { ReportSickButton } from "../ReportSickButton";
 import { useAssignmentDeletion } from "../useAssignmentDeletion";
 import { AssignmentFields } from "./AssignmentFields";
 import { assignmentSchema, toAssignmentValues } from "./assignmentSchema";
@@ -38,16 +40,20 @@ function EditAssignmentForm({ assignment }: { assignment: Assignment }): ReactEl
       latestValues={latestValues}
       onSubmit={(values) => update.mutateAsync({ id: assignment.id, ...values })}
     >
+      <Row wrap>
+        <Button
+          label={t("form.details")}
+          variant="secondary"
+          compact
+          grow
+          onPress={() => navigation.popTo("CrewChangeDetail", { assignmentId: assignment.id })}
+        />
+        <ReportSickButton assignment={assignment} method="replace" />
+      </Row>
       {assignment.rotationId !== null && (
         <ScopeField value={scope.value} onChange={scope.onChange} />
       )}
       <AssignmentFields form={form} assignment={assignment} />
-      <Button
-        label={t("form.details")}
-        variant="secondary"
-        compact
-        onPress={() => navigation.popTo("CrewChangeDetail", { assignmentId: assignment.id })}
-      />
     </FormScreen>
   );
 }

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import Ship from "lucide-react-native/icons/ship";
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,7 +5,7 @@ import { View } from "react-native";
 
 import { QueryFallback } from "../../../components/QueryView";
 import { TimelineAxis } from "../../../components/timeline/TimelineAxis";
-import { TimelineGrid } from "../../../components/timeline/TimelineGrid";
+import { TimelineRows } from "../../../components/timeline/TimelineRows";
 import { timelineSizes } from "../../../components/timeline/timelineSizes";
 import { TimelineViewport } from "../../../components/timeline/TimelineViewport";
 import { useBoard, type Board, type DayWindow } from "../../../core/api/plans";
@@ -21,7 +20,7 @@ import type { BarActions } from "../timelineBars";
 import { useBarActions } from "../useBarActions";
 import { BoardRow } from "./BoardRow";
 import { listBoardRows, type TimelineView } from "./boardRows";
-import { useChangePeriod } from "./useChangePeriod";
+import { useMoveAssignment } from "./useMoveAssignment";
 
 interface BoardTimelineProps {
   view: TimelineView;
@@ -34,16 +33,24 @@ export function BoardTimeline({ dayWindow, ...gridProps }: BoardTimelineProps): 
   const navigation = useAppNavigation();
   const isWide = useIsWide();
   const query = useBoard(dayWindow);
-  const changePeriod = useChangePeriod(() => query.refetch({ cancelRefetch: false }));
+  const moveAssignment = useMoveAssignment(() => query.refetch({ cancelRefetch: false }));
+  const { actions: sharedActions, gapPopover } = useBarActions();
   const actions: BarActions = {
-    ...useBarActions(),
+    ...sharedActions,
     openAssignment: ({ id }) => navigation.navigate("EditAssignment", { assignmentId: id }),
-    changePeriod: isWide ? changePeriod : undefined,
+    moveAssignment: isWide ? moveAssignment : undefined,
   };
 
   // Offline, the previous window would stay on screen under the dates of the requested one.
   const board = query.isPlaceholderData && query.isPaused ? undefined : query.data;
-  if (board?.vessels.length) return <BoardGrid board={board} actions={actions} {...gridProps} />;
+  if (board?.vessels.length) {
+    return (
+      <>
+        <BoardGrid board={board} actions={actions} {...gridProps} />
+        {gapPopover}
+      </>
+    );
+  }
   return (
     <ScrollBody onRefresh={refetchActiveQueries}>
       <QueryFallback query={{ ...query, data: board }}>
@@ -82,22 +89,17 @@ function BoardGrid({ board, view, searchText, actions }: BoardGridProps): ReactE
         <View style={styles.axis}>
           <TimelineAxis />
         </View>
-        <View style={styles.frame}>
-          <TimelineGrid />
-          <FlashList
-            key={view}
-            data={rows}
-            keyExtractor={(row) => row.id}
-            renderItem={({ item }) => <BoardRow row={item} board={board} actions={actions} />}
-            ListEmptyComponent={
-              <Text color="secondary" style={styles.noResults}>
-                {t("noResults")}
-              </Text>
-            }
-            maintainVisibleContentPosition={{ disabled: true }}
-            refreshControl={refreshControl}
-          />
-        </View>
+        <TimelineRows
+          key={view}
+          data={rows}
+          renderItem={({ item }) => <BoardRow row={item} board={board} actions={actions} />}
+          ListEmptyComponent={
+            <Text color="secondary" style={styles.noResults}>
+              {t("noResults")}
+            </Text>
+          }
+          refreshControl={refreshControl}
+        />
       </TimelineViewport>
     </View>
   );

@@ -1,7 +1,9 @@
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import type { ReactElement } from "react";
+import Search from "lucide-react-native/icons/search";
+import X from "lucide-react-native/icons/x";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { sizes, useIsWide } from "../../../theme";
@@ -28,6 +30,7 @@ export function BoardToolbar({
 }: BoardToolbarProps): ReactElement {
   const { t } = useTranslation(["board", "common"]);
   const isWide = useIsWide();
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
   // Half a window, so that a bar near the edge stays in view.
   const stepWeekCount = settings.weekCount / 2;
   const todayButton = {
@@ -35,6 +38,14 @@ export function BoardToolbar({
     onPress: () => onChange({ weekOffset: 0 }),
   };
 
+  function toggleSearch(): void {
+    onSearch("");
+    setIsSearchOpen(!isSearchOpen);
+  }
+
+  const searchField = (
+    <SearchField label={t("search")} value={searchText} onChange={onSearch} autoFocus={!isWide} />
+  );
   const viewControl = (
     <SegmentedControl
       label={t("views.label")}
@@ -78,7 +89,15 @@ export function BoardToolbar({
   if (!isWide) {
     return (
       <Column gap="sm">
-        {viewControl}
+        <Row>
+          <Column grow>{viewControl}</Column>
+          <RoundButton
+            icon={isSearchOpen ? X : Search}
+            label={t(isSearchOpen ? "common:close" : "common:search")}
+            onPress={toggleSearch}
+          />
+        </Row>
+        {(isSearchOpen || searchText !== "") && searchField}
         {windowControls}
       </Column>
     );
@@ -87,7 +106,7 @@ export function BoardToolbar({
     <Row wrap>
       {viewControl}
       <Column grow style={{ minWidth: sizes.searchWidth }}>
-        <SearchField label={t("search")} value={searchText} onChange={onSearch} />
+        {searchField}
       </Column>
       {windowControls}
     </Row>

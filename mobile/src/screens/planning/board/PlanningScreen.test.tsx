@@ -3,7 +3,7 @@ import { State, type PanGesture } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { buildErrorResponse, getRequests, mockApi, renderScreen } from "../../../../test";
-import { pressButton } from "../../../../test/controls";
+import { enterText, pressButton } from "../../../../test/controls";
 import {
   buildAssignment,
   buildBoardVessel,
@@ -29,7 +29,10 @@ const board: Board = {
       ],
     }),
   ],
-  people: [{ id: "pieter", name: "Pieter de Wit", role: "captain", rank: null }],
+  people: [
+    { id: "pieter", name: "Pieter de Wit", role: "captain", rank: null },
+    { id: "joost", name: "Joost Smeets", role: "captain", rank: null },
+  ],
   assignments: [buildAssignment()],
   absences: [
     {
@@ -61,6 +64,15 @@ it("shows a period out of service", async () => {
   await renderScreen(<PlanningScreen />);
 
   expect(await screen.findByLabelText("Out of service, Loreley, 20 – 27 Jan")).toBeOnTheScreen();
+});
+
+it("states a period without an ADN holder in words", async () => {
+  const range = { kind: "no_adn", startDate: "2027-01-12", endDate: "2027-01-20", missingCount: 1 };
+  mockApi({ "GET /board": { ...board, vessels: [{ ...buildBoardVessel(), coverage: [range] }] } });
+
+  await renderScreen(<PlanningScreen />);
+
+  expect(await screen.findByLabelText(/ADN.*, Rijnstroom, 12 – 20 Jan$/)).toBeOnTheScreen();
 });
 
 it("shows each person's vessels and absences", async () => {
@@ -100,6 +112,18 @@ it("finds a vessel by a person on board", async () => {
   expect(screen.queryByText("Loreley")).toBeNull();
 });
 
+it("searches on a phone, and shows every row again when the search closes", async () => {
+  await renderScreen(<PlanningScreen />);
+  await screen.findByText("Loreley");
+
+  await pressButton("Search");
+  await enterText("Search the plan", "rijn");
+  expect(screen.queryByText("Loreley")).toBeNull();
+  await pressButton("Close");
+
+  expect(await screen.findByText("Loreley")).toBeOnTheScreen();
+});
+
 it("leads an empty company to its first vessel", async () => {
   mockApi({ "GET /board": { ...board, vessels: [] } });
   const { navigations } = await renderScreen(<PlanningScreen />);
@@ -131,15 +155,18 @@ it("narrows the agenda to crew changes that need attention", async () => {
 });
 
 describe("dragging on a computer", () => {
-  async function dragBar(dayCount: number) {
+  // Every row is 100 points high.
+  const SECOND_ROW_Y = 150;
+
+  async function dragBar(dayCount: number, absoluteY = 0, view = "vessels") {
     const absoluteX = dayCount * timelineSizes.pointer.minDayWidth;
-    await renderScreen(<PlanningScreen />, { isWide: true });
-    await screen.findByText("P. de Wit");
+    await renderScreen(<PlanningScreen />, { isWide: true, params: { view } });
+    await screen.findByLabelText(/^Pieter de Wit, Captain/);
     await act(async () =>
       fireGestureHandler<PanGesture>(getByGestureTestId("assignment-1"), [
         { state: State.BEGAN, x: 20, absoluteX: 0 },
-        { state: State.ACTIVE, absoluteX },
-        { state: State.END, absoluteX },
+        { state: State.ACTIVE, absoluteX, absoluteY },
+        { state: State.END, absoluteX, absoluteY },
       ]),
     );
   }
@@ -155,8 +182,33 @@ describe("dragging on a computer", () => {
     await screen.findByText("Change undone");
     expect(getRequests("PATCH /assignments/:id").map((request) => request.body)).toEqual([
       { start: getNoon(7), end: getNoon(21), updatedAt: getNoon(1) },
-      { start: getNoon(4), end: getNoon(18), updatedAt: getNoon(11) },
+      {
+        vesselId: "vessel-1",
+        userId: "pieter",
+        start: getNoon(4),
+        end: getNoon(18),
+        updatedAt: getNoon(11),
+      },
     ]);
+  });
+
+  it.each([
+    ["vessels", { vesselId: "vessel-2" }],
+    ["people", { userId: "joost" }],
+  ])("moves an assignment to another row of %s", async (view, expectedChange) => {
+    mockApi({ "PATCH /assignments/:id": buildAssignment() });
+
+    await dragBar(0, SECOND_ROW_Y, view);
+
+    expect(getRequests("PATCH /assignments/:id").map((request) => request.body)).toEqual([
+      { ...expectedChange, start: getNoon(4), end: getNoon(18), updatedAt: getNoon(1) },
+    ]);
+  });
+
+  it("saves nothing when the bar is dropped where it was", async () => {
+    await dragBar(0);
+
+    expect(getRequests("PATCH /assignments/:id")).toEqual([]);
   });
 
   it("returns the bar after a refusal", async () => {
@@ -170,6 +222,6 @@ describe("dragging on a computer", () => {
     await dragBar(3);
 
     expect(await screen.findByText(/is already on Loreley/)).toBeOnTheScreen();
-    expect(await screen.findByText("P. de Wit")).toBeOnTheScreen();
+    expect(screen.queryByTestId("drag-preview")).toBeNull();
   });
 });

@@ -4,13 +4,13 @@ import { useTranslation } from "react-i18next";
 import { AssignmentFigures } from "../../../components/AssignmentFigures";
 import { CallButton } from "../../../components/CallButton";
 import type { AssignmentDetail } from "../../../core/api/assignments";
-import { hasEnded } from "../../../core/format/periods";
 import { joinFacts } from "../../../core/format/text";
 import { useAppNavigation } from "../../../core/navigation/hooks";
 import { Button } from "../../../ui/Button";
 import { Chip } from "../../../ui/Chip";
 import { Row } from "../../../ui/Row";
 import { SummaryCard } from "../../../ui/SummaryCard";
+import { ReportSickButton } from "../ReportSickButton";
 
 export function AssignedPersonCard({ assignment }: { assignment: AssignmentDetail }): ReactElement {
   const { t } = useTranslation(["planning", "common", "rotations"]);
@@ -33,15 +33,7 @@ export function AssignedPersonCard({ assignment }: { assignment: AssignmentDetai
           grow
           onPress={() => navigation.navigate("PersonDetail", { userId })}
         />
-        {!hasEnded(assignment) && (
-          <Button
-            label={t("detail.reportSick")}
-            variant="secondary"
-            compact
-            grow
-            onPress={() => navigation.navigate("AbsenceForm", { userId, kind: "sick" })}
-          />
-        )}
+        <ReportSickButton assignment={assignment} method="navigate" />
       </Row>
     </SummaryCard>
   );

@@ -9,7 +9,7 @@ import { joinFacts, preventLineBreaks } from "../../../core/format/text";
 import { useAppNavigation } from "../../../core/navigation/hooks";
 import type { Tone } from "../../../theme";
 import { Notice } from "../../../ui/Notice";
-import { limitToFirstTurn } from "../gaps/firstTurn";
+import { getOfferedVacancy } from "../gaps/vacancyPeriods";
 import type { CoverageWarning } from "./coverageWarnings";
 
 interface CoverageNoticeProps extends CoverageWarning {
@@ -45,7 +45,7 @@ interface GapNoticeProps {
 function GapNotice({ tone, title, shortage, vacancy }: GapNoticeProps): ReactElement {
   const { t } = useTranslation("gaps");
   const navigation = useAppNavigation();
-  const count = useCandidates(limitToFirstTurn(vacancy)).data?.eligibleCount;
+  const count = useCandidates(getOfferedVacancy(vacancy)).data?.eligibleCount;
   // The title names whole days, but the gap opens when the leaver goes, often on the day before.
   const opening =
     !hasStarted(vacancy) &&

@@ -11,7 +11,7 @@ import { VesselLanes } from "../VesselLanes";
 
 export function CrewPlanTimeline({ plan }: { plan: VesselPlan }): ReactElement {
   const { t } = useTranslation("planning");
-  const actions = useBarActions();
+  const { actions, gapPopover } = useBarActions();
   const { vessel, assignments, absences, startDate, dayCount } = plan;
   return (
     <Card aria-label={t("vesselTabs.crew")}>
@@ -24,6 +24,7 @@ export function CrewPlanTimeline({ plan }: { plan: VesselPlan }): ReactElement {
           lanes={buildVesselLanes(vessel, assignments, { absences, actions })}
         />
       </TimelineViewport>
+      {gapPopover}
     </Card>
   );
 }

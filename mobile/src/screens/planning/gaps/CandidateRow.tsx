@@ -1,13 +1,15 @@
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { CallButton } from "../../../components/CallButton";
 import type { Candidate } from "../../../core/api/plans";
-import { useIsWide } from "../../../theme";
+import { sizes, spacing, useIsWide } from "../../../theme";
 import { Avatar } from "../../../ui/Avatar";
 import { Button } from "../../../ui/Button";
 import { Card } from "../../../ui/Card";
+import { Column } from "../../../ui/Column";
 import { IconLabel } from "../../../ui/IconLabel";
 import { ListRow } from "../../../ui/ListRow";
 import { Row } from "../../../ui/Row";
@@ -33,12 +35,12 @@ export function CandidateRow({
   const isWide = useIsWide();
   const facts = reasons.filter((reason) => !reason.isWarning).map(formatReason);
   const warnings = reasons.filter((reason) => reason.isWarning).map(formatReason);
-  return (
-    <Card gap="xs" padding="md">
+  const content = (
+    <>
       <ListRow
         leading={isWide && <Avatar name={name} />}
         title={name}
-        subtitle={facts.join(" · ")}
+        subtitle={facts.join(isWide ? " · " : "\n")}
         onPress={onPress}
         action={
           <Row>
@@ -55,9 +57,22 @@ export function CandidateRow({
           </Row>
         }
       />
-      {warnings.map((warning) => (
-        <IconLabel key={warning} icon={TriangleAlert} tone="warning" label={warning} />
-      ))}
+      {warnings.length > 0 && (
+        <Column gap="xs" style={isWide && styles.belowName}>
+          {warnings.map((warning) => (
+            <IconLabel key={warning} icon={TriangleAlert} tone="warning" label={warning} />
+          ))}
+        </Column>
+      )}
+    </>
+  );
+  return isWide ? (
+    <Column>{content}</Column>
+  ) : (
+    <Card gap="xs" padding="md">
+      {content}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ belowName: { paddingLeft: sizes.tile + spacing.md } });

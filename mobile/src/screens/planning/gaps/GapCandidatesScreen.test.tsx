@@ -1,6 +1,12 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildErrorResponse, getRequests, mockApi, renderScreen } from "../../../../test";
+import {
+  buildErrorResponse,
+  buildPage,
+  getRequests,
+  mockApi,
+  renderScreen,
+} from "../../../../test";
 import { pressButton } from "../../../../test/controls";
 import {
   buildAssignment,
@@ -49,7 +55,7 @@ function renderCandidates(results = [joost], gap = vacancy) {
 it("gives the reasons in words, with Call beside Plan", async () => {
   await renderCandidates();
 
-  expect(await screen.findByText("Rested 18 days · Sailed here once")).toBeOnTheScreen();
+  expect(await screen.findByText("Rested 18 days\nSailed here once")).toBeOnTheScreen();
   expect(screen.getByText("Needs 10 days of notice")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Call Joost Smeets" })).toBeOnTheScreen();
 });
@@ -63,6 +69,50 @@ it("plans a candidate for the whole gap in one press", async () => {
   expect(getRequests("POST /assignments")).toMatchObject([
     { body: { ...vacancy, userId: "joost" } },
   ]);
+});
+
+it("plans a gap that is already open from the current quarter of an hour", async () => {
+  jest.setSystemTime(Date.parse("2027-01-11T10:22:00+01:00"));
+  await renderCandidates([joost], { ...vacancy, start: getNoon(8) });
+
+  await pressButton("Plan Joost Smeets");
+
+  await screen.findByText("Previous screen");
+  expect(getRequests("POST /assignments")).toMatchObject([
+    { body: { start: "2027-01-11T10:15:00+01:00" } },
+  ]);
+});
+
+describe("a candidate whose assignment adjoins the gap", () => {
+  async function planAdjoining(values: Parameters<typeof buildAssignment>[0]) {
+    mockApi({
+      "GET /assignments": buildPage([buildAssignment(values)]),
+      "PATCH /assignments/:id": buildAssignment({ updatedAt: getNoon(11) }),
+    });
+    await renderCandidates([{ ...joost, reasons: [buildReason({ code: "stays_on_board" })] }]);
+    await pressButton("Plan Joost Smeets");
+    await screen.findByText("Previous screen");
+  }
+
+  it.each([
+    ["stays longer", { start: getNoon(4), end: vacancy.start }, { end: vacancy.end }],
+    ["boards earlier", { start: vacancy.end, end: getNoon(31) }, { start: vacancy.start }],
+  ])("%s in that assignment, until Undo", async (_name, period, expectedChange) => {
+    await planAdjoining(period);
+    await pressButton("Undo");
+
+    await screen.findByText("Change undone");
+    expect(getRequests("PATCH /assignments/:id").map((request) => request.body)).toEqual([
+      { ...expectedChange, updatedAt: getNoon(1) },
+      { ...period, updatedAt: getNoon(11) },
+    ]);
+  });
+
+  it("gets a new assignment for another role", async () => {
+    await planAdjoining({ end: vacancy.start, roleOnBoard: "crew" });
+
+    expect(getRequests("POST /assignments")).toMatchObject([{ body: vacancy }]);
+  });
 });
 
 it("deletes the new assignment on Undo, after the screen has closed", async () => {
