@@ -62,6 +62,7 @@ class Ticket(CompanyOwnedModel):
         indexes = [
             models.Index(fields=["user", "arrive_at"], name="ticket_user_arrival"),
             models.Index(fields=["company", "arrive_at"], name="ticket_company_arrival"),
+            models.Index(fields=["company", "assignment"], name="ticket_company_assignment"),
         ]
 
     @property
