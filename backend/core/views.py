@@ -183,13 +183,27 @@ class ReadMixin(mixins.ListModelMixin, mixins.RetrieveModelMixin, CompanyViewSet
 
 
 class ColumnListMixin(ReadMixin[RecordT]):
-    """Lists plain rows, which is several times faster, for a serializer that only names columns."""
+    """Lists plain rows, which is several times faster than the serializer, with the same fields."""
+
+    # Fields of the serializer that are neither columns nor annotations.
+    non_column_fields: ClassVar[Sequence[str]] = ()
+    # Annotations that `compute_fields` or the page cursor needs, and that are not fields.
+    auxiliary_columns: ClassVar[Sequence[str]] = ()
 
     def list(self, request: Request, *args: Any, **kwargs: Any) -> Response:
         field_names = cast(Any, self.serializer_class).Meta.fields
-        columns = [name for name in field_names if name != "client_id"]
-        rows = self.filter_queryset(self.get_queryset()).values(*columns)
-        return self.get_paginated_response(self.paginate_queryset(rows))
+        columns = [
+            name for name in field_names if name not in ("client_id", *self.non_column_fields)
+        ]
+        rows = self.filter_queryset(self.get_queryset()).values(*columns, *self.auxiliary_columns)
+        page = cast(Sequence[dict[str, Any]], self.paginate_queryset(rows))
+        return self.get_paginated_response(
+            [{name: row[name] for name in columns} | self.compute_fields(row) for row in page]
+        )
+
+    def compute_fields(self, row: dict[str, Any]) -> dict[str, Any]:
+        """Return the readable `non_column_fields` of `row`."""
+        return {}
 
 
 class CompanyModelViewSet(

@@ -2,7 +2,6 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
-from django.db.models import QuerySet
 from rest_framework import serializers
 
 from core.fields import RelatedIdField
@@ -65,28 +64,10 @@ class ExpenseSerializer(RecordSerializer[Expense]):
         return currency.upper()
 
     def get_receipt_url(self, expense: Expense) -> str:
-        return _build_receipt_url(expense.id)
+        return build_receipt_url(expense.id)
 
 
-def select_list_rows(expenses: QuerySet[Expense]) -> QuerySet[Expense, dict[str, Any]]:
-    """Read the fields of ExpenseSerializer as plain rows, for `represent_list_row`."""
-    computed_fields = {"client_id", "receipt", "receipt_url"}
-    field_names = [name for name in ExpenseSerializer.Meta.fields if name not in computed_fields]
-    rows: QuerySet[Expense, dict[str, Any]] = expenses.values(*field_names)
-    return rows
-
-
-def represent_list_row(row: dict[str, Any]) -> dict[str, Any]:
-    """Give what ExpenseSerializer gives, without its cost per field."""
-    return {
-        **row,
-        "amount": str(row["amount"]),
-        "reimbursed_eur": row["reimbursed_eur"] and str(row["reimbursed_eur"]),
-        "receipt_url": _build_receipt_url(row["id"]),
-    }
-
-
-def _build_receipt_url(expense_id: UUID) -> str:
+def build_receipt_url(expense_id: UUID) -> str:
     return f"/api/expenses/{expense_id}/receipt"
 
 

@@ -15,7 +15,7 @@ from rest_framework.serializers import BaseSerializer
 from core.errors import ForbiddenError
 from core.parsing import parse_body
 from core.roles import ALL_ROLES
-from core.views import CompanyModelViewSet
+from core.views import ColumnListMixin, CompanyModelViewSet
 from expenses import queries, services
 from expenses.models import Expense, ExpenseStatus
 from expenses.serializers import (
@@ -25,8 +25,7 @@ from expenses.serializers import (
     ExpenseSummarySerializer,
     ReimbursementSerializer,
     RejectionSerializer,
-    represent_list_row,
-    select_list_rows,
+    build_receipt_url,
 )
 from files.services import store_file
 from files.views import StoredFileMixin, file_response_schema, serve_file
@@ -39,13 +38,14 @@ class ExpenseFilter(filters.FilterSet):  # type: ignore[misc]
 
 
 @extend_schema_view(partial_update=extend_schema(responses=ExpenseSerializer))
-class ExpenseViewSet(StoredFileMixin, CompanyModelViewSet[Expense]):
+class ExpenseViewSet(StoredFileMixin, ColumnListMixin[Expense], CompanyModelViewSet[Expense]):
     queryset = Expense.objects.none()
     serializer_class = ExpenseSerializer
     filterset_class = ExpenseFilter
     ordering = ("-status_changed_at", "id")
     resource = services.RESOURCE
     records_history = True
+    non_column_fields = ("receipt", "receipt_url")
     roles_by_action = dict.fromkeys(
         ["list", "retrieve", "create", "destroy", "get_receipt", "get_summary"], ALL_ROLES
     )
@@ -59,9 +59,8 @@ class ExpenseViewSet(StoredFileMixin, CompanyModelViewSet[Expense]):
     def get_serializer_class(self) -> type[BaseSerializer[Expense]]:
         return ReimbursementSerializer if self.action == "partial_update" else ExpenseSerializer
 
-    def list(self, request: Request, *args: Any, **kwargs: Any) -> Response:
-        rows = self.paginate_queryset(select_list_rows(self.filter_queryset(self.get_queryset())))
-        return self.get_paginated_response([represent_list_row(row) for row in rows or []])
+    def compute_fields(self, row: dict[str, Any]) -> dict[str, Any]:
+        return {"receipt_url": build_receipt_url(row["id"])}
 
     def perform_create(self, serializer: BaseSerializer[Expense]) -> None:
         serializer.save(user=self.user, receipt=store_file(serializer.validated_data["receipt"]))

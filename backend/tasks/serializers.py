@@ -1,4 +1,5 @@
 from typing import Any
+from uuid import UUID
 
 from rest_framework import serializers
 
@@ -9,6 +10,10 @@ from files.serializers import UploadField
 from fleet.models import Vessel
 from tasks.models import Task, TaskEvent
 from tasks.services import validate_photo_count
+
+
+def build_photo_urls(task_id: UUID, photo_ids: list[UUID]) -> list[str]:
+    return [f"/api/tasks/{task_id}/photos/{photo_id}" for photo_id in photo_ids]
 
 
 class PhotoUploadsField(serializers.ListField):
@@ -55,7 +60,7 @@ class TaskSerializer(RecordSerializer[Task]):
         read_only_fields = ["reported_at"]
 
     def get_photos(self, task: Any) -> list[str]:
-        return [f"/api/tasks/{task.id}/photos/{photo_id}" for photo_id in task.photo_ids]
+        return build_photo_urls(task.id, task.photo_ids)
 
     def validate_vessel_id(self, vessel: Vessel) -> Vessel:
         if vessel.archived:

@@ -1,5 +1,6 @@
 from collections.abc import Sequence
 from datetime import date
+from typing import Any
 from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
@@ -21,7 +22,7 @@ from core.live import Audience
 from core.models import ChangeAction
 from core.parsing import parse_body
 from core.roles import ALL_ROLES, OFFICE_ONLY
-from core.views import CompanyModelViewSet
+from core.views import ColumnListMixin, CompanyModelViewSet
 from files.views import StoredFileMixin, file_response_schema, serve_file
 from fleet.models import Vessel
 from planning.presence import require_assignment_at
@@ -40,6 +41,7 @@ from tasks.serializers import (
     TaskEventSerializer,
     TaskHistorySerializer,
     TaskSerializer,
+    build_photo_urls,
 )
 
 
@@ -53,13 +55,15 @@ def _select_name(model: type[User | Vessel], id_field: str) -> Subquery:
 
 
 @extend_schema_view(create=extend_schema(responses={201: TaskSerializer}))
-class TaskViewSet(StoredFileMixin, CompanyModelViewSet[Task]):
+class TaskViewSet(StoredFileMixin, ColumnListMixin[Task], CompanyModelViewSet[Task]):
     queryset = Task.objects.none()
     resource = "tasks"
     serializer_class = TaskSerializer
     filterset_class = TaskFilter
     roles = ALL_ROLES
     roles_by_action = {"destroy": OFFICE_ONLY}
+    non_column_fields = ("photos",)
+    auxiliary_columns = ("photo_ids", "sort_date")
 
     @property
     def ordering(self) -> Sequence[str]:  # type: ignore[override]
@@ -93,6 +97,9 @@ class TaskViewSet(StoredFileMixin, CompanyModelViewSet[Task]):
             return tasks
         archived_vessels = Vessel.objects.filter(archived=True)
         return filter_visible_tasks(tasks.exclude(vessel__in=archived_vessels), self.user)
+
+    def compute_fields(self, row: dict[str, Any]) -> dict[str, Any]:
+        return {"photos": build_photo_urls(row["id"], row["photo_ids"])}
 
     def get_audience(self, record: Task) -> Audience:
         return Audience.for_office_and_users(record.company_id, get_reader_ids(record))
