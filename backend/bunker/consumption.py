@@ -3,18 +3,19 @@
 from collections.abc import Iterable, Sequence
 from datetime import datetime, timedelta
 from itertools import pairwise
-from typing import NamedTuple
+
+from msgspec import Struct
 
 ONE_DAY = timedelta(days=1)
 MAX_FORECAST_DAYS = 3650
 
 
-class LevelSample(NamedTuple):
+class LevelSample(Struct, frozen=True, order=True):
     taken_at: datetime
     level_litres: int
 
 
-class Interval(NamedTuple):
+class Interval(Struct, frozen=True):
     """The period between two consecutive readings."""
 
     start: datetime

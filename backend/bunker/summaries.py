@@ -1,7 +1,7 @@
 """Reads the readings of a period and derives the figures of the bunker screens."""
 
 from collections.abc import Iterable, Sequence
-from datetime import date, datetime, timedelta
+from datetime import UTC, date, datetime, timedelta
 from typing import TypedDict
 from uuid import UUID
 
@@ -17,6 +17,7 @@ from bunker.consumption import (
 )
 from bunker.models import BunkerReading
 from bunker.reminders import filter_overdue_vessels
+from core.sql_functions import Epoch
 from fleet.models import Vessel
 
 DEFAULT_SUMMARY_PERIOD = timedelta(days=90)
@@ -130,11 +131,17 @@ def _read_recent_samples(vessels: Iterable[Vessel]) -> dict[UUID, list[LevelSamp
         BunkerReading.objects.filter(condition)
         .values_list("vessel_id")
         .annotate(
-            times=ArrayAgg("taken_at", order_by=CHRONOLOGICAL_ORDER),
+            times=ArrayAgg(Epoch("taken_at"), order_by=CHRONOLOGICAL_ORDER),
             levels=ArrayAgg("level_litres", order_by=CHRONOLOGICAL_ORDER),
         )
     )
-    return {vessel_id: list(map(LevelSample, times, levels)) for vessel_id, times, levels in rows}
+    return {
+        vessel_id: [
+            LevelSample(datetime.fromtimestamp(time, UTC), level)
+            for time, level in zip(times, levels, strict=True)
+        ]
+        for vessel_id, times, levels in rows
+    }
 
 
 def _build_fuel_figures(samples: Sequence[LevelSample]) -> FuelFigures:
