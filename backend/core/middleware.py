@@ -41,7 +41,7 @@ def compress_json(get_response: RequestHandler) -> RequestHandler:
         if isinstance(response, Response) and len(response.content) >= MIN_COMPRESSED_BYTES:
             patch_vary_headers(response, ["Accept-Encoding"])
             if "gzip" in request.headers.get("Accept-Encoding", ""):
-                response.content = igzip.compress(response.content)
+                response.content = igzip.compress(response.content, compresslevel=1)
                 response["Content-Encoding"] = "gzip"
                 response["Content-Length"] = len(response.content)
         return response

@@ -5,13 +5,16 @@ from uuid import UUID
 
 from django.conf import settings
 from django.core import signing
+from django.db.models import F
 from django.utils import timezone, translation
 from django.utils.translation import gettext
 from icalendar import Calendar, Event
 
 from accounts.models import User
 from planning.models import Assignment, CalendarFeed, RoleOnBoard
-from planning.reads.assignment_details import describe_assignments
+from planning.reads.assignment_details import get_crew_change_key
+from planning.reads.rows import load_locations
+from planning.rules.intervals import DayGrid, get_span
 
 HISTORY_PERIOD = timedelta(days=90)
 SIGNING_SALT = "planning.calendar_feed"
@@ -39,23 +42,28 @@ def render_calendar(user: User) -> bytes:
 
 
 def _build_assignment_events(user: User, since: datetime) -> list[Event]:
-    assignments = list(
+    assignments = (
         Assignment.objects.filter(user=user, end__gt=since)
-        .select_related("user", "vessel")
+        .annotate(vessel_name=F("vessel__name"))
         .order_by("start")
     )
-    details = describe_assignments(assignments, user.company.zone_info)
+    if not assignments:
+        return []
+    time_zone = user.company.zone_info
+    span = get_span(assignment.interval for assignment in assignments)
+    locations = load_locations(DayGrid.from_interval(span, time_zone))
     return [
         Event.new(
             uid=assignment.id,
             stamp=assignment.updated_at,
             start=assignment.start,
             end=assignment.end,
-            summary=_format_summary(assignment),
-            location=detail["start_location"] or None,
+            summary=_format_summary(assignment.role_on_board, assignment.vessel_name),
+            location=locations.get(get_crew_change_key(assignment, assignment.start, time_zone))
+            or None,
             description=assignment.note or None,
         )
-        for assignment, detail in zip(assignments, details, strict=True)
+        for assignment in assignments
     ]
 
 
@@ -74,8 +82,8 @@ def _build_flight_events(user: User, since: datetime) -> list[Event]:
     ]
 
 
-def _format_summary(assignment: Assignment) -> str:
-    values = {"vessel": assignment.vessel.name}
-    if assignment.role_on_board == RoleOnBoard.CAPTAIN:
+def _format_summary(role_on_board: str, vessel_name: str) -> str:
+    values = {"vessel": vessel_name}
+    if role_on_board == RoleOnBoard.CAPTAIN:
         return gettext("Captain: %(vessel)s") % values
     return gettext("On board: %(vessel)s") % values

@@ -129,7 +129,7 @@ def compare_coverage(
         {
             "id": vessel.id,
             "name": vessel.name,
-            "before": list_ranges(vessel.id, []),
+            "before": list_coverage_ranges(plan.coverages[vessel.id], plan.window),
             "after": list_ranges(vessel.id, added[vessel.id]),
         }
         for vessel in plan.vessels

@@ -54,6 +54,10 @@ class ShipmateListPayload(TypedDict):
     results: list[ShipmatePayload]
 
 
+def get_crew_change_key(assignment: Assignment, time: datetime, time_zone: tzinfo) -> CrewChangeKey:
+    return CrewChangeKey(get_local_date(time.timestamp(), time_zone), str(assignment.vessel_id))
+
+
 def describe_assignments(
     assignments: Sequence[Assignment], time_zone: tzinfo
 ) -> list[AssignmentDetailPayload]:
@@ -68,15 +72,16 @@ def describe_assignments(
     changes = group_crew_changes(neighbours, grid.interval, time_zone)
     ranks = {person.id: person.rank for person in people.values()}
 
-    def get_key(assignment: Assignment, time: datetime) -> CrewChangeKey:
-        return CrewChangeKey(get_local_date(time.timestamp(), time_zone), str(assignment.vessel_id))
-
     def describe_counterpart(row: AssignmentRow) -> CounterpartPayload:
         person = people[row.user_id]
         return {"assignment_id": row.id, "name": person.name, "phone": person.phone}
 
     predecessors, successors = {}, {}
-    own_keys = {get_key(item, time) for item in assignments for time in (item.start, item.end)}
+    own_keys = {
+        get_crew_change_key(item, time, time_zone)
+        for item in assignments
+        for time in (item.start, item.end)
+    }
     for key in own_keys & changes.keys():
         for leaver, joiner in pair_reliefs(changes[key], ranks).items():
             predecessors[joiner.id] = describe_counterpart(leaver)
@@ -86,8 +91,12 @@ def describe_assignments(
             "user_phone": assignment.user.phone,
             "user_has_email": assignment.user.email is not None,
             "travels_by_air": assignment.user.travels_by_air,
-            "start_location": locations.get(get_key(assignment, assignment.start), ""),
-            "end_location": locations.get(get_key(assignment, assignment.end), ""),
+            "start_location": locations.get(
+                get_crew_change_key(assignment, assignment.start, time_zone), ""
+            ),
+            "end_location": locations.get(
+                get_crew_change_key(assignment, assignment.end, time_zone), ""
+            ),
             "relieves": predecessors.get(str(assignment.id)),
             "relieved_by": successors.get(str(assignment.id)),
             "warnings": [],

@@ -96,12 +96,13 @@ class PlanFlights:
         ]
 
     def _get_mark(self, row: AssignmentRow, flights: list[Flight]) -> TicketMark | None:
-        if not flights:
-            return None
-        if any(self._list_open_warnings(row, flight) for flight in flights):
-            return TicketMark.WARNING
-        has_own_flight = any(flight.user_id == row.user_id for flight in flights)
-        return TicketMark.ATTACHED if has_own_flight else None
+        mark = None
+        for flight in flights:
+            if self._list_open_warnings(row, flight):
+                return TicketMark.WARNING
+            if flight.user_id == row.user_id:
+                mark = TicketMark.ATTACHED
+        return mark
 
     def _list_open_warnings(self, row: AssignmentRow, flight: Flight) -> list[FlightWarning]:
         """A flight that has landed needs no action."""

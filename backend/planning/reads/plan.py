@@ -2,10 +2,12 @@
 
 from collections import defaultdict
 from functools import cached_property
+from operator import attrgetter
 from uuid import UUID
 
 from django.http import Http404
 from django.utils import timezone
+from msgspec.structs import replace
 
 from accounts.models import Company
 from planning.models import CertificateKind
@@ -13,7 +15,7 @@ from planning.reads import rows
 from planning.rules.coverage import Coverage, compute_coverage
 from planning.rules.crewing import Crewing, Presence
 from planning.rules.gaps import Gap, find_gaps
-from planning.rules.intervals import DayGrid, Interval, get_day_start, subtract_intervals
+from planning.rules.intervals import DayGrid, Interval, get_day_timestamp, subtract_intervals
 
 COVERAGE_DAY_COUNT = 60
 
@@ -39,7 +41,7 @@ class Plan:
         self.window = window
         self.now = timezone.now().timestamp()
         self.today = timezone.localdate(timezone=window.time_zone)
-        self.today_start = get_day_start(self.today, window.time_zone).timestamp()
+        self.today_start = get_day_timestamp(self.today, window.time_zone)
         days_before = min(max((window.start_date - self.today).days, 0), margin_days)
         self.gap_window = window.extend(days_before, margin_days)
         self.grid = self.gap_window.extend(1, 1)
@@ -53,7 +55,7 @@ class Plan:
             self.presences = rows.load_presences(self.grid.interval, **self.vessel_filters)
         else:
             self.assignments = rows.load_assignments(self.grid.interval, **self.vessel_filters)
-            self.presences = [Presence._make(row[:5]) for row in self.assignments]
+            self.presences = list(self.assignments)
 
         if vessel_id:
             user_ids = list({presence.user_id for presence in self.presences})
@@ -73,7 +75,7 @@ class Plan:
                 vessel.min_crew,
                 vessel.min_captains,
                 vessel.requires_adn,
-                sorted(presences[vessel.id]),
+                sorted(presences[vessel.id], key=attrgetter("start")),
                 out_of_service.get(vessel.id, ()),
                 adn_expiries,
                 Interval(self.today_start, self.now),
@@ -108,12 +110,13 @@ class Plan:
         )
         presences: dict[str, list[Presence]] = defaultdict(list)
         for item in self.presences:
-            if item.user_id in unavailable:
-                parts = subtract_intervals(
-                    Interval(item.start, item.end), unavailable[item.user_id]
-                )
+            removed = unavailable.get(item.user_id)
+            if removed and any(
+                other.start < item.end and item.start < other.end for other in removed
+            ):
+                parts = subtract_intervals(Interval(item.start, item.end), removed)
                 presences[item.vessel_id] += [
-                    item._replace(start=start, end=end) for start, end in parts
+                    replace(item, start=start, end=end) for start, end in parts
                 ]
             else:
                 presences[item.vessel_id].append(item)

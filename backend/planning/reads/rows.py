@@ -4,10 +4,12 @@ from collections import defaultdict
 from collections.abc import Iterable
 from datetime import UTC, date, datetime, tzinfo
 from functools import lru_cache
-from operator import itemgetter
+from itertools import starmap
+from operator import attrgetter
 from typing import Any, NamedTuple, TypeVar
 
 from django.db.models import BooleanField, ExpressionWrapper, Max, Model, Q, QuerySet
+from msgspec import Struct
 
 from accounts.models import Rank, User
 from core.compiled_queries import CompiledQuery
@@ -32,6 +34,7 @@ from planning.rules.intervals import DayGrid, Interval, Timestamp, get_date_inte
 ModelT = TypeVar("ModelT", bound=Model)
 
 
+ROLES_BY_IS_CAPTAIN = {True: RoleOnBoard.CAPTAIN, False: RoleOnBoard.CREW}
 PRESENCE_COLUMNS = (
     Epoch("start"),
     Epoch("end"),
@@ -54,7 +57,7 @@ def to_datetime(timestamp: Timestamp) -> datetime:
 
 
 def to_role_on_board(is_captain: bool) -> RoleOnBoard:
-    return RoleOnBoard.CAPTAIN if is_captain else RoleOnBoard.CREW
+    return ROLES_BY_IS_CAPTAIN[is_captain]
 
 
 class VesselRow(NamedTuple):
@@ -68,7 +71,7 @@ class VesselRow(NamedTuple):
     created_at: datetime
 
 
-class PersonRow(NamedTuple):
+class PersonRow(Struct, frozen=True):
     id: str
     deactivated_at: Timestamp | None
     has_email: bool
@@ -114,13 +117,15 @@ def _select_people(**filters: Any) -> QuerySet[User, Any]:
     return (
         User.objects.filter(**filters)
         .order_by("name")
-        .values_list(Text("id"), Epoch("deactivated_at"), IsSet("email"), *PersonRow._fields[3:])
+        .values_list(
+            Text("id"), Epoch("deactivated_at"), IsSet("email"), *PersonRow.__struct_fields__[3:]
+        )
     )
 
 
 def load_people(**filters: Any) -> dict[str, PersonRow]:
     """Return the people by id, in name order."""
-    return {row[0]: PersonRow._make(row) for row in _select_people(**filters)}
+    return {row[0]: PersonRow(*row) for row in _select_people(**filters)}
 
 
 def build_overlap_filters(window: Interval) -> dict[str, datetime]:
@@ -135,7 +140,7 @@ def _select_presences(**filters: Any) -> QuerySet[Assignment, Any]:
 def load_presences(window: Interval, **filters: Any) -> list[Presence]:
     """Like `load_assignments`, with only the columns that coverage and eligibility need."""
     rows = _select_presences(**build_overlap_filters(window), **filters)
-    return list(map(Presence._make, sorted(rows, key=itemgetter(0))))
+    return sorted(starmap(Presence, rows), key=attrgetter("start"))
 
 
 @CompiledQuery
@@ -148,7 +153,7 @@ def _select_assignments(**filters: Any) -> QuerySet[Assignment, Any]:
 def load_assignments(window: Interval, **filters: Any) -> list[AssignmentRow]:
     """Return the assignments that overlap `window`, ordered by start."""
     rows = _select_assignments(**build_overlap_filters(window), **filters)
-    return list(map(AssignmentRow._make, sorted(rows, key=itemgetter(0))))
+    return sorted(starmap(AssignmentRow, rows), key=attrgetter("start"))
 
 
 @CompiledQuery

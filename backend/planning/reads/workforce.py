@@ -12,7 +12,7 @@ from core.roles import Role
 from planning.models import Assignment
 from planning.reads import rows
 from planning.rules.eligibility import Person, Position
-from planning.rules.intervals import DayGrid, Interval, get_day_start
+from planning.rules.intervals import DayGrid, Interval, get_day_timestamp
 from planning.rules.rest import REST_CONTEXT_DAYS
 
 FAMILIARITY_PERIOD = timedelta(days=730)
@@ -37,7 +37,7 @@ class Workforce:
         sailing_captain_ids = {row.user_id for row in self._assignments if row.is_captain}
         today = timezone.localdate(timezone=time_zone)
         notice_ends = {
-            days: get_day_start(today + timedelta(days=days), time_zone).timestamp()
+            days: get_day_timestamp(today + timedelta(days=days), time_zone)
             for days in {row.notice_days for row in self.rows.values()}
         }
         self.people = [

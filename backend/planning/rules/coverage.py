@@ -6,6 +6,8 @@ from enum import StrEnum
 from itertools import accumulate
 from typing import NamedTuple, TypedDict
 
+from msgspec.structs import replace
+
 from planning.rules.crewing import Crewing, Presence, Shortage, find_shortages
 from planning.rules.intervals import DayGrid, Interval, iterate_runs, merge_intervals
 
@@ -45,13 +47,13 @@ def count_people_per_day(presences: Iterable[Presence], grid: DayGrid) -> list[i
     """Count each person once for every day they overlap. `presences` is sorted by start."""
     changes = [0] * (grid.day_count + 1)
     counted_until: dict[str, int] = {}
-    for start, end, user_id, _, _ in presences:
-        days = grid.get_day_indexes(start, end)
-        first_index = max(days.start, counted_until.get(user_id, 0))
+    for item in presences:
+        days = grid.get_day_indexes(item.start, item.end)
+        first_index = max(days.start, counted_until.get(item.user_id, 0))
         if first_index < days.stop:
             changes[first_index] += 1
             changes[days.stop] -= 1
-            counted_until[user_id] = days.stop
+            counted_until[item.user_id] = days.stop
     return list(accumulate(changes[:-1]))
 
 
@@ -104,7 +106,7 @@ def compute_coverage(crewing: Crewing, grid: DayGrid) -> Coverage:
 
 def _get_adn_presences(crewing: Crewing) -> list[Presence]:
     return [
-        item._replace(end=min(item.end, crewing.adn_expiries[item.user_id]))
+        replace(item, end=min(item.end, crewing.adn_expiries[item.user_id]))
         for item in crewing.presences
         if item.start < crewing.adn_expiries.get(item.user_id, item.start)
     ]

@@ -10,14 +10,7 @@ from planning.rules.crewing import Presence
 from planning.rules.intervals import Interval, Timestamp, get_local_date
 
 
-class AssignmentRow(NamedTuple):
-    """It begins with the fields of a Presence."""
-
-    start: Timestamp
-    end: Timestamp
-    user_id: str
-    is_captain: bool
-    vessel_id: str
+class AssignmentRow(Presence, frozen=True):
     id: str
     updated_at: Timestamp
     is_acknowledged: bool
@@ -27,7 +20,7 @@ class AssignmentRow(NamedTuple):
         return Interval(self.start, self.end)
 
 
-RowT = TypeVar("RowT", AssignmentRow, Presence)
+RowT = TypeVar("RowT", bound=Presence)
 
 
 class CrewChangeKey(NamedTuple):

@@ -2,14 +2,16 @@
 
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
-from typing import NamedTuple
+from operator import itemgetter
+
+from msgspec import Struct
 
 from planning.rules.intervals import Interval, Timestamp
 
 EMPTY_INTERVAL = Interval(0, 0)
 
 
-class Presence(NamedTuple):
+class Presence(Struct, frozen=True, order=True):
     """An assignment, or the part of it in which the person is neither absent nor deactivated."""
 
     start: Timestamp
@@ -33,7 +35,7 @@ class Crewing:
     elapsed_today: Interval = EMPTY_INTERVAL
 
 
-class Shortage(NamedTuple):
+class Shortage(Struct, frozen=True):
     """An interval in which the number of vacant positions is constant and positive."""
 
     start: Timestamp
@@ -51,9 +53,9 @@ def count_vacancies(crewing: Crewing, person_count: int, captain_count: int) -> 
 def find_shortages(crewing: Crewing, window: Interval) -> list[Shortage]:
     """Return the shortages within `window` at exact times, in order."""
     events = [(window.end, 0, 0)]
-    for start, end, _, is_captain, _ in crewing.presences:
-        events += ((start, 1, is_captain), (end, -1, -is_captain))
-    events.sort()
+    for item in crewing.presences:
+        events += ((item.start, 1, item.is_captain), (item.end, -1, -item.is_captain))
+    events.sort(key=itemgetter(0))
 
     shortages = []
     person_count = captain_count = 0

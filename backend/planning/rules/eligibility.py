@@ -9,6 +9,8 @@ from datetime import date
 from enum import StrEnum
 from typing import NamedTuple
 
+from msgspec import Struct
+
 from planning.rules.intervals import Interval, Timestamp
 from planning.rules.rest import (
     MAX_CONSECUTIVE_DAYS,
@@ -36,8 +38,7 @@ class ReasonCode(StrEnum):
     NEW_TO_VESSEL = "new_to_vessel"
 
 
-@dataclass(frozen=True, slots=True)
-class Reason:
+class Reason(Struct, frozen=True):
     """A fact about a person and an assignment. The app words it from `code` and the values."""
 
     code: ReasonCode

@@ -7,7 +7,7 @@ a daylight saving transition, and they load from PostgreSQL several times faster
 from bisect import bisect_left, bisect_right
 from collections.abc import Iterable, Iterator
 from datetime import date, datetime, time, timedelta, tzinfo
-from functools import cached_property
+from functools import cached_property, lru_cache
 from typing import NamedTuple, TypeAlias
 
 Timestamp: TypeAlias = float
@@ -32,6 +32,11 @@ def get_day_start(day: date, time_zone: tzinfo) -> datetime:
     return datetime.combine(day, time.min, time_zone)
 
 
+@lru_cache(maxsize=4096)
+def get_day_timestamp(day: date, time_zone: tzinfo) -> Timestamp:
+    return get_day_start(day, time_zone).timestamp()
+
+
 def get_local_date(timestamp: Timestamp, time_zone: tzinfo) -> date:
     return datetime.fromtimestamp(timestamp, time_zone).date()
 
@@ -39,8 +44,8 @@ def get_local_date(timestamp: Timestamp, time_zone: tzinfo) -> date:
 def get_date_interval(start_date: date, end_date: date, time_zone: tzinfo) -> Interval:
     """Return the interval from the start of `start_date` to the end of `end_date`."""
     return Interval(
-        get_day_start(start_date, time_zone).timestamp(),
-        get_day_start(end_date + timedelta(days=1), time_zone).timestamp(),
+        get_day_timestamp(start_date, time_zone),
+        get_day_timestamp(end_date + timedelta(days=1), time_zone),
     )
 
 
@@ -108,7 +113,7 @@ class DayGrid:
 
     @cached_property
     def boundaries(self) -> list[Timestamp]:
-        return [get_day_start(day, self.time_zone).timestamp() for day in self.dates]
+        return [get_day_timestamp(day, self.time_zone) for day in self.dates]
 
     @classmethod
     def from_interval(cls, interval: Interval, time_zone: tzinfo) -> "DayGrid":
