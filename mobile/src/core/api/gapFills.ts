@@ -17,16 +17,18 @@ export type VesselComparison = Schemas["VesselComparison"];
 
 const POLL_INTERVAL_MS = 600;
 
-function isInProgress(gapFill: GapFill | undefined): boolean {
+export function isInProgress(gapFill: GapFill | undefined): boolean {
   return gapFill?.status === "queued" || gapFill?.status === "running";
 }
 
-export function useStartGapFill(): UseMutationResult<
-  GapFill,
-  Error,
-  Schemas["GapFillStartRequest"]
-> {
-  return useMutation({ mutationFn: (body) => unwrap(api.POST("/api/gap-fills", { body })) });
+/** `onStarted` is also called after the component has unmounted. */
+export function useStartGapFill(
+  onStarted: (gapFill: GapFill) => void,
+): UseMutationResult<GapFill, Error, Schemas["GapFillStartRequest"]> {
+  return useMutation({
+    mutationFn: (body) => unwrap(api.POST("/api/gap-fills", { body })),
+    onSuccess: onStarted,
+  });
 }
 
 /** Polls until the run has ended. */

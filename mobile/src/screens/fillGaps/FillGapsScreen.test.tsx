@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildErrorResponse, getRequests, mockApi, renderScreen, setOnline } from "../../../test";
+import { pressButton } from "../../../test/controls";
 import type { GapFill, OpenGap, Proposal } from "../../core/api/gapFills";
 import { FillGapsScreen } from "./FillGapsScreen";
 
@@ -92,6 +93,19 @@ it("shows progress, and cancels the run when the planner leaves", async () => {
 
   expect(screen.getByText("Previous screen")).toBeOnTheScreen();
   expect(getRequests("POST /gap-fills/:id/cancel")).toHaveLength(1);
+});
+
+it("cancels a run that is created after the planner has left", async () => {
+  mockGapFill();
+  let finishCreation = () => {};
+  const creation = new Promise<void>((resolve) => (finishCreation = resolve));
+  mockApi({ "POST /gap-fills": () => creation.then(() => buildGapFill({ status: "queued" })) });
+  await renderFillGaps({});
+  await pressButton("Cancel");
+
+  await act(async () => finishCreation());
+
+  await waitFor(() => expect(getRequests("POST /gap-fills/run-1/cancel")).toHaveLength(1));
 });
 
 it("updates the coverage for an unticked proposal and applies only the rest", async () => {

@@ -1,12 +1,17 @@
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import ServerOff from "lucide-react-native/icons/server-off";
-import { useEffect, type ReactElement } from "react";
+import { useEffect, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { QueryFallback } from "../../components/QueryView";
 import { useClientId } from "../../core/api/clientId";
 import { getErrorMessage } from "../../core/api/errors";
-import { useGapFill, useStartGapFill } from "../../core/api/gapFills";
+import {
+  isInProgress,
+  useCancelGapFill,
+  useGapFill,
+  useStartGapFill,
+} from "../../core/api/gapFills";
 import { useAppNavigation, useRouteParams } from "../../core/navigation/hooks";
 import { EmptyView } from "../../ui/EmptyView";
 import { ErrorView } from "../../ui/ErrorView";
@@ -14,7 +19,10 @@ import { ProposalReview } from "./ProposalReview";
 import { SearchProgress } from "./SearchProgress";
 import { StatusFrame } from "./StatusFrame";
 
-/** The run's id is kept in the URL, so a reload returns to the same proposals. */
+/**
+ * The run's id is kept in the URL, so a reload returns to the same proposals. Leaving the screen
+ * cancels a run that has not ended.
+ */
 export function FillGapsScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { vesselId, gapFillId } = useRouteParams<"FillGaps">() ?? {};
@@ -29,12 +37,20 @@ function RunStarter({ vesselId }: { vesselId: string | undefined }): ReactElemen
   const { t } = useTranslation("fillGaps");
   const navigation = useAppNavigation();
   const clientId = useClientId();
-  const { mutate, data, error } = useStartGapFill();
+  const hasLeft = useRef(false);
+  const { mutate: cancelRun } = useCancelGapFill();
+  const { mutate, error } = useStartGapFill(({ id }) =>
+    hasLeft.current ? cancelRun(id) : navigation.setParams({ gapFillId: id }),
+  );
 
   useEffect(() => mutate({ vesselId, clientId }), [mutate, vesselId, clientId]);
-  useEffect(() => {
-    if (data) navigation.setParams({ gapFillId: data.id });
-  }, [navigation, data]);
+  useEffect(
+    () =>
+      navigation.addListener("beforeRemove", () => {
+        hasLeft.current = true;
+      }),
+    [navigation],
+  );
 
   if (!error) return <SearchProgress />;
   return (
@@ -53,6 +69,13 @@ function Run({ id, onRestart }: { id: string; onRestart: () => void }): ReactEle
   const navigation = useAppNavigation();
   const query = useGapFill(id);
   const gapFill = query.data;
+  const { mutate: cancelRun } = useCancelGapFill();
+  const hasEnded = gapFill !== undefined && !isInProgress(gapFill);
+
+  useEffect(
+    () => (hasEnded ? undefined : navigation.addListener("beforeRemove", () => cancelRun(id))),
+    [navigation, cancelRun, id, hasEnded],
+  );
 
   if (!gapFill) {
     return (

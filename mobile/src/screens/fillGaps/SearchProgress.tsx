@@ -1,8 +1,8 @@
 import Check from "lucide-react-native/icons/check";
-import { useEffect, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useCancelGapFill, type GapFill } from "../../core/api/gapFills";
+import type { GapFill } from "../../core/api/gapFills";
 import { formatNumber } from "../../core/format/numbers";
 import { useAppNavigation } from "../../core/navigation/hooks";
 import { Button } from "../../ui/Button";
@@ -16,18 +16,11 @@ import { StatusFrame } from "./StatusFrame";
 
 const RULES = ["availability", "rest", "certificates", "priorities"] as const;
 
-/** Leaving the screen by any means cancels the run. `gapFill` is absent until it is created. */
+/** `gapFill` is absent until the run is created. */
 export function SearchProgress({ gapFill }: { gapFill?: GapFill }): ReactElement {
   const { t } = useTranslation(["fillGaps", "common"]);
   const navigation = useAppNavigation();
-  const { mutate: cancelRun } = useCancelGapFill();
-  const id = gapFill?.id;
   const coveredShare = gapFill?.coveredShare ?? 0;
-
-  useEffect(
-    () => (id ? navigation.addListener("beforeRemove", () => cancelRun(id)) : undefined),
-    [navigation, cancelRun, id],
-  );
 
   return (
     <StatusFrame>
