@@ -85,6 +85,20 @@ it("places a server error at its field and keeps the input", async () => {
   expect(screen.getByLabelText("Name")).toHaveDisplayValue("Rijnstroom");
 });
 
+it("places the 404 of a related record at its field", async () => {
+  mockApi({
+    "PATCH /vessels/:id": buildErrorResponse(404, {
+      code: "does_not_exist",
+      attr: "registrationNo",
+    }),
+  });
+
+  await pressButton("Save");
+
+  expect(await screen.findByText(/This choice no longer exists/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("ENI")).toHaveProp("aria-invalid", true);
+});
+
 it("says You are offline without sending", async () => {
   await setOnline(false);
 

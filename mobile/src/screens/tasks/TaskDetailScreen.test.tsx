@@ -93,6 +93,17 @@ it("is read-only for a crew member who is not involved", async () => {
   expect(screen.queryByLabelText("Comment")).toBeNull();
 });
 
+it("lets a captain of another vessel only comment on an assigned task", async () => {
+  mockAssignment({ vesselId: "vessel-2" });
+  mockApi({ "GET /tasks/:id": { ...task, assigneeId: captain.id } });
+
+  await renderScreen(<TaskDetailScreen />, { user: captain, params });
+
+  await screen.findByText("Part is ordered");
+  expect(screen.getByLabelText("Comment")).toBeOnTheScreen();
+  expect(screen.queryByRole("radio")).toBeNull();
+});
+
 it("keeps a comment that failed, and retries it with the same clientId", async () => {
   mockApi({ [COMMENT_ROUTE]: throwNetworkError });
   await renderScreen(<TaskDetailScreen />, { params });

@@ -26,6 +26,18 @@ it("shows the person, the dates, the location and whom they relieve", async () =
   expect(screen.getByRole("button", { name: "Call Pieter de Wit" })).toBeOnTheScreen();
 });
 
+it.each([
+  [true, "Not confirmed"],
+  [false, "No app access"],
+])(
+  "marks an unacknowledged assignment, with an address: %s, as %s",
+  async (userHasEmail, label) => {
+    await renderDetail(buildAssignment({ acknowledgedAt: null, userHasEmail }));
+
+    expect(await screen.findByText(label)).toBeOnTheScreen();
+  },
+);
+
 it("starts a sick report for the person", async () => {
   const { navigations } = await renderDetail();
 

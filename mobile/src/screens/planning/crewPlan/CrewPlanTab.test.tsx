@@ -75,7 +75,7 @@ it.each([/^Captain needed on Rijnstroom/, /No captain 19 – 24 Jan/])(
 it("marks a leaver without relief and a joiner who has not confirmed", async () => {
   const crewChange = buildCrewChange({
     leavers: [buildParticipant({ hasNoRelief: true })],
-    joiners: [buildParticipant({ assignmentId: "assignment-2", isAcknowledged: false })],
+    joiners: [buildParticipant({ assignmentId: "assignment-2", awaitsAcknowledgement: true })],
   });
 
   await renderPlan({ crewChanges: [crewChange] });
