@@ -1,1 +1,1 @@
-"""Planning rules as pure functions over plain data. Nothing here imports Django."""
+"""Planning rules as pure functions over plain data. Nothing here reads the database."""

@@ -134,6 +134,3 @@ class DayGrid:
             bisect_right(self.boundaries, start, lo=1) - 1,
             bisect_left(self.boundaries, end, hi=self.day_count),
         )
-
-    def get_day_interval(self, index: int) -> Interval:
-        return Interval(self.boundaries[index], self.boundaries[index + 1])

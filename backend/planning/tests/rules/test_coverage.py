@@ -1,5 +1,5 @@
 from datetime import date
-from itertools import groupby
+from itertools import groupby, pairwise
 
 import pytest
 from hypothesis import given, settings
@@ -176,7 +176,7 @@ def find_warnings_by_brute_force(crewing, hours):
 def test_coverage_equals_hour_by_hour_evaluation(crewing):
     days = [
         {hour for hour in HOURS if start <= hour < end}
-        for start, end in map(AUTUMN.get_day_interval, range(AUTUMN.day_count))
+        for start, end in pairwise(AUTUMN.boundaries)
     ]
     expected = [find_warnings_by_brute_force(crewing, day) for day in days]
     failing_hours = {h for day, found in zip(days, expected, strict=True) if found for h in day}
