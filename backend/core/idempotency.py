@@ -2,6 +2,7 @@ from collections.abc import Callable
 from typing import TYPE_CHECKING
 from uuid import UUID
 
+from rest_framework import status
 from rest_framework.request import Request
 
 from core.models import IdempotencyKey
@@ -14,19 +15,20 @@ if TYPE_CHECKING:
 
 def create_once(
     request: Request, user: "User", resource: str, create_record: Callable[[], UUID]
-) -> tuple[UUID, bool]:
+) -> tuple[UUID, int]:
     """Call `create_record` unless the request's `clientId` already did.
 
-    Returns the record's id and whether it is new. A concurrent repeat waits on the key's unique
-    index until the first request ends; a failed request rolls its key back.
+    Returns the record's id and the response's status: 201, or 200 for a repeat. A concurrent repeat
+    waits on the key's unique index until the first request ends; a failed request rolls its key
+    back.
     """
     client_id = parse_body(ClientIdSerializer, request).get("client_id")
     if client_id is None:
-        return create_record(), True
+        return create_record(), status.HTTP_201_CREATED
 
     key, _ = IdempotencyKey.objects.get_or_create(user=user, resource=resource, client_id=client_id)
     if key.record_id:
-        return key.record_id, False
+        return key.record_id, status.HTTP_200_OK
     key.record_id = create_record()
     key.save(update_fields=["record_id"])
-    return key.record_id, True
+    return key.record_id, status.HTTP_201_CREATED

@@ -88,8 +88,7 @@ class CompanyViewSet(CompanyView, GenericViewSet[RecordT]):
 
     def get_audience(self, record: RecordT) -> Audience:
         """Return who may know that `record` changed: the office and the record's user."""
-        record_user = Audience.for_users([getattr(record, "user_id", None)])
-        return Audience.for_office(record.company_id) | record_user
+        return Audience.for_office_and_users(record.company_id, [getattr(record, "user_id", None)])
 
     def lock_object(self) -> RecordT:
         """Like `get_object`, but lock the row until the request ends and read it afterwards."""
@@ -135,8 +134,7 @@ class CreateMixin(mixins.CreateModelMixin, CompanyViewSet[RecordT]):
     """POST. A repeated `clientId` returns the first record with 200."""
 
     def create(self, request: Request, *args: Any, **kwargs: Any) -> Response:
-        record_id, is_new = create_once(request, self.user, self.resource, self._create_record)
-        status_code = status.HTTP_201_CREATED if is_new else status.HTTP_200_OK
+        record_id, status_code = create_once(request, self.user, self.resource, self._create_record)
         return Response(self.serialize_record(record_id), status=status_code)
 
     def _create_record(self) -> UUID:

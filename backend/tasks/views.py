@@ -148,10 +148,10 @@ class TaskViewSet(StoredFileMixin, ColumnListMixin[Task], CompanyModelViewSet[Ta
             self.report_change(task, ChangeAction.UPDATED)
             return services.add_comment(self.user, task, text).id
 
-        comment_id, is_new = create_once(request, self.user, "task-comments", create_comment)
+        comment_id, status_code = create_once(request, self.user, "task-comments", create_comment)
         return Response(
             TaskEventSerializer(get_object_or_404(task.events.all(), pk=comment_id)).data,
-            status=status.HTTP_201_CREATED if is_new else status.HTTP_200_OK,
+            status=status_code,
         )
 
     @extend_schema(request=NewTaskPhotosSerializer, responses=TaskSerializer)

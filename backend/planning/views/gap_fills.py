@@ -1,7 +1,6 @@
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
-from rest_framework import status
 from rest_framework.decorators import action
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -37,9 +36,8 @@ class GapFillViewSet(CompanyViewSet[GapFill]):
     @extend_schema(request=GapFillStartSerializer)
     def create(self, request: Request) -> Response:
         """Start the solver on the gaps of the next 60 days. It saves no assignment."""
-        gap_fill_id, is_new = create_once(request, self.user, self.resource, self._start_run)
+        gap_fill_id, status_code = create_once(request, self.user, self.resource, self._start_run)
         self.kwargs["pk"] = gap_fill_id
-        status_code = status.HTTP_201_CREATED if is_new else status.HTTP_200_OK
         return Response(describe_gap_fill(self.get_object()), status=status_code)
 
     def retrieve(self, request: Request, pk: str) -> Response:

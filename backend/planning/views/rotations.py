@@ -2,7 +2,6 @@ from typing import TypedDict
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
-from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 
@@ -41,9 +40,9 @@ class RotationCreateView(CompanyView):
         def create_record() -> UUID:
             return create_rotation(self.user, Rotation(**parse_body(RotationSerializer, request)))
 
-        rotation_id, is_new = create_once(request, self.user, "rotations", create_record)
+        rotation_id, status_code = create_once(request, self.user, "rotations", create_record)
         assignment_count = Assignment.objects.filter(rotation_id=rotation_id).count()
         return Response(
             SavedRotationPayload(id=rotation_id, assignment_count=assignment_count),
-            status=status.HTTP_201_CREATED if is_new else status.HTTP_200_OK,
+            status=status_code,
         )
