@@ -136,6 +136,21 @@ test("a claim whose PDF the server refuses is corrected without retyping", async
   await expect(getButton(page, /€42\.50/)).toHaveText([/Submitted/]);
 });
 
+for (const [language, label] of [
+  ["nl", "Dutch"],
+  ["de", "German"],
+] as const) {
+  test(`the ${label} status tabs fit one row of a narrow phone`, async ({ page, office }) => {
+    const planner = await createUser(office, { name: "Eva Bakker", role: "office", language });
+    await signIn(page, planner.email);
+    await page.setViewportSize({ width: 360, height: 780 });
+
+    await page.goto("/expenses");
+
+    await expect(page.getByRole("tablist", { name: "Status" })).toHaveCSS("height", "44px");
+  });
+}
+
 test.describe("on a computer", () => {
   test.use(COMPUTER);
 

@@ -1,8 +1,9 @@
 /** The frequent tasks start on Home without scrolling. planningBoard.spec.ts covers filling a gap. */
 import type { Page } from "@playwright/test";
 
+import { chooseFiles, getButton } from "../support/controls";
 import { DEMO_LOGINS } from "../support/demoLogins";
-import { attachReceipt, createReceiptPhoto, listClaims } from "../support/expenses";
+import { createReceiptPhoto, listClaims } from "../support/expenses";
 import { expect, test } from "../support/fixtures";
 import { createCrewedVessel } from "../support/onBoard";
 import { signIn } from "../support/session";
@@ -11,7 +12,7 @@ import { signIn } from "../support/session";
 test.use({ viewport: { width: 360, height: 700 } });
 
 async function tapWithoutScrolling(page: Page, name: string | RegExp): Promise<void> {
-  const button = page.getByRole("button", { name, exact: true });
+  const button = getButton(page, name);
   await expect(button).toBeInViewport({ ratio: 1 });
   await button.tap();
 }
@@ -36,7 +37,7 @@ test("a claim takes three taps in the app and its amount", async ({ page, office
   await signIn(page, captain.email);
 
   await tapWithoutScrolling(page, /^New claim/);
-  await attachReceipt(page, receipt);
+  await chooseFiles(page, receipt);
   await expect(page.getByLabel("Amount")).toBeFocused();
   await page.keyboard.type("42,50");
   await tapWithoutScrolling(page, "Submit claim");
@@ -50,7 +51,7 @@ for (const role of ["captain", "crew"] as const) {
     await page.getByText("Next assignment").waitFor();
     await page.getByText("Next flight").waitFor();
 
-    await expect(page.getByRole("button", { name: /^New claim/ })).toBeInViewport({ ratio: 1 });
+    await expect(getButton(page, /^New claim/)).toBeInViewport({ ratio: 1 });
   });
 }
 

@@ -9,6 +9,7 @@ import {
   formatLongDate,
   formatRelativeDay,
   formatRelativeTime,
+  formatWeekdayDate,
   setCompanyTimeZone,
   toTimestamp,
 } from "./dates";
@@ -46,6 +47,12 @@ it.each([
   expect(formatLongDate("2027-01-11")).toBe(expected);
 });
 
+it("abbreviates a Dutch weekday without a full stop", async () => {
+  await i18n.changeLanguage("nl");
+
+  expect(formatWeekdayDate("2027-01-11")).toBe("ma 11 jan");
+});
+
 it.each([
   ["2027-01-25", "2027-01-31", "25 – 31 Jan"],
   ["2027-02-15", "2027-03-08", "15 Feb – 8 Mar"],
@@ -70,6 +77,8 @@ it.each([
   ["2027-01-12", "Tomorrow"],
   ["2027-01-07", "4 days ago"],
   ["2027-02-15", "In 5 weeks"],
+  ["2027-04-12", "In 3 months"],
+  ["2026-03-15", "10 months ago"],
 ])("describes the day of %s as %s", (value, expected) => {
   expect(formatRelativeDay(value)).toBe(expected);
 });
