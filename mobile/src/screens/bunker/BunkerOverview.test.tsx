@@ -66,6 +66,24 @@ it("plots each reading at its own time, with a marker on the refuel only", async
   ]);
 });
 
+it.each([
+  [40, /^9,000 L1 Jan, 08:00$/],
+  [95, /^21,900 L2 Jan, 08:00Refuel$/],
+  [300, /^18,400 L7 Jan, 08:00700 L a day$/],
+])(
+  "describes the reading that is nearest to a touch at x = %d",
+  async (locationX, expectedText) => {
+    await renderTab();
+    const chart = await screen.findByRole("img", { name: /from 1 Jan to 7 Jan/ });
+    fireEvent(chart, "layout", { nativeEvent: { layout: { width: 320 } } });
+    const readout = screen.getByTestId("chart-readout");
+
+    fireEvent(readout, "responderGrant", { nativeEvent: { locationX } });
+
+    expect(readout).toHaveTextContent(expectedText);
+  },
+);
+
 it("loads the chosen period", async () => {
   await renderTab();
 

@@ -10,11 +10,14 @@ import { formatNumber } from "../../core/format/numbers";
 import { createThemedStyles, radii, spacing, typography, useIsWide, useTheme } from "../../theme";
 import { Row } from "../../ui/Row";
 import { Text } from "../../ui/Text";
+import { ChartReadout, type PlottedReading } from "./ChartReadout";
 import { buildLevelAxis } from "./levelAxis";
 
 const PHONE_PLOT_HEIGHT = 130;
 const WIDE_PLOT_HEIGHT = 240;
 const AXIS_LABEL_WIDTH = 34;
+/** The offset at which the chart library draws the highest value. */
+const PLOT_TOP = 10;
 const LINE_THICKNESS = 2;
 const MARKER_RADIUS = 5;
 const AREA_OPACITY = 0.12;
@@ -30,7 +33,7 @@ export function LevelChart({ summary }: { summary: BunkerSummary }): ReactElemen
   const [width, setWidth] = useState(0);
 
   const { readings, intervals } = summary;
-  const times = readings.map((reading) => dayjs(reading.takenAt).valueOf());
+  const times = readings.map(getTime);
   const [startTime, endTime] = [Math.min(...times), Math.max(...times)];
   const points: lineDataItem[] = readings.map((reading, index) => ({
     x: times[index],
@@ -41,6 +44,14 @@ export function LevelChart({ summary }: { summary: BunkerSummary }): ReactElemen
   }));
   const axis = buildLevelAxis(Math.max(...readings.map((reading) => reading.levelLitres)));
   const plotWidth = width - AXIS_LABEL_WIDTH;
+  const maxLitres = axis.stepLitres * axis.sectionCount;
+  const xScale = (plotWidth - 2 * MARKER_RADIUS) / (endTime - startTime);
+  const plottedReadings = readings.map((reading, index) => ({
+    x: AXIS_LABEL_WIDTH + MARKER_RADIUS + (getTime(reading) - startTime) * xScale,
+    y: PLOT_TOP + plotHeight * (1 - reading.levelLitres / maxLitres),
+    reading,
+    interval: intervals[index - 1],
+  }));
   const lineColor = colors.tones.info.solid;
 
   function formatAxisLabel(label: string): string {
@@ -64,7 +75,7 @@ export function LevelChart({ summary }: { summary: BunkerSummary }): ReactElemen
             data={points}
             width={plotWidth}
             height={plotHeight}
-            xScale={(plotWidth - 2 * MARKER_RADIUS) / (endTime - startTime)}
+            xScale={xScale}
             initialSpacing={MARKER_RADIUS}
             endSpacing={0}
             disableScroll
@@ -79,7 +90,7 @@ export function LevelChart({ summary }: { summary: BunkerSummary }): ReactElemen
             dataPointsRadius={MARKER_RADIUS}
             noOfSections={axis.sectionCount}
             stepValue={axis.stepLitres}
-            maxValue={axis.stepLitres * axis.sectionCount}
+            maxValue={maxLitres}
             formatYLabel={formatAxisLabel}
             yAxisLabelWidth={AXIS_LABEL_WIDTH}
             yAxisTextStyle={styles.axisLabel}
@@ -97,8 +108,13 @@ export function LevelChart({ summary }: { summary: BunkerSummary }): ReactElemen
           </Text>
         ))}
       </Row>
+      <ChartReadout points={plottedReadings} width={width} height={plotHeight + PLOT_TOP} />
     </View>
   );
+}
+
+function getTime({ takenAt }: PlottedReading["reading"]): number {
+  return dayjs(takenAt).valueOf();
 }
 
 export function RefuelLegend(): ReactElement {
