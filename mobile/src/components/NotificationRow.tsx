@@ -36,10 +36,9 @@ const TARGET_ICONS: Partial<Record<AppNotification["target"], LucideIcon>> = {
 };
 
 export function NotificationRow({ notification }: { notification: AppNotification }): ReactElement {
-  const { t } = useTranslation("notifications");
   const styles = useStyles();
   const openNotification = useOpenNotification();
-  const { title, body, read, target, createdAt } = notification;
+  const { title, body, read, createdAt } = notification;
 
   return (
     <Touchable
@@ -47,7 +46,7 @@ export function NotificationRow({ notification }: { notification: AppNotificatio
       onPress={() => openNotification(notification)}
       style={styles.row}
     >
-      <IconTile icon={TARGET_ICONS[target] ?? Bell} tone={read ? "neutral" : "info"} />
+      <NotificationIcon notification={notification} />
       <Column gap="xxs" grow>
         <Text variant={read ? "body" : "bodyStrong"}>{title}</Text>
         <Text variant="caption" color={read ? "secondary" : "primary"}>
@@ -57,9 +56,28 @@ export function NotificationRow({ notification }: { notification: AppNotificatio
           {formatRelativeTime(createdAt)}
         </Text>
       </Column>
-      {!read && <View role="img" aria-label={t("unread")} style={styles.unreadDot} />}
+      {!read && (
+        <View style={styles.dotOffset}>
+          <UnreadDot />
+        </View>
+      )}
     </Touchable>
   );
+}
+
+export function NotificationIcon({
+  notification,
+}: {
+  notification: AppNotification;
+}): ReactElement {
+  const { target, read } = notification;
+  return <IconTile icon={TARGET_ICONS[target] ?? Bell} tone={read ? "neutral" : "info"} />;
+}
+
+export function UnreadDot(): ReactElement {
+  const { t } = useTranslation("notifications");
+  const styles = useStyles();
+  return <View role="img" aria-label={t("unread")} style={styles.unreadDot} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
@@ -70,10 +88,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     padding: spacing.sm,
     borderRadius: radii.md,
   },
+  dotOffset: { marginTop: spacing.sm },
   unreadDot: {
     width: spacing.sm,
     height: spacing.sm,
-    marginTop: spacing.sm,
     borderRadius: radii.pill,
     backgroundColor: colors.link,
   },

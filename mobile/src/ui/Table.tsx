@@ -6,12 +6,16 @@ import { Row } from "./Row";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
+const CELL_ALIGNMENTS = { left: "flex-start", right: "flex-end" } as const;
+
 interface TableColumn<Item> {
   title: string;
   /** A fixed width. Columns without one share the remaining width by `flex`. */
   width?: number;
   flex?: number;
-  align?: "left" | "right";
+  /** Without it, the content is as wide as the column. */
+  align?: keyof typeof CELL_ALIGNMENTS;
+  /** A string is shown as body text. */
   renderCell: (item: Item) => ReactNode;
 }
 
@@ -25,15 +29,20 @@ export interface TableDefinition<Item> {
 function getCellStyle<Item>({ width, flex = 1, align }: TableColumn<Item>): ViewStyle {
   return {
     ...(width === undefined ? { flex } : { width }),
-    alignItems: align === "right" ? "flex-end" : "stretch",
+    alignItems: align ? CELL_ALIGNMENTS[align] : "stretch",
   };
+}
+
+/** The actions lie over this padding, so that a row's highlight runs beneath them. */
+function getActionsPadding<Item>({ actions }: TableDefinition<Item>): ViewStyle | undefined {
+  return actions && { paddingRight: actions.width + 2 * spacing.xl };
 }
 
 export function TableHeader<Item>({ table }: { table: TableDefinition<Item> }): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.row, styles.firstRow]}>
-      <View style={styles.cells}>
+      <View style={[styles.cells, getActionsPadding(table)]}>
         {table.columns.map((column) => (
           <View key={column.title} style={getCellStyle(column)}>
             <Text variant="label" color="secondary" numberOfLines={1}>
@@ -42,7 +51,6 @@ export function TableHeader<Item>({ table }: { table: TableDefinition<Item> }): 
           </View>
         ))}
       </View>
-      {table.actions && <View style={[styles.actions, { width: table.actions.width }]} />}
     </View>
   );
 }
@@ -56,25 +64,25 @@ interface TableRowProps<Item> {
 export function TableRow<Item>({ table, item, isLast }: TableRowProps<Item>): ReactElement {
   const styles = useStyles();
   const { columns, actions, onRowPress } = table;
-  const cells = columns.map((column) => (
-    <View key={column.title} style={getCellStyle(column)}>
-      {column.renderCell(item)}
-    </View>
-  ));
+  const cellsStyle = [styles.cells, getActionsPadding(table)];
+  const cells = columns.map((column) => {
+    const content = column.renderCell(item);
+    return (
+      <View key={column.title} style={getCellStyle(column)}>
+        {typeof content === "string" ? <Text>{content}</Text> : content}
+      </View>
+    );
+  });
   return (
     <View style={[styles.row, isLast && styles.lastRow]}>
       {onRowPress ? (
-        <Touchable feedback="highlight" onPress={() => onRowPress(item)} style={styles.cells}>
+        <Touchable feedback="highlight" onPress={() => onRowPress(item)} style={cellsStyle}>
           {cells}
         </Touchable>
       ) : (
-        <View style={styles.cells}>{cells}</View>
+        <View style={cellsStyle}>{cells}</View>
       )}
-      {actions && (
-        <Row justify="flex-end" style={[styles.actions, { width: actions.width }]}>
-          {actions.render(item)}
-        </Row>
-      )}
+      {actions && <Row style={styles.actions}>{actions.render(item)}</Row>}
     </View>
   );
 }
@@ -103,5 +111,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.lg,
     outlineOffset: -sizes.focusBorder,
   },
-  actions: { marginRight: spacing.xl },
+  actions: {
+    position: "absolute",
+    top: 0,
+    right: spacing.xl,
+    bottom: 0,
+    pointerEvents: "box-none",
+  },
 }));

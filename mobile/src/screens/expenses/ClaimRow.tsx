@@ -33,13 +33,7 @@ export function ClaimRow({
   const styles = useStyles();
   return (
     <Row gap="md">
-      {thumbnail ? (
-        <RemoteImage {...thumbnail} style={styles.thumbnail} />
-      ) : (
-        <Column align="center" justify="center" style={styles.thumbnail}>
-          <Icon icon={FileText} size="large" color="secondary" />
-        </Column>
-      )}
+      <ClaimThumbnail location={thumbnail} />
       <Column grow>
         <Text variant="subheading" numberOfLines={2}>
           {title}
@@ -57,6 +51,21 @@ export function ClaimRow({
         {trailing}
       </Column>
     </Row>
+  );
+}
+
+export function ClaimThumbnail({
+  location,
+}: {
+  location: ImageLocation | undefined;
+}): ReactElement {
+  const styles = useStyles();
+  return location ? (
+    <RemoteImage {...location} style={styles.thumbnail} />
+  ) : (
+    <Column align="center" justify="center" style={styles.thumbnail}>
+      <Icon icon={FileText} size="large" color="secondary" />
+    </Column>
   );
 }
 

@@ -4,24 +4,28 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { QueryFallback } from "../../components/QueryView";
-import { type Expense, useOwnExpenses } from "../../core/api/expenses";
+import { useOwnExpenses } from "../../core/api/expenses";
 import { refetchActiveQueries } from "../../core/api/queryClient";
 import { useAppNavigation } from "../../core/navigation/hooks";
 import { useIsWide } from "../../theme";
 import { Button } from "../../ui/Button";
 import { EmptyView } from "../../ui/EmptyView";
 import { ListScreen } from "../../ui/ListScreen";
-import { OwnClaimCard, QueuedClaimCard } from "./OwnClaimCards";
+import { OwnClaimCard } from "./OwnClaimCard";
 import { OwnTotalsCard } from "./OwnTotalsCard";
-import { type QueuedClaim, claimOutbox } from "./claimOutbox";
+import { claimOutbox } from "./claimOutbox";
+import { useOwnClaims } from "./useOwnClaims";
+import { useOwnClaimTable } from "./useOwnClaimTable";
 
 export function MyExpensesScreen(): ReactElement {
   const { t } = useTranslation("expenses");
   const navigation = useAppNavigation();
   const isWide = useIsWide();
   const query = useOwnExpenses();
-  const queuedClaims = [...claimOutbox.useItems()].reverse();
+  const queuedClaims = claimOutbox.useItems();
   const expenses = query.data ?? [];
+  const claims = useOwnClaims(queuedClaims, expenses);
+  const table = useOwnClaimTable();
 
   const newClaimButton = (
     <Button
@@ -33,17 +37,15 @@ export function MyExpensesScreen(): ReactElement {
   );
 
   return (
-    <ListScreen<Expense | QueuedClaim>
+    <ListScreen
       title={t("title")}
-      narrow
       actions={isWide && newClaimButton}
       footer={!isWide && newClaimButton}
       header={expenses.length > 0 && <OwnTotalsCard />}
-      items={[...queuedClaims, ...expenses]}
-      getKey={(item) => item.id}
-      renderItem={(item) =>
-        "payload" in item ? <QueuedClaimCard claim={item} /> : <OwnClaimCard expense={item} />
-      }
+      items={claims}
+      table={table}
+      getKey={(claim) => claim.id}
+      renderItem={(claim) => <OwnClaimCard claim={claim} />}
       empty={
         <QueryFallback query={query}>
           <EmptyView

@@ -15,6 +15,7 @@ import { Divider } from "../../ui/Divider";
 import { EmptyView } from "../../ui/EmptyView";
 import { HeaderButton } from "../../ui/HeaderButton";
 import { ListScreen } from "../../ui/ListScreen";
+import { useNotificationTable } from "./useNotificationTable";
 
 export function NotificationsScreen(): ReactElement {
   const { t } = useTranslation("notifications");
@@ -22,12 +23,12 @@ export function NotificationsScreen(): ReactElement {
   const query = useNotifications();
   const unreadCount = useUnreadCount();
   const markAllRead = useMarkAllRead();
+  const table = useNotificationTable();
 
   return (
     <ListScreen
       title={t("title")}
       subtitle={unreadCount > 0 ? t("unreadCount", { count: unreadCount }) : undefined}
-      narrow
       onBack={() => navigation.goBack()}
       actions={
         unreadCount > 0 && (
@@ -41,6 +42,7 @@ export function NotificationsScreen(): ReactElement {
       }
       items={query.data ?? []}
       getKey={(notification) => notification.id}
+      table={table}
       gap="xs"
       renderItem={(notification, index) => (
         <Column gap="xs">

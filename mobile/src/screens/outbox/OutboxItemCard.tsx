@@ -1,14 +1,9 @@
-import { CommonActions } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { OUTBOX_STATUS_STYLES } from "../../components/OutboxStatusChip";
-import { showErrorToast } from "../../components/showErrorToast";
-import { CodedError, getErrorMessage } from "../../core/api/errors";
 import { formatDateTime } from "../../core/format/dates";
-import { useAppNavigation } from "../../core/navigation/hooks";
-import { findOutboxKind } from "../../core/offline/outboxKind";
-import { type OutboxItem, setOutboxItemStatus } from "../../core/offline/outboxStore";
+import type { OutboxItem } from "../../core/offline/outboxStore";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { CardHeader } from "../../ui/CardHeader";
@@ -17,6 +12,7 @@ import { Notice } from "../../ui/Notice";
 import { Row } from "../../ui/Row";
 import { Text } from "../../ui/Text";
 import { TextLink } from "../../ui/TextLink";
+import { describeFailure, describeItem, retryItem, useEditItem } from "./outboxItems";
 
 interface OutboxItemCardProps {
   item: OutboxItem;
@@ -25,15 +21,9 @@ interface OutboxItemCardProps {
 
 export function OutboxItemCard({ item, onDiscard }: OutboxItemCardProps): ReactElement {
   const { t } = useTranslation(["outbox", "common"]);
-  const navigation = useAppNavigation();
-  const kind = findOutboxKind(item.kind);
-  const { title, subtitle } = kind?.describe(item.payload) ?? { title: t("unknownItem") };
+  const editItem = useEditItem();
+  const { title, subtitle } = describeItem(item);
   const isFailed = item.status === "failed";
-
-  function editItem(): void {
-    if (kind)
-      navigation.dispatch(CommonActions.navigate(kind.editRoute, { outboxItemId: item.id }));
-  }
 
   return (
     <Card aria-label={title}>
@@ -45,16 +35,13 @@ export function OutboxItemCard({ item, onDiscard }: OutboxItemCardProps): ReactE
           <Chip tone={OUTBOX_STATUS_STYLES[item.status].tone} label={t(`status.${item.status}`)} />
         }
       />
-      {isFailed && <Notice tone="danger" message={getErrorMessage(new CodedError(item.errors))} />}
+      {isFailed && <Notice tone="danger" message={describeFailure(item)} />}
       <Row>
         <Text variant="caption" color="secondary" grow>
           {t("enteredAt", { time: formatDateTime(item.createdAt) })}
         </Text>
         {isFailed ? (
-          <TextLink
-            label={t("common:retry")}
-            onPress={() => setOutboxItemStatus(item.id, "queued").catch(showErrorToast)}
-          />
+          <TextLink label={t("common:retry")} onPress={() => retryItem(item)} />
         ) : (
           <TextLink label={t("common:discard")} onPress={onDiscard} />
         )}
@@ -68,7 +55,7 @@ export function OutboxItemCard({ item, onDiscard }: OutboxItemCardProps): ReactE
             grow
             onPress={onDiscard}
           />
-          <Button label={t("common:edit")} compact grow onPress={editItem} />
+          <Button label={t("common:edit")} compact grow onPress={() => editItem(item)} />
         </Row>
       )}
     </Card>

@@ -10,9 +10,10 @@ import { flushOutbox } from "../../core/offline/outboxSender";
 import { removeOutboxItem, useOutboxStore } from "../../core/offline/outboxStore";
 import { ConfirmDialog } from "../../ui/ConfirmDialog";
 import { EmptyView } from "../../ui/EmptyView";
+import { ListScreen } from "../../ui/ListScreen";
 import { Notice } from "../../ui/Notice";
-import { Screen } from "../../ui/Screen";
 import { OutboxItemCard } from "./OutboxItemCard";
+import { useOutboxTable } from "./useOutboxTable";
 
 export function OutboxScreen(): ReactElement {
   const { t } = useTranslation(["outbox", "common", "errors"]);
@@ -20,6 +21,7 @@ export function OutboxScreen(): ReactElement {
   const isOnline = useIsOnline();
   const items = useOutboxStore((state) => state.items);
   const [discardedId, setDiscardedId] = useState<string>();
+  const table = useOutboxTable((item) => setDiscardedId(item.id));
 
   function discardItem(): void {
     if (discardedId) removeOutboxItem(discardedId).catch(showErrorToast);
@@ -27,7 +29,7 @@ export function OutboxScreen(): ReactElement {
   }
 
   return (
-    <Screen
+    <ListScreen
       title={t("title")}
       subtitle={t("subtitle")}
       banner={
@@ -40,21 +42,23 @@ export function OutboxScreen(): ReactElement {
           />
         )
       }
-      narrow
       onBack={() => navigation.goBack()}
       onRefresh={flushOutbox}
-    >
-      {items.length === 0 && (
+      items={items}
+      getKey={(item) => item.id}
+      table={table}
+      renderItem={(item) => (
+        <OutboxItemCard item={item} onDiscard={() => setDiscardedId(item.id)} />
+      )}
+      empty={
         <EmptyView
           icon={CloudCheck}
           tone="success"
           title={t("emptyTitle")}
           message={t("emptyMessage")}
         />
-      )}
-      {items.map((item) => (
-        <OutboxItemCard key={item.id} item={item} onDiscard={() => setDiscardedId(item.id)} />
-      ))}
+      }
+    >
       <ConfirmDialog
         isOpen={items.some((item) => item.id === discardedId)}
         title={t("discardTitle")}
@@ -64,6 +68,6 @@ export function OutboxScreen(): ReactElement {
         onConfirm={discardItem}
         onCancel={() => setDiscardedId(undefined)}
       />
-    </Screen>
+    </ListScreen>
   );
 }

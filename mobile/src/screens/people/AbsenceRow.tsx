@@ -32,15 +32,13 @@ export function AbsenceRow({ absence, ...rowProps }: AbsenceRowProps): ReactElem
     <ListRow
       title={t(`absenceKinds.${absence.kind}`)}
       subtitle={formatAbsenceDates(absence)}
-      trailing={
-        absence.kind === "leave" && (
-          <Chip
-            label={t(`absenceStatuses.${absence.status}`)}
-            tone={STATUS_TONES[absence.status]}
-          />
-        )
-      }
+      trailing={absence.kind === "leave" && <AbsenceStatusChip status={absence.status} />}
       {...rowProps}
     />
   );
+}
+
+export function AbsenceStatusChip({ status }: Pick<Absence, "status">): ReactElement {
+  const { t } = useTranslation("people");
+  return <Chip label={t(`absenceStatuses.${status}`)} tone={STATUS_TONES[status]} />;
 }

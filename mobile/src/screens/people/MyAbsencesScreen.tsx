@@ -1,6 +1,6 @@
 import Plus from "lucide-react-native/icons/plus";
 import TreePalm from "lucide-react-native/icons/tree-palm";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { DeleteButton } from "../../components/form";
@@ -9,18 +9,19 @@ import { type Absence, useDeleteAbsence, useRecentAbsences } from "../../core/ap
 import { refetchActiveQueries } from "../../core/api/queryClient";
 import { useAppNavigation } from "../../core/navigation/hooks";
 import { useCurrentUser } from "../../core/session/session";
-import { useIsWide } from "../../theme";
+import { sizes, useIsWide } from "../../theme";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { EmptyView } from "../../ui/EmptyView";
-import { Screen } from "../../ui/Screen";
-import { AbsenceRow, formatAbsenceDates } from "./AbsenceRow";
+import { ListScreen } from "../../ui/ListScreen";
+import type { TableDefinition } from "../../ui/Table";
+import { TitleCell } from "../../ui/TitleCell";
+import { AbsenceRow, AbsenceStatusChip, formatAbsenceDates } from "./AbsenceRow";
 
 export function MyAbsencesScreen(): ReactElement {
   const { t } = useTranslation("people");
   const navigation = useAppNavigation();
   const query = useRecentAbsences(useCurrentUser().id);
-  const absences = query.data ?? [];
   const isWide = useIsWide();
   const requestButton = (
     <Button
@@ -31,24 +32,38 @@ export function MyAbsencesScreen(): ReactElement {
     />
   );
 
+  const table: TableDefinition<Absence> = {
+    actions: { width: sizes.touchTarget, render: renderWithdrawButton },
+    columns: [
+      {
+        title: t("absence.kind"),
+        renderCell: ({ kind }) => <TitleCell title={t(`absenceKinds.${kind}`)} />,
+      },
+      { title: t("columns.dates"), flex: 2, renderCell: formatAbsenceDates },
+      {
+        title: t("columns.status"),
+        align: "left",
+        renderCell: ({ kind, status }) => kind === "leave" && <AbsenceStatusChip status={status} />,
+      },
+    ],
+  };
+
   return (
-    <Screen
+    <ListScreen
       title={t("leave.mine")}
-      narrow
       onBack={() => navigation.goBack()}
       onRefresh={refetchActiveQueries}
       actions={isWide && requestButton}
       footer={!isWide && requestButton}
-    >
-      {absences.map((absence) => (
-        <Card key={absence.id}>
-          <AbsenceRow
-            absence={absence}
-            action={absence.status === "requested" && <WithdrawButton absence={absence} />}
-          />
+      items={query.data ?? []}
+      getKey={(absence) => absence.id}
+      table={table}
+      renderItem={(absence) => (
+        <Card>
+          <AbsenceRow absence={absence} action={renderWithdrawButton(absence)} />
         </Card>
-      ))}
-      {absences.length === 0 && (
+      )}
+      empty={
         <QueryFallback query={query}>
           <EmptyView
             icon={TreePalm}
@@ -56,9 +71,14 @@ export function MyAbsencesScreen(): ReactElement {
             message={t("leave.explanation")}
           />
         </QueryFallback>
-      )}
-    </Screen>
+      }
+    />
   );
+}
+
+/** The key resets the button's dialog when the list recycles its row. */
+function renderWithdrawButton(absence: Absence): ReactNode {
+  return absence.status === "requested" && <WithdrawButton key={absence.id} absence={absence} />;
 }
 
 function WithdrawButton({ absence }: { absence: Absence }): ReactElement {

@@ -10,6 +10,7 @@ import { useCurrentUser } from "../../core/session/session";
 import { Card } from "../../ui/Card";
 import { EmptyView } from "../../ui/EmptyView";
 import { Notice } from "../../ui/Notice";
+import { Panes } from "../../ui/Panes";
 import { RowGroup } from "../../ui/RowGroup";
 import { Screen } from "../../ui/Screen";
 import { CertificateRow } from "./CertificateRow";
@@ -22,7 +23,6 @@ export function MyCertificatesScreen(): ReactElement {
   return (
     <Screen
       title={t("certificate.mine")}
-      narrow
       onBack={() => navigation.goBack()}
       onRefresh={refetchActiveQueries}
     >
@@ -35,16 +35,18 @@ export function MyCertificatesScreen(): ReactElement {
               message={t("certificate.askOffice")}
             />
           ) : (
-            <>
-              <Card>
-                <RowGroup>
-                  {certificates.map((certificate) => (
-                    <CertificateRow key={certificate.id} certificate={certificate} />
-                  ))}
-                </RowGroup>
-              </Card>
-              <Notice tone="neutral" message={t("certificate.askOffice")} />
-            </>
+            <Panes
+              primary={
+                <Card>
+                  <RowGroup>
+                    {certificates.map((certificate) => (
+                      <CertificateRow key={certificate.id} certificate={certificate} />
+                    ))}
+                  </RowGroup>
+                </Card>
+              }
+              secondary={<Notice tone="neutral" message={t("certificate.askOffice")} />}
+            />
           )
         }
       </QueryView>

@@ -16,7 +16,6 @@ export function ScheduleScreen(): ReactElement {
   return (
     <ScreenFrame
       title={t("title")}
-      narrow={view === "past"}
       toolbar={
         <View style={styles.views}>
           <SegmentedControl

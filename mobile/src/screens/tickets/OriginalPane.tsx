@@ -6,7 +6,7 @@ import { type Ticket, getTicketFile } from "../../core/api/tickets";
 import { sizes, useIsWide } from "../../theme";
 import { Panes } from "../../ui/Panes";
 
-const PREVIEW_HEIGHT = 12 * sizes.control;
+const PREVIEW_HEIGHT = 14 * sizes.control;
 
 export function getDialogWidth(ticket: Ticket | undefined): number {
   return ticket?.fileName ? 2 * sizes.dialogWidth : sizes.dialogWidth;

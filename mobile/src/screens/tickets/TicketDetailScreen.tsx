@@ -17,6 +17,7 @@ import { CardHeader } from "../../ui/CardHeader";
 import { Screen } from "../../ui/Screen";
 import { Text } from "../../ui/Text";
 import { ValueRow } from "../../ui/ValueRow";
+import { OriginalPane } from "./OriginalPane";
 
 /** A passenger's ticket. Offline, it reads from the stored upcoming flights. */
 export function TicketDetailScreen(): ReactElement {
@@ -29,12 +30,17 @@ export function TicketDetailScreen(): ReactElement {
   return (
     <Screen
       title={t("detail.title")}
-      narrow
       onBack={() => navigation.goBack()}
       onRefresh={refetchActiveQueries}
     >
       <QueryView query={{ ...query, data: ticket }}>
-        {(data) => isFlight(data) && <FlightDetails flight={data} />}
+        {(data) =>
+          isFlight(data) && (
+            <OriginalPane ticket={data}>
+              <FlightDetails flight={data} />
+            </OriginalPane>
+          )
+        }
       </QueryView>
       <LastUpdated query={query.data ? query : ownFlights} />
     </Screen>

@@ -7,6 +7,7 @@ export const notifications = defineNamespace({
     unreadCount: "{{count}} unread",
     markAllRead: "Mark all as read",
     open: "Open",
+    columns: { subject: "Subject", message: "Message", received: "Received" },
     emptyTitle: "No notifications yet",
     emptyMessage: "Schedule changes, tickets, decisions on claims and reminders appear here.",
     toggleLabel: "Push notifications",
@@ -23,6 +24,7 @@ export const notifications = defineNamespace({
     unreadCount: "{{count}} ongelezen",
     markAllRead: "Alles als gelezen markeren",
     open: "Openen",
+    columns: { subject: "Onderwerp", message: "Bericht", received: "Ontvangen" },
     emptyTitle: "Nog geen meldingen",
     emptyMessage:
       "Roosterwijzigingen, tickets, besluiten over declaraties en herinneringen verschijnen hier.",
@@ -40,6 +42,7 @@ export const notifications = defineNamespace({
     unreadCount: "{{count}} ungelesen",
     markAllRead: "Alle als gelesen markieren",
     open: "Öffnen",
+    columns: { subject: "Betreff", message: "Nachricht", received: "Erhalten" },
     emptyTitle: "Noch keine Mitteilungen",
     emptyMessage:
       "Dienstplanänderungen, Tickets, Entscheidungen zu Auslagen und Erinnerungen erscheinen hier.",

@@ -11,6 +11,7 @@ export const outbox = defineNamespace({
     failedCount_other: "{{count}} items could not be sent",
     sendsLater: "We send everything as soon as you have a connection.",
     offlineEntry: "You are offline. We send it later.",
+    columns: { item: "Item", entered: "Entered", status: "Status" },
     emptyTitle: "Everything is sent",
     emptyMessage:
       "Bunker levels, claims and work items that you enter without a connection wait here.",
@@ -33,6 +34,7 @@ export const outbox = defineNamespace({
     failedCount_other: "{{count}} items zijn niet verstuurd",
     sendsLater: "We versturen alles zodra je verbinding hebt.",
     offlineEntry: "Je bent offline. We versturen het later.",
+    columns: { item: "Item", entered: "Ingevoerd", status: "Status" },
     emptyTitle: "Alles is verstuurd",
     emptyMessage:
       "Bunkerstanden, declaraties en werkpunten die je zonder verbinding invoert, wachten hier.",
@@ -55,6 +57,7 @@ export const outbox = defineNamespace({
     failedCount_other: "{{count}} Einträge wurden nicht gesendet",
     sendsLater: "Wir senden alles, sobald Sie eine Verbindung haben.",
     offlineEntry: "Sie sind offline. Wir senden es später.",
+    columns: { item: "Eintrag", entered: "Erfasst", status: "Status" },
     emptyTitle: "Alles ist gesendet",
     emptyMessage:
       "Bunkerstände, Auslagen und Mängel, die Sie ohne Verbindung erfassen, warten hier.",

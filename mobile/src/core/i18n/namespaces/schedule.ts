@@ -4,6 +4,7 @@ export const schedule = defineNamespace({
   en: {
     title: "Schedule",
     views: { label: "Period", upcoming: "Upcoming", past: "Past" },
+    columns: { vessel: "Vessel", dates: "Dates", dayCount: "Days", role: "Role" },
     later: "Later",
     assignment: "Assignment",
     showAll: "Show all {{count}}",
@@ -25,6 +26,7 @@ export const schedule = defineNamespace({
   nl: {
     title: "Rooster",
     views: { label: "Periode", upcoming: "Komend", past: "Afgelopen" },
+    columns: { vessel: "Schip", dates: "Periode", dayCount: "Dagen", role: "Rol" },
     later: "Daarna",
     assignment: "Vaarperiode",
     showAll: "Alle {{count}} tonen",
@@ -49,6 +51,7 @@ export const schedule = defineNamespace({
   de: {
     title: "Dienstplan",
     views: { label: "Zeitraum", upcoming: "Anstehend", past: "Vergangen" },
+    columns: { vessel: "Schiff", dates: "Zeitraum", dayCount: "Tage", role: "Rolle" },
     later: "Danach",
     assignment: "Einsatz",
     showAll: "Alle {{count}} anzeigen",
