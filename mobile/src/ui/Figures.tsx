@@ -14,8 +14,14 @@ export interface Figure {
   color?: ForegroundColor;
 }
 
+interface FiguresProps {
+  items: readonly Figure[];
+  /** Ignores the length of the texts, so that the figures of stacked cards form columns. */
+  equalWidths?: boolean;
+}
+
 /** A row of labelled values. It wraps when long labels or large text leave no room. */
-export function Figures({ items }: { items: readonly Figure[] }): ReactElement {
+export function Figures({ items, equalWidths }: FiguresProps): ReactElement {
   const isWide = useIsWide();
   return (
     <Row gap="md" align="flex-start" wrap>
@@ -23,7 +29,7 @@ export function Figures({ items }: { items: readonly Figure[] }): ReactElement {
         <Column
           key={label}
           gap="xxs"
-          style={[styles.figure, isWide && styles.wideFigure]}
+          style={[styles.figure, isWide && styles.wideFigure, equalWidths && styles.equalFigure]}
           accessible
         >
           <Text variant="label" color="secondary">
@@ -40,5 +46,6 @@ export function Figures({ items }: { items: readonly Figure[] }): ReactElement {
 
 const styles = StyleSheet.create({
   figure: { flexGrow: 1, maxWidth: "100%" },
+  equalFigure: { flexBasis: 0 },
   wideFigure: { maxWidth: WIDE_FIGURE_MAX_WIDTH },
 });

@@ -41,3 +41,12 @@ it("offers to add a vessel to an empty fleet", async () => {
 
   expect(await screen.findByRole("button", { name: "Add vessel" })).toBeVisible();
 });
+
+it("does not call a fleet without readings up to date", async () => {
+  const status = buildBunkerStatus({ lastBunkerAt: null, levelLitres: null, isOverdue: false });
+  mockApi({ "GET /bunker-status": { vessels: [status] } });
+
+  await renderScreen(<FleetBunkerScreen />);
+
+  expect(await screen.findByRole("heading", { name: "No bunker level yet" })).toBeVisible();
+});

@@ -42,15 +42,13 @@ export function FleetBunkerScreen(): ReactElement {
       { title: t("fleet.vessel"), flex: 2, renderCell: (status) => <VesselName status={status} /> },
       ...FIGURE_NAMES.map((name) => ({
         title: t(name),
+        align: "right" as const,
         renderCell: (status: BunkerStatus) => <FigureCell status={status} name={name} />,
       })),
       {
         title: t("lastBunker"),
-        renderCell: (status) => (
-          <Row>
-            <ReadingAge status={status} />
-          </Row>
-        ),
+        align: "right",
+        renderCell: (status) => <ReadingAge status={status} />,
       },
     ],
   };
@@ -69,7 +67,7 @@ export function FleetBunkerScreen(): ReactElement {
             <VesselName status={status} />
             <ReadingAge status={status} />
           </Row>
-          <Figures items={Object.values(getBunkerFigures(status))} />
+          <Figures items={Object.values(getBunkerFigures(status))} equalWidths />
         </Card>
       )}
       header={statuses.length > 0 && <FleetBunkerSummary statuses={statuses} />}

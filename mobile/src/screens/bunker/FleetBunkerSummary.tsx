@@ -17,6 +17,12 @@ export function FleetBunkerSummary({ statuses }: { statuses: BunkerStatus[] }): 
     .flatMap(({ vesselName, emptyAt }) => (emptyAt ? [{ vesselName, emptyAt }] : []))
     .sort((first, second) => Date.parse(first.emptyAt) - Date.parse(second.emptyAt));
 
+  function getHeadline(): string {
+    if (overdueCount > 0) return t("fleet.overdue", { count: overdueCount });
+    const hasReadings = statuses.some((status) => status.lastBunkerAt !== null);
+    return t(hasReadings ? "fleet.upToDate" : "overview.emptyTitle");
+  }
+
   function formatTotal(field: "levelLitres" | "averageLitresPerDay"): string {
     return formatLitres(statuses.reduce((total, status) => total + (status[field] ?? 0), 0));
   }
@@ -33,9 +39,7 @@ export function FleetBunkerSummary({ statuses }: { statuses: BunkerStatus[] }): 
     <SummaryCard
       action={isWide && <View style={styles.wideTotals}>{totals}</View>}
       label={t("fleet.label")}
-      headline={
-        overdueCount > 0 ? t("fleet.overdue", { count: overdueCount }) : t("fleet.upToDate")
-      }
+      headline={getHeadline()}
       caption={
         firstEmpty &&
         t("fleet.firstEmpty", {
