@@ -48,7 +48,7 @@ export function PhotoField<Photo extends LocalFile | StoredPhoto>({
   const styles = useStyles();
   const [viewedIndex, setViewedIndex] = useState<number>();
   const remainingCount = maxCount - value.length;
-  const { sources, isPreparing, notice } = useFilePicker({
+  const { sources, isDragging, isPreparing, notice } = useFilePicker({
     allowPdf,
     keepOriginal: false,
     maxCount: remainingCount,
@@ -94,7 +94,11 @@ export function PhotoField<Photo extends LocalFile | StoredPhoto>({
               feedback="highlight"
               disabled={isPreparing}
               onPress={onPress}
-              style={[styles.source, Boolean(frameProps.error) && styles.invalidSource]}
+              style={[
+                styles.source,
+                Boolean(frameProps.error) && styles.invalidSource,
+                isDragging && styles.dropTarget,
+              ]}
             >
               {isPreparing ? (
                 <ActivityIndicator aria-hidden />
@@ -151,5 +155,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.fieldBorder,
     borderRadius: radii.md,
   },
+  dropTarget: { borderColor: colors.link, backgroundColor: colors.tones.info.background },
   invalidSource: { borderColor: colors.tones.danger.solid },
 }));

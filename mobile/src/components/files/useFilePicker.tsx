@@ -19,6 +19,7 @@ import {
   pickFromGallery,
 } from "../../platform/pickers";
 import { Notice } from "../../ui/Notice";
+import { useFileDrop } from "./useFileDrop";
 
 interface FilePickerOptions {
   allowPdf?: boolean;
@@ -37,8 +38,8 @@ interface FileSource {
 interface FilePicker {
   /** Props for one button per source that this platform has. */
   sources: FileSource[];
-  /** Checks files that arrived another way, such as by drag and drop, and passes them on. */
-  acceptFiles: (files: PickedFile[]) => void;
+  /** A file is dragged over the window. Dropping it picks it. */
+  isDragging: boolean;
   isPreparing: boolean;
   /** Why the last attempt gave no file. The caller renders it. */
   notice: ReactElement | null;
@@ -71,6 +72,8 @@ export function useFilePicker({
     if (files.length > 0) onPick(files);
   }
 
+  const isDragging = useFileDrop((files) => void runPicker(async () => files));
+
   function createSource(
     label: string,
     icon: LucideIcon,
@@ -94,7 +97,7 @@ export function useFilePicker({
 
   return {
     sources: listSources(),
-    acceptFiles: (files) => void runPicker(async () => files),
+    isDragging,
     isPreparing,
     notice: failure === undefined ? null : <PickerNotice failure={failure} />,
   };

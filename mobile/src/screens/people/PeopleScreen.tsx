@@ -1,4 +1,5 @@
 import SearchX from "lucide-react-native/icons/search-x";
+import Upload from "lucide-react-native/icons/upload";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import Users from "lucide-react-native/icons/users";
 import { type ReactElement, useState } from "react";
@@ -23,7 +24,7 @@ import { usePeopleTable } from "./usePeopleTable";
 import { useWhereabouts } from "./useWhereabouts";
 
 export function PeopleScreen(): ReactElement {
-  const { t } = useTranslation(["people", "common"]);
+  const { t } = useTranslation(["people", "common", "spreadsheets"]);
   const navigation = useAppNavigation();
   const isWide = useIsWide();
   const query = useUsers();
@@ -65,6 +66,14 @@ export function PeopleScreen(): ReactElement {
       actions={
         <>
           {isWide && searchField}
+          {isWide && (
+            <HeaderButton
+              icon={Upload}
+              label={t("spreadsheets:import.action")}
+              variant="secondary"
+              onPress={() => navigation.navigate("Import", { kind: "people" })}
+            />
+          )}
           <HeaderButton {...addAction} />
         </>
       }

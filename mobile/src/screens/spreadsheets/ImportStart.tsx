@@ -11,6 +11,7 @@ import { type ImportKind, saveTemplate } from "../../core/api/spreadsheets";
 import { LANGUAGES, LANGUAGE_NAMES } from "../../core/i18n/i18n";
 import { useAppNavigation } from "../../core/navigation/hooks";
 import { useCurrentUser } from "../../core/session/session";
+import { useIsWide } from "../../theme";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { CardHeader } from "../../ui/CardHeader";
@@ -26,6 +27,8 @@ import type { ImportFlow } from "./useImport";
 export function ImportStart({ kind, flow }: { kind: ImportKind; flow: ImportFlow }): ReactElement {
   const { t } = useTranslation("spreadsheets");
   const navigation = useAppNavigation();
+  const isWide = useIsWide();
+  const idleHeadlineKey = flow.isDragging ? "start.dropHeadline" : "start.headline";
   return (
     <Screen title={t(`kinds.${kind}.title`)} onBack={() => navigation.goBack()}>
       <Panes
@@ -33,7 +36,7 @@ export function ImportStart({ kind, flow }: { kind: ImportKind; flow: ImportFlow
           <>
             <SummaryCard
               label={t("start.limits")}
-              headline={t(flow.isReading ? "start.reading" : "start.headline")}
+              headline={t(flow.isReading ? "start.reading" : idleHeadlineKey)}
               caption={t("start.caption")}
             >
               <Button
@@ -43,6 +46,11 @@ export function ImportStart({ kind, flow }: { kind: ImportKind; flow: ImportFlow
                 isLoading={flow.isReading}
                 onPress={flow.chooseFile}
               />
+              {isWide && (
+                <Text variant="caption" color="secondary" align="center">
+                  {t("start.dropHint")}
+                </Text>
+              )}{" "}
             </SummaryCard>
             {flow.error !== undefined && (
               <Notice

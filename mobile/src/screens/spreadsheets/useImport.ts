@@ -1,5 +1,7 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 
+import { useFileDrop } from "../../components/files/useFileDrop";
 import { showErrorToast } from "../../components/showErrorToast";
 import { CodedError } from "../../core/api/errors";
 import {
@@ -11,7 +13,7 @@ import {
   usePreviewImport,
 } from "../../core/api/spreadsheets";
 import { playHaptic } from "../../platform/haptics";
-import { pickDocuments } from "../../platform/pickers";
+import { type PickedFile, pickDocuments } from "../../platform/pickers";
 
 const MAX_FILE_BYTES = 5 * 1024 * 1024;
 // Android and Windows report a CSV file under several types.
@@ -35,6 +37,8 @@ export interface ImportFlow {
   result: ImportCounts | undefined;
   /** Why the latest file, mapping or commit was refused. */
   error: unknown;
+  /** A file is dragged over the window. Dropping it reads it. */
+  isDragging: boolean;
   isReading: boolean;
   isCommitting: boolean;
   chooseFile: () => void;
@@ -74,8 +78,7 @@ export function useImport(kind: ImportKind): ImportFlow {
     });
   }
 
-  async function chooseFile(): Promise<void> {
-    const [file] = await pickDocuments(MIME_TYPES);
+  function acceptFiles([file]: PickedFile[]): void {
     if (!file) return;
     if ((file.size ?? 0) > MAX_FILE_BYTES) {
       showError(new CodedError([{ code: "spreadsheet_too_large" }]));
@@ -83,6 +86,8 @@ export function useImport(kind: ImportKind): ImportFlow {
       loadPreview({ file });
     }
   }
+
+  const isDragging = useFileDrop(acceptFiles, useIsFocused() && commitMutation.data === undefined);
 
   function commit(sendsInvitations: boolean): void {
     if (!review) return;
@@ -106,9 +111,10 @@ export function useImport(kind: ImportKind): ImportFlow {
     review,
     result: commitMutation.data,
     error,
+    isDragging,
     isReading: previewMutation.isPending,
     isCommitting: commitMutation.isPending,
-    chooseFile: () => void chooseFile().catch(showErrorToast),
+    chooseFile: () => void pickDocuments(MIME_TYPES).then(acceptFiles).catch(showErrorToast),
     loadPreview,
     commit,
   };

@@ -1,12 +1,10 @@
 import FileUp from "lucide-react-native/icons/file-up";
-import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFilePicker } from "../../components/files";
 import { getErrorMessage } from "../../core/api/errors";
-import { subscribeToFileDrops } from "../../platform/fileDrop";
 import type { LocalFile } from "../../platform/localFile";
-import type { PickedFile } from "../../platform/pickers";
 import { createThemedStyles, radii, sizes, spacing, useIsWide } from "../../theme";
 import { Button } from "../../ui/Button";
 import { Column } from "../../ui/Column";
@@ -24,16 +22,13 @@ export function TicketSources({ uploadError, onPick }: TicketSourcesProps): Reac
   const { t } = useTranslation("tickets");
   const styles = useStyles();
   const isWide = useIsWide();
-  const [isHovering, setIsHovering] = useState(false);
   const picker = useFilePicker({ allowPdf: true, onPick: ([file]) => file && onPick(file) });
-  const acceptFiles = useEffectEvent((files: PickedFile[]) => picker.acceptFiles(files));
-  useEffect(() => subscribeToFileDrops((files) => acceptFiles(files), setIsHovering), []);
 
   return (
     <>
       {picker.notice ??
         (uploadError && <Notice tone="danger" message={getErrorMessage(uploadError)} />)}
-      <Column gap="xl" style={[styles.zone, isHovering && styles.hovered]}>
+      <Column gap="xl" style={[styles.zone, picker.isDragging && styles.hovered]}>
         <Column gap="sm" align="center">
           <IconTile icon={FileUp} large />
           <Text variant="heading" align="center">

@@ -58,6 +58,8 @@ export const spreadsheets = defineNamespace({
     start: {
       limits: "Up to 5 MB and 10,000 rows",
       headline: "Use your own list",
+      dropHint: "or drop the file here",
+      dropHeadline: "Drop the file to read it",
       reading: "Reading the file…",
       caption:
         "Excel or CSV, with Dutch, English or German headers. You see what each row does before anything is saved.",
@@ -139,6 +141,7 @@ export const spreadsheets = defineNamespace({
       headline_one: "{{count, number}} row imported",
       headline_other: "{{count, number}} rows imported",
       saved: "Saved",
+      nextStep: "Next step",
       showPeople: "Show people",
       showFleet: "Show the fleet",
     },
@@ -260,6 +263,8 @@ export const spreadsheets = defineNamespace({
     start: {
       limits: "Tot 5 MB en 10.000 rijen",
       headline: "Gebruik je eigen lijst",
+      dropHint: "of sleep het bestand hierheen",
+      dropHeadline: "Laat los om het bestand te lezen",
       reading: "Bestand wordt gelezen…",
       caption:
         "Excel of CSV, met Nederlandse, Engelse of Duitse koppen. Je ziet wat elke rij doet voordat er iets wordt opgeslagen.",
@@ -341,6 +346,7 @@ export const spreadsheets = defineNamespace({
       headline_one: "{{count, number}} rij geïmporteerd",
       headline_other: "{{count, number}} rijen geïmporteerd",
       saved: "Opgeslagen",
+      nextStep: "Volgende stap",
       showPeople: "Mensen bekijken",
       showFleet: "Vloot bekijken",
     },
@@ -467,6 +473,8 @@ export const spreadsheets = defineNamespace({
     start: {
       limits: "Bis 5 MB und 10.000 Zeilen",
       headline: "Eigene Liste nutzen",
+      dropHint: "oder ziehen Sie die Datei hierher",
+      dropHeadline: "Zum Einlesen loslassen",
       reading: "Datei wird gelesen…",
       caption:
         "Excel oder CSV, mit niederländischen, englischen oder deutschen Überschriften. Vor dem Speichern sehen Sie, was jede Zeile bewirkt.",
@@ -548,6 +556,7 @@ export const spreadsheets = defineNamespace({
       headline_one: "{{count, number}} Zeile importiert",
       headline_other: "{{count, number}} Zeilen importiert",
       saved: "Gespeichert",
+      nextStep: "Nächster Schritt",
       showPeople: "Personen anzeigen",
       showFleet: "Flotte anzeigen",
     },
