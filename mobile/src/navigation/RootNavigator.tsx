@@ -10,7 +10,7 @@ import { useHasFormDialogs } from "../ui/FormFrame";
 import { Row } from "../ui/Row";
 import { ScreenBannerContext } from "../ui/ScreenFrame";
 import { getAvailableRoutes } from "./availableRoutes";
-import { getActiveTab } from "./getActiveTab";
+import { getActiveTab } from "./parentTabs";
 import { Sidebar } from "./Sidebar";
 import { TabNavigator } from "./TabNavigator";
 import { VesselDetail } from "./VesselDetail";

@@ -1,9 +1,10 @@
-import type { LinkingOptions } from "@react-navigation/native";
+import { getStateFromPath, type LinkingOptions } from "@react-navigation/native";
 import { createURL } from "expo-linking";
 
 import type { StackParamList } from "../core/navigation/params";
 import type { CurrentUser } from "../core/session/session";
 import { getAvailableRoutes } from "./availableRoutes";
+import { findParentTab } from "./parentTabs";
 import { TABS } from "./tabs";
 
 /** A URL for each route that `role` may open. Any other URL opens the first tab. */
@@ -16,6 +17,17 @@ export function createLinking(role: CurrentUser["role"]): LinkingOptions<StackPa
     ...(isOffice && { VesselDetail: "vessels/:vesselId/:tab?" }),
     ...Object.fromEntries(stack.map(({ name, path }) => [name, path])),
   };
-  // With the tabs beneath it, a screen that was opened by its URL has somewhere to go back to.
-  return { prefixes: [createURL("/")], config: { initialRouteName: "Tabs", screens } };
+  return {
+    prefixes: [createURL("/")],
+    config: { initialRouteName: "Tabs", screens },
+    // With its tab beneath it, a screen that was opened by its URL has somewhere to go back to.
+    getStateFromPath(path, config) {
+      const state = getStateFromPath(path, config);
+      const pushedRoute = state?.routes[1];
+      const parentTab = pushedRoute && findParentTab(pushedRoute.name, role);
+      if (!parentTab) return state;
+      const tabsRoute = { name: "Tabs", state: { routes: [{ name: parentTab }] } };
+      return { ...state, routes: [tabsRoute, pushedRoute] };
+    },
+  };
 }

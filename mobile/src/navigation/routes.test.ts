@@ -2,7 +2,7 @@ import { getStateFromPath } from "@react-navigation/native";
 
 import type { AppNotification } from "../core/api/notifications";
 import { getAvailableRoutes } from "./availableRoutes";
-import { getActiveTab } from "./getActiveTab";
+import { getActiveTab } from "./parentTabs";
 import { getNotificationAction } from "./getNotificationAction";
 import { createLinking } from "./linking";
 
@@ -41,6 +41,18 @@ it.each([
   const routes = getStateFromPath(url, createLinking(role).config)?.routes ?? [];
 
   expect(getActiveTab(routes, role)).toBe(expectedTab);
+});
+
+it.each([
+  ["/people/user-1", "office", "People"],
+  ["/person-form", "office", "People"],
+  ["/my-expenses/new", "crew", "MyExpenses"],
+] as const)("puts the parent tab beneath %s for the role %s", (url, role, expectedTab) => {
+  const linking = createLinking(role);
+
+  const state = linking.getStateFromPath?.(url, linking.config);
+
+  expect(state?.routes[0]?.state?.routes).toEqual([{ name: expectedTab }]);
 });
 
 it.each([
