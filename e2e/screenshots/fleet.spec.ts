@@ -23,7 +23,8 @@ test("Office Home and the vessel forms", async ({ page, hasTouch }) => {
   await page.getByRole("button", { name: "Add out-of-service period" }).click();
   await page.getByRole("button", { name: /^First and last day/ }).click();
   await page.getByTestId(/^day-.*-09$/).click();
-  await page.getByTestId(/^day-.*-20$/).click();
+  // On a computer the last day closes the picker.
+  if (hasTouch) await page.getByTestId(/^day-.*-20$/).click();
   await captureScreen(page, "date-range-picker");
 });
 

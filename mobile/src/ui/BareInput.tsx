@@ -1,18 +1,30 @@
-import type { ReactElement, Ref } from "react";
+import { type ReactElement, type RefObject, useContext, useEffect, useRef } from "react";
 import { TextInput, type TextInputProps } from "react-native";
 
-import { createThemedStyles, spacing, typography, useTheme } from "../theme";
+import { createThemedStyles, spacing, typography, useIsWide, useTheme } from "../theme";
+import { OverlayFocusContext } from "./Overlay";
 
 export interface BareInputProps extends TextInputProps {
-  ref?: Ref<TextInput>;
+  ref?: RefObject<TextInput | null>;
 }
 
 /** A themed text input without a border. Its container draws the focus ring. */
-export function BareInput({ style, ...inputProps }: BareInputProps): ReactElement {
+export function BareInput({ ref, style, ...inputProps }: BareInputProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isWide = useIsWide();
+  const ownRef = useRef<TextInput>(null);
+  const inputRef = ref ?? ownRef;
+  const needsFocus = useContext(OverlayFocusContext) && inputProps.autoFocus;
+  useEffect(() => {
+    if (needsFocus) inputRef.current?.focus();
+  }, [needsFocus, inputRef]);
+
   return (
     <TextInput
+      ref={inputRef}
+      // After a refused submit, a keyboard user continues from this input.
+      blurOnSubmit={isWide ? false : undefined}
       placeholderTextColor={colors.textSecondary}
       style={[styles.input, style]}
       {...inputProps}

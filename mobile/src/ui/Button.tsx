@@ -1,6 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
-import type { ReactElement } from "react";
-import { ActivityIndicator } from "react-native";
+import type { ReactElement, Ref } from "react";
+import { ActivityIndicator, type View } from "react-native";
 
 import {
   createThemedStyles,
@@ -36,6 +36,7 @@ export const useButtonFills = createThemedStyles(({ colors }) => ({
 }));
 
 interface ButtonProps {
+  ref?: Ref<View>;
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;
@@ -50,6 +51,7 @@ interface ButtonProps {
 }
 
 export function Button({
+  ref,
   label,
   onPress,
   variant = "primary",
@@ -66,6 +68,7 @@ export function Button({
   const foreground = BUTTON_FOREGROUNDS[variant];
   return (
     <Touchable
+      ref={ref}
       aria-label={accessibleName}
       feedback={variant === "plain" ? "highlight" : "fade"}
       aria-busy={isLoading}
@@ -86,6 +89,7 @@ export function Button({
 
 const useStyles = createThemedStyles(() => ({
   button: {
+    minWidth: 2 * sizes.control,
     minHeight: sizes.control,
     flexDirection: "row",
     alignItems: "center",
@@ -95,6 +99,10 @@ const useStyles = createThemedStyles(() => ({
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
   },
-  compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
+  compact: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.lg,
+  },
   grow: { flex: 1 },
 }));

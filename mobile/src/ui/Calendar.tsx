@@ -22,6 +22,14 @@ const MAX_WEEKS_PER_MONTH = 6;
 const MONTHS_PER_YEAR = 12;
 const GRID_THEME = { calendarBackground: "transparent", weekVerticalMargin: 0 };
 
+/** The `popover` options of a `PickerSheet` that holds a calendar and a button. */
+export const CALENDAR_POPOVER = {
+  width: 360,
+  maxHeight: 420,
+  itemRole: "checkbox",
+  columnCount: WEEKDAY_INDEXES.length,
+};
+
 /** Replaces the library's header, which is in English and has an invalid ARIA role. */
 function EmptyHeader(): null {
   return null;

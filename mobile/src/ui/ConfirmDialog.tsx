@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "./Button";
+import { DialogButtons } from "./DialogButtons";
 import { Notice } from "./Notice";
 import { Sheet } from "./Sheet";
 import { Text } from "./Text";
@@ -17,6 +18,8 @@ interface ConfirmDialogProps extends PropsWithChildren {
   isConfirmDisabled?: boolean;
   /** Why the confirmed action failed. */
   error?: string;
+  /** The width on a computer. */
+  width?: number;
   onConfirm: () => void;
   onCancel: () => void;
 }
@@ -31,6 +34,7 @@ export function ConfirmDialog({
   isLoading,
   isConfirmDisabled,
   error,
+  width,
   onConfirm,
   onCancel,
   children,
@@ -40,18 +44,21 @@ export function ConfirmDialog({
     <Sheet
       isOpen={isOpen}
       title={title}
+      width={width}
       onClose={onCancel}
       footer={
         <>
           {error ? <Notice tone="danger" message={error} /> : null}
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? "danger" : "primary"}
-            isLoading={isLoading}
-            disabled={isConfirmDisabled}
-            onPress={onConfirm}
-          />
-          <Button label={cancelLabel ?? t("cancel")} variant="secondary" onPress={onCancel} />
+          <DialogButtons>
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? "danger" : "primary"}
+              isLoading={isLoading}
+              disabled={isConfirmDisabled}
+              onPress={onConfirm}
+            />
+            <Button label={cancelLabel ?? t("cancel")} variant="secondary" onPress={onCancel} />
+          </DialogButtons>
         </>
       }
     >

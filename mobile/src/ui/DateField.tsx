@@ -1,11 +1,12 @@
 import CalendarIcon from "lucide-react-native/icons/calendar";
-import { useState, type ReactElement } from "react";
+import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import type { View } from "react-native";
 
 import { Button } from "./Button";
-import { Calendar } from "./Calendar";
+import { Calendar, CALENDAR_POPOVER } from "./Calendar";
 import { PickerField, type PickerFieldProps } from "./PickerField";
-import { Sheet } from "./Sheet";
+import { PickerSheet } from "./PickerSheet";
 import { useDateFormatter } from "./useDateFormatter";
 
 export interface DateFieldProps extends PickerFieldProps {
@@ -26,6 +27,7 @@ export function DateField({
 }: DateFieldProps): ReactElement {
   const { t } = useTranslation("common");
   const formatDate = useDateFormatter();
+  const anchorRef = useRef<View>(null);
   const [isOpen, setIsOpen] = useState(false);
   const date = value || null;
 
@@ -37,28 +39,34 @@ export function DateField({
   return (
     <>
       <PickerField
+        ref={anchorRef}
         icon={CalendarIcon}
         valueText={date ? formatDate(date, "D MMM YYYY") : undefined}
         onPress={() => setIsOpen(true)}
         {...fieldProps}
       />
-      <Sheet
-        isOpen={isOpen}
-        title={fieldProps.label}
-        onClose={() => setIsOpen(false)}
-        footer={
-          fieldProps.optional &&
-          date && <Button label={t("clear")} variant="secondary" onPress={() => selectDate(null)} />
-        }
-      >
-        <Calendar
-          startDate={date}
-          endDate={null}
-          minDate={minDate}
-          maxDate={maxDate}
-          onDayPress={selectDate}
-        />
-      </Sheet>
+      {isOpen && (
+        <PickerSheet
+          anchorRef={anchorRef}
+          popover={CALENDAR_POPOVER}
+          title={fieldProps.label}
+          onClose={() => setIsOpen(false)}
+          footer={
+            fieldProps.optional &&
+            date && (
+              <Button label={t("clear")} variant="secondary" onPress={() => selectDate(null)} />
+            )
+          }
+        >
+          <Calendar
+            startDate={date}
+            endDate={null}
+            minDate={minDate}
+            maxDate={maxDate}
+            onDayPress={selectDate}
+          />
+        </PickerSheet>
+      )}
     </>
   );
 }

@@ -1,11 +1,13 @@
 import CalendarRange from "lucide-react-native/icons/calendar-range";
-import { useState, type ReactElement } from "react";
+import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import type { View } from "react-native";
 
 import { Button } from "./Button";
-import { Calendar } from "./Calendar";
+import { Calendar, CALENDAR_POPOVER } from "./Calendar";
+import { useHasFormDialogs } from "./FormFrame";
 import { PickerField, type PickerFieldProps } from "./PickerField";
-import { Sheet } from "./Sheet";
+import { PickerSheet } from "./PickerSheet";
 import { useDateFormatter, type DateRange } from "./useDateFormatter";
 
 /** Returns `range` after a press on `date`: the first press starts a range, the second ends it. */
@@ -30,6 +32,8 @@ export function DateRangeField({
 }: DateRangeFieldProps): ReactElement {
   const { t } = useTranslation("common");
   const formatDate = useDateFormatter();
+  const anchorRef = useRef<View>(null);
+  const isPopover = useHasFormDialogs();
   const [draft, setDraft] = useState<DateRange | null>(null);
 
   function formatRange({ startDate, endDate }: DateRange): string | undefined {
@@ -40,35 +44,48 @@ export function DateRangeField({
       : endText;
   }
 
-  function confirmDraft(): void {
+  function confirmRange({ startDate, endDate }: DateRange): void {
     setDraft(null);
-    if (draft?.startDate)
-      onChange({ startDate: draft.startDate, endDate: draft.endDate ?? draft.startDate });
+    if (startDate) onChange({ startDate, endDate: endDate ?? startDate });
+  }
+
+  /** A mouse rarely hits the wrong day, so on a computer the last day confirms the range. */
+  function updateDraft(range: DateRange): void {
+    if (isPopover && range.endDate) confirmRange(range);
+    else setDraft(range);
   }
 
   return (
     <>
       <PickerField
+        ref={anchorRef}
         icon={CalendarRange}
         valueText={formatRange(value)}
         onPress={() => setDraft(value)}
         {...fieldProps}
       />
       {draft && (
-        <Sheet
-          isOpen
+        <PickerSheet
+          anchorRef={anchorRef}
+          popover={CALENDAR_POPOVER}
           title={fieldProps.label}
           subtitle={formatRange(draft) ?? t("choose")}
           onClose={() => setDraft(null)}
-          footer={<Button label={t("done")} disabled={!draft.startDate} onPress={confirmDraft} />}
+          footer={
+            <Button
+              label={t("done")}
+              disabled={!draft.startDate}
+              onPress={() => confirmRange(draft)}
+            />
+          }
         >
           <Calendar
             {...draft}
             minDate={minDate}
             maxDate={maxDate}
-            onDayPress={(date) => setDraft(selectRangeDay(draft, date))}
+            onDayPress={(date) => updateDraft(selectRangeDay(draft, date))}
           />
-        </Sheet>
+        </PickerSheet>
       )}
     </>
   );

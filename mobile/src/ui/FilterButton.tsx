@@ -1,5 +1,6 @@
 import ListFilter from "lucide-react-native/icons/list-filter";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useRef, useState } from "react";
+import type { View } from "react-native";
 
 import { Button } from "./Button";
 import { OptionSheet, type SelectOption } from "./OptionSheet";
@@ -22,6 +23,7 @@ export function FilterButton<Value extends string>({
   value,
   onChange,
 }: FilterButtonProps<Value>): ReactElement {
+  const anchorRef = useRef<View>(null);
   const [isOpen, setIsOpen] = useState(false);
   const selectedLabel = options.find((option) => option.value === value)?.label ?? label;
   const text = value === undefined ? allLabel : selectedLabel;
@@ -34,6 +36,7 @@ export function FilterButton<Value extends string>({
   return (
     <>
       <Button
+        ref={anchorRef}
         label={text}
         aria-label={`${label}: ${text}`}
         icon={ListFilter}
@@ -43,6 +46,7 @@ export function FilterButton<Value extends string>({
       />
       {isOpen && (
         <OptionSheet<Value | null>
+          anchorRef={anchorRef}
           title={label}
           options={[{ value: null, label: allLabel }, ...options]}
           value={value ?? null}

@@ -6,6 +6,7 @@ import { sizes, spacing, useIsWide } from "../theme";
 import { Column } from "./Column";
 import { Screen } from "./Screen";
 import { Sheet } from "./Sheet";
+import { useDocumentTitle } from "./useDocumentTitle";
 
 interface FormFrameProps extends PropsWithChildren {
   title: string;
@@ -37,6 +38,7 @@ export function FormFrame({
 }: FormFrameProps): ReactElement {
   const isDialog = useHasFormDialogs();
   const isFocused = useIsFocused();
+  useDocumentTitle(frameProps.title);
   if (isDialog)
     return (
       <Sheet isOpen={isFocused} onClose={onClose} width={width} {...frameProps}>

@@ -78,6 +78,7 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: {
+    alignSelf: "stretch",
     minHeight: sizes.touchTarget,
     flexDirection: "row",
     alignItems: "center",

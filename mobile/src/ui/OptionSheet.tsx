@@ -3,16 +3,18 @@ import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
 
-import { sizes, spacing, type ForegroundColor } from "../theme";
+import { sizes, spacing, useIsWide, type ForegroundColor } from "../theme";
 import { Column } from "./Column";
 import { Icon } from "./Icon";
 import { matchesSearch } from "./matchesSearch";
+import { type AnchorRef, PickerSheet } from "./PickerSheet";
 import { SearchField } from "./SearchField";
-import { Sheet } from "./Sheet";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 8;
+const POPOVER = { width: 320, minHeight: 260, itemRole: "radio" };
+const POPOVER_MAX_HEIGHT = 420;
 
 export interface SelectOption<Value> {
   value: Value;
@@ -25,34 +27,60 @@ export interface SelectOption<Value> {
 
 interface OptionSheetProps<Value> {
   title: string;
+  anchorRef: AnchorRef;
   options: readonly SelectOption<Value>[];
   value?: Value | null;
   onSelect: (value: Value) => void;
   onClose: () => void;
 }
 
-/** A sheet with one choice from `options`, searchable when the list is long. Open while mounted. */
+/** One choice from `options`, searchable when the list is long. Open while mounted. */
 export function OptionSheet<Value extends string | number | null>({
   title,
+  anchorRef,
   options,
   value,
   onSelect,
   onClose,
 }: OptionSheetProps<Value>): ReactElement {
   const { t } = useTranslation("common");
+  const isWide = useIsWide();
   const [query, setQuery] = useState("");
   const isSearchable = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
+  const matches = options.filter((option) =>
+    matchesSearch(query, option.label, option.description),
+  );
+  const maxHeight = Math.min((options.length + 1) * sizes.largeTile, POPOVER_MAX_HEIGHT);
+
+  function selectFirstMatch(): void {
+    const option = matches.find(({ disabled }) => !disabled);
+    if (option && query.trim() !== "") onSelect(option.value);
+  }
+
   return (
-    <Sheet isOpen title={title} onClose={onClose} scrolls={false} tall={isSearchable}>
+    <PickerSheet
+      title={title}
+      anchorRef={anchorRef}
+      popover={{ ...POPOVER, maxHeight }}
+      onClose={onClose}
+      scrolls={false}
+      tall={isSearchable}
+    >
       {isSearchable && (
         <Column style={styles.search}>
-          <SearchField label={t("search")} value={query} onChange={setQuery} />
+          <SearchField
+            label={t("search")}
+            value={query}
+            onChange={setQuery}
+            autoFocus={isWide}
+            onSubmit={isWide ? selectFirstMatch : undefined}
+          />
         </Column>
       )}
       <FlatList
         role="radiogroup"
         aria-label={title}
-        data={options.filter((option) => matchesSearch(query, option.label, option.description))}
+        data={matches}
         keyExtractor={(option) => String(option.value)}
         keyboardShouldPersistTaps="handled"
         initialNumToRender={2 * MAX_OPTIONS_WITHOUT_SEARCH}
@@ -83,7 +111,7 @@ export function OptionSheet<Value extends string | number | null>({
           </Touchable>
         )}
       />
-    </Sheet>
+    </PickerSheet>
   );
 }
 

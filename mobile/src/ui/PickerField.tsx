@@ -1,8 +1,8 @@
 import type { LucideIcon } from "lucide-react-native";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement, ReactNode, Ref } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
+import { Keyboard, type View } from "react-native";
 
 import { FieldFrame, useFieldBoxStyles, type FieldProps } from "./FieldFrame";
 import { Icon } from "./Icon";
@@ -17,6 +17,7 @@ export interface PickerFieldProps extends FieldProps {
 }
 
 interface PickerButtonProps extends PickerFieldProps {
+  ref: Ref<View>;
   valueText: string | undefined;
   icon?: LucideIcon;
   leading?: ReactNode;
@@ -25,6 +26,7 @@ interface PickerButtonProps extends PickerFieldProps {
 
 /** A field that shows its value and opens a picker. Its accessible name is "label: value". */
 export function PickerField({
+  ref,
   valueText,
   placeholder,
   icon = ChevronDown,
@@ -46,6 +48,7 @@ export function PickerField({
   return (
     <FieldFrame {...fieldProps}>
       <Touchable
+        ref={ref}
         aria-label={`${fieldProps.label}: ${text}`}
         feedback="highlight"
         disabled={disabled}

@@ -2,6 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { setTooltip } from "../platform/browserPage";
 import { createThemedStyles, radii, sizes, spacing } from "../theme";
 import { BUTTON_FOREGROUNDS, useButtonFills, type ButtonVariant } from "./Button";
 import { Icon } from "./Icon";
@@ -9,7 +10,7 @@ import { Touchable } from "./Touchable";
 
 interface RoundButtonProps {
   icon: LucideIcon;
-  /** The accessible name. */
+  /** The accessible name, and the tooltip on a computer. */
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;
@@ -30,6 +31,7 @@ export function RoundButton({
   const fills = useButtonFills();
   return (
     <Touchable
+      ref={(element) => setTooltip(element, label)}
       aria-label={label}
       feedback={variant === "plain" ? "highlight" : "fade"}
       disabled={disabled}

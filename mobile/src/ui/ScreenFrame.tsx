@@ -19,6 +19,7 @@ import { RoundButton } from "./RoundButton";
 import { Row } from "./Row";
 import { TitleBlock } from "./TitleBlock";
 import { useBottomInset } from "./useBottomInset";
+import { useDocumentTitle } from "./useDocumentTitle";
 import { ScrollEdgesContext } from "./useScrollEdges";
 
 /** A notice for the whole app, shown on every screen that has no `banner` of its own. */
@@ -38,7 +39,7 @@ export interface ScreenFrameProps extends PropsWithChildren {
   banner?: ReactNode;
   /** The main action, pinned above the keyboard. */
   footer?: ReactNode;
-  /** Limits the width on a computer, for screens with one column. */
+  /** Centres the screen in a column of reading width. */
   narrow?: boolean;
 }
 
@@ -66,6 +67,7 @@ export function ScreenFrame({
   const [hasContentAbove, setHasContentAbove] = useState(false);
   const [hasContentBelow, setHasContentBelow] = useState(false);
   const scrollEdgeListeners = useMemo(() => ({ setHasContentAbove, setHasContentBelow }), []);
+  useDocumentTitle(title);
   const safeArea = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
 
   return (
@@ -130,7 +132,7 @@ const EDGE_STYLE = {
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   column: { flex: 1, width: "100%" },
-  narrow: { maxWidth: sizes.readingWidth },
+  narrow: { maxWidth: sizes.readingWidth, alignSelf: "center" },
   header: { paddingTop: spacing.md, paddingBottom: spacing.sm },
   wideHeader: { paddingTop: spacing.xxl + spacing.xs, paddingBottom: spacing.lg },
   wideTitle: { minWidth: sizes.minTitleWidth },

@@ -16,9 +16,17 @@ interface SearchFieldProps {
   value: string;
   onChange: (text: string) => void;
   autoFocus?: boolean;
+  /** Called for the Enter key. */
+  onSubmit?: () => void;
 }
 
-export function SearchField({ label, value, onChange, autoFocus }: SearchFieldProps): ReactElement {
+export function SearchField({
+  label,
+  value,
+  onChange,
+  autoFocus,
+  onSubmit,
+}: SearchFieldProps): ReactElement {
   const { t } = useTranslation("common");
   const styles = useStyles();
   const boxStyles = useFieldBoxStyles();
@@ -37,6 +45,7 @@ export function SearchField({ label, value, onChange, autoFocus }: SearchFieldPr
         autoCorrect={false}
         enterKeyHint="search"
         onChangeText={onChange}
+        onSubmitEditing={onSubmit}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
       />

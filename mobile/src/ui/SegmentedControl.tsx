@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { createArrowKeyProps } from "../platform/keyboardFocus";
 import { createThemedStyles, radii, shadows, sizes, spacing } from "../theme";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -24,14 +25,15 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   const isTabList = role === "tablist";
+  const itemRole = isTabList ? "tab" : "radio";
   return (
-    <View role={role} aria-label={label} style={styles.track}>
+    <View role={role} aria-label={label} style={styles.track} {...createArrowKeyProps(itemRole)}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
           <Touchable
             key={option.value}
-            role={isTabList ? "tab" : "radio"}
+            role={itemRole}
             aria-selected={isTabList ? isSelected : undefined}
             aria-checked={isTabList ? undefined : isSelected}
             feedback="highlight"

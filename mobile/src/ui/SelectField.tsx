@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from "react";
+import { useRef, useState, type ReactElement } from "react";
+import type { View } from "react-native";
 
 import { OptionSheet, type SelectOption } from "./OptionSheet";
 import { PickerField, type PickerFieldProps } from "./PickerField";
@@ -15,6 +16,7 @@ export function SelectField<Value extends string | number | null>({
   onChange,
   ...fieldProps
 }: SelectFieldProps<Value>): ReactElement {
+  const anchorRef = useRef<View>(null);
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
 
@@ -26,12 +28,14 @@ export function SelectField<Value extends string | number | null>({
   return (
     <>
       <PickerField
+        ref={anchorRef}
         valueText={selectedOption?.label}
         onPress={() => setIsOpen(true)}
         {...fieldProps}
       />
       {isOpen && (
         <OptionSheet
+          anchorRef={anchorRef}
           title={fieldProps.label}
           options={options}
           value={value}

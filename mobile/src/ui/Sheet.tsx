@@ -1,21 +1,19 @@
 import X from "lucide-react-native/icons/x";
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createThemedStyles, radii, shadows, sizes, spacing, useIsWide } from "../theme";
+import { Backdrop, Overlay } from "./Overlay";
 import { RoundButton } from "./RoundButton";
 import { Row } from "./Row";
 import { TitleBlock } from "./TitleBlock";
 
 const TALL_HEIGHT = 640;
 
-/** react-native-web drops `role` from a dialog under another one, which invalidates its ARIA. */
-const WEB_DIALOG_PROPS: object = { accessibilityRole: "dialog" };
-
-interface SheetProps extends PropsWithChildren {
+export interface SheetProps extends PropsWithChildren {
   isOpen: boolean;
   title: string;
   subtitle?: string;
@@ -59,17 +57,7 @@ export function Sheet({
         paddingRight: insets.right,
       };
   return (
-    <Modal
-      {...WEB_DIALOG_PROPS}
-      aria-label={title}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      // By default iOS rotates a phone to portrait for a modal.
-      supportedOrientations={["portrait", "landscape"]}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} animationType="fade" onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <View
           style={[
@@ -77,12 +65,7 @@ export function Sheet({
             isWide ? styles.centered : { paddingTop: insets.top + spacing.xxl },
           ]}
         >
-          <View
-            aria-hidden
-            style={StyleSheet.absoluteFill}
-            onStartShouldSetResponder={() => true}
-            onResponderRelease={onClose}
-          />
+          <Backdrop onPress={onClose} />
           <View
             style={[styles.surface, surfaceStyle, tall && styles.tall]}
             // Takes the initial focus, so that Enter does not press the first header button.
@@ -99,18 +82,24 @@ export function Sheet({
                 // Content without a control must still scroll by keyboard.
                 tabIndex={0}
                 keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
+                style={styles.scrollArea}
+                contentContainerStyle={[
+                  styles.content,
+                  isWide && Boolean(footer) && styles.contentAboveFooter,
+                ]}
               >
                 {children}
               </ScrollView>
             ) : (
               children
             )}
-            {footer ? <View style={styles.footer}>{footer}</View> : null}
+            {footer ? (
+              <View style={[styles.footer, isWide && styles.dialogFooter]}>{footer}</View>
+            ) : null}
           </View>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 
@@ -138,4 +127,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   header: { paddingHorizontal: spacing.xl, paddingTop: spacing.lg, paddingBottom: spacing.md },
   content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingVertical: spacing.xs },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.lg },
+  scrollArea: { outlineColor: colors.link, outlineOffset: -sizes.focusBorder },
+  contentAboveFooter: { paddingBottom: spacing.xl },
+  dialogFooter: {
+    alignItems: "flex-end",
+    marginBottom: -spacing.xs,
+    borderTopWidth: sizes.border,
+    borderTopColor: colors.border,
+  },
 }));

@@ -1,9 +1,16 @@
-import type { KeyboardEvent, ReactElement } from "react";
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+import type { KeyboardEvent, ReactElement, Ref } from "react";
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from "react-native";
 
 import { createThemedStyles, opacities } from "../theme";
 
 export interface TouchableProps extends Omit<PressableProps, "style" | "onPress"> {
+  ref?: Ref<View>;
   onPress?: () => void;
   style?: StyleProp<ViewStyle>;
   /** "fade" suits filled controls; "highlight" suits rows and cards. */

@@ -5,6 +5,7 @@ import { FormField, useFormSubmit, useZodForm } from "../../components/form";
 import { getToday, toTimestamp } from "../../core/format/dates";
 import { Button } from "../../ui/Button";
 import { DateField } from "../../ui/DateField";
+import { DialogButtons } from "../../ui/DialogButtons";
 import { Row } from "../../ui/Row";
 import { Sheet } from "../../ui/Sheet";
 import { TimeField } from "../../ui/TimeField";
@@ -36,7 +37,8 @@ export function TimeSheet({ value, onChange, onClose }: TimeSheetProps): ReactEl
       title={t("quick.timeTitle")}
       onClose={onClose}
       footer={
-        <>
+        <DialogButtons>
+          <Button label={t("common:done")} onPress={submit} />
           {value && (
             <Button
               label={t("quick.useNow")}
@@ -44,8 +46,7 @@ export function TimeSheet({ value, onChange, onClose }: TimeSheetProps): ReactEl
               onPress={() => chooseTime(null)}
             />
           )}
-          <Button label={t("common:done")} onPress={submit} />
-        </>
+        </DialogButtons>
       }
     >
       <Row gap="md" align="flex-start">

@@ -30,6 +30,13 @@ export function ClaimPane({ expense, actions, hasButtons }: ClaimPaneProps): Rea
 }
 
 const styles = StyleSheet.create({
-  pane: { flex: 1 },
-  content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.xxl },
+  // The padding leaves room for a focus ring, which the scroll view would clip.
+  pane: { flex: 1, marginLeft: -spacing.xs },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingLeft: spacing.xs,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.xxl,
+  },
 });

@@ -2,13 +2,14 @@ import ListChecks from "lucide-react-native/icons/list-checks";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { ExportButton } from "../../components/ExportButton";
 import { QueryFallback } from "../../components/QueryView";
 import type { Expense } from "../../core/api/expenses";
 import { refetchActiveQueries } from "../../core/api/queryClient";
 import { useAppNavigation } from "../../core/navigation/hooks";
-import { useIsWide } from "../../theme";
+import { sizes, spacing, useIsWide } from "../../theme";
 import { Button } from "../../ui/Button";
 import { Checkbox } from "../../ui/Checkbox";
 import { Column } from "../../ui/Column";
@@ -76,11 +77,13 @@ export function ExpenseInboxScreen(): ReactElement {
   );
   const filters = <InboxFilters filter={filter} onChange={showView} />;
   const selectAllCheckbox = selection.isActive && (
-    <Checkbox
-      label={t("inbox.selectAll")}
-      value={selection.isComplete}
-      onChange={selection.toggleAll}
-    />
+    <Column style={isWide && styles.selectAll}>
+      <Checkbox
+        label={t("inbox.selectAll")}
+        value={selection.isComplete}
+        onChange={selection.toggleAll}
+      />
+    </Column>
   );
 
   return (
@@ -153,3 +156,8 @@ export function ExpenseInboxScreen(): ReactElement {
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  /** Aligns the box with those of the cards, and keeps it close to them. */
+  selectAll: { marginLeft: spacing.xxl - sizes.border, marginBottom: -spacing.sm },
+});

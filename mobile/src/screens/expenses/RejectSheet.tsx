@@ -6,6 +6,7 @@ import { FormError, FormField, useFormSubmit, useZodForm } from "../../component
 import { type Expense, rejectExpenses } from "../../core/api/expenses";
 import { i18n } from "../../core/i18n/i18n";
 import { playHaptic } from "../../platform/haptics";
+import { useIsWide } from "../../theme";
 import { Button } from "../../ui/Button";
 import { Sheet } from "../../ui/Sheet";
 import { TextField } from "../../ui/TextField";
@@ -28,6 +29,7 @@ export interface StatusDialogProps {
 
 export function RejectSheet({ expenses, onDone, onClose }: StatusDialogProps): ReactElement {
   const { t } = useTranslation("expenses");
+  const isWide = useIsWide();
   const count = expenses.length;
   const form = useZodForm(rejectionSchema, { reason: "" });
   const { submit, isSubmitting, error } = useFormSubmit(form, async ({ reason }) => {
@@ -63,6 +65,9 @@ export function RejectSheet({ expenses, onDone, onClose }: StatusDialogProps): R
             hint={t("actions.reasonHint")}
             multiline
             autoFocus
+            // In a browser this makes Enter submit, and Shift+Enter start a new line.
+            blurOnSubmit={isWide}
+            onSubmitEditing={isWide ? submit : undefined}
           />
         )}
       </FormField>

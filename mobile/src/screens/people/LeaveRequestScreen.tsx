@@ -13,6 +13,7 @@ import {
 import { getErrorMessage } from "../../core/api/errors";
 import { useAppNavigation, useRouteParams } from "../../core/navigation/hooks";
 import { playHaptic } from "../../platform/haptics";
+import { useIsWide } from "../../theme";
 import { Button } from "../../ui/Button";
 import { FormFrame } from "../../ui/FormFrame";
 import { Panel } from "../../ui/Panel";
@@ -37,6 +38,7 @@ function LeaveDecision({ absence }: { absence: Absence }): ReactElement {
   const { t } = useTranslation("people");
   const navigation = useAppNavigation();
   const findRelief = useFindRelief();
+  const isWide = useIsWide();
   const approval = useApproveAbsence(absence.id);
   const refusal = useDeclineAbsence(absence.id);
   const [assignmentAction, setAssignmentAction] = useState<AssignmentAction>("split");
@@ -62,7 +64,7 @@ function LeaveDecision({ absence }: { absence: Absence }): ReactElement {
           {isUndecided && (
             <Row>
               <Button
-                grow
+                grow={!isWide}
                 variant="secondary"
                 label={t("leave.decline")}
                 isLoading={refusal.isPending}
@@ -70,7 +72,7 @@ function LeaveDecision({ absence }: { absence: Absence }): ReactElement {
                 onPress={() => refusal.mutate(undefined, { onSuccess: handleDecided })}
               />
               <Button
-                grow
+                grow={!isWide}
                 label={t("leave.approve")}
                 isLoading={approval.isPending}
                 disabled={refusal.isPending}

@@ -8,7 +8,9 @@ import { PhoneField, phoneSchema } from "../../components/form/PhoneField";
 import { type User, useSaveUser, useUser } from "../../core/api/users";
 import { LANGUAGES, LANGUAGE_OPTIONS, getLanguage, i18n } from "../../core/i18n/i18n";
 import { useRouteParams } from "../../core/navigation/hooks";
+import { sizes } from "../../theme";
 import { ChoiceField } from "../../ui/ChoiceField";
+import { FieldPair } from "../../ui/FieldPair";
 import { SelectField } from "../../ui/SelectField";
 import { SwitchField } from "../../ui/SwitchField";
 import { TextField } from "../../ui/TextField";
@@ -82,63 +84,70 @@ function PersonForm({ person }: { person?: User }): ReactElement {
     <FormScreen
       form={form}
       title={person ? t("edit") : t("add")}
+      width={sizes.readingWidth}
       subtitle={person?.name}
       submitLabel={sendsInvitation ? t("saveAndInvite") : undefined}
       savedMessage={sendsInvitation ? t("invitationSent") : undefined}
       latestValues={person && toFormValues(person)}
       onSubmit={saveUser.mutateAsync}
     >
-      <FormField form={form} name="name">
-        {(field) => (
-          <TextField
-            label={t("fields.name")}
-            autoFocus={!person}
-            autoCapitalize="words"
-            autoCorrect={false}
-            autoComplete="off"
-            {...field}
-          />
-        )}
-      </FormField>
-      <FormField form={form} name="role">
-        {(field) => (
-          <ChoiceField
-            label={t("fields.role")}
-            hint={t(`roleHints.${role}`)}
-            options={roleOptions}
-            {...field}
-          />
-        )}
-      </FormField>
-      <FormField form={form} name="email">
-        {(field) => (
-          <TextField
-            label={t("fields.email")}
-            hint={t("emailHint")}
-            inputMode="email"
-            autoCapitalize="none"
-            autoCorrect={false}
-            autoComplete="off"
-            optional
-            {...field}
-          />
-        )}
-      </FormField>
-      <FormField form={form} name="phone">
-        {(field) => <PhoneField {...field} />}
-      </FormField>
-      <FormField form={form} name="language">
-        {(field) => (
-          <ChoiceField label={t("fields.language")} options={LANGUAGE_OPTIONS} {...field} />
-        )}
-      </FormField>
-      {role === "crew" && (
-        <FormField form={form} name="rank">
+      <FieldPair>
+        <FormField form={form} name="name">
           {(field) => (
-            <SelectField label={t("fields.rank")} options={rankOptions} optional {...field} />
+            <TextField
+              label={t("fields.name")}
+              autoFocus={!person}
+              autoCapitalize="words"
+              autoCorrect={false}
+              autoComplete="off"
+              {...field}
+            />
           )}
         </FormField>
-      )}
+        <FormField form={form} name="role">
+          {(field) => (
+            <ChoiceField
+              label={t("fields.role")}
+              hint={t(`roleHints.${role}`)}
+              options={roleOptions}
+              {...field}
+            />
+          )}
+        </FormField>
+      </FieldPair>
+      <FieldPair>
+        <FormField form={form} name="email">
+          {(field) => (
+            <TextField
+              label={t("fields.email")}
+              hint={t("emailHint")}
+              inputMode="email"
+              autoCapitalize="none"
+              autoCorrect={false}
+              autoComplete="off"
+              optional
+              {...field}
+            />
+          )}
+        </FormField>
+        <FormField form={form} name="phone">
+          {(field) => <PhoneField {...field} />}
+        </FormField>
+      </FieldPair>
+      <FieldPair>
+        <FormField form={form} name="language">
+          {(field) => (
+            <ChoiceField label={t("fields.language")} options={LANGUAGE_OPTIONS} {...field} />
+          )}
+        </FormField>
+        {role === "crew" && (
+          <FormField form={form} name="rank">
+            {(field) => (
+              <SelectField label={t("fields.rank")} options={rankOptions} optional {...field} />
+            )}
+          </FormField>
+        )}
+      </FieldPair>
       <FormField form={form} name="noticeDays">
         {(field) => (
           <SelectField

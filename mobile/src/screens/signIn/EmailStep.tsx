@@ -5,6 +5,7 @@ import { z } from "zod";
 import { FormError, FormField, useZodForm } from "../../components/form";
 import { useRequestCode } from "../../core/api/auth";
 import { useSessionStore } from "../../core/session/session";
+import { useIsWide } from "../../theme";
 import { Button } from "../../ui/Button";
 import { Column } from "../../ui/Column";
 import { Notice } from "../../ui/Notice";
@@ -28,6 +29,7 @@ interface EmailStepProps {
 export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactElement {
   const { t } = useTranslation("signIn");
   const wasSessionRevoked = useSessionStore((state) => state.endReason === "revoked");
+  const isWide = useIsWide();
   const form = useZodForm(emailSchema, { email: initialEmail });
   const requestCode = useRequestCode();
 
@@ -49,6 +51,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
           <TextField
             {...field}
             label={t("email")}
+            autoFocus={isWide}
             inputMode="email"
             autoComplete="email"
             autoCapitalize="none"

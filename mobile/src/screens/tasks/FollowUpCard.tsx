@@ -9,7 +9,7 @@ import { TaskStatusChip } from "../../components/onBoard/TaskLabels";
 import { getErrorMessage } from "../../core/api/errors";
 import { type Task, useAddComment, useTaskEvents } from "../../core/api/tasks";
 import { formatRelativeTime } from "../../core/format/dates";
-import { sizes } from "../../theme";
+import { sizes, useIsWide } from "../../theme";
 import { Avatar } from "../../ui/Avatar";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
@@ -95,12 +95,20 @@ function CommentComposer({ taskId }: { taskId: string }): ReactElement {
   const { mutate, isPending, error } = useAddComment(taskId);
   const hasText = draft.text.trim() !== "";
   const discardPrompt = useDiscardPrompt(hasText);
+  const isWide = useIsWide();
+
+  function sendComment(): void {
+    if (hasText) mutate(draft, { onSuccess: () => setDraft(createDraft()) });
+  }
 
   return (
     <Column gap="sm">
       <TextField
         label={t("detail.comment")}
         multiline
+        // In a browser this makes Enter send, and Shift+Enter start a new line.
+        blurOnSubmit={isWide}
+        onSubmitEditing={isWide ? sendComment : undefined}
         value={draft.text}
         editable={!isPending}
         error={error ? getErrorMessage(error) : undefined}
@@ -113,7 +121,7 @@ function CommentComposer({ taskId }: { taskId: string }): ReactElement {
           compact
           disabled={!hasText}
           isLoading={isPending}
-          onPress={() => mutate(draft, { onSuccess: () => setDraft(createDraft()) })}
+          onPress={sendComment}
         />
       </Row>
       {discardPrompt.dialog}

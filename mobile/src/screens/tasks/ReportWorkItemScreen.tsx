@@ -11,6 +11,7 @@ import { useCurrentAssignment } from "../../core/api/currentAssignment";
 import { useRouteParams } from "../../core/navigation/hooks";
 import { useIsOnline } from "../../core/offline/connectivity";
 import type { LocalFile } from "../../platform/localFile";
+import { useIsWide } from "../../theme";
 import { TextField } from "../../ui/TextField";
 import { MAX_PHOTO_COUNT, taskTextSchema } from "./taskSchema";
 
@@ -34,6 +35,7 @@ interface WorkItemFormProps {
 
 function WorkItemForm({ vessel, failedItem }: WorkItemFormProps): ReactElement {
   const { t } = useTranslation("tasks");
+  const isWide = useIsWide();
   const isOnline = useIsOnline();
   const isOnBoard = useCurrentAssignment().current?.vesselId === vessel.id;
   const [startedAt] = useState(() => failedItem?.payload.reportedAt ?? dayjs().toISOString());
@@ -67,6 +69,7 @@ function WorkItemForm({ vessel, failedItem }: WorkItemFormProps): ReactElement {
           <TextField
             label={t("fields.title")}
             placeholder={t("report.titlePlaceholder")}
+            autoFocus={isWide}
             {...field}
           />
         )}

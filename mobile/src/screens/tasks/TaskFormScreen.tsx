@@ -10,6 +10,7 @@ import { useRouteParams } from "../../core/navigation/hooks";
 import { useCurrentUser } from "../../core/session/session";
 import type { LocalFile } from "../../platform/localFile";
 import { DateField } from "../../ui/DateField";
+import { FieldPair } from "../../ui/FieldPair";
 import { TextField } from "../../ui/TextField";
 import { AssigneeField } from "./AssigneeField";
 import { MAX_PHOTO_COUNT, taskTextSchema } from "./taskSchema";
@@ -74,19 +75,21 @@ function TaskForm({ task, vesselId }: { task?: Task; vesselId?: string }): React
           {(field) => <VesselField {...field} />}
         </FormField>
       )}
-      <FormField form={form} name="deadline">
-        {(field) => (
-          <DateField
-            label={t("fields.deadline")}
-            placeholder={t("noDeadline")}
-            optional
-            {...field}
-          />
-        )}
-      </FormField>
-      <FormField form={form} name="assigneeId">
-        {(field) => <AssigneeField task={task} {...field} />}
-      </FormField>
+      <FieldPair>
+        <FormField form={form} name="deadline">
+          {(field) => (
+            <DateField
+              label={t("fields.deadline")}
+              placeholder={t("noDeadline")}
+              optional
+              {...field}
+            />
+          )}
+        </FormField>
+        <FormField form={form} name="assigneeId">
+          {(field) => <AssigneeField task={task} {...field} />}
+        </FormField>
+      </FieldPair>
       <FormField form={form} name="description">
         {(field) => <TextField label={t("fields.description")} optional multiline {...field} />}
       </FormField>

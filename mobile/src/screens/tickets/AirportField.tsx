@@ -1,19 +1,23 @@
 import Search from "lucide-react-native/icons/search";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import type { View } from "react-native";
 
 import { QueryView } from "../../components/QueryView";
 import { useAirportSearch } from "../../core/api/tickets";
 import { useDebouncedValue } from "../../core/useDebouncedValue";
+import { useIsWide } from "../../theme";
 import { Chip } from "../../ui/Chip";
 import { Column } from "../../ui/Column";
 import { ListRow } from "../../ui/ListRow";
 import { PickerField, type PickerFieldProps } from "../../ui/PickerField";
+import { PickerSheet } from "../../ui/PickerSheet";
 import { SearchField } from "../../ui/SearchField";
-import { Sheet } from "../../ui/Sheet";
 import { Skeleton } from "../../ui/Skeleton";
 import { Text } from "../../ui/Text";
 import type { AirportValue } from "./ticketSchema";
+
+const POPOVER = { width: 380, minHeight: 260, maxHeight: 400, itemRole: "button" };
 
 interface AirportFieldProps extends PickerFieldProps {
   value: AirportValue | null;
@@ -22,6 +26,7 @@ interface AirportFieldProps extends PickerFieldProps {
 
 export function AirportField({ value, onChange, ...fieldProps }: AirportFieldProps): ReactElement {
   const { t } = useTranslation("tickets");
+  const anchorRef = useRef<View>(null);
   const [isOpen, setIsOpen] = useState(false);
 
   function selectAirport(airport: AirportValue): void {
@@ -32,15 +37,24 @@ export function AirportField({ value, onChange, ...fieldProps }: AirportFieldPro
   return (
     <>
       <PickerField
+        ref={anchorRef}
         icon={Search}
         valueText={value?.code}
         placeholder={t("airports.placeholder")}
         onPress={() => setIsOpen(true)}
         {...fieldProps}
       />
-      <Sheet isOpen={isOpen} title={fieldProps.label} tall onClose={() => setIsOpen(false)}>
-        <AirportSearch onSelect={selectAirport} />
-      </Sheet>
+      {isOpen && (
+        <PickerSheet
+          anchorRef={anchorRef}
+          popover={POPOVER}
+          title={fieldProps.label}
+          tall
+          onClose={() => setIsOpen(false)}
+        >
+          <AirportSearch onSelect={selectAirport} />
+        </PickerSheet>
+      )}
     </>
   );
 }
@@ -50,9 +64,22 @@ function AirportSearch({ onSelect }: { onSelect: (airport: AirportValue) => void
   const [text, setText] = useState("");
   const search = useDebouncedValue(text.trim());
   const query = useAirportSearch(search);
+  const isWide = useIsWide();
+
+  function selectFirstResult(): void {
+    const isResultCurrent = search === text.trim() && !query.isPlaceholderData;
+    if (isResultCurrent && query.data?.[0]) onSelect(query.data[0]);
+  }
+
   return (
     <>
-      <SearchField label={t("airports.search")} value={text} onChange={setText} autoFocus />
+      <SearchField
+        label={t("airports.search")}
+        value={text}
+        onChange={setText}
+        onSubmit={isWide ? selectFirstResult : undefined}
+        autoFocus
+      />
       {search === "" ? (
         <Text color="secondary">{t("airports.hint")}</Text>
       ) : (

@@ -10,6 +10,7 @@ import { useAvailability } from "../../../core/api/plans";
 import { addDays, toTimestamp } from "../../../core/format/dates";
 import type { Period } from "../../../core/format/periods";
 import { DateField } from "../../../ui/DateField";
+import { FieldPair } from "../../../ui/FieldPair";
 import { Row } from "../../../ui/Row";
 import { TimeField } from "../../../ui/TimeField";
 import { RoleField, suggestRole } from "../fields";
@@ -57,42 +58,46 @@ export function RotationFields({ form }: RotationFieldsProps): ReactElement {
           {(field) => <TimeField label={t("changeTime")} grow {...field} />}
         </FormField>
       </Row>
-      <FormField form={form} name="userId">
-        {(field) => (
-          <PersonField
-            label={t("planning:fields.person")}
-            availability={availability}
-            onRoleSuggested={(role) => suggestRole(form, role)}
-            roleOnBoard={roleOnBoard}
-            {...field}
-          />
-        )}
-      </FormField>
-      <FormField form={form} name="partnerId">
-        {(field) => (
-          <PersonField
-            label={t("partner")}
-            hint={t("partnerHint")}
-            availability={partnerAvailability}
-            roleOnBoard={roleOnBoard}
-            extraOption={{ value: "", label: t("noPartner") }}
-            {...field}
-          />
-        )}
-      </FormField>
-      <FormField form={form} name="roleOnBoard">
-        {(field) => <RoleField {...field} />}
-      </FormField>
-      <FormField form={form} name="untilDate">
-        {(field) => (
-          <DateField
-            label={t("untilDate")}
-            hint={t("untilHint")}
-            minDate={startDate ?? undefined}
-            {...field}
-          />
-        )}
-      </FormField>
+      <FieldPair>
+        <FormField form={form} name="userId">
+          {(field) => (
+            <PersonField
+              label={t("planning:fields.person")}
+              availability={availability}
+              onRoleSuggested={(role) => suggestRole(form, role)}
+              roleOnBoard={roleOnBoard}
+              {...field}
+            />
+          )}
+        </FormField>
+        <FormField form={form} name="partnerId">
+          {(field) => (
+            <PersonField
+              label={t("partner")}
+              hint={t("partnerHint")}
+              availability={partnerAvailability}
+              roleOnBoard={roleOnBoard}
+              extraOption={{ value: "", label: t("noPartner") }}
+              {...field}
+            />
+          )}
+        </FormField>
+      </FieldPair>
+      <FieldPair>
+        <FormField form={form} name="roleOnBoard">
+          {(field) => <RoleField {...field} />}
+        </FormField>
+        <FormField form={form} name="untilDate">
+          {(field) => (
+            <DateField
+              label={t("untilDate")}
+              hint={t("untilHint")}
+              minDate={startDate ?? undefined}
+              {...field}
+            />
+          )}
+        </FormField>
+      </FieldPair>{" "}
     </>
   );
 }

@@ -3,6 +3,7 @@ import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { FormError, useDiscardPrompt, useFormSubmit, useZodForm } from "../../../components/form";
+import { EnterActionContext } from "../../../components/form/FormField";
 import {
   usePreviewRotation,
   type RotationPreview,
@@ -11,6 +12,7 @@ import {
 import { addDays, getToday } from "../../../core/format/dates";
 import { useAppNavigation, useRouteParams } from "../../../core/navigation/hooks";
 import { playHaptic } from "../../../platform/haptics";
+import { useIsWide } from "../../../theme";
 import { Button } from "../../../ui/Button";
 import { FormFrame } from "../../../ui/FormFrame";
 import { showToast } from "../../../ui/Toast";
@@ -25,6 +27,7 @@ const DEFAULT_DAY_COUNT = 364;
 export function RotationFormScreen(): ReactElement {
   const { t } = useTranslation(["rotations", "common"]);
   const navigation = useAppNavigation();
+  const isWide = useIsWide();
   const {
     vesselId = "",
     roleOnBoard = "crew",
@@ -69,7 +72,9 @@ export function RotationFormScreen(): ReactElement {
         </>
       }
     >
-      <RotationFields form={form} />
+      <EnterActionContext value={isWide ? submit : undefined}>
+        <RotationFields form={form} />
+      </EnterActionContext>
       {draft && (
         <RotationPreviewSheet
           {...draft}

@@ -10,6 +10,7 @@ import {
   type RotationRequest,
 } from "../../../core/api/rotations";
 import { formatPeriod } from "../../../core/format/periods";
+import { sizes } from "../../../theme";
 import { Avatar } from "../../../ui/Avatar";
 import { Column } from "../../../ui/Column";
 import { ConfirmDialog } from "../../../ui/ConfirmDialog";
@@ -40,6 +41,7 @@ export function RotationPreviewSheet({
     <ConfirmDialog
       isOpen
       title={t("preview")}
+      width={sizes.dialogWidth}
       confirmLabel={t(hasConflicts ? "saveOthers" : "save", { count: freePeriods.length })}
       cancelLabel={t("change")}
       isConfirmDisabled={freePeriods.length === 0}

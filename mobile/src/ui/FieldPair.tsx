@@ -1,0 +1,16 @@
+import { Children, type PropsWithChildren, type ReactNode } from "react";
+
+import { useIsWide } from "../theme";
+import { Column } from "./Column";
+import { Row } from "./Row";
+
+/** Two fields of a form: side by side on a computer, so that a long form fits its dialog. */
+export function FieldPair({ children }: PropsWithChildren): ReactNode {
+  const isWide = useIsWide();
+  if (!isWide) return children;
+  return (
+    <Row gap="md" align="flex-start">
+      {Children.map(children, (field) => field && <Column grow>{field}</Column>)}
+    </Row>
+  );
+}
