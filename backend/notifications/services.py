@@ -34,7 +34,7 @@ class Notice(NamedTuple):
     once_key: str = ""
 
 
-def notify(
+def notify_users(
     user_ids: Collection[UUID],
     message: Message,
     ref_id: UUID,

@@ -6,9 +6,9 @@ from typing import IO, Any
 from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile
 
 import msgspec
-from core.sql_functions import Text
 from django.db.models import DateTimeField, Field, Func, QuerySet, TextField, UUIDField
 
+from core.sql_functions import Text
 from files.models import StoredFile
 
 SECRET_FIELD_NAMES = {"key_hash"}

@@ -11,7 +11,7 @@ from core.job_queue import enqueue_after_commit
 from core.live import Audience, publish_changes, publish_event
 from core.models import ChangeAction
 from notifications.messages import Message
-from notifications.services import notify
+from notifications.services import notify_users
 from planning.models import Assignment
 from planning.rules.flights import is_inbound_flight
 from tickets.airports import get_city, to_airport_time
@@ -145,4 +145,4 @@ def _notify_passenger(ticket: Ticket, message: Message) -> None:
         "destination": get_city(ticket.to_airport) or ticket.to_airport,
         "departure": to_airport_time(ticket.depart_at, ticket.from_airport),
     }
-    notify([ticket.user_id], message, ticket.id, params)
+    notify_users([ticket.user_id], message, ticket.id, params)

@@ -1,5 +1,5 @@
 from fleet.tests.factories import VesselFactory
-from planning.tests.support import assign, create_absence, on_first_of_may
+from planning.tests.support import create_absence, create_assignment, on_first_of_may
 
 pytestmark = on_first_of_may
 
@@ -16,9 +16,9 @@ def test_new_vessel_is_understaffed_and_has_no_captain(office_client, vessel):
 
 
 def test_vessel_shows_who_is_on_board_at_this_moment(office_client, vessel, captain, crew):
-    assign(vessel, captain, -5, 1)
-    assign(vessel, "captain", 1, 20)
-    assign(vessel, crew, -5, 20)
+    create_assignment(vessel, captain, -5, 1)
+    create_assignment(vessel, "captain", 1, 20)
+    create_assignment(vessel, crew, -5, 20)
     create_absence(crew, 1, 3, kind="sick")
 
     [row] = office_client.get("/api/dashboard").json()["vessels"]
@@ -27,9 +27,9 @@ def test_vessel_shows_who_is_on_board_at_this_moment(office_client, vessel, capt
 
 
 def test_crew_changes_are_counted_by_vessel_and_day_for_a_week(office_client, vessel):
-    assign(vessel, "crew", -5, 3)
-    assign(vessel, "crew", 3, 8)
-    assign(VesselFactory(), "crew", -5, 7)
+    create_assignment(vessel, "crew", -5, 3)
+    create_assignment(vessel, "crew", 3, 8)
+    create_assignment(VesselFactory(), "crew", -5, 7)
 
     assert office_client.get("/api/dashboard").json()["crewChangeCount"] == 2
 

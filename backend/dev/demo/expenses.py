@@ -10,7 +10,7 @@ from expenses.models import Expense, ExpenseStatus
 from files.services import prepare_upload, store_file
 from fleet.models import Vessel
 from notifications.messages import Message
-from notifications.services import notify
+from notifications.services import notify_users
 
 
 class Purchase(NamedTuple):
@@ -93,7 +93,7 @@ def _add_past_notification(expense: Expense) -> None:
         "day": expense.spent_on,
         "reason": expense.reject_reason,
     }
-    notify([expense.user_id], MESSAGES_BY_STATUS[expense.status], expense.id, params)
+    notify_users([expense.user_id], MESSAGES_BY_STATUS[expense.status], expense.id, params)
     expense.user.notifications.filter(ref_id=expense.id).update(
         created_at=expense.status_changed_at, push_pending=False
     )

@@ -77,10 +77,10 @@ def test_retry_after_a_lost_response_returns_the_first_claim(crew_client):
 
 @pytest.mark.django_db(transaction=True)
 def test_concurrent_retries_store_one_claim(crew_client):
-    def submit():
+    def submit_keyed_claim():
         return submit_claim(crew_client, clientId="claim-1").status_code
 
-    assert sorted(run_concurrently(submit, submit)) == [200, 201]
+    assert sorted(run_concurrently(submit_keyed_claim, submit_keyed_claim)) == [200, 201]
     assert Expense.objects.count() == 1
 
 

@@ -14,13 +14,15 @@ from dev.push import LogPushSender
 from notifications.jobs import send_overdue_notifications, send_pushes
 from notifications.messages import Message
 from notifications.models import Notification
-from notifications.services import notify
+from notifications.services import notify_users
 from tests.support import run_concurrently
 
 
 def send_reminder(user, vessel, once_key=None):
     with TestCase.captureOnCommitCallbacks(execute=True), company_scope(user.company_id):
-        notify([user.id], Message.BUNKER_REMINDER, vessel.id, {"vessels": ["Loreley"]}, once_key)
+        notify_users(
+            [user.id], Message.BUNKER_REMINDER, vessel.id, {"vessels": ["Loreley"]}, once_key
+        )
 
 
 @pytest.fixture
@@ -67,17 +69,17 @@ def test_once_key_notifies_once(crew, vessel, send_push):
 
 @pytest.mark.django_db(transaction=True)
 def test_once_key_holds_under_concurrent_calls(crew, vessel):
-    def remind():
+    def send_keyed_reminder():
         send_reminder(crew, vessel, once_key="monday")
 
-    run_concurrently(remind, remind, remind)
+    run_concurrently(send_keyed_reminder, send_keyed_reminder, send_keyed_reminder)
 
     assert crew.notifications.count() == 1
 
 
 def test_missing_parameter_is_refused_before_it_is_stored(crew, vessel):
     with pytest.raises(KeyError), company_scope(crew.company_id):
-        notify([crew.id], Message.BUNKER_REMINDER, vessel.id, {})
+        notify_users([crew.id], Message.BUNKER_REMINDER, vessel.id, {})
 
 
 def test_failed_push_is_logged_and_the_notification_stays(crew, vessel, send_push, caplog):

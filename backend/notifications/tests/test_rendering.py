@@ -27,13 +27,13 @@ PARAMS = {
 }
 
 
-def render(message, language="en", **params):
+def render_text(message, language="en", **params):
     return render_message(message, {**PARAMS, **params}, language, AMSTERDAM)
 
 
 @pytest.mark.parametrize("message", Message)
 def test_message_has_a_title_of_its_own_in_each_language(message):
-    assert len({render(message, language).title for language in ("en", "nl", "de")}) == 3
+    assert len({render_text(message, language).title for language in ("en", "nl", "de")}) == 3
 
 
 @pytest.mark.parametrize(
@@ -45,11 +45,11 @@ def test_message_has_a_title_of_its_own_in_each_language(message):
     ],
 )
 def test_assignment_times_are_in_the_company_time_zone(language, expected_body):
-    assert render(Message.NEW_ASSIGNMENT, language).body == expected_body
+    assert render_text(Message.NEW_ASSIGNMENT, language).body == expected_body
 
 
 def test_departure_is_in_the_airport_time_zone():
-    assert render(Message.NEW_TICKET).body == "KL1372 from OTP to AMS, Mon 10 May, 06:00"
+    assert render_text(Message.NEW_TICKET).body == "KL1372 from OTP to AMS, Mon 10 May, 06:00"
 
 
 @pytest.mark.parametrize(
@@ -61,13 +61,13 @@ def test_departure_is_in_the_airport_time_zone():
     ],
 )
 def test_amounts_are_localised_and_kept_apart_by_currency(language, expected):
-    assert render(Message.EXPENSES_PAID, language).body == expected
+    assert render_text(Message.EXPENSES_PAID, language).body == expected
 
 
 @pytest.mark.parametrize(("count", "expected"), [(1, "1 neuer Einsatz"), (26, "26 neue Einsätze")])
 def test_count_selects_the_plural(count, expected):
-    assert render(Message.NEW_ASSIGNMENTS, "de", count=count).title == expected
+    assert render_text(Message.NEW_ASSIGNMENTS, "de", count=count).title == expected
 
 
 def test_placeholder_in_user_text_stays_text():
-    assert render(Message.TASK_ASSIGNED).body == "100% leak in %(pump)s on Rijnstroom"
+    assert render_text(Message.TASK_ASSIGNED).body == "100% leak in %(pump)s on Rijnstroom"

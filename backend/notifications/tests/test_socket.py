@@ -18,7 +18,7 @@ pytestmark = pytest.mark.django_db(transaction=True)
 async def open_socket():
     sockets = []
 
-    async def connect(token=None):
+    async def connect_socket(token=None):
         socket = WebsocketCommunicator(application, "/api/live")
         sockets.append(socket)
         await socket.connect()
@@ -27,7 +27,7 @@ async def open_socket():
             assert await socket.receive_json_from(timeout=5) == {"kind": "ready"}
         return socket
 
-    yield connect
+    yield connect_socket
     for socket in sockets:
         await socket.disconnect()
 

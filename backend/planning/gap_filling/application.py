@@ -72,11 +72,11 @@ def _subtract_from_vacancies(
     vacancies: list[Interval], interval: Interval
 ) -> list[Interval] | None:
     """Return what one person in `interval` leaves of `vacancies`, or None if it does not fit."""
-    unplaced, remaining = [interval], []
+    uncovered, remaining = [interval], []
     for vacancy in vacancies:
-        remaining += subtract_intervals(vacancy, unplaced)
-        unplaced = [part for item in unplaced for part in subtract_intervals(item, [vacancy])]
-    return None if unplaced else remaining
+        remaining += subtract_intervals(vacancy, uncovered)
+        uncovered = [part for item in uncovered for part in subtract_intervals(item, [vacancy])]
+    return None if uncovered else remaining
 
 
 def _build_assignments(proposals: Collection[StoredProposal]) -> list[Assignment]:

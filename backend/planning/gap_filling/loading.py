@@ -1,14 +1,14 @@
 from dataclasses import replace
-from datetime import datetime, time
+from datetime import datetime
 from uuid import UUID
 
 from accounts.models import Company
 from planning.reads.plan import Plan, get_coverage_window
 from planning.reads.workforce import Workforce
 from planning.rules.intervals import Timestamp
+from planning.rules.rotation import DEFAULT_CHANGE_TIME
 from planning.solver.problem import Problem
 
-CHANGE_TIME = time(12)
 START_STEP_SECONDS = 15 * 60
 
 
@@ -27,7 +27,8 @@ def load_problem(plan: Plan) -> Problem:
             for gap in gaps
         ],
         change_times=[
-            datetime.combine(day, CHANGE_TIME, window.time_zone).timestamp() for day in window.dates
+            datetime.combine(day, DEFAULT_CHANGE_TIME, window.time_zone).timestamp()
+            for day in window.dates
         ],
     )
 

@@ -1,8 +1,11 @@
 """Expansion of a weeks-on, weeks-off pattern into periods on board."""
 
-from datetime import date, datetime, timedelta, tzinfo
+from datetime import date, datetime, time, timedelta, tzinfo
 from itertools import cycle
 from typing import NamedTuple
+
+# For a crew change that names no time. The assignment form proposes the same.
+DEFAULT_CHANGE_TIME = time(12)
 
 
 class RotationPeriod(NamedTuple):

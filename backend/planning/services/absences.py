@@ -10,7 +10,7 @@ from accounts.models import User
 from accounts.services import list_office_user_ids
 from core.errors import ConflictError
 from notifications.messages import Message
-from notifications.services import notify
+from notifications.services import notify_users
 from planning.models import Absence, AbsenceStatus, Assignment, RoleOnBoard
 from planning.reads.rows import to_datetime
 from planning.rules.intervals import subtract_intervals
@@ -59,7 +59,7 @@ def reject_overlapping_absence(absence: Absence) -> None:
 
 def announce_request(absence: Absence) -> None:
     params = {"person": absence.user.name, **_get_date_params(absence)}
-    notify(list_office_user_ids(), Message.ABSENCE_REQUESTED, absence.user_id, params)
+    notify_users(list_office_user_ids(), Message.ABSENCE_REQUESTED, absence.user_id, params)
 
 
 def decide_absence(absence: Absence, status: AbsenceStatus) -> bool:
@@ -70,7 +70,9 @@ def decide_absence(absence: Absence, status: AbsenceStatus) -> bool:
         raise ConflictError("absence_already_decided", f"The absence is {absence.status}.")
     absence.status = status
     absence.save()
-    notify([absence.user_id], DECISION_MESSAGES[status], absence.id, _get_date_params(absence))
+    notify_users(
+        [absence.user_id], DECISION_MESSAGES[status], absence.id, _get_date_params(absence)
+    )
     return True
 
 

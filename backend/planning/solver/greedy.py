@@ -25,7 +25,7 @@ class GreedyPlanner:
         self._intervals_by_user: dict[str, list[Interval]] = defaultdict(list)
         self._intervals_by_gap: dict[int, list[Interval]] = defaultdict(list)
         for proposal in proposals:
-            self._add(proposal)
+            self._add_proposal(proposal)
 
     def fill_whole_gaps(self) -> None:
         """Take the top eligible candidate for each empty gap: captain gaps first, then by start."""
@@ -38,7 +38,7 @@ class GreedyPlanner:
             if self._intervals_by_gap[index]:
                 continue
             if candidates := rank_candidates(self._iterate_people(gaps[index]), gaps[index]):
-                self._add(Proposal(candidates[0].person.id, index, gaps[index].interval))
+                self._add_proposal(Proposal(candidates[0].person.id, index, gaps[index].interval))
 
     def fill_parts(self) -> None:
         """Fill parts of what remains: captain gaps first, then the longest parts."""
@@ -56,14 +56,14 @@ class GreedyPlanner:
                     continue
                 if (person := next(people, None)) is None:
                     break
-                self._add(Proposal(person.id, index, shift.interval))
+                self._add_proposal(Proposal(person.id, index, shift.interval))
 
     def _iterate_people(self, position: Position) -> Iterator[Person]:
         for person in self._problem.people.values():
             if can_propose(person, position, self._intervals_by_user[person.id]):
                 yield person
 
-    def _add(self, proposal: Proposal) -> None:
+    def _add_proposal(self, proposal: Proposal) -> None:
         self.proposals.append(proposal)
         self._intervals_by_user[proposal.user_id].append(proposal.interval)
         self._intervals_by_gap[proposal.gap_index].append(proposal.interval)

@@ -88,7 +88,7 @@ class GapModel:
     def maximize_coverage(self, current: Sequence[Proposal], time_limit: float) -> Solution:
         """Optimise captain hours, crew hours and crew changes, starting from `current`."""
         self._model.maximize(self._sum_ratings(self._rate_coverage))
-        return self._solve(current, time_limit)
+        return self._solve_model(current, time_limit)
 
     def maximize_preferences(self, current: Sequence[Proposal], time_limit: float) -> Solution:
         """Optimise suitability and workload among the plans that cover as well as `current`."""
@@ -98,7 +98,7 @@ class GapModel:
         self._model.maximize(
             self._sum_ratings(self._rate_suitability) * (workload_limit + 1) - workload
         )
-        return self._solve(current, time_limit)
+        return self._solve_model(current, time_limit)
 
     def _forbid_overlaps(self, usages: Sequence[tuple[Interval, IntVar]]) -> None:
         """Two intervals overlap exactly if both contain the start of one of them."""
@@ -157,7 +157,7 @@ class GapModel:
                 choices += [Choice(shift, user_id, None), Choice(shift, None, gap_index)]
         return choices
 
-    def _solve(self, current: Sequence[Proposal], time_limit: float) -> Solution:
+    def _solve_model(self, current: Sequence[Proposal], time_limit: float) -> Solution:
         hinted = set(self._list_choices(current))
         self._model.clear_hints()  # type: ignore[no-untyped-call]
         for choice, variable in self._variables.items():

@@ -27,7 +27,7 @@ class NeighbourhoodSelector:
         self._random = random.Random(0)
         self._option_finder = OptionFinder()
 
-    def select(self, proposals: Sequence[Proposal], size: int) -> Neighbourhood:
+    def select_neighbourhood(self, proposals: Sequence[Proposal], size: int) -> Neighbourhood:
         """Draw `size` gaps, the people on them and `size` others, and release their proposals."""
         problem = self._problem
         gap_indexes = self._draw_gaps(proposals, size)

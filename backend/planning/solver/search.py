@@ -37,7 +37,7 @@ class Search:
         start_time = time.monotonic()
         self._fill_greedily()
         greedy_seconds = time.monotonic() - start_time
-        is_optimal = self._improve(until=self._deadline - greedy_seconds)
+        is_optimal = self._improve_plan(until=self._deadline - greedy_seconds)
         # A move can free someone for a gap outside its neighbourhood.
         self._fill_greedily()
         return Solution(self._proposals, is_optimal)
@@ -45,7 +45,7 @@ class Search:
     def _should_stop(self) -> bool:
         return time.monotonic() >= self._deadline or not self._report_progress(self._score)
 
-    def _accept(self, proposals: list[Proposal]) -> None:
+    def _keep_if_better(self, proposals: list[Proposal]) -> None:
         score = self._problem.compute_score(proposals)
         if score >= self._score:
             self._proposals, self._score = proposals, score
@@ -54,21 +54,21 @@ class Search:
         planner = GreedyPlanner(self._problem, self._proposals, self._should_stop)
         planner.fill_whole_gaps()
         planner.fill_parts()
-        self._accept(planner.proposals)
+        self._keep_if_better(planner.proposals)
 
-    def _improve(self, until: float) -> bool:
+    def _improve_plan(self, until: float) -> bool:
         """Return whether the plan was proven optimal before the monotonic time `until`."""
         selector = NeighbourhoodSelector(self._problem)
         size = float(INITIAL_SIZE)
         while time.monotonic() < until and not self._should_stop():
-            neighbourhood = selector.select(self._proposals, ceil(size))
-            is_optimal = self._optimize(neighbourhood, until)
+            neighbourhood = selector.select_neighbourhood(self._proposals, ceil(size))
+            is_optimal = self._optimize_neighbourhood(neighbourhood, until)
             if is_optimal and neighbourhood.is_complete:
                 return True
             size = size * GROWTH_FACTOR if is_optimal else max(size / GROWTH_FACTOR**2, 1)
         return False
 
-    def _optimize(self, neighbourhood: Neighbourhood, until: float) -> bool:
+    def _optimize_neighbourhood(self, neighbourhood: Neighbourhood, until: float) -> bool:
         """Improve the plan within `neighbourhood`. Return whether each step proved its optimum."""
         model, released, kept, is_complete = neighbourhood
 
@@ -78,9 +78,9 @@ class Search:
 
         covered_hours = self._score.covered_hours
         solution = model.maximize_coverage(released, get_time_limit())
-        self._accept(kept + solution.proposals)
+        self._keep_if_better(kept + solution.proposals)
         # While coverage still improves, the time is better spent on another neighbourhood.
         if solution.is_optimal and (is_complete or self._score.covered_hours == covered_hours):
             solution = model.maximize_preferences(solution.proposals, get_time_limit())
-            self._accept(kept + solution.proposals)
+            self._keep_if_better(kept + solution.proposals)
         return solution.is_optimal

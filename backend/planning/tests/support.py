@@ -24,7 +24,7 @@ def to_date(day):
 on_first_of_may = pytest.mark.time_machine(to_time(1, 9))
 
 
-def assign(vessel, user, start_day, end_day, **values):
+def create_assignment(vessel, user, start_day, end_day, **values):
     """Create an assignment from noon to noon. `user` may be a role, for a new person."""
     if isinstance(user, str):
         user = UserFactory(role=user)

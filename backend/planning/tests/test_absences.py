@@ -2,9 +2,9 @@ import pytest
 
 from planning.models import Absence
 from planning.tests.support import (
-    assign,
     build_assignment_body,
     create_absence,
+    create_assignment,
     list_messages,
     list_periods,
     on_first_of_may,
@@ -81,7 +81,7 @@ def test_only_an_approved_absence_blocks_an_assignment(
 
 
 def test_assignment_kept_over_an_absence_remains_editable(office_client, vessel, crew):
-    assignment = assign(vessel, crew, 1, 20)
+    assignment = create_assignment(vessel, crew, 1, 20)
     create_absence(crew, 10, 12)
 
     response = office_client.patch(f"/api/assignments/{assignment.id}", {"end": to_iso(22)})
@@ -100,7 +100,7 @@ def test_assignment_kept_over_an_absence_remains_editable(office_client, vessel,
 def test_sick_report_vacates_the_position(
     office_client, vessel, crew, action, periods, vacated_until
 ):
-    assign(vessel, crew, 1, 20)
+    create_assignment(vessel, crew, 1, 20)
     body = LEAVE | {"userId": crew.id, "kind": "sick", "assignmentAction": action}
 
     [position] = office_client.post("/api/absences", body).json()["vacatedPositions"]
@@ -112,7 +112,7 @@ def test_sick_report_vacates_the_position(
 def test_assignment_can_be_split_although_it_was_kept_over_a_later_absence(
     office_client, vessel, crew
 ):
-    assign(vessel, crew, 1, 20)
+    create_assignment(vessel, crew, 1, 20)
     create_absence(crew, 16, 17)
     body = LEAVE | {"userId": crew.id, "kind": "sick", "assignmentAction": "split"}
 
@@ -122,7 +122,7 @@ def test_assignment_can_be_split_although_it_was_kept_over_a_later_absence(
 
 
 def test_approval_removes_an_assignment_wholly_within_the_absence(office_client, vessel, crew):
-    assign(vessel, crew, 10, 12)
+    create_assignment(vessel, crew, 10, 12)
     absence = create_absence(crew, 9, 14, status="requested")
 
     office_client.post(f"/api/absences/{absence.id}/approve", {"assignmentAction": "shorten"})
@@ -131,7 +131,7 @@ def test_approval_removes_an_assignment_wholly_within_the_absence(office_client,
 
 
 def test_extending_an_absence_shortens_the_next_assignment(office_client, vessel, crew):
-    assign(vessel, crew, 13, 20)
+    create_assignment(vessel, crew, 13, 20)
     path = f"/api/absences/{create_absence(crew, 10, 12, kind='sick').id}"
 
     office_client.patch(path, {"endDate": to_date(15), "assignmentAction": "shorten"})

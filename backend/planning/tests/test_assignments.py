@@ -6,8 +6,8 @@ from core.models import ChangeRecord
 from fleet.tests.factories import VesselFactory
 from planning.models import Assignment
 from planning.tests.support import (
-    assign,
     build_assignment_body,
+    create_assignment,
     list_messages,
     on_first_of_may,
     to_iso,
@@ -35,7 +35,7 @@ def test_new_assignment_is_announced_and_recorded(
 
 
 def test_overlap_names_the_person_vessel_and_dates(office_client, vessel, crew):
-    assign(VesselFactory(name="Loreley"), crew, 1, 10)
+    create_assignment(VesselFactory(name="Loreley"), crew, 1, 10)
 
     response = office_client.post("/api/assignments", build_assignment_body(vessel, crew, 8, 15))
 
@@ -53,17 +53,17 @@ def test_overlap_names_the_person_vessel_and_dates(office_client, vessel, crew):
 
 @pytest.mark.parametrize(("time", "status"), [("12:00", 201), ("11:59", 409)])
 def test_next_assignment_can_start_as_the_previous_ends(office_client, vessel, crew, time, status):
-    assign(vessel, crew, 1, 10)
+    create_assignment(vessel, crew, 1, 10)
     body = build_assignment_body(vessel, crew, 10, 20, start=f"2027-05-10T{time}:00+02:00")
 
     assert office_client.post("/api/assignments", body).status_code == status
 
 
 def test_database_refuses_an_overlap(vessel, crew):
-    assign(vessel, crew, 1, 10)
+    create_assignment(vessel, crew, 1, 10)
 
     with pytest.raises(IntegrityError, match="assignment_no_overlap"):
-        assign(vessel, crew, 9, 12)
+        create_assignment(vessel, crew, 9, 12)
 
 
 def test_one_of_two_concurrent_overlapping_saves_succeeds(transactional_db, office, vessel, crew):
@@ -113,7 +113,7 @@ def test_repeated_create_stores_and_notifies_once(office_client, vessel, crew):
 
 
 def test_edit_based_on_an_outdated_version_returns_the_newer_one(office_client, vessel, crew):
-    assignment = assign(vessel, crew, 1, 10)
+    assignment = create_assignment(vessel, crew, 1, 10)
     path = f"/api/assignments/{assignment.id}"
     version = office_client.get("/api/board").json()["assignments"][0]["updatedAt"]
     assert office_client.patch(path, {"end": to_iso(12), "updatedAt": version}).status_code == 200
@@ -125,7 +125,7 @@ def test_edit_based_on_an_outdated_version_returns_the_newer_one(office_client, 
 
 
 def test_edit_notifies_and_needs_a_new_acknowledgement(office_client, vessel, crew):
-    assignment = assign(vessel, crew, 1, 10, acknowledged_at=to_time(0))
+    assignment = create_assignment(vessel, crew, 1, 10, acknowledged_at=to_time(0))
 
     response = office_client.patch(f"/api/assignments/{assignment.id}", {"end": to_iso(12)})
 
@@ -135,7 +135,7 @@ def test_edit_notifies_and_needs_a_new_acknowledgement(office_client, vessel, cr
 
 
 def test_reassignment_notifies_both_people(office_client, vessel, crew, captain):
-    assignment = assign(vessel, crew, 1, 10)
+    assignment = create_assignment(vessel, crew, 1, 10)
 
     office_client.patch(f"/api/assignments/{assignment.id}", {"userId": captain.id})
 
@@ -144,14 +144,14 @@ def test_reassignment_notifies_both_people(office_client, vessel, crew, captain)
 
 
 def test_deletion_notifies_the_person(office_client, vessel, crew):
-    office_client.delete(f"/api/assignments/{assign(vessel, crew, 1, 10).id}")
+    office_client.delete(f"/api/assignments/{create_assignment(vessel, crew, 1, 10).id}")
 
     assert not Assignment.objects.exists()
     assert list_messages(crew) == ["assignment_cancelled"]
 
 
 def test_acknowledgement_does_not_make_a_planners_edit_stale(crew_client, vessel, crew):
-    assignment = assign(vessel, crew, 1, 10)
+    assignment = create_assignment(vessel, crew, 1, 10)
 
     crew_client.post(f"/api/assignments/{assignment.id}/acknowledge")
 
@@ -161,14 +161,14 @@ def test_acknowledgement_does_not_make_a_planners_edit_stale(crew_client, vessel
 
 
 def test_outdated_version_cannot_be_acknowledged(crew_client, vessel, crew):
-    path = f"/api/assignments/{assign(vessel, crew, 1, 10).id}/acknowledge"
+    path = f"/api/assignments/{create_assignment(vessel, crew, 1, 10).id}/acknowledge"
 
     assert get_errors(crew_client.post(path, {"updatedAt": to_iso(0)})) == [("stale_edit", None)]
 
 
 def test_crew_list_only_their_own_assignments(crew_client, vessel, crew):
-    own = assign(vessel, crew, 1, 10)
-    assign(vessel, "crew", 1, 10)
+    own = create_assignment(vessel, crew, 1, 10)
+    create_assignment(vessel, "crew", 1, 10)
 
     assert list_ids(crew_client.get("/api/assignments")) == [str(own.id)]
 
@@ -183,18 +183,18 @@ def test_crew_list_only_their_own_assignments(crew_client, vessel, crew):
     ],
 )
 def test_list_filters_by_period(office_client, vessel, crew, query, indexes):
-    ids = [str(assign(vessel, crew, day, day + 10).id) for day in (-40, -20, 0, 20)]
+    ids = [str(create_assignment(vessel, crew, day, day + 10).id) for day in (-40, -20, 0, 20)]
 
     assert list_ids(office_client.get(f"/api/assignments?{query}")) == [ids[i] for i in indexes]
 
 
 def test_shipmates_are_those_who_share_the_rest_of_the_assignment(crew_client, vessel, crew):
-    own = assign(vessel, crew, -10, 10)
-    relief = assign(vessel, "crew", 5, 20)
-    captain = assign(vessel, "captain", -3, 20)
-    assign(vessel, "crew", -10, -2)
-    assign(vessel, "crew", 10, 20)
-    assign(VesselFactory(), "crew", -10, 10)
+    own = create_assignment(vessel, crew, -10, 10)
+    relief = create_assignment(vessel, "crew", 5, 20)
+    captain = create_assignment(vessel, "captain", -3, 20)
+    create_assignment(vessel, "crew", -10, -2)
+    create_assignment(vessel, "crew", 10, 20)
+    create_assignment(VesselFactory(), "crew", -10, 10)
 
     results = crew_client.get(f"/api/assignments/{own.id}/shipmates").json()["results"]
 
@@ -219,10 +219,10 @@ def test_shipmates_are_those_who_share_the_rest_of_the_assignment(crew_client, v
 )
 def test_query_count_does_not_grow_with_the_plan(office_client, office, vessel, path):
     path = path.format(id=vessel.id)
-    assign(vessel, office, 1, 5)
+    create_assignment(vessel, office, 1, 5)
     expected = count_queries(office_client, path)
     for day in (10, 20, 30):
-        assign(VesselFactory(), office, day, day + 5)
-        assign(vessel, "crew", day, day + 5)
+        create_assignment(VesselFactory(), office, day, day + 5)
+        create_assignment(vessel, "crew", day, day + 5)
 
     assert count_queries(office_client, path) == expected

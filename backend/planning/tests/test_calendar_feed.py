@@ -3,7 +3,7 @@ from urllib.parse import urlsplit
 import pytest
 from icalendar import Calendar
 
-from planning.tests.support import assign, on_first_of_may, to_time
+from planning.tests.support import create_assignment, on_first_of_may, to_time
 
 pytestmark = on_first_of_may
 
@@ -23,8 +23,8 @@ def test_feed_lists_own_assignments_in_the_users_language(
     crew.language = "de"
     crew.save()
     note = "Bring boots;\nEND:VEVENT"
-    assign(vessel, crew, 1, 10, note=note)
-    assign(vessel, "crew", 1, 10)
+    create_assignment(vessel, crew, 1, 10, note=note)
+    create_assignment(vessel, "crew", 1, 10)
 
     [event] = Calendar.from_ical(anonymous_client.get(feed_path).content).events
 

@@ -3,7 +3,7 @@ import pytest
 from accounts.tests.factories import UserFactory
 from fleet.tests.factories import VesselFactory
 from planning.tests.support import (
-    assign,
+    create_assignment,
     list_messages,
     list_periods,
     on_first_of_may,
@@ -24,7 +24,7 @@ def set_location(client, vessel, location="Lobith"):
     return client.post("/api/crew-changes/location", body)
 
 
-def move(client, leaver, joiner, time):
+def move_crew_change(client, leaver, joiner, time):
     body = {"leaverIds": [leaver.id], "joinerIds": [joiner.id], "time": time}
     return client.post("/api/crew-changes/move", body)
 
@@ -32,8 +32,8 @@ def move(client, leaver, joiner, time):
 def test_leavers_are_paired_with_joiners_of_their_rank(office_client, vessel):
     ranks = ["helmsman", "deckhand"]
     for rank in ranks:
-        assign(vessel, UserFactory(name=f"Leaving {rank}", rank=rank), -5, 10)
-        assign(vessel, UserFactory(name=f"Joining {rank}", rank=rank), 10, 30)
+        create_assignment(vessel, UserFactory(name=f"Leaving {rank}", rank=rank), -5, 10)
+        create_assignment(vessel, UserFactory(name=f"Joining {rank}", rank=rank), 10, 30)
 
     [change] = list_changes(office_client)
 
@@ -45,8 +45,8 @@ def test_leavers_are_paired_with_joiners_of_their_rank(office_client, vessel):
 @pytest.mark.parametrize(("min_crew", "expected"), [(2, True), (1, False)])
 def test_no_relief_is_flagged_only_if_the_vessel_is_left_short(office_client, min_crew, expected):
     vessel = VesselFactory(min_crew=min_crew)
-    assign(vessel, "captain", -5, 30)
-    assign(vessel, "crew", -5, 10)
+    create_assignment(vessel, "captain", -5, 30)
+    create_assignment(vessel, "crew", -5, 10)
 
     [change] = list_changes(office_client)
 
@@ -54,15 +54,15 @@ def test_no_relief_is_flagged_only_if_the_vessel_is_left_short(office_client, mi
 
 
 def test_person_who_stays_on_board_is_no_crew_change(office_client, vessel, crew):
-    assign(vessel, crew, -5, 10)
-    assign(vessel, crew, 10, 30)
+    create_assignment(vessel, crew, -5, 10)
+    create_assignment(vessel, crew, 10, 30)
 
     assert list_changes(office_client) == []
 
 
 def test_captain_sees_the_changes_of_the_current_vessel_only(captain_client, vessel, captain):
-    assign(vessel, captain, -5, 10)
-    assign(VesselFactory(), "crew", 5, 15)
+    create_assignment(vessel, captain, -5, 10)
+    create_assignment(VesselFactory(), "crew", 5, 15)
 
     assert [change["vesselName"] for change in list_changes(captain_client)] == [vessel.name]
 
@@ -70,9 +70,9 @@ def test_captain_sees_the_changes_of_the_current_vessel_only(captain_client, ves
 def test_joiner_sees_the_location_and_whom_they_relieve(
     captain_client, crew_client, vessel, captain, crew
 ):
-    assign(vessel, captain, -5, 30)
-    leaver = assign(vessel, "crew", -5, 10)
-    assign(vessel, crew, 10, 30)
+    create_assignment(vessel, captain, -5, 30)
+    leaver = create_assignment(vessel, "crew", -5, 10)
+    create_assignment(vessel, crew, 10, 30)
 
     set_location(captain_client, vessel)
 
@@ -82,17 +82,19 @@ def test_joiner_sees_the_location_and_whom_they_relieve(
 
 
 def test_captain_cannot_set_the_location_for_another_vessel(captain_client, vessel, captain):
-    assign(VesselFactory(), captain, -5, 30)
+    create_assignment(VesselFactory(), captain, -5, 30)
 
     assert set_location(captain_client, vessel).status_code == 403
 
 
 def test_move_shifts_everyone_and_the_location_once(office_client, vessel):
-    leaver = assign(vessel, "crew", -5, 10)
-    joiner = assign(vessel, "crew", 10, 30, start=to_time(10, 14))
+    leaver = create_assignment(vessel, "crew", -5, 10)
+    joiner = create_assignment(vessel, "crew", 10, 30, start=to_time(10, 14))
     set_location(office_client, vessel)
 
-    statuses = [move(office_client, leaver, joiner, to_iso(12, 8)).status_code for _ in range(2)]
+    statuses = [
+        move_crew_change(office_client, leaver, joiner, to_iso(12, 8)).status_code for _ in range(2)
+    ]
 
     [change] = list_changes(office_client)
     assert statuses == [204, 204]
@@ -105,27 +107,36 @@ def test_move_shifts_everyone_and_the_location_once(office_client, vessel):
 
 
 def test_move_into_a_conflict_saves_nothing(office_client, vessel):
-    leaver, joiner = assign(vessel, "crew", -5, 10), assign(vessel, "crew", 10, 30)
-    assign(VesselFactory(), leaver.user, 11, 20)
+    leaver, joiner = (
+        create_assignment(vessel, "crew", -5, 10),
+        create_assignment(vessel, "crew", 10, 30),
+    )
+    create_assignment(VesselFactory(), leaver.user, 11, 20)
 
-    response = move(office_client, leaver, joiner, to_iso(12))
+    response = move_crew_change(office_client, leaver, joiner, to_iso(12))
 
     assert get_errors(response) == [("assignment_overlap", None)]
     assert list_periods(joiner.user) == [(to_time(10), to_time(30))]
 
 
 def test_move_past_the_end_of_an_assignment_is_refused(office_client, vessel):
-    leaver, joiner = assign(vessel, "crew", -5, 10), assign(vessel, "crew", 10, 12)
+    leaver, joiner = (
+        create_assignment(vessel, "crew", -5, 10),
+        create_assignment(vessel, "crew", 10, 12),
+    )
 
-    assert get_errors(move(office_client, leaver, joiner, to_iso(13))) == [
+    assert get_errors(move_crew_change(office_client, leaver, joiner, to_iso(13))) == [
         ("end_before_start", "end")
     ]
 
 
 def test_move_across_two_vessels_is_refused(office_client, vessel):
-    leaver, joiner = assign(vessel, "crew", -5, 10), assign(VesselFactory(), "crew", 10, 30)
+    leaver, joiner = (
+        create_assignment(vessel, "crew", -5, 10),
+        create_assignment(VesselFactory(), "crew", 10, 30),
+    )
 
-    response = move(office_client, leaver, joiner, to_iso(11))
+    response = move_crew_change(office_client, leaver, joiner, to_iso(11))
 
     assert get_errors(response) == [("invalid_crew_change", None)]
 
@@ -134,7 +145,7 @@ def test_move_across_two_vessels_is_refused(office_client, vessel):
 def test_only_a_joiner_with_an_address_awaits_acknowledgement(
     office_client, vessel, email, expected
 ):
-    assign(vessel, UserFactory(email=email), 10, 30)
+    create_assignment(vessel, UserFactory(email=email), 10, 30)
 
     [change] = list_changes(office_client)
 

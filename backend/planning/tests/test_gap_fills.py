@@ -13,8 +13,8 @@ from planning.gap_filling.lifecycle import GapFillRun, get_time_limit, purge_gap
 from planning.models import GapFill
 from planning.tests.factories import GapFillFactory, OutOfServicePeriodFactory
 from planning.tests.support import (
-    assign,
     create_absence,
+    create_assignment,
     list_messages,
     list_periods,
     on_first_of_may,
@@ -32,7 +32,7 @@ def vessel(company):
     """It lacks its captain on days 10-15 and 30-35, and its regular captain is on leave then."""
     vessel, regular = VesselFactory(min_crew=1), UserFactory(role="captain")
     for start_day, end_day in [(-5, 10), (15, 30), (35, 70)]:
-        assign(vessel, regular, start_day, end_day)
+        create_assignment(vessel, regular, start_day, end_day)
     create_absence(regular, 11, 14)
     create_absence(regular, 31, 34)
     return vessel
@@ -43,7 +43,7 @@ def run_solver(client, **body):
     return client.get(f"/api/gap-fills/{gap_fill_id}").json()
 
 
-def apply(client, gap_fill, indexes=(0, 1)):
+def apply_proposals(client, gap_fill, indexes=(0, 1)):
     return client.post(f"/api/gap-fills/{gap_fill['id']}/apply", {"proposalIndexes": indexes})
 
 
@@ -108,7 +108,7 @@ def test_coverage_comparison_leaves_out_excluded_proposals(
 def test_applying_twice_saves_and_notifies_once(office_client, vessel, captain):
     gap_fill = run_solver(office_client)
 
-    statuses = [apply(office_client, gap_fill).status_code for _ in range(2)]
+    statuses = [apply_proposals(office_client, gap_fill).status_code for _ in range(2)]
 
     assert statuses == [200, 200]
     assert list_messages(captain) == ["new_assignments"]
@@ -124,11 +124,11 @@ def test_adjoining_proposal_extends_the_assignment_and_notifies_once(
     office_client, captain, own_days, other_days, expected_days
 ):
     vessel, other = VesselFactory(min_crew=1), UserFactory(role="captain", notice_days=60)
-    assign(vessel, captain, *own_days)
+    create_assignment(vessel, captain, *own_days)
     for days in other_days:
-        assign(vessel, other, *days)
+        create_assignment(vessel, other, *days)
 
-    apply(office_client, run_solver(office_client), [0])
+    apply_proposals(office_client, run_solver(office_client), [0])
 
     assert list_periods(captain) == [tuple(map(to_time, expected_days))]
     assert list_messages(captain) == ["assignment_changed"]
@@ -136,11 +136,11 @@ def test_adjoining_proposal_extends_the_assignment_and_notifies_once(
 
 def test_adjoining_proposal_in_another_role_is_a_new_assignment(office_client, captain):
     vessel, other = VesselFactory(min_crew=1), UserFactory(role="captain", notice_days=60)
-    assign(vessel, captain, 5, 10, role_on_board="crew")
-    assign(vessel, other, -5, 10)
-    assign(vessel, other, 11, 70)
+    create_assignment(vessel, captain, 5, 10, role_on_board="crew")
+    create_assignment(vessel, other, -5, 10)
+    create_assignment(vessel, other, 11, 70)
 
-    apply(office_client, run_solver(office_client), [0])
+    apply_proposals(office_client, run_solver(office_client), [0])
 
     assert list_periods(captain) == [(to_time(5), to_time(10)), (to_time(10), to_time(11))]
 
@@ -148,18 +148,18 @@ def test_adjoining_proposal_in_another_role_is_a_new_assignment(office_client, c
 def test_open_gap_is_proposed_from_now_and_still_applies_later(
     office_client, captain, time_machine
 ):
-    assign(VesselFactory(min_crew=1), UserFactory(role="captain", notice_days=60), 5, 70)
+    create_assignment(VesselFactory(min_crew=1), UserFactory(role="captain", notice_days=60), 5, 70)
     time_machine.shift(timedelta(minutes=10))
     gap_fill = run_solver(office_client)
     time_machine.shift(timedelta(hours=1))
 
-    apply(office_client, gap_fill, [0])
+    apply_proposals(office_client, gap_fill, [0])
 
     assert list_periods(captain) == [(to_time(1, 9), to_time(5))]
 
 
 def test_only_the_chosen_proposals_are_saved(office_client, vessel, captain):
-    apply(office_client, run_solver(office_client), [1])
+    apply_proposals(office_client, run_solver(office_client), [1])
 
     assert list_periods(captain) == [(to_time(30), to_time(35))]
 
@@ -168,7 +168,7 @@ def test_only_the_chosen_proposals_are_saved(office_client, vessel, captain):
     ("change_plan", "code"),
     [
         (lambda vessel, captain: create_absence(captain, 31, 31), "person_unavailable"),
-        (lambda vessel, captain: assign(vessel, "captain", 30, 32), "gap_closed"),
+        (lambda vessel, captain: create_assignment(vessel, "captain", 30, 32), "gap_closed"),
     ],
 )
 def test_changed_plan_names_the_outdated_proposals(
@@ -177,7 +177,7 @@ def test_changed_plan_names_the_outdated_proposals(
     gap_fill = run_solver(office_client)
     change_plan(vessel, captain)
 
-    [error] = apply(office_client, gap_fill).json()["errors"]
+    [error] = apply_proposals(office_client, gap_fill).json()["errors"]
 
     assert error["code"] == "proposals_outdated"
     assert error["meta"] == {"proposals": [{"index": 1, "code": code}]}
@@ -185,7 +185,7 @@ def test_changed_plan_names_the_outdated_proposals(
 
 
 def test_unknown_proposal_index_is_refused(office_client, vessel, captain):
-    response = apply(office_client, run_solver(office_client), [2])
+    response = apply_proposals(office_client, run_solver(office_client), [2])
 
     assert get_errors(response) == [("invalid", "proposalIndexes")]
 
@@ -197,7 +197,9 @@ def test_cancelled_run_is_not_executed(office_client, company, vessel, captain):
     GapFillRun(company.id, gap_fill.id).execute()
 
     assert GapFill.objects.values_list("status", "result").get() == ("cancelled", None)
-    assert get_errors(apply(office_client, {"id": gap_fill.id})) == [("gap_fill_not_done", None)]
+    assert get_errors(apply_proposals(office_client, {"id": gap_fill.id})) == [
+        ("gap_fill_not_done", None)
+    ]
 
 
 @pytest.mark.parametrize(("stored", "expected"), [("queued", "unavailable"), ("running", "failed")])

@@ -4,8 +4,8 @@ from accounts.tests.factories import UserFactory
 from fleet.tests.factories import VesselFactory
 from planning.tests.factories import CertificateFactory, OutOfServicePeriodFactory
 from planning.tests.support import (
-    assign,
     create_absence,
+    create_assignment,
     on_first_of_may,
     to_date,
     to_iso,
@@ -39,7 +39,7 @@ def test_coverage_lists_sixty_days_from_today(office_client, vessel):
 def test_full_crew_clears_the_warnings_for_its_week_only(office_client):
     vessel = VesselFactory(min_crew=3)
     for role in ("captain", "crew", "crew"):
-        assign(vessel, role, 3, 9)
+        create_assignment(vessel, role, 3, 9)
 
     assert get_warning_days(office_client, vessel) == [1, 2, *range(10, 61)]
 
@@ -47,13 +47,13 @@ def test_full_crew_clears_the_warnings_for_its_week_only(office_client):
 def test_days_follow_the_company_time_zone(office_client, company, vessel):
     company.time_zone = "Europe/Bucharest"
     company.save()
-    assign(vessel, "captain", -5, 10, end=to_time(9, 23.5))
+    create_assignment(vessel, "captain", -5, 10, end=to_time(9, 23.5))
 
     assert get_warning_days(office_client, vessel)[0] == 11
 
 
 def test_deactivated_person_stops_counting_from_the_deactivation(office_client, vessel):
-    assign(vessel, UserFactory(role="captain", active=False), -5, 70)
+    create_assignment(vessel, UserFactory(role="captain", active=False), -5, 70)
 
     assert get_warning_days(office_client, vessel)[0] == 2
 
@@ -62,7 +62,7 @@ def test_deactivated_person_stops_counting_from_the_deactivation(office_client, 
 def test_only_an_approved_absence_removes_coverage(
     office_client, vessel, captain, status, expected
 ):
-    assign(vessel, captain, -5, 70)
+    create_assignment(vessel, captain, -5, 70)
     create_absence(captain, 5, 6, status=status)
 
     assert get_warning_days(office_client, vessel) == expected
@@ -76,7 +76,7 @@ def test_out_of_service_period_has_no_warnings(office_client, vessel):
 
 def test_renewed_adn_certificate_extends_the_cover(office_client, captain):
     vessel = VesselFactory(min_crew=1, requires_adn=True)
-    assign(vessel, captain, -5, 70)
+    create_assignment(vessel, captain, -5, 70)
     for day in (10, 59):
         CertificateFactory(user=captain, kind="adn", expires_on=to_date(day))
 
@@ -84,8 +84,8 @@ def test_renewed_adn_certificate_extends_the_cover(office_client, captain):
 
 
 def test_gap_keeps_its_real_bounds_beyond_the_board_window(office_client, vessel):
-    assign(vessel, "captain", -5, 10)
-    assign(vessel, "captain", 30, 70)
+    create_assignment(vessel, "captain", -5, 10)
+    create_assignment(vessel, "captain", 30, 70)
 
     board = office_client.get("/api/board?from=2027-05-12&days=14").json()
 
@@ -104,7 +104,7 @@ def test_past_days_have_coverage_but_no_gaps(office_client, vessel):
 
 def test_board_lists_crew_and_the_office_users_who_sail(office_client, vessel, crew):
     owner = UserFactory(role="office")
-    assign(vessel, owner, 1, 10)
+    create_assignment(vessel, owner, 1, 10)
     UserFactory(active=False)
 
     people = office_client.get("/api/board").json()["people"]
@@ -113,7 +113,7 @@ def test_board_lists_crew_and_the_office_users_who_sail(office_client, vessel, c
 
 
 def test_availability_gives_the_reason_for_each_busy_person(office_client, vessel, crew, captain):
-    assign(vessel, crew, 1, 10)
+    create_assignment(vessel, crew, 1, 10)
     create_absence(captain, 8, 9, kind="training")
 
     response = office_client.get("/api/availability", {"start": to_iso(5), "end": to_iso(9)})
@@ -128,7 +128,7 @@ def test_availability_ignores_the_assignment_being_edited(office_client, vessel,
     query = {
         "start": to_iso(5),
         "end": to_iso(9),
-        "excludeAssignmentId": assign(vessel, crew, 1, 10).id,
+        "excludeAssignmentId": create_assignment(vessel, crew, 1, 10).id,
     }
 
     results = office_client.get("/api/availability", query).json()["results"]
@@ -137,10 +137,10 @@ def test_availability_ignores_the_assignment_being_edited(office_client, vessel,
 
 
 def test_candidates_are_ranked_with_their_reasons(office_client, vessel):
-    leaver = assign(vessel, UserFactory(rank="helmsman"), -4, 10).user
+    leaver = create_assignment(vessel, UserFactory(rank="helmsman"), -4, 10).user
     short_notice = UserFactory(notice_days=14)
     uncertified = CertificateFactory(expires_on=to_date(12)).user
-    familiar = assign(vessel, "crew", -22, -8).user
+    familiar = create_assignment(vessel, "crew", -22, -8).user
     helmsman = UserFactory(rank="helmsman")
     create_absence(UserFactory(), 12, 13)
     UserFactory(active=False)

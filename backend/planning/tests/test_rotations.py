@@ -4,8 +4,8 @@ from accounts.tests.factories import UserFactory
 from fleet.tests.factories import VesselFactory
 from planning.models import Assignment
 from planning.tests.support import (
-    assign,
     create_absence,
+    create_assignment,
     list_messages,
     list_periods,
     on_first_of_may,
@@ -57,7 +57,7 @@ def test_preview_marks_conflicts_and_saves_nothing(office_client, captain, body)
 
 
 def test_conflict_refuses_the_whole_rotation(office_client, vessel, captain, body):
-    assign(vessel, captain, 60, 62)
+    create_assignment(vessel, captain, 60, 62)
 
     response = office_client.post("/api/rotations", body)
 

@@ -1,6 +1,12 @@
 from fleet.tests.factories import VesselFactory
 from planning.tests.factories import CertificateFactory
-from planning.tests.support import assign, create_absence, on_first_of_may, to_date, to_iso
+from planning.tests.support import (
+    create_absence,
+    create_assignment,
+    on_first_of_may,
+    to_date,
+    to_iso,
+)
 
 pytestmark = on_first_of_may
 
@@ -11,23 +17,25 @@ def get_warnings(client, assignment):
 
 
 def test_back_to_back_assignments_on_two_vessels_are_one_period(office_client, vessel, crew):
-    assign(VesselFactory(), crew, -10, 10)
+    create_assignment(VesselFactory(), crew, -10, 10)
 
-    assert get_warnings(office_client, assign(vessel, crew, 10, 22)) == [("long_period", 32, 31)]
+    assert get_warnings(office_client, create_assignment(vessel, crew, 10, 22)) == [
+        ("long_period", 32, 31)
+    ]
 
 
 def test_short_rest_reports_the_days_taken_and_due(office_client, vessel, crew):
-    assign(vessel, crew, -20, 8)
+    create_assignment(vessel, crew, -20, 8)
 
-    assert get_warnings(office_client, assign(vessel, crew, 13, 20)) == [
+    assert get_warnings(office_client, create_assignment(vessel, crew, 13, 20)) == [
         ("short_rest_before", 5, 8)
     ]
 
 
 def test_assignment_that_outlasts_a_certificate_is_flagged_on_the_plan(office_client, vessel, crew):
     CertificateFactory(user=crew, expires_on=to_date(15))
-    assign(vessel, crew, 1, 8)
-    outlasting = assign(vessel, crew, 12, 16)
+    create_assignment(vessel, crew, 1, 8)
+    outlasting = create_assignment(vessel, crew, 12, 16)
 
     [warning] = office_client.get(f"/api/vessels/{vessel.id}/plan").json()["warnings"]
 
@@ -39,11 +47,11 @@ def test_renewed_certificate_gives_no_warning(office_client, vessel, crew):
     for day in (5, 500):
         CertificateFactory(user=crew, expires_on=to_date(day))
 
-    assert get_warnings(office_client, assign(vessel, crew, 1, 10)) == []
+    assert get_warnings(office_client, create_assignment(vessel, crew, 1, 10)) == []
 
 
 def test_dismissed_warning_returns_when_the_times_change(office_client, vessel, crew):
-    assignment = assign(vessel, crew, 1, 40)
+    assignment = create_assignment(vessel, crew, 1, 40)
     path = f"/api/assignments/{assignment.id}"
 
     office_client.post(f"{path}/dismiss-warning", {"code": "long_period"})
@@ -55,8 +63,8 @@ def test_dismissed_warning_returns_when_the_times_change(office_client, vessel, 
 
 
 def test_work_summary_counts_days_on_board_by_year_without_absences(office_client, vessel, crew):
-    assign(vessel, crew, -124, -115)
-    assign(vessel, crew, 0, 10)
+    create_assignment(vessel, crew, -124, -115)
+    create_assignment(vessel, crew, 0, 10)
     create_absence(crew, 9, 12, kind="sick")
 
     years = office_client.get(f"/api/users/{crew.id}/work-summary").json()["years"]

@@ -16,6 +16,7 @@ from fleet.models import Vessel
 from planning.models import Assignment, RoleOnBoard
 from planning.reads.rows import to_datetime
 from planning.rules.intervals import get_date_interval
+from planning.rules.rotation import DEFAULT_CHANGE_TIME
 from planning.serializers.assignments import AssignmentSerializer
 from planning.services.assignments import (
     copy_assignment,
@@ -39,8 +40,6 @@ from spreadsheets.vocabulary import RANKS, ROLES_ON_BOARD
 
 Row = ImportRow[Assignment]
 
-# The assignment form proposes the same time.
-DEFAULT_CHANGE_TIME = time(12)
 BOUNDS = ("start", "end")
 
 

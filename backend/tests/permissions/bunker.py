@@ -3,19 +3,19 @@ from datetime import timedelta
 from django.utils import timezone
 
 from bunker.tests.factories import BunkerReadingFactory
-from tests.permissions.planning import board_captain, create_assignment
+from tests.permissions.planning import assign_captain, create_assignment
 from tests.permissions.table import Row
 
 
-def board_vessel(tenant):
-    board_captain(tenant)
+def staff_vessel(tenant):
+    assign_captain(tenant)
     create_assignment(tenant)
     return tenant.vessel
 
 
 def create_reading(tenant, **values):
     return BunkerReadingFactory(
-        company=tenant.company, vessel=board_vessel(tenant), user=tenant.captain, **values
+        company=tenant.company, vessel=staff_vessel(tenant), user=tenant.captain, **values
     )
 
 
@@ -25,7 +25,7 @@ def create_two_readings(tenant):
 
 
 def build_reading_body(tenant):
-    return {"vesselId": board_vessel(tenant).id, "levelLitres": 15_000}
+    return {"vesselId": staff_vessel(tenant).id, "levelLitres": 15_000}
 
 
 def build_correction_body(tenant):

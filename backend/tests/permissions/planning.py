@@ -23,14 +23,14 @@ def create_assignment(tenant):
     )
 
 
-def board_captain(tenant):
+def assign_captain(tenant):
     if not tenant.captain.assignments.exists():
         AssignmentFactory(company=tenant.company, vessel=tenant.vessel, user=tenant.captain)
     return {}
 
 
 def create_shared_assignment(tenant):
-    board_captain(tenant)
+    assign_captain(tenant)
     return create_assignment(tenant)
 
 
@@ -117,13 +117,13 @@ ROWS = [
         data=lambda tenant: {"roleOnBoard": "crew", **PERIOD},
     ),
     Row("GET /users/{id}/work-summary", 200, target=lambda tenant: tenant.crew),
-    Row("GET /crew-changes", 200, 200, target=board_captain),
+    Row("GET /crew-changes", 200, 200, target=assign_captain),
     Row("POST /crew-changes/move", 204, data=build_move_data),
     Row(
         "POST /crew-changes/location",
         204,
         204,
-        target=board_captain,
+        target=assign_captain,
         data=lambda tenant: {
             "vesselId": tenant.vessel.id,
             "date": "2027-05-01",

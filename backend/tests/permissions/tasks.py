@@ -1,12 +1,12 @@
 from files.tests.samples import build_upload
 from tasks.tests.factories import TaskFactory, TaskPhotoFactory
-from tests.permissions.bunker import board_vessel
+from tests.permissions.bunker import staff_vessel
 from tests.permissions.table import Row
 
 
 def create_task(tenant):
     return TaskFactory(
-        company=tenant.company, vessel=board_vessel(tenant), created_by=tenant.office
+        company=tenant.company, vessel=staff_vessel(tenant), created_by=tenant.office
     )
 
 
@@ -26,7 +26,7 @@ def build_task_body(tenant):
 
 
 def build_report_body(tenant):
-    board_vessel(tenant)
+    staff_vessel(tenant)
     return build_task_body(tenant)
 
 

@@ -178,7 +178,7 @@ class MentionSequence:
         indexes = [self.indexes[mention] for mention in candidate.mentions]
         return range(min(indexes), max(indexes) + 1)
 
-    def score(self, candidate: Candidate) -> float:
+    def score_candidate(self, candidate: Candidate) -> float:
         score = score_layout(candidate) - LEG_COST
         if candidate.flight:
             score += FLIGHT_POINTS * candidate.flight.strength
@@ -233,7 +233,7 @@ class MentionSequence:
         return is_far and len(adjacent_codes) > 1 and not adjacent_codes >= set(candidate.route)
 
     def _keep_best(self, candidates: Iterable[Candidate], count: int) -> list[Candidate]:
-        return nlargest(count, candidates, key=self.score)
+        return nlargest(count, candidates, key=self.score_candidate)
 
     def _list_seeds(self) -> Iterator[Candidate]:
         times = [mention for mention in self.mentions if isinstance(mention, TimeMention)]
@@ -269,7 +269,7 @@ class MentionSequence:
         """Return the first `window` mentions of `kind` before, inside and after `seed`."""
         seed_range = self.get_range(seed)
 
-        def select(mentions: Sequence[Mention]) -> list[MentionType]:
+        def filter_nearby(mentions: Sequence[Mention]) -> list[MentionType]:
             return [
                 mention
                 for mention in mentions
@@ -278,7 +278,7 @@ class MentionSequence:
             ]
 
         return [
-            *select(self.mentions[: seed_range.start])[-window:],
-            *select(self.mentions[seed_range.start : seed_range.stop])[: window + 1],
-            *select(self.mentions[seed_range.stop :])[:window],
+            *filter_nearby(self.mentions[: seed_range.start])[-window:],
+            *filter_nearby(self.mentions[seed_range.start : seed_range.stop])[: window + 1],
+            *filter_nearby(self.mentions[seed_range.stop :])[:window],
         ]

@@ -61,7 +61,7 @@ def search_itinerary(sequence: MentionSequence) -> Itinerary:
     """Run a beam search from the first mention to the last."""
     candidates_by_start: dict[int, list[tuple[Candidate, float]]] = {}
     for candidate in dict.fromkeys(sequence.list_candidates()):
-        if (score := sequence.score(candidate)) > 0:
+        if (score := sequence.score_candidate(candidate)) > 0:
             start = sequence.get_range(candidate).start
             candidates_by_start.setdefault(start, []).append((candidate, score))
     beam = [Itinerary(sequence)]

@@ -1,7 +1,7 @@
 import pytest
 
 from accounts.tests.factories import UserFactory
-from planning.tests.support import assign
+from planning.tests.support import create_assignment
 from tickets.tests.factories import DraftFactory, TicketFactory
 
 
@@ -13,7 +13,7 @@ def crew(company):
 @pytest.fixture
 def assignment(vessel, crew):
     """From 10 to 24 May 2027, at noon in Amsterdam."""
-    return assign(vessel, crew, 10, 24)
+    return create_assignment(vessel, crew, 10, 24)
 
 
 @pytest.fixture

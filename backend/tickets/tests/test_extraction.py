@@ -30,7 +30,7 @@ def queued_jobs(monkeypatch):
     return jobs
 
 
-def upload(client, assignment, content):
+def upload_ticket(client, assignment, content):
     form = {"assignmentId": assignment.id, "file": SimpleUploadedFile("e-ticket.pdf", content)}
     return client.post("/api/tickets", form, format="multipart")
 
@@ -39,13 +39,13 @@ def get_ticket(client, ticket_id):
     return client.get(f"/api/tickets/{ticket_id}").json()
 
 
-def extract(client, ticket_id):
+def request_extraction(client, ticket_id):
     assert client.post(f"/api/tickets/{ticket_id}/extract").status_code == 202
     return get_ticket(client, ticket_id)
 
 
 def test_reading_is_a_suggestion_and_fills_no_field(office_client, draft):
-    body = extract(office_client, draft.id)
+    body = request_extraction(office_client, draft.id)
 
     assert (body["extraction"], body["flightNo"], body["departAt"]) == ("done", "", None)
     assert body["suggestion"]["legs"][0]["flightNo"]["needsCheck"] is False
@@ -67,9 +67,9 @@ def test_every_leg_is_offered_and_the_assignment_decides_the_selection(
     ]
     names = ("Dorin Munteanu", "Ion Popescu")
     booking = Booking("X7K2PQ", names, tuple(map(parse_flight, flights)), ONE_WAY.issued_on)
-    draft_id = upload(office_client, assignment, generate_pdf(booking)).json()["id"]
+    draft_id = upload_ticket(office_client, assignment, generate_pdf(booking)).json()["id"]
 
-    suggestion = extract(office_client, draft_id)["suggestion"]
+    suggestion = request_extraction(office_client, draft_id)["suggestion"]
 
     assert [(leg["flightNo"]["value"], leg["isPreselected"]) for leg in suggestion["legs"]] == [
         ("KL1372", True),
@@ -83,7 +83,7 @@ def test_every_leg_is_offered_and_the_assignment_decides_the_selection(
 def test_reader_error_fails_the_read_and_manual_entry_saves(office_client, draft, settings):
     settings.TICKET_READER = "dev.tickets.readers.FailingTicketReader"
 
-    body = extract(office_client, draft.id)
+    body = request_extraction(office_client, draft.id)
     response = office_client.post(f"/api/tickets/{draft.id}/confirm", {"legs": [build_leg()]})
 
     assert (body["extraction"], body["suggestion"]) == ("failed", None)
@@ -93,14 +93,14 @@ def test_reader_error_fails_the_read_and_manual_entry_saves(office_client, draft
 def test_file_without_a_flight_fails(office_client, draft, monkeypatch):
     monkeypatch.setattr(FixedTicketReader, "read", lambda *arguments: TicketReading())
 
-    assert extract(office_client, draft.id)["extraction"] == "failed"
+    assert request_extraction(office_client, draft.id)["extraction"] == "failed"
 
 
 @pytest.mark.parametrize(("seconds", "expected"), [(59, "pending"), (61, "failed")])
 def test_read_without_a_worker_fails_at_the_deadline(
     office_client, draft, queued_jobs, time_machine, seconds, expected
 ):
-    extract(office_client, draft.id)
+    request_extraction(office_client, draft.id)
 
     time_machine.shift(timedelta(seconds=seconds))
 
@@ -112,7 +112,7 @@ def test_read_without_a_broker_fails(office_client, draft, monkeypatch, time_mac
         raise OperationalError
 
     monkeypatch.setattr(extract_ticket, "apply_async", refuse_job)
-    extract(office_client, draft.id)
+    request_extraction(office_client, draft.id)
 
     time_machine.shift(timedelta(seconds=61))
 
@@ -126,20 +126,20 @@ def test_result_after_the_deadline_is_discarded(office_client, draft, monkeypatc
 
     monkeypatch.setattr(FixedTicketReader, "read", read_slowly)
 
-    body = extract(office_client, draft.id)
+    body = request_extraction(office_client, draft.id)
 
     assert (body["extraction"], body["suggestion"]) == ("failed", None)
 
 
 def test_repeated_request_queues_one_job_on_the_compute_queue(office_client, draft, queued_jobs):
-    extract(office_client, draft.id)
-    extract(office_client, draft.id)
+    request_extraction(office_client, draft.id)
+    request_extraction(office_client, draft.id)
 
     assert [queue for _, queue in queued_jobs] == ["compute"]
 
 
 def test_read_leaves_a_ticket_that_was_confirmed_meanwhile(office_client, draft, queued_jobs):
-    extract(office_client, draft.id)
+    request_extraction(office_client, draft.id)
     office_client.post(f"/api/tickets/{draft.id}/confirm", {"legs": [build_leg()]})
 
     run_extraction(*queued_jobs[0][0])
@@ -165,14 +165,14 @@ def test_draft_without_a_file_cannot_be_read(office_client, assignment):
     ids=["encrypted", "corrupt"],
 )
 def test_unusable_file_is_refused_at_upload(office_client, assignment, content, code):
-    assert get_errors(upload(office_client, assignment, content)) == [(code, "file")]
+    assert get_errors(upload_ticket(office_client, assignment, content)) == [(code, "file")]
     assert not Ticket.objects.exists()
 
 
 def test_original_is_kept_byte_for_byte(office_client, assignment):
     content = generate_pdf(MULTI_LEG_RETURN)
 
-    body = upload(office_client, assignment, content).json()
+    body = upload_ticket(office_client, assignment, content).json()
 
     assert (body["fileType"], body["fileName"]) == ("pdf", "e-ticket.pdf")
     assert office_client.get(body["fileUrl"]).content == content

@@ -6,7 +6,14 @@ from uuid import uuid4
 import pytest
 
 from planning.rules.flights import is_same_person
-from planning.tests.support import assign, list_messages, on_first_of_may, to_date, to_iso, to_time
+from planning.tests.support import (
+    create_assignment,
+    list_messages,
+    on_first_of_may,
+    to_date,
+    to_iso,
+    to_time,
+)
 from tests.support import create_client
 from tickets.models import Ticket
 from tickets.tests.factories import DraftFactory, TicketFactory
@@ -102,7 +109,7 @@ def test_ticket_is_missing_only_for_a_person_who_flies(
 
 
 def test_captain_sees_no_flights_of_others(captain_client, captain, vessel, ticket):
-    assign(vessel, captain, 0, 200)
+    create_assignment(vessel, captain, 0, 200)
 
     crew_changes = captain_client.get("/api/crew-changes").json()["results"]
 
@@ -118,7 +125,10 @@ def test_deleting_an_assignment_withdraws_its_tickets(office_client, assignment,
 
 def test_tickets_of_the_rest_of_a_rotation_can_be_listed(office_client, vessel, crew):
     rotation_id = uuid4()
-    turns = [assign(vessel, crew, day, day + 7, rotation_id=rotation_id) for day in (2, 16, 30)]
+    turns = [
+        create_assignment(vessel, crew, day, day + 7, rotation_id=rotation_id)
+        for day in (2, 16, 30)
+    ]
     ticket_ids = [str(TicketFactory(assignment=turn).id) for turn in turns]
 
     response = office_client.get("/api/tickets", {"fromAssignmentId": turns[1].id})

@@ -20,7 +20,7 @@ RETURN_LEG = build_leg(
 )
 
 
-def confirm(client, draft, *legs):
+def confirm_draft(client, draft, *legs):
     return client.post(f"/api/tickets/{draft.id}/confirm", {"legs": legs})
 
 
@@ -57,7 +57,7 @@ def test_drafts_are_paginated(office_client, assignment):
 
 
 def test_legs_share_the_file_and_one_notification(office_client, crew_client, draft, crew):
-    confirm(office_client, draft, RETURN_LEG, build_leg())
+    confirm_draft(office_client, draft, RETURN_LEG, build_leg())
 
     tickets = list_tickets(crew_client)
     assert [(item["flightNo"], item["isInbound"]) for item in tickets] == [
@@ -72,7 +72,7 @@ def test_legs_share_the_file_and_one_notification(office_client, crew_client, dr
 
 
 def test_times_without_an_offset_are_local_to_their_airports(office_client, draft):
-    confirm(office_client, draft, build_leg())
+    confirm_draft(office_client, draft, build_leg())
 
     draft.refresh_from_db()
     assert draft.depart_at.isoformat() == "2027-05-10T03:00:00+00:00"
@@ -82,7 +82,7 @@ def test_times_without_an_offset_are_local_to_their_airports(office_client, draf
 def test_values_are_normalised(office_client, draft):
     leg = build_leg(flightNo=" kl 1372", fromAirport="otp ", bookingRef="x7k2pq")
 
-    [body] = confirm(office_client, draft, leg).json()["results"]
+    [body] = confirm_draft(office_client, draft, leg).json()["results"]
 
     assert (body["flightNo"], body["fromAirport"], body["bookingRef"]) == (
         "KL1372",
@@ -102,7 +102,7 @@ def test_values_are_normalised(office_client, draft):
     ],
 )
 def test_one_invalid_leg_saves_none(office_client, draft, values, code, field):
-    response = confirm(office_client, draft, RETURN_LEG, build_leg(**values))
+    response = confirm_draft(office_client, draft, RETURN_LEG, build_leg(**values))
 
     assert get_errors(response) == [(code, f"legs.1.{field}")]
     assert Ticket.objects.get().is_draft
@@ -112,7 +112,7 @@ def test_one_invalid_leg_saves_none(office_client, draft, values, code, field):
 def test_concurrent_repeats_of_a_confirmation_save_once(office, draft, crew):
     def build_request():
         client = create_client(office)
-        return lambda: confirm(client, draft, build_leg(), RETURN_LEG).status_code
+        return lambda: confirm_draft(client, draft, build_leg(), RETURN_LEG).status_code
 
     assert run_concurrently(build_request(), build_request()) == [200, 200]
     assert Ticket.objects.count() == 2
@@ -120,9 +120,9 @@ def test_concurrent_repeats_of_a_confirmation_save_once(office, draft, crew):
 
 
 def test_second_confirmation_with_other_legs_is_refused(office_client, draft):
-    confirm(office_client, draft, build_leg())
+    confirm_draft(office_client, draft, build_leg())
 
-    response = confirm(office_client, draft, RETURN_LEG)
+    response = confirm_draft(office_client, draft, RETURN_LEG)
 
     assert get_errors(response) == [("ticket_is_confirmed", None)]
 
@@ -150,7 +150,7 @@ def test_draft_cannot_be_edited(office_client, draft):
 
 
 def test_file_is_deleted_with_its_last_leg(office_client, draft, crew):
-    first, second = confirm(office_client, draft, build_leg(), RETURN_LEG).json()["results"]
+    first, second = confirm_draft(office_client, draft, build_leg(), RETURN_LEG).json()["results"]
 
     office_client.delete(f"/api/tickets/{first['id']}")
     assert office_client.get(second["fileUrl"]).status_code == 200

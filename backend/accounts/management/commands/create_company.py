@@ -36,8 +36,8 @@ class Command(BaseCommand):
         }
         try:
             with company_scope(company_id):
-                company = _save_valid(CompanySerializer(data=company_data), id=company_id)
-                user = _save_valid(UserSerializer(data=user_data), company=company)
+                company = _validate_and_save(CompanySerializer(data=company_data), id=company_id)
+                user = _validate_and_save(UserSerializer(data=user_data), company=company)
         except IntegrityError as error:
             raise CommandError("--office-email belongs to an active user.") from error
 
@@ -50,7 +50,7 @@ class Command(BaseCommand):
             self.stderr.write(f"The invitation was not sent ({error}); a worker will retry it.")
 
 
-def _save_valid(serializer: Serializer[Any], **values: Any) -> Any:
+def _validate_and_save(serializer: Serializer[Any], **values: Any) -> Any:
     if not serializer.is_valid():
         raise CommandError(
             " ".join(f"{field}: {errors[0]}" for field, errors in serializer.errors.items())

@@ -26,7 +26,7 @@ def build_gap(start_day, end_day, is_captain=False, vessel_id="vessel"):
     return Position(vessel_id, build_interval(start_day, end_day), is_captain)
 
 
-def solve(problem):
+def solve_problem(problem):
     solution = Search(problem, time_limit=60).run()
     assert solution.is_optimal
     return solution.proposals
@@ -106,7 +106,7 @@ def generate_small_problems(draw):
 @settings(max_examples=150)
 @given(generate_small_problems())
 def test_small_problem_reaches_the_brute_force_optimum_of_every_objective(problem):
-    proposals = solve(problem)
+    proposals = solve_problem(problem)
 
     assert_hard_constraints(problem, proposals)
     assert problem.compute_score(proposals) == max(
@@ -129,7 +129,7 @@ def test_plan_at_the_time_limit_is_feasible_and_beats_the_top_candidates(seed):
 def test_gap_longer_than_31_days_is_split_between_people():
     problem = build_problem([Person("a"), Person("b")], [build_gap(1, 41)])
 
-    intervals = sorted(item.interval for item in solve(problem))
+    intervals = sorted(item.interval for item in solve_problem(problem))
 
     assert intervals == [build_interval(1, 21), build_interval(21, 41)]
 
@@ -137,7 +137,7 @@ def test_gap_longer_than_31_days_is_split_between_people():
 def test_captain_days_come_before_crew_days():
     gaps = [build_gap(1, 21), build_gap(1, 3, is_captain=True)]
 
-    proposals = solve(build_problem([Person("captain", is_captain=True)], gaps))
+    proposals = solve_problem(build_problem([Person("captain", is_captain=True)], gaps))
 
     assert Proposal("captain", 1, build_interval(1, 3)) in proposals
 
@@ -147,7 +147,7 @@ def test_top_candidate_gives_way_if_only_they_can_fill_another_gap():
     limited = Person("limited", absences=[build_interval(10, 20)])
     gaps = [build_gap(1, 8, vessel_id="a"), build_gap(5, 12, vessel_id="b")]
 
-    assert list_turns(solve(build_problem([flexible, limited], gaps))) == [
+    assert list_turns(solve_problem(build_problem([flexible, limited], gaps))) == [
         ("flexible", build_interval(5, 12)),
         ("limited", build_interval(1, 8)),
     ]
@@ -159,7 +159,7 @@ def test_leaver_stays_for_a_handover_gap_rather_than_someone_boarding():
     gap = Position("vessel", build_interval(10, 10, 8, 18), is_captain=False)
     leaver.crew_changes = [("vessel", gap.interval.start)]
 
-    [proposal] = solve(build_problem([relief, leaver], [gap]))
+    [proposal] = solve_problem(build_problem([relief, leaver], [gap]))
 
     assert proposal.user_id == "leaver"
 
@@ -167,13 +167,13 @@ def test_leaver_stays_for_a_handover_gap_rather_than_someone_boarding():
 def test_familiarity_comes_before_an_even_workload():
     busy = Person("familiar", assignments=[build_interval(-30, -10)], vessel_counts={"vessel": 1})
 
-    [proposal] = solve(build_problem([Person("idle"), busy], [build_gap(1, 8)]))
+    [proposal] = solve_problem(build_problem([Person("idle"), busy], [build_gap(1, 8)]))
 
     assert proposal.user_id == "familiar"
 
 
 def test_equal_people_share_the_work():
-    proposals = solve(
+    proposals = solve_problem(
         build_problem([Person("a"), Person("b")], [build_gap(1, 8), build_gap(20, 27)])
     )
 

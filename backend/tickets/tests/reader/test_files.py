@@ -24,7 +24,7 @@ def read_content(content):
     return LocalTicketReader().read(BytesIO(content), REFERENCE_DATE)
 
 
-def place_page(page_count=1, rotation_degrees=0):
+def build_rotated_pdf(page_count=1, rotation_degrees=0):
     """Return a PDF with the ticket drawn at `rotation_degrees` on each page."""
     document = pypdfium2.PdfDocument.new()
     ticket = pypdfium2.PdfDocument(TICKET_PDF).page_as_xobject(0, document)
@@ -40,7 +40,7 @@ def place_page(page_count=1, rotation_degrees=0):
 
 @pytest.mark.parametrize("rotation_degrees", [90, 180, 270])
 def test_rotated_text_layer_is_read(rotation_degrees):
-    reading = read_content(place_page(rotation_degrees=rotation_degrees))
+    reading = read_content(build_rotated_pdf(rotation_degrees=rotation_degrees))
 
     assert describe_legs(reading) == describe_flights(ONE_WAY)
 
@@ -71,7 +71,7 @@ def test_blank_image_gives_empty_reading(size):
         (encode_image(Image.new("RGB", (99, 99)))[:200], "file_corrupt"),
         (generate_pdf(ONE_WAY, password="secret"), "file_encrypted"),
         (TICKET_PDF + bytes(MAX_FILE_BYTES), "file_too_large"),
-        (place_page(page_count=MAX_PAGE_COUNT + 1), "file_too_many_pages"),
+        (build_rotated_pdf(page_count=MAX_PAGE_COUNT + 1), "file_too_many_pages"),
     ],
     ids=lambda value: value if isinstance(value, str) else "",
 )
