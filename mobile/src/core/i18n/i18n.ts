@@ -1,8 +1,4 @@
-// Hermes has no Intl.PluralRules, which i18next requires.
-import "@formatjs/intl-pluralrules/polyfill-force.js";
-import "@formatjs/intl-pluralrules/locale-data/de.js";
-import "@formatjs/intl-pluralrules/locale-data/en.js";
-import "@formatjs/intl-pluralrules/locale-data/nl.js";
+import "../../platform/pluralRules";
 
 import { getLocales } from "expo-localization";
 import { createInstance } from "i18next";
