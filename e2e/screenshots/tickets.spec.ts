@@ -19,7 +19,7 @@ import {
 } from "../support/tickets";
 
 /** Lowers the confidence of the booking reference, which the reader is sure of in a clean PDF. */
-async function markBookingRefAsDoubtful(page: Page) {
+async function flagBookingRef(page: Page) {
   await page.route(/\/api\/tickets\/[\w-]{36}$/, async (route) => {
     const json = await (await route.fetch()).json();
     if (json.suggestion) json.suggestion.bookingRef.needsCheck = true;
@@ -35,14 +35,14 @@ test("ticket import and edit", async ({ page, office }) => {
     passengers: [PASSENGER_NAME, "Ion Marin"],
   });
   await signIn(page, office.email);
-  await markBookingRefAsDoubtful(page);
+  await flagBookingRef(page);
   await openTicketImport(page, assignment.id);
   await captureScreen(page, "ticket-import");
 
-  const heldRequest = new Promise<Route>((resolve) => void page.route("**/extract", resolve));
+  const pendingRequest = new Promise<Route>((resolve) => void page.route("**/extract", resolve));
   await chooseFiles(page, filePath);
   await captureWithText(page, "Reading ticket…", "ticket-reading");
-  await (await heldRequest).continue();
+  await (await pendingRequest).continue();
   await captureWithText(page, "Flight 1 of 2", "ticket-check", READ_TIMEOUT);
 
   await pressButton(page, "Confirm and go to flight 2");

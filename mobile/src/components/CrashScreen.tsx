@@ -11,7 +11,7 @@ export function CrashScreen({ onRestart }: { onRestart: () => void }): ReactElem
   const { t } = useTranslation("errors");
   const styles = useStyles();
 
-  function restart(): void {
+  function restartApp(): void {
     // Cached data may be the cause of the crash. Offline it is the only copy, so it then stays.
     if (onlineManager.isOnline()) queryClient.clear();
     onRestart();
@@ -19,7 +19,7 @@ export function CrashScreen({ onRestart }: { onRestart: () => void }): ReactElem
 
   return (
     <Column role="main" justify="center" grow style={styles.screen}>
-      <ErrorView title={t("crashTitle")} message={t("crashMessage")} onRetry={restart} />
+      <ErrorView title={t("crashTitle")} message={t("crashMessage")} onRetry={restartApp} />
     </Column>
   );
 }

@@ -16,12 +16,11 @@ import { useOfflineTickets } from "../core/offline/useOfflineTickets";
 import { useCurrentUser } from "../core/session/session";
 import { subscribeToNotificationTaps } from "../platform/notifications";
 import { useTheme } from "../theme";
+import { PRODUCT_NAME } from "../ui/BrandMark";
 import { getNotificationAction } from "./getNotificationAction";
 import { createLinking } from "./linking";
 import { RootNavigator } from "./RootNavigator";
 import { useLiveConnection } from "./useLiveConnection";
-
-const PRODUCT_NAME = "Walboord";
 
 function formatDocumentTitle(options: { title?: string } | undefined): string {
   return options?.title ? `${options.title} · ${PRODUCT_NAME}` : PRODUCT_NAME;

@@ -11,7 +11,10 @@ export function subscribeToFileDrops(
 ): () => void {
   const subscription = new AbortController();
 
-  function listen(type: "dragover" | "dragleave" | "drop", handle: (event: DragEvent) => void) {
+  function addDragListener(
+    type: "dragover" | "dragleave" | "drop",
+    handle: (event: DragEvent) => void,
+  ) {
     window.addEventListener(
       type,
       (event) => {
@@ -22,9 +25,9 @@ export function subscribeToFileDrops(
     );
   }
 
-  listen("dragover", () => onHoverChange(true));
-  listen("dragleave", (event) => onHoverChange(event.relatedTarget !== null));
-  listen("drop", (event) => {
+  addDragListener("dragover", () => onHoverChange(true));
+  addDragListener("dragleave", (event) => onHoverChange(event.relatedTarget !== null));
+  addDragListener("drop", (event) => {
     onHoverChange(false);
     onDrop(Array.from(event.dataTransfer?.files ?? [], toPickedFile));
   });

@@ -8,7 +8,7 @@ import { Icon } from "./Icon";
 import { Row } from "./Row";
 import { Text } from "./Text";
 
-const PRODUCT_NAME = "Walboord";
+export const PRODUCT_NAME = "Walboord";
 
 interface BrandMarkProps {
   /** A line under the product name, such as the company. */

@@ -61,8 +61,8 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
   const navigation = useAppNavigation();
   const isWide = useIsWide();
   const { isDirty, dirtyFields, errors } = useFormState({ control: form.control });
-  const [refusedChanges, setRefusedChanges] = useState<Partial<Input>>();
-  const discardPrompt = useDiscardPrompt(isDirty || refusedChanges !== undefined);
+  const [rejectedChanges, setRejectedChanges] = useState<Partial<Input>>();
+  const discardPrompt = useDiscardPrompt(isDirty || rejectedChanges !== undefined);
 
   function getOwnChanges(): Partial<Input> {
     const values = form.getValues();
@@ -71,8 +71,8 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
     return changes;
   }
 
-  async function save(values: Output): Promise<void> {
-    setRefusedChanges(undefined);
+  async function saveValues(values: Output): Promise<void> {
+    setRejectedChanges(undefined);
     try {
       const result = await onSubmit(values);
       playHaptic("success");
@@ -84,7 +84,7 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
       const isStaleEdit = failure instanceof HttpError && failure.hasCode("stale_edit");
       if (!isStaleEdit || !latestValues) throw failure;
       playHaptic("error");
-      setRefusedChanges(getOwnChanges());
+      setRejectedChanges(getOwnChanges());
     }
   }
 
@@ -94,7 +94,7 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
     else navigation.goBack();
   }
 
-  const { submit, isSubmitting, error } = useFormSubmit(form, save, onInvalid);
+  const { submit, isSubmitting, error } = useFormSubmit(form, saveValues, onInvalid);
   const mainAction = nextStep ?? { label: submitLabel ?? t("save"), onPress: submit };
   // A field with an error may be scrolled out of view.
   const fieldErrorSummary =
@@ -112,8 +112,8 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
       }
       footer={
         <>
-          {refusedChanges && latestValues && (
-            <StaleEditNotice form={form} latestValues={latestValues} ownChanges={refusedChanges} />
+          {rejectedChanges && latestValues && (
+            <StaleEditNotice form={form} latestValues={latestValues} ownChanges={rejectedChanges} />
           )}
           <FormError error={error ?? fieldErrorSummary} />
           <Button {...mainAction} isLoading={isSubmitting} />

@@ -25,7 +25,7 @@ export function useDiscardPrompt(hasChanges: boolean): DiscardPrompt {
   });
   useEffect(() => (hasChanges ? confirmBeforeUnload() : undefined), [hasChanges]);
 
-  function discard(): void {
+  function discardChanges(): void {
     setBlockedAction(undefined);
     if (blockedAction) navigation.dispatch(blockedAction);
   }
@@ -42,7 +42,7 @@ export function useDiscardPrompt(hasChanges: boolean): DiscardPrompt {
         confirmLabel={t("discard")}
         cancelLabel={t("form.keepEditing")}
         isDestructive
-        onConfirm={discard}
+        onConfirm={discardChanges}
         onCancel={() => setBlockedAction(undefined)}
       />
     ),

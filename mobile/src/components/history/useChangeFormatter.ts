@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import type { FieldChange } from "../../core/api/changes";
+import { EURO, EXPENSE_STATUSES } from "../../core/api/expenses";
 import { useUsers } from "../../core/api/users";
 import { useVessels } from "../../core/api/vessels";
 import { formatDateTime } from "../../core/format/dates";
@@ -18,8 +19,6 @@ interface ChangeLine {
   before: string | null;
   after: string;
 }
-
-const CLAIM_STATUSES = ["submitted", "approved", "rejected", "paid"] as const;
 
 function isShownField(field: string): field is FieldName {
   return field in history.en.fields;
@@ -42,11 +41,11 @@ export function useChangeFormatter(
       case "roleOnBoard":
         return t(value === "captain" ? "common:roles.captain" : "common:roles.crew");
       case "status": {
-        const status = CLAIM_STATUSES.find((name) => name === value);
+        const status = EXPENSE_STATUSES.find((name) => name === value);
         return status ? t(`expenses:status.${status}`) : value;
       }
       case "reimbursedEur":
-        return formatMoney(value, "EUR");
+        return formatMoney(value, EURO);
       case "start":
       case "end":
       case "departAt":

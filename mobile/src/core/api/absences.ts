@@ -8,7 +8,7 @@ import {
 import { addDays, getToday } from "../format/dates";
 import { type Schemas, api, unwrap } from "./client";
 import { useClientId } from "./clientId";
-import { fetchAllPages } from "./cursorList";
+import { fetchAllPages, MAX_PAGE_SIZE } from "./cursorList";
 import type { paths } from "./schema";
 
 export type Absence = Schemas["Absence"];
@@ -27,7 +27,9 @@ export function useAbsences(filter: AbsenceFilter): UseQueryResult<Absence[]> {
     queryFn: () =>
       fetchAllPages((cursor) =>
         unwrap(
-          api.GET("/api/absences", { params: { query: { ...filter, cursor, pageSize: 500 } } }),
+          api.GET("/api/absences", {
+            params: { query: { ...filter, cursor, pageSize: MAX_PAGE_SIZE } },
+          }),
         ),
       ),
   });

@@ -6,6 +6,11 @@ import {
   useInfiniteQuery,
 } from "@tanstack/react-query";
 
+import { queryClient } from "./queryClient";
+
+/** The largest `pageSize` that the API accepts. */
+export const MAX_PAGE_SIZE = 500;
+
 interface CursorPage<Item> {
   results: Item[];
   next?: string | null;
@@ -60,4 +65,16 @@ export async function fetchAllPages<Item>(fetchPage: PageFetcher<Item>): Promise
     cursor = getNextCursor(page) ?? undefined;
   } while (cursor);
   return items;
+}
+
+/** The newest copy of a record in the cached lists whose query key starts `[resource, "list"]`. */
+export function findListedRecord<Item extends { id: string; updatedAt: string }>(
+  resource: string,
+  id: string,
+): Item | undefined {
+  return queryClient
+    .getQueriesData<InfiniteData<CursorPage<Item>>>({ queryKey: [resource, "list"] })
+    .flatMap(([, list]) => (list ? flattenPages(list) : []))
+    .filter((item) => item.id === id)
+    .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt))[0];
 }

@@ -1,5 +1,4 @@
 import {
-  type InfiniteData,
   type UseMutationResult,
   type UseQueryResult,
   useMutation,
@@ -9,8 +8,14 @@ import {
 import { type Money, sumByCurrency } from "../format/money";
 import { useCurrentUser } from "../session/session";
 import { type Schemas, api, unwrap } from "./client";
-import { type CursorList, fetchAllPages, useCursorList } from "./cursorList";
-import { invalidateResources, queryClient } from "./queryClient";
+import {
+  type CursorList,
+  fetchAllPages,
+  findListedRecord,
+  MAX_PAGE_SIZE,
+  useCursorList,
+} from "./cursorList";
+import { invalidateResources } from "./queryClient";
 
 export type Expense = Schemas["Expense"];
 export type ExpenseStatus = Expense["status"];
@@ -22,10 +27,10 @@ export interface ExpenseFilter {
 }
 
 export const EURO = "EUR";
+export const EXPENSE_STATUSES = ["submitted", "approved", "paid", "rejected"] as const;
 
 const RESOURCE = "expenses";
 const PAGE_SIZE = 20;
-const MAX_PAGE_SIZE = 500;
 const MAX_BATCH_SIZE = 500;
 
 type ExpensePage = Schemas["PaginatedExpenseList"];
@@ -81,11 +86,7 @@ export function useExpense(id: string): UseQueryResult<Expense> {
   return useQuery({
     queryKey: [RESOURCE, id],
     queryFn: () => unwrap(api.GET("/api/expenses/{id}", { params: { path: { id } } })),
-    placeholderData: () =>
-      queryClient
-        .getQueriesData<InfiniteData<ExpensePage>>({ queryKey: [RESOURCE, "list"] })
-        .flatMap(([, list]) => list?.pages.flatMap((page) => page.results) ?? [])
-        .find((expense) => expense.id === id),
+    placeholderData: () => findListedRecord<Expense>(RESOURCE, id),
   });
 }
 

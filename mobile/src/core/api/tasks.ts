@@ -1,5 +1,4 @@
 import {
-  type InfiniteData,
   type UseMutationResult,
   type UseQueryResult,
   useMutation,
@@ -13,7 +12,7 @@ import { i18n } from "../i18n/i18n";
 import { defineOutboxKind } from "../offline/outboxKind";
 import { type Schemas, api, unwrap } from "./client";
 import { useClientId } from "./clientId";
-import { type CursorList, useCursorList } from "./cursorList";
+import { type CursorList, findListedRecord, useCursorList } from "./cursorList";
 import { queryClient } from "./queryClient";
 import type { ApiPath } from "./transport";
 import { uploadFiles } from "./upload";
@@ -74,20 +73,12 @@ export function useTasks({ view, vesselId, userId }: TaskFilter): CursorList<Tas
   });
 }
 
-function findListedTask(id: string): Task | undefined {
-  return queryClient
-    .getQueriesData<InfiniteData<Schemas["PaginatedTaskList"]>>({ queryKey: [RESOURCE, "list"] })
-    .flatMap(([, list]) => list?.pages.flatMap((page) => page.results) ?? [])
-    .filter((task) => task.id === id)
-    .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt))[0];
-}
-
 /** Starts from the task's copy in a cached list, so that it opens at once and offline. */
 export function useTask(id: string): UseQueryResult<Task> {
   return useQuery({
     queryKey: [RESOURCE, id],
     queryFn: () => unwrap(api.GET("/api/tasks/{id}", { params: { path: { id } } })),
-    initialData: () => findListedTask(id),
+    initialData: () => findListedRecord<Task>(RESOURCE, id),
     initialDataUpdatedAt: 0,
   });
 }

@@ -7,7 +7,7 @@ import {
 
 import { type Schemas, api, unwrap } from "./client";
 import { useClientId } from "./clientId";
-import { fetchAllPages } from "./cursorList";
+import { fetchAllPages, MAX_PAGE_SIZE } from "./cursorList";
 
 export type Vessel = Schemas["Vessel"];
 
@@ -17,7 +17,7 @@ export function useVessels(): UseQueryResult<Vessel[]> {
     queryKey: ["vessels"],
     queryFn: () =>
       fetchAllPages((cursor) =>
-        unwrap(api.GET("/api/vessels", { params: { query: { cursor, pageSize: 500 } } })),
+        unwrap(api.GET("/api/vessels", { params: { query: { cursor, pageSize: MAX_PAGE_SIZE } } })),
       ),
     meta: { persist: true },
   });

@@ -27,7 +27,7 @@ export function openLiveSocket(
   let timer: ReturnType<typeof setTimeout> | undefined;
   let reconnectDelayMs = INITIAL_RECONNECT_DELAY_MS;
 
-  function schedule(callback: () => void, delayMs: number): void {
+  function replaceTimer(callback: () => void, delayMs: number): void {
     clearTimeout(timer);
     timer = setTimeout(callback, delayMs);
   }
@@ -41,15 +41,15 @@ export function openLiveSocket(
     socket = undefined;
   }
 
-  // A connection that dies in a dead zone sends no close event, so silence means reconnect.
-  function ping(): void {
+  // A dropped connection may send no close event, so a missing reply triggers a reconnect.
+  function sendPing(): void {
     socket?.send(JSON.stringify({ kind: "ping" }));
-    schedule(connect, HEARTBEAT_INTERVAL_MS);
+    replaceTimer(connect, HEARTBEAT_INTERVAL_MS);
   }
 
   function handleMessage({ data }: MessageEvent<string>): void {
     reconnectDelayMs = INITIAL_RECONNECT_DELAY_MS;
-    schedule(ping, HEARTBEAT_INTERVAL_MS);
+    replaceTimer(sendPing, HEARTBEAT_INTERVAL_MS);
     onMessage(JSON.parse(data));
   }
 
@@ -60,7 +60,7 @@ export function openLiveSocket(
       return;
     }
     // The jitter spreads the reconnects of all devices after a server restart.
-    schedule(connect, reconnectDelayMs * (0.5 + Math.random() / 2));
+    replaceTimer(connect, reconnectDelayMs * (0.5 + Math.random() / 2));
     reconnectDelayMs = Math.min(reconnectDelayMs * 2, MAX_RECONNECT_DELAY_MS);
   }
 
@@ -70,7 +70,7 @@ export function openLiveSocket(
     socket.onopen = () => socket?.send(JSON.stringify({ token }));
     socket.onmessage = handleMessage;
     socket.onclose = handleClose;
-    schedule(connect, HEARTBEAT_INTERVAL_MS);
+    replaceTimer(connect, HEARTBEAT_INTERVAL_MS);
   }
 
   connect();

@@ -6,7 +6,8 @@ import { sendJson } from "../api/client";
 import { queryClient } from "../api/queryClient";
 import { getApiUrl } from "../api/transport";
 import { deleteDownloads } from "../files/downloads";
-import { clearPushes, getRegisteredPushToken } from "../notifications/push";
+import { clearPushes } from "../notifications/push";
+import { getRegisteredPushToken } from "../notifications/pushRegistration";
 import { closeOutbox, discardAllOutboxItems, openOutbox } from "../offline/outboxStore";
 import { deletePersistedQueries, startPersistingQueries } from "../offline/queryPersistence";
 import {

@@ -1,20 +1,16 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { toOptions } from "../../components/toOptions";
 import type { ExpenseFilter } from "../../core/api/expenses";
 import { useUsers } from "../../core/api/users";
 import { useVessels } from "../../core/api/vessels";
 import { FilterButton } from "../../ui/FilterButton";
-import type { SelectOption } from "../../ui/OptionSheet";
 import { Row } from "../../ui/Row";
 
 interface InboxFiltersProps {
   filter: ExpenseFilter;
   onChange: (change: ExpenseFilter) => void;
-}
-
-function toOptions(records: readonly { id: string; name: string }[] = []): SelectOption<string>[] {
-  return records.map(({ id, name }) => ({ value: id, label: name }));
 }
 
 export function InboxFilters({ filter, onChange }: InboxFiltersProps): ReactElement {

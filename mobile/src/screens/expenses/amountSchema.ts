@@ -7,18 +7,21 @@ const MAX_CENTS = 100_000 * 100;
 
 /** Turns an amount as typed into the API's decimal string. */
 export const amountSchema = z.string().transform((text, context) => {
-  function refuse(message: string): never {
+  function reportIssue(message: string): never {
     context.addIssue({ code: "custom", message });
     return z.NEVER;
   }
 
-  if (text.trim() === "") return refuse(i18n.t("expenses:form.amountRequired"));
+  if (text.trim() === "") return reportIssue(i18n.t("expenses:form.amountRequired"));
   const parsed = parseAmount(text);
   if ("error" in parsed) {
     const isAmbiguous = parsed.error === "ambiguous";
-    return refuse(i18n.t(`expenses:form.${isAmbiguous ? "amountAmbiguous" : "amountInvalid"}`));
+    return reportIssue(
+      i18n.t(`expenses:form.${isAmbiguous ? "amountAmbiguous" : "amountInvalid"}`),
+    );
   }
   const cents = toCents(parsed.amount);
-  if (cents === 0 || cents > MAX_CENTS) return refuse(i18n.t("expenses:form.amountOutOfRange"));
+  if (cents === 0 || cents > MAX_CENTS)
+    return reportIssue(i18n.t("expenses:form.amountOutOfRange"));
   return parsed.amount;
 });

@@ -1,4 +1,4 @@
-/** Holds an approval back while Undo is offered. It lives outside React, so it outlasts the screen. */
+/** Defers an approval while Undo is offered. It lives outside React, so it outlasts the screen. */
 import { focusManager } from "@tanstack/react-query";
 import { create } from "zustand";
 
@@ -21,10 +21,10 @@ interface PendingApproval {
 const useStore = create<{ approvals: PendingApproval[] }>(() => ({ approvals: [] }));
 
 /** Sends the approval that Undo is offered for, if there is one. */
-let sendHeldApproval: (() => Promise<void>) | undefined;
-let heldSince = 0;
+let sendDeferredApproval: (() => Promise<void>) | undefined;
+let deferredAt = 0;
 
-/** The claims whose approval is held or on its way. The server still lists them as submitted. */
+/** The claims whose approval is deferred or in flight. The server still lists them as submitted. */
 export function usePendingApprovalIds(): string[] {
   return useStore().approvals.flatMap((approval) => approval.ids);
 }
@@ -47,20 +47,20 @@ function setPendingApproval(ids: string[], approval?: PendingApproval): void {
 
 export function approveWithUndo(expenses: readonly Expense[]): void {
   // The next claim's button moves under the finger, so a double tap would approve that one too.
-  if (sendHeldApproval && Date.now() - heldSince < DOUBLE_TAP_MS) return;
+  if (sendDeferredApproval && Date.now() - deferredAt < DOUBLE_TAP_MS) return;
   // The new toast replaces the previous one, and with it the previous Undo.
-  void sendHeldApproval?.();
+  void sendDeferredApproval?.();
 
   const ids = expenses.map((expense) => expense.id);
   const stopConfirmingUnload = confirmBeforeUnload();
-  const timer = setTimeout(send, UNDO_DELAY_MS);
+  const timer = setTimeout(sendApproval, UNDO_DELAY_MS);
   // A phone suspends timers in the background, and may then end the app.
   const unsubscribeFromFocus = focusManager.subscribe((isFocused) => {
-    if (!isFocused) void send();
+    if (!isFocused) void sendApproval();
   });
 
-  function stopHolding(): void {
-    sendHeldApproval = undefined;
+  function cancelTriggers(): void {
+    sendDeferredApproval = undefined;
     clearTimeout(timer);
     unsubscribeFromFocus();
   }
@@ -70,8 +70,8 @@ export function approveWithUndo(expenses: readonly Expense[]): void {
     setPendingApproval(ids);
   }
 
-  async function send(): Promise<void> {
-    stopHolding();
+  async function sendApproval(): Promise<void> {
+    cancelTriggers();
     setPendingApproval(ids, { ids, sentAt: Date.now() });
     await approveExpenses(expenses).catch((error: unknown) => {
       playHaptic("error");
@@ -81,22 +81,22 @@ export function approveWithUndo(expenses: readonly Expense[]): void {
     clearPendingState();
   }
 
-  function undo(): void {
-    if (sendHeldApproval !== send) {
+  function undoApproval(): void {
+    if (sendDeferredApproval !== sendApproval) {
       showToast({ message: i18n.t("expenses:actions.undoExpired"), tone: "danger" });
       return;
     }
-    stopHolding();
+    cancelTriggers();
     clearPendingState();
   }
 
-  sendHeldApproval = send;
-  heldSince = Date.now();
+  sendDeferredApproval = sendApproval;
+  deferredAt = Date.now();
   setPendingApproval(ids, { ids });
   playHaptic("success");
   showToast({
     message: i18n.t("expenses:actions.approved", { count: ids.length }),
-    action: { label: i18n.t("expenses:actions.undo"), onPress: undo },
+    action: { label: i18n.t("expenses:actions.undo"), onPress: undoApproval },
     durationMs: UNDO_DELAY_MS,
   });
 }

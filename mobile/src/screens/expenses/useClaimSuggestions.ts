@@ -1,6 +1,6 @@
 import { useRecentAssignments } from "../../core/api/assignments";
 import { EURO, useOwnExpenses } from "../../core/api/expenses";
-import { addDays, toTimestamp } from "../../core/format/dates";
+import { doPeriodsOverlap, toWholeDayPeriod } from "../../core/format/periods";
 import type { SelectOption } from "../../ui/OptionSheet";
 import { claimOutbox } from "./claimOutbox";
 
@@ -27,10 +27,6 @@ interface ClaimSuggestions {
   vesselOptions: SelectOption<string>[];
 }
 
-function getStartOfDay(date: string): number {
-  return Date.parse(toTimestamp(date, "00:00"));
-}
-
 /** Works offline, from the stored claims and assignments. */
 export function useClaimSuggestions(spentOn: string): ClaimSuggestions {
   const queuedClaim = claimOutbox.useItems().at(-1);
@@ -38,10 +34,8 @@ export function useClaimSuggestions(spentOn: string): ClaimSuggestions {
     (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
   );
   const assignments = useRecentAssignments().data ?? [];
-  const [dayStart, dayEnd] = [getStartOfDay(spentOn), getStartOfDay(addDays(spentOn, 1))];
-  const assignment = assignments.find(
-    ({ start, end }) => Date.parse(start) < dayEnd && Date.parse(end) > dayStart,
-  );
+  const day = toWholeDayPeriod({ startDate: spentOn, endDate: spentOn });
+  const assignment = assignments.find((period) => doPeriodsOverlap(period, day));
   const vesselNames = new Map(
     assignments.map(({ vesselId, vesselName }) => [vesselId, vesselName]),
   );

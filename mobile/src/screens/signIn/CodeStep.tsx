@@ -21,7 +21,7 @@ interface CodeStepProps {
   onChangeEmail: () => void;
 }
 
-function isCodeRefused(error: Error | null): error is HttpError {
+function isCodeRejected(error: Error | null): error is HttpError {
   return error instanceof HttpError && error.status === 400;
 }
 
@@ -32,9 +32,9 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement 
   const [resendCount, setResendCount] = useState(0);
   const requestCode = useRequestCode();
   const verifyCode = useVerifyCode(email);
-  const refusal = isCodeRefused(verifyCode.error) ? verifyCode.error : undefined;
+  const codeError = isCodeRejected(verifyCode.error) ? verifyCode.error : undefined;
   // An attempt that timed out may have used up a correct code.
-  const needsNewCode = refusal?.followsTimeout || refusal?.hasCode("code_expired");
+  const needsNewCode = codeError?.followsTimeout || codeError?.hasCode("code_expired");
   const error = isIncomplete
     ? t("codeIncomplete")
     : getSignInErrorMessage(verifyCode.error ?? requestCode.error);
@@ -57,7 +57,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement 
     verifyCode.mutate(enteredCode, {
       onError: (failure) => {
         playHaptic("error");
-        if (isCodeRefused(failure)) setCode("");
+        if (isCodeRejected(failure)) setCode("");
       },
     });
   }
@@ -89,14 +89,14 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement 
       <CodeInput
         label={t("code")}
         value={code}
-        isInvalid={refusal !== undefined && !needsNewCode && code === ""}
+        isInvalid={codeError !== undefined && !needsNewCode && code === ""}
         onChange={changeCode}
         onSubmit={() => submitCode(code)}
       />
       {requestCode.isSuccess && <Notice tone="success" message={t("newCodeSent")} />}
       {needsNewCode ? (
         <>
-          <Notice tone="warning" message={refusal?.followsTimeout ? t("interrupted") : error} />
+          <Notice tone="warning" message={codeError?.followsTimeout ? t("interrupted") : error} />
           <Button label={t("sendNewCode")} onPress={sendNewCode} />
         </>
       ) : (

@@ -1,12 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { ExpenseStatus } from "../../core/api/expenses";
+import { EXPENSE_STATUSES, type ExpenseStatus } from "../../core/api/expenses";
 import { ChoiceField } from "../../ui/ChoiceField";
 import { SelectField } from "../../ui/SelectField";
 import { SwitchField } from "../../ui/SwitchField";
-
-const STATUSES = ["submitted", "approved", "paid", "rejected"] as const;
 
 interface ExpenseOptions {
   status: ExpenseStatus | undefined;
@@ -23,7 +21,7 @@ interface ExpenseExportFieldsProps {
 /** `status` comes from the URL, so it may be any text. */
 export function getDefaultExpenseOptions(status: string | undefined): ExpenseOptions {
   return {
-    status: STATUSES.find((name) => name === status),
+    status: EXPENSE_STATUSES.find((name) => name === status),
     dateBasis: "spent",
     fileFormat: "xlsx",
     includesReceipts: false,
@@ -38,7 +36,7 @@ export function ExpenseExportFields({ options, onChange }: ExpenseExportFieldsPr
         label={t("expenses:fields.status")}
         options={[
           { value: "all", label: t("export.allStatuses") },
-          ...STATUSES.map((value) => ({ value, label: t(`expenses:status.${value}`) })),
+          ...EXPENSE_STATUSES.map((value) => ({ value, label: t(`expenses:status.${value}`) })),
         ]}
         value={options.status ?? "all"}
         onChange={(status) =>

@@ -25,8 +25,8 @@ export function MappingSheet({ flow, source, preview, onClose }: MappingSheetPro
 
   /** A field has at most one column, so it leaves the column that had it. */
   function assignField(columnIndex: number, fieldName: string | null): void {
-    const freed = mapping.map((name) => (name === fieldName ? null : name));
-    setMapping(freed.map((name, index) => (index === columnIndex ? fieldName : name)));
+    const clearedMapping = mapping.map((name) => (name === fieldName ? null : name));
+    setMapping(clearedMapping.map((name, index) => (index === columnIndex ? fieldName : name)));
   }
 
   return (

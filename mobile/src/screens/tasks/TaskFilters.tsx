@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { z } from "zod";
 
+import { toOptions } from "../../components/toOptions";
 import type { TaskFilter } from "../../core/api/tasks";
 import { useUsers } from "../../core/api/users";
 import { useVessels } from "../../core/api/vessels";
@@ -30,8 +31,8 @@ export function TaskFilters({ filter, offersVessels, onChange }: TaskFiltersProp
   const { t } = useTranslation("tasks");
   const isWide = useIsWide();
   const isOffice = useCurrentUser().role === "office";
-  const { data: users = [] } = useUsers({ enabled: isOffice });
-  const { data: vessels = [] } = useVessels();
+  const { data: users } = useUsers({ enabled: isOffice });
+  const { data: vessels } = useVessels();
   const viewOptions = VIEWS.map((view) => ({ value: view, label: t(`list.views.${view}`) }));
   // A second segmented control directly under the vessel's tabs would look like part of them.
   const isUnderTabs = isOffice && !offersVessels;
@@ -59,7 +60,7 @@ export function TaskFilters({ filter, offersVessels, onChange }: TaskFiltersProp
         <FilterButton
           label={t("fields.vessel")}
           allLabel={t("list.allVessels")}
-          options={vessels.map(({ id, name }) => ({ value: id, label: name }))}
+          options={toOptions(vessels)}
           value={filter.vesselId}
           onChange={(vesselId) => onChange({ vesselId })}
         />
@@ -68,7 +69,7 @@ export function TaskFilters({ filter, offersVessels, onChange }: TaskFiltersProp
         <FilterButton
           label={t("fields.assignee")}
           allLabel={t("list.everyone")}
-          options={users.map(({ id, name }) => ({ value: id, label: name }))}
+          options={toOptions(users)}
           value={filter.userId}
           onChange={(userId) => onChange({ userId })}
         />

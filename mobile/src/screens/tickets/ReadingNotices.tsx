@@ -16,22 +16,22 @@ const LEG_FIELD_LABELS = [
 ] as const;
 const BOOKING_FIELDS = ["bookingRef", "passengerName"] as const;
 
-interface DoubtfulFieldsNoticeProps {
-  doubtfulKeys: readonly SuggestionKey[];
+interface FlaggedFieldsNoticeProps {
+  flaggedKeys: readonly SuggestionKey[];
   legIndex: number;
 }
 
 /** Names the marked fields, which may be scrolled out of view. */
-export function DoubtfulFieldsNotice({
-  doubtfulKeys,
+export function FlaggedFieldsNotice({
+  flaggedKeys,
   legIndex,
-}: DoubtfulFieldsNoticeProps): ReactElement {
+}: FlaggedFieldsNoticeProps): ReactElement {
   const { t } = useTranslation("tickets");
   const labels = [
     ...LEG_FIELD_LABELS.flatMap(([name, label]) =>
-      doubtfulKeys.includes(`${legIndex}.${name}`) ? label : [],
+      flaggedKeys.includes(`${legIndex}.${name}`) ? label : [],
     ),
-    ...BOOKING_FIELDS.filter((name) => doubtfulKeys.includes(name)),
+    ...BOOKING_FIELDS.filter((name) => flaggedKeys.includes(name)),
   ].map((label) => t(`fields.${label}`));
   if (labels.length === 0) return <Notice message={t("form.compare")} />;
   return (

@@ -17,7 +17,7 @@ interface TicketFieldsProps {
   form: TicketForm;
   /** The leg to show. Remount the component when it changes. */
   index: number;
-  doubtfulKeys?: readonly SuggestionKey[];
+  flaggedKeys?: readonly SuggestionKey[];
   onEdit?: (key: SuggestionKey) => void;
 }
 
@@ -37,7 +37,7 @@ function useInferredArrivalDate(form: TicketForm, index: number): void {
 export function TicketFields({
   form,
   index,
-  doubtfulKeys = [],
+  flaggedKeys = [],
   onEdit,
 }: TicketFieldsProps): ReactElement {
   const { t } = useTranslation("tickets");
@@ -54,12 +54,12 @@ export function TicketFields({
   }
 
   function bindText(field: FieldBinding<string>, key: SuggestionKey) {
-    const flag = doubtfulKeys.includes(key) ? t("form.check") : undefined;
+    const flag = flaggedKeys.includes(key) ? t("form.check") : undefined;
     return { ...bindField(field, key), flag };
   }
 
   function bindPicker<Value>(field: FieldBinding<Value>, key: SuggestionKey) {
-    const isFlagged = doubtfulKeys.includes(key);
+    const isFlagged = flaggedKeys.includes(key);
     const hint = isFlagged ? t("form.check") : undefined;
     return { ...bindField(field, key), isFlagged, hint, grow: true };
   }

@@ -14,10 +14,10 @@ import { LegCard } from "./LegCard";
 import { LegList } from "./LegList";
 import { LegWarnings } from "./LegWarnings";
 import { OriginalPane, getDialogWidth } from "./OriginalPane";
-import { DoubtfulFieldsNotice, SharedFileNotice } from "./ReadingNotices";
+import { FlaggedFieldsNotice, SharedFileNotice } from "./ReadingNotices";
 import { TicketFields } from "./TicketFields";
 import { ticketSchema } from "./ticketSchema";
-import { EMPTY_LEG, EMPTY_TICKET, getSuggestedValues, listDoubtfulKeys } from "./ticketValues";
+import { EMPTY_LEG, EMPTY_TICKET, getSuggestedValues, listFlaggedKeys } from "./ticketValues";
 
 interface TicketReviewProps {
   assignment: Assignment;
@@ -38,14 +38,14 @@ export function TicketReview({
   const [suggestion] = useState(draft?.suggestion);
   const form = useZodForm(ticketSchema, suggestion ? getSuggestedValues(suggestion) : EMPTY_TICKET);
   const legs = useWatch({ control: form.control, name: "legs" });
-  const [doubtfulKeys, setDoubtfulKeys] = useState(suggestion ? listDoubtfulKeys(suggestion) : []);
+  const [flaggedKeys, setFlaggedKeys] = useState(suggestion ? listFlaggedKeys(suggestion) : []);
   const [requestedIndex, setRequestedIndex] = useState(0);
 
   const selectedIndexes = legs.flatMap((leg, index) => (leg.isSelected ? index : []));
   const index = legs[requestedIndex]?.isSelected ? requestedIndex : (selectedIndexes[0] ?? 0);
   const nextIndex = selectedIndexes.find((selectedIndex) => selectedIndex > index);
-  const doubtfulFieldsNotice = suggestion && (
-    <DoubtfulFieldsNotice doubtfulKeys={doubtfulKeys} legIndex={index} />
+  const flaggedFieldsNotice = suggestion && (
+    <FlaggedFieldsNotice flaggedKeys={flaggedKeys} legIndex={index} />
   );
 
   async function continueToLeg(legIndex: number): Promise<boolean> {
@@ -98,7 +98,7 @@ export function TicketReview({
                 passengerNames={suggestion.passengerNames}
                 userName={assignment.userName}
               />
-              {isWide && doubtfulFieldsNotice}
+              {isWide && flaggedFieldsNotice}
             </>
           )
         }
@@ -118,7 +118,7 @@ export function TicketReview({
             )}
           </LegCard>
         )}
-        {!isWide && doubtfulFieldsNotice}
+        {!isWide && flaggedFieldsNotice}
         <LegWarnings
           key={`warnings-${index}`}
           form={form}
@@ -129,8 +129,8 @@ export function TicketReview({
           key={index}
           form={form}
           index={index}
-          doubtfulKeys={doubtfulKeys}
-          onEdit={(editedKey) => setDoubtfulKeys(doubtfulKeys.filter((key) => key !== editedKey))}
+          flaggedKeys={flaggedKeys}
+          onEdit={(editedKey) => setFlaggedKeys(flaggedKeys.filter((key) => key !== editedKey))}
         />
         {nextIndex === undefined && (
           <Button

@@ -56,7 +56,7 @@ export function getSuggestedValues(suggestion: Suggestion): TicketValues {
 }
 
 /** The values read with low confidence, and the required ones that were not found. */
-export function listDoubtfulKeys(suggestion: Suggestion): SuggestionKey[] {
+export function listFlaggedKeys(suggestion: Suggestion): SuggestionKey[] {
   const bookingKeys = (["bookingRef", "passengerName"] as const).filter(
     (name) => suggestion[name]?.needsCheck,
   );
