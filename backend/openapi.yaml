@@ -4471,6 +4471,11 @@ components:
       - updated
       - deleted
       type: string
+    CodePageEnum:
+      enum:
+      - cp1252
+      - cp1250
+      type: string
     Company:
       type: object
       properties:
@@ -5337,6 +5342,10 @@ components:
           description: The field name of each column, comma-separated; "-" ignores
             a column. By default the headers decide.
           maxLength: 2000
+        codePage:
+          allOf:
+          - $ref: '#/components/schemas/CodePageEnum'
+          description: Of a CSV file that is not Unicode. Required after `encoding_ambiguous`.
         sendsInvitations:
           type: boolean
           default: false
@@ -5488,6 +5497,10 @@ components:
           description: The field name of each column, comma-separated; "-" ignores
             a column. By default the headers decide.
           maxLength: 2000
+        codePage:
+          allOf:
+          - $ref: '#/components/schemas/CodePageEnum'
+          description: Of a CSV file that is not Unicode. Required after `encoding_ambiguous`.
       required:
       - file
       - kind

@@ -10,13 +10,13 @@ from io import BytesIO, StringIO
 from typing import Any, NamedTuple
 from zipfile import BadZipFile, ZipFile
 
-import charset_normalizer
 from clevercsv import Detector
 from openpyxl import load_workbook
 from openpyxl.styles.numbers import is_datetime
 
 from core.errors import InvalidInputError, TooLargeError
 from spreadsheets.cells import Cell, format_cell
+from spreadsheets.decoding import decode_text
 
 MAX_FILE_BYTES = 5 * 1024 * 1024
 MAX_EXPANDED_BYTES = 30 * 1024 * 1024
@@ -27,7 +27,6 @@ XLSX_ROW_COUNT = 1_048_576
 ZIP_SIGNATURE = b"PK\x03\x04"
 # The container of XLS files and of password-protected XLSX files.
 OLE_SIGNATURE = b"\xd0\xcf\x11\xe0"
-ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 DELIMITERS = [";", ",", "\t"]
 DIALECT_SAMPLE_LENGTH = 16_384
 # openpyxl has no exception class of its own for a malformed part.
@@ -59,19 +58,16 @@ class Sheet(NamedTuple):
     read_rows: Callable[[], Iterator[SheetRow]]
 
 
-def read_sheets(content: bytes) -> list[Sheet]:
+def read_sheets(content: bytes, code_page: str | None = None) -> list[Sheet]:
     """Return the visible sheets. The format is taken from `content`, not from a file name."""
     if content.startswith(OLE_SIGNATURE):
         raise InvalidInputError("spreadsheet_legacy", "The file is XLS or has a password.")
     if content.startswith(ZIP_SIGNATURE):
         return _open_workbook(content)
-    return [_open_csv(content)]
+    return [_open_csv(decode_text(content, code_page))]
 
 
-def _open_csv(content: bytes) -> Sheet:
-    decoded = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=1).best()
-    if decoded is None or "\x00" in (text := str(decoded)):
-        raise InvalidInputError("spreadsheet_unreadable", "The file is neither XLSX nor text.")
+def _open_csv(text: str) -> Sheet:
     dialect = Detector().detect(text[:DIALECT_SAMPLE_LENGTH], delimiters=DELIMITERS)
     if dialect is None:
         raise InvalidInputError("delimiter_ambiguous", "Several delimiters fit the file equally.")

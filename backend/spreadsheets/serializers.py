@@ -9,6 +9,7 @@ from core.errors import TooLargeError
 from core.fields import CalendarDateField
 from expenses.models import ExpenseStatus
 from planning.serializers.fields import DatePeriodValidation
+from spreadsheets.decoding import CodePage
 from spreadsheets.exports.expenses import DateBasis
 from spreadsheets.imports.services import IMPORTERS, ImportKind
 from spreadsheets.reading import MAX_FILE_BYTES
@@ -35,6 +36,11 @@ class ImportSourceSerializer(serializers.Serializer[Any]):
         max_length=2000,
         help_text='The field name of each column, comma-separated; "-" ignores a column. '
         "By default the headers decide.",
+    )
+    code_page = serializers.ChoiceField(
+        CodePage.choices,
+        required=False,
+        help_text="Of a CSV file that is not Unicode. Required after `encoding_ambiguous`.",
     )
 
     def validate_file(self, upload: UploadedFile) -> bytes:

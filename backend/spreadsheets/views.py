@@ -127,7 +127,11 @@ class ExportViewSet(SpreadsheetViewSet):
 
 def _build_source(values: dict[str, Any]) -> ImportSource:
     return ImportSource(
-        values["kind"], values["file"], values.get("sheet_name"), values.get("mapping")
+        values["kind"],
+        values["file"],
+        values.get("sheet_name"),
+        values.get("mapping"),
+        values.get("code_page"),
     )
 
 

@@ -19,11 +19,21 @@ WHOLE_NUMBER_PATTERN = re.compile(r"\+?(-?\d{1,9})(?:[.,]0{1,2})?")
 # Excel's text marker, which a CSV file keeps: ="02334517".
 TEXT_FORMULA_PATTERN = re.compile(r'="(.*)"')
 
+# Excel writes "?" for a letter that the code page lacks: "?ukasz" for "Łukasz".
+LOST_LETTER_PATTERN = re.compile(r"\w\?|\?\w|\?\?|\ufffd")
+
 
 def parse_text(cell: Cell) -> str:
     text = format_cell(cell)
     match = TEXT_FORMULA_PATTERN.fullmatch(text)
     return match[1] if match else text
+
+
+def parse_name(cell: Cell) -> str:
+    name = parse_text(cell)
+    if LOST_LETTER_PATTERN.search(name):
+        raise InvalidInputError("letters_lost", f"{cell!r} has a replacement character.")
+    return name
 
 
 def parse_whole_number(cell: Cell) -> int:
@@ -88,7 +98,7 @@ VESSEL_NAME_SYNONYMS = (
 )
 ROLE_SYNONYMS = "role, rol, Rolle, function, functie, Funktion, position, positie, job title"
 
-FIRST_NAME = Field("first_name", _("First name"), "given name, roepnaam")
+FIRST_NAME = Field("first_name", _("First name"), "given name, roepnaam", parse_name)
 NAME_PREFIX = Field("name_prefix", _("Name prefix"), "tussenvoegsels, voorvoegsel, tussenv")
 EMAIL = Field(
     "email",

@@ -39,6 +39,7 @@ class PeopleImporter(Importer[User]):
             "name",
             _("Name"),
             shared_fields.PERSON_NAME_SYNONYMS,
+            shared_fields.parse_name,
             is_required=True,
             example="Jan Smit",
             width=28,

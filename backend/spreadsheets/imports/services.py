@@ -43,6 +43,7 @@ class ImportSource:
     content: bytes
     sheet_name: str | None = None
     mapping: ColumnMapping | None = None
+    code_page: str | None = None
 
 
 def preview_import(actor: User, source: ImportSource) -> ImportPreviewPayload:
@@ -104,6 +105,6 @@ def write_template(output: IO[bytes], kind: str) -> None:
 
 
 def _read_layout(source: ImportSource) -> tuple[Layout, list[str]]:
-    sheets = read_sheets(source.content)
+    sheets = read_sheets(source.content, source.code_page)
     layout = find_layout(sheets, IMPORTERS[source.kind].fields, source.sheet_name, source.mapping)
     return layout, [sheet.name for sheet in sheets]

@@ -9,6 +9,7 @@ from spreadsheets.tests.support import (
     build_xlsx,
     commit_file,
     download_file,
+    list_row_errors,
     open_sheet,
     preview_file,
     save_workbook,
@@ -60,6 +61,47 @@ def test_windows_csv_keeps_its_umlauts(office_client):
     commit_file(office_client, "people", "Name;Rolle\r\nJürgen;Schiffsführer\r\n".encode("cp1252"))
 
     assert list_people() == [("Jürgen", "captain")]
+
+
+def build_people_csv(name, encoding):
+    return f"Name;Role\r\n{name};crew\r\n".encode(encoding, "replace")
+
+
+@pytest.mark.parametrize("name", ["Daniël Kroës", "René Groß-Müller", "Tomáš Žák"])
+def test_name_that_both_code_pages_spell_alike_needs_no_choice(office_client, name):
+    commit_file(office_client, "people", build_people_csv(name, "cp1252"))
+
+    assert list_people() == [(name, "crew")]
+
+
+@pytest.mark.parametrize(
+    ("name", "code_page"),
+    [
+        ("Łukasz Woźniak", "cp1250"),
+        ("Jiří Šťastný", "cp1250"),
+        ("Ştefan Mănescu", "cp1250"),
+        ("Hélène Aïssa", "cp1252"),
+    ],
+)
+class TestAmbiguousCodePage:
+    def test_is_refused_with_the_row_and_its_spellings(self, office_client, name, code_page):
+        response = send_import(office_client, "commit", "people", build_people_csv(name, code_page))
+
+        [error] = response.json()["errors"]
+        assert (error["code"], error["meta"]["rowNumber"]) == ("encoding_ambiguous", 2)
+        assert {"codePage": code_page, "text": name} in error["meta"]["spellings"]
+
+    def test_is_read_with_the_chosen_code_page(self, office_client, name, code_page):
+        commit_file(office_client, "people", build_people_csv(name, code_page), codePage=code_page)
+
+        assert list_people() == [(name, "crew")]
+
+
+@pytest.mark.parametrize("name", ["Łukasz Nowak", "Paweł Nowak", "Олег"])
+def test_name_with_letters_that_excel_replaced_is_an_error(office_client, name):
+    errors = list_row_errors(office_client, "people", build_people_csv(name, "cp1252"))
+
+    assert errors == [(2, "A", "letters_lost")]
 
 
 def test_unknown_headers_wait_for_a_mapping(office_client):

@@ -1,8 +1,10 @@
 import { type UseMutationResult, useMutation } from "@tanstack/react-query";
+import { z } from "zod";
 
 import type { LocalFile } from "../../platform/localFile";
 import { saveRemoteFile } from "../files/downloads";
 import type { Schemas } from "./client";
+import { CodedError } from "./errors";
 import type { ExpenseStatus } from "./expenses";
 import { type FormFields, uploadFiles } from "./upload";
 
@@ -10,6 +12,15 @@ export type ImportKind = Schemas["ImportKindEnum"];
 export type ImportPreview = Schemas["ImportPreview"];
 export type ImportRow = Schemas["ImportRow"];
 export type ImportCounts = Schemas["ImportCounts"];
+export type CodePage = Schemas["CodePageEnum"];
+
+const codePageAmbiguitySchema = z.object({
+  rowNumber: z.number(),
+  spellings: z.array(
+    z.object({ codePage: z.enum(["cp1252", "cp1250"] satisfies CodePage[]), text: z.string() }),
+  ),
+});
+export type CodePageAmbiguity = z.infer<typeof codePageAmbiguitySchema>;
 
 /** In the order of importing: the plan refers to vessels and people. */
 export const IMPORT_KINDS = ["vessels", "people", "assignments"] as const satisfies ImportKind[];
@@ -18,6 +29,7 @@ export type ExportKind = (typeof EXPORT_KINDS)[number];
 
 export interface ImportSource {
   file: LocalFile;
+  codePage?: CodePage;
   sheetName?: string;
   /** The field name of each column, or null for an ignored one. By default the headers decide. */
   mapping?: (string | null)[];
@@ -47,12 +59,12 @@ const EXPORT_PATHS = {
 
 function sendImport<Result>(
   step: "preview" | "commit",
-  { file, sheetName, mapping }: ImportSource,
+  { file, codePage, sheetName, mapping }: ImportSource,
   fields: FormFields,
 ): Promise<Result> {
   return uploadFiles(
     `/api/imports/${step}`,
-    { ...fields, sheetName, mapping: mapping?.map((name) => name ?? "-").join(",") },
+    { ...fields, codePage, sheetName, mapping: mapping?.map((name) => name ?? "-").join(",") },
     { file: [file] },
   );
 }
@@ -63,6 +75,12 @@ export function usePreviewImport(
   return useMutation({
     mutationFn: (source) => sendImport<ImportPreview>("preview", source, { kind }),
   });
+}
+
+/** Returns the spellings to choose from, if `error` asks for the file's code page. */
+export function findCodePageAmbiguity(error: unknown): CodePageAmbiguity | undefined {
+  if (!(error instanceof CodedError && error.hasCode("encoding_ambiguous"))) return undefined;
+  return codePageAmbiguitySchema.safeParse(error.items[0]?.meta).data;
 }
 
 export function useCommitImport(

@@ -94,6 +94,24 @@ it("shows only the errors, with row, column and cause, and offers no import", as
   expect(screen.queryByRole("button", { name: /^Import/ })).not.toBeOnTheScreen();
 });
 
+it("asks which spelling is right, and imports with its code page", async () => {
+  const spellings = [
+    { codePage: "cp1252", text: "£ukasz" },
+    { codePage: "cp1250", text: "Łukasz" },
+  ];
+  await chooseFile(
+    buildErrorResponse(400, { code: "encoding_ambiguous", meta: { rowNumber: 2, spellings } }),
+  );
+  const preview = buildPreview([NEW_ROW]);
+  mockApi({ "POST /imports/preview": preview, "POST /imports/commit": preview.counts });
+
+  await pressButton(/^Łukasz/);
+  await pressButton("Import 1 row");
+
+  await screen.findByText("1 row imported");
+  expect(getRequests("POST /imports/commit")[0]?.body).toMatchObject({ codePage: "cp1250" });
+});
+
 it("shows the old and new value of a change", async () => {
   const changes = [{ label: "Role", before: "Crew", after: "Captain" }];
   await chooseFile(buildPreview([{ ...NEW_ROW, action: "update", changes }]));

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { IMPORT_KINDS, type ImportKind } from "../../core/api/spreadsheets";
 import { useRouteParams } from "../../core/navigation/hooks";
+import { CodePageSheet } from "./CodePageSheet";
 import { ImportResult } from "./ImportResult";
 import { ImportReview } from "./ImportReview";
 import { ImportStart } from "./ImportStart";
@@ -16,8 +17,14 @@ export function ImportScreen(): ReactElement {
 function ImportSteps({ kind }: { kind: ImportKind }): ReactElement {
   const flow = useImport(kind);
   if (flow.result) return <ImportResult kind={kind} counts={flow.result} />;
-  if (!flow.review) return <ImportStart kind={kind} flow={flow} />;
   return (
-    <ImportReview key={flow.review.source.file.uri} kind={kind} flow={flow} {...flow.review} />
+    <>
+      {flow.review ? (
+        <ImportReview key={flow.review.source.file.uri} kind={kind} flow={flow} {...flow.review} />
+      ) : (
+        <ImportStart kind={kind} flow={flow} />
+      )}
+      {flow.codePageQuestion && <CodePageSheet {...flow.codePageQuestion} />}
+    </>
   );
 }

@@ -5,10 +5,13 @@ import { useFileDrop } from "../../components/files/useFileDrop";
 import { showErrorToast } from "../../components/showErrorToast";
 import { CodedError } from "../../core/api/errors";
 import {
+  type CodePage,
+  type CodePageAmbiguity,
   type ImportCounts,
   type ImportKind,
   type ImportPreview,
   type ImportSource,
+  findCodePageAmbiguity,
   useCommitImport,
   usePreviewImport,
 } from "../../core/api/spreadsheets";
@@ -31,12 +34,20 @@ export interface Review {
   preview: ImportPreview;
 }
 
+export interface CodePageQuestion {
+  ambiguity: CodePageAmbiguity;
+  onChoose: (codePage: CodePage) => void;
+  onClose: () => void;
+}
+
 export interface ImportFlow {
   /** The latest file that could be read. It stays while another is loading or has failed. */
   review: Review | undefined;
   result: ImportCounts | undefined;
   /** Why the latest file, mapping or commit was refused. */
   error: unknown;
+  /** Set while the latest file cannot be read without its code page. */
+  codePageQuestion: CodePageQuestion | undefined;
   /** A file is dragged over the window. Dropping it reads it. */
   isDragging: boolean;
   isReading: boolean;
@@ -74,8 +85,21 @@ export function useImport(kind: ImportKind): ImportFlow {
         setReview({ source, preview });
         onLoaded?.();
       },
-      onError: showError,
+      onError: (failure) => {
+        if (!findCodePageAmbiguity(failure)) showError(failure);
+      },
     });
+  }
+
+  function getCodePageQuestion(): CodePageQuestion | undefined {
+    const { error: failure, variables: source, reset } = previewMutation;
+    const ambiguity = findCodePageAmbiguity(failure);
+    if (!ambiguity || !source) return undefined;
+    return {
+      ambiguity,
+      onChoose: (codePage) => loadPreview({ ...source, codePage }),
+      onClose: reset,
+    };
   }
 
   function acceptFiles([file]: PickedFile[]): void {
@@ -111,6 +135,7 @@ export function useImport(kind: ImportKind): ImportFlow {
     review,
     result: commitMutation.data,
     error,
+    codePageQuestion: getCodePageQuestion(),
     isDragging,
     isReading: previewMutation.isPending,
     isCommitting: commitMutation.isPending,

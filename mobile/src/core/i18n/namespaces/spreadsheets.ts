@@ -124,6 +124,16 @@ export const spreadsheets = defineNamespace({
       details: "Details",
       outcome: "Result",
     },
+    codePage: {
+      title: "Which spelling is right?",
+      cause:
+        "This CSV file does not say how its accents are written, so row {{rowNumber}} can be read in two ways.",
+      neither: "Neither? Save the file as .xlsx or as CSV UTF-8.",
+      names: {
+        cp1252: "Western European, such as Dutch and German",
+        cp1250: "Central European, such as Polish, Czech and Romanian",
+      },
+    },
     mapping: {
       title: "Columns",
       edit: "Match columns",
@@ -190,6 +200,8 @@ export const spreadsheets = defineNamespace({
       time_unreadable: "This is not a time. Write it as 12:00.",
       phone_is_number:
         "Excel stored this as a number and dropped the 0 or +. Format the column as text and type it again.",
+      letters_lost:
+        "A letter in this name was lost when the file was saved. Correct the name and save the file as .xlsx.",
       formula_error: "The formula in this cell has an error.",
       row_duplicate: "This is also in row {{otherRowNumber}}.",
       id_duplicate: "Row {{otherRowNumber}} has the same ID. Empty this cell for a new assignment.",
@@ -329,6 +341,16 @@ export const spreadsheets = defineNamespace({
       details: "Gegevens",
       outcome: "Resultaat",
     },
+    codePage: {
+      title: "Welke spelling klopt?",
+      cause:
+        "In dit CSV-bestand staat niet hoe accenten zijn opgeslagen. Rij {{rowNumber}} is daardoor op twee manieren te lezen.",
+      neither: "Geen van beide? Sla het bestand op als .xlsx of als CSV UTF-8.",
+      names: {
+        cp1252: "West-Europees, zoals Nederlands en Duits",
+        cp1250: "Midden-Europees, zoals Pools, Tsjechisch en Roemeens",
+      },
+    },
     mapping: {
       title: "Kolommen",
       edit: "Kolommen koppelen",
@@ -397,6 +419,8 @@ export const spreadsheets = defineNamespace({
       time_unreadable: "Dit is geen tijd. Schrijf bijvoorbeeld 12:00.",
       phone_is_number:
         "Excel heeft dit als getal opgeslagen en de 0 of + weggelaten. Maak de kolom op als tekst en typ het opnieuw.",
+      letters_lost:
+        "Bij het opslaan is een letter uit deze naam verloren gegaan. Verbeter de naam en sla het bestand op als .xlsx.",
       formula_error: "De formule in deze cel geeft een fout.",
       row_duplicate: "Dit staat ook in rij {{otherRowNumber}}.",
       id_duplicate:
@@ -539,6 +563,16 @@ export const spreadsheets = defineNamespace({
       details: "Angaben",
       outcome: "Ergebnis",
     },
+    codePage: {
+      title: "Welche Schreibweise stimmt?",
+      cause:
+        "Diese CSV-Datei gibt nicht an, wie Sonderzeichen gespeichert sind. Zeile {{rowNumber}} lässt sich daher auf zwei Arten lesen.",
+      neither: "Keine von beiden? Speichern Sie die Datei als .xlsx oder als CSV UTF-8.",
+      names: {
+        cp1252: "Westeuropäisch, etwa Deutsch und Niederländisch",
+        cp1250: "Mitteleuropäisch, etwa Polnisch, Tschechisch und Rumänisch",
+      },
+    },
     mapping: {
       title: "Spalten",
       edit: "Spalten zuordnen",
@@ -610,6 +644,8 @@ export const spreadsheets = defineNamespace({
       time_unreadable: "Dies ist keine Uhrzeit. Schreiben Sie zum Beispiel 12:00.",
       phone_is_number:
         "Excel hat dies als Zahl gespeichert und die 0 oder das + entfernt. Formatieren Sie die Spalte als Text und geben Sie es erneut ein.",
+      letters_lost:
+        "Beim Speichern ist ein Buchstabe dieses Namens verloren gegangen. Korrigieren Sie den Namen und speichern Sie die Datei als .xlsx.",
       formula_error: "Die Formel in dieser Zelle liefert einen Fehler.",
       row_duplicate: "Dies steht auch in Zeile {{otherRowNumber}}.",
       id_duplicate:
