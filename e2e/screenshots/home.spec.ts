@@ -1,6 +1,7 @@
-import { createUser } from "../support/companies";
+import { createUser, createVessel } from "../support/companies";
 import { DEMO_LOGINS } from "../support/demoLogins";
 import { expect, test } from "../support/fixtures";
+import { createAssignment } from "../support/planning";
 import { captureScreen } from "../support/screens";
 import { signIn } from "../support/session";
 
@@ -13,9 +14,23 @@ test("Crew Home on board, with leave and certificates", async ({ page }) => {
   await expect(page.getByText("Approved", { exact: true })).toBeVisible();
   await captureScreen(page, "my-leave");
 
+  await page.getByRole("button", { name: "Request leave" }).click();
+  await expect(page.getByRole("button", { name: "Send request" })).toBeVisible();
+  await captureScreen(page, "leave-request");
+
   await page.goto("/my-certificates");
   await expect(page.getByText("Radar certificate")).toBeVisible();
   await captureScreen(page, "my-certificates");
+});
+
+test("Crew Home of a deckhand with long names", async ({ page, office }) => {
+  const crew = await createUser(office, { name: "Maximiliaan van der Westhuizen-Oosterbroek" });
+  const vessel = await createVessel(office, { name: "Koningin Wilhelmina der Nederlanden II" });
+  await createAssignment(office, vessel, crew, [-3, 11]);
+  await createAssignment(office, vessel, crew, [25, 39]);
+  await signIn(page, crew.email);
+  await expect(page.getByText("Next assignment")).toBeVisible();
+  await captureScreen(page, "home-long-names");
 });
 
 test("Crew Home ashore", async ({ page }) => {

@@ -10,13 +10,16 @@ test("notifications", async ({ page }) => {
   await captureScreen(page, "notifications");
 });
 
-test("notification states and More", async ({ page, office }) => {
+test("no notifications", async ({ page, office }) => {
   await signIn(page, office.email);
   await page.goto("/notifications");
   await expect(page.getByText("No notifications yet")).toBeVisible();
   await captureScreen(page, "notifications-empty");
+});
 
+test("More", async ({ page }) => {
+  await signIn(page, DEMO_LOGINS.office);
   await page.goto("/more");
-  await expect(page.getByRole("heading", { name: "More" })).toBeVisible();
+  await expect(page.getByText("1 reading is overdue")).toBeVisible();
   await captureScreen(page, "more");
 });

@@ -38,6 +38,8 @@ async function saveTranslatedScreenshots(page: Page, name: string): Promise<void
 
 /** Captures the page as it is now: light, dark and, on a phone, 360 wide in German and Dutch. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
+  // A phone has no hover state, which the last click would leave on a control.
+  if (test.info().project.use.hasTouch) await page.mouse.move(0, 0);
   for (const colorScheme of ["dark", "light"] as const) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(ANIMATION_MILLISECONDS);

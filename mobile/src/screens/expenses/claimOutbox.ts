@@ -25,7 +25,7 @@ export const claimOutbox = defineOutboxKind({
   invalidates: ["expenses"],
   schema: payloadSchema,
   describe: (claim) => ({
-    title: `${i18n.t("expenses:claim")} · ${formatMoney(claim.amount, claim.currency)}`,
+    title: `${i18n.t("expenses:claim")} ${formatMoney(claim.amount, claim.currency)}`,
     subtitle: describePurchase(claim),
   }),
   editRoute: "ClaimForm",

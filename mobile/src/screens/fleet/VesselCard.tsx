@@ -2,7 +2,6 @@ import ReceiptText from "lucide-react-native/icons/receipt-text";
 import Wrench from "lucide-react-native/icons/wrench";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import type { DashboardVessel } from "../../core/api/dashboard";
 import { spacing } from "../../theme";
@@ -35,7 +34,7 @@ export function VesselCard({ vessel, horizon, onPress }: VesselCardProps): React
         </Column>
       </Row>
       <VesselCoverage vessel={vessel} horizon={horizon} />
-      <Row gap="md" wrap style={styles.facts}>
+      <Row gap="md" wrap style={{ rowGap: spacing.xs }}>
         <LastBunker vessel={vessel} />
         <IconLabel icon={Wrench} label={t("taskCount", { count: vessel.openTaskCount })} />
         <IconLabel
@@ -46,5 +45,3 @@ export function VesselCard({ vessel, horizon, onPress }: VesselCardProps): React
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ facts: { rowGap: spacing.xs } });

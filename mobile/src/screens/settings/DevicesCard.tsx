@@ -62,7 +62,7 @@ function DeviceRow({ device }: { device: Device }): ReactElement {
   return (
     <ListRow
       title={name}
-      subtitle={`${signInDate} · ${t("devices.lastUsed", { day: formatRelativeDay(device.lastUsedAt) })}`}
+      subtitle={`${signInDate}\n${t("devices.lastUsed", { day: formatRelativeDay(device.lastUsedAt) })}`}
       action={
         <ConfirmedAction
           title={t("devices.signOutTitle", { name })}
