@@ -9,6 +9,7 @@ from uuid import UUID
 
 from django.core.files.storage import default_storage
 from django.db import DatabaseError, models, transaction
+from django.db.models import Exists, OuterRef, QuerySet
 from django.db.models.signals import post_delete
 
 from core.tenancy import company_scope
@@ -23,14 +24,18 @@ def delete_file_if_unused(file_id: UUID | None) -> None:
     """Call this after pointing a record at another file. Deleting a record needs no call."""
     if file_id is None:
         return
-    # The lock serialises concurrent deletions of the last two records that share the file.
-    locked_files = StoredFile._base_manager.select_for_update().filter(pk=file_id)
-    stored_file = locked_files.first()
-    if stored_file and not any(
-        field.model._base_manager.filter(**{field.name: file_id}).exists()
-        for field in _get_referring_fields()
-    ):
-        stored_file.delete()
+    files = StoredFile._base_manager.filter(pk=file_id)
+    # The lock serialises concurrent deletions of the last two records that share the file. The
+    # check is a second statement, so that it sees what was committed while it waited.
+    if files.select_for_update().exists():
+        filter_unused_files(files).delete()
+
+
+def filter_unused_files(files: QuerySet[StoredFile]) -> QuerySet[StoredFile]:
+    for field in _get_referring_fields():
+        referrers = field.model._base_manager.filter(**{field.name: OuterRef("pk")})
+        files = files.filter(~Exists(referrers))
+    return files
 
 
 @contextmanager

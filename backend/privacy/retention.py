@@ -8,10 +8,9 @@ from django.utils import timezone
 
 from accounts.models import Company, DeviceToken, SignInCode
 from core.models import IdempotencyKey
-from files.cleanup import delete_file_if_unused
+from files.cleanup import delete_file_if_unused, filter_unused_files
 from files.models import StoredFile
 from notifications.models import Notification
-from privacy.registry import list_company_models, list_relations
 
 TOKEN_IDLE_LIMIT = timedelta(days=90)
 NOTIFICATION_LIFETIME = timedelta(days=180)
@@ -32,11 +31,7 @@ def purge_expired_records(company: Company) -> None:
 def purge_orphaned_files(company: Company) -> None:
     """Delete files that no record uses, and content that a crash left without a row."""
     cutoff = timezone.now() - ORPHAN_MINIMUM_AGE
-    unused_files = StoredFile.objects.filter(created_at__lt=cutoff)
-    for model in list_company_models():
-        for field in list_relations(model, StoredFile):
-            referrers = model.objects.filter(**{f"{field.name}__isnull": False})
-            unused_files = unused_files.exclude(pk__in=referrers.values(field.attname))
+    unused_files = filter_unused_files(StoredFile.objects.filter(created_at__lt=cutoff))
     for file_id in unused_files.values_list("id", flat=True):
         delete_file_if_unused(file_id)
 
