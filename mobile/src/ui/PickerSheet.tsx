@@ -1,11 +1,16 @@
 import { type ReactElement, type RefObject, useLayoutEffect, useState } from "react";
-import { type LayoutRectangle, ScrollView, useWindowDimensions, View } from "react-native";
+import {
+  type LayoutRectangle,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  type View,
+} from "react-native";
 
 import { createArrowKeyProps } from "../platform/keyboardFocus";
-import { createThemedStyles, radii, shadows, sizes, spacing } from "../theme";
+import { spacing } from "../theme";
 import { useHasFormDialogs } from "./FormFrame";
-import { Backdrop, Overlay } from "./Overlay";
-import { computePopoverLayout } from "./popoverLayout";
+import { Popover } from "./Popover";
 import { Row } from "./Row";
 import { Sheet, type SheetProps } from "./Sheet";
 import { Text } from "./Text";
@@ -43,7 +48,6 @@ function PickerPopover({
   onClose,
   children,
 }: PickerSheetProps): ReactElement | null {
-  const styles = useStyles();
   const window = useWindowDimensions();
   const [anchor, setAnchor] = useState<LayoutRectangle>();
   useLayoutEffect(() => {
@@ -51,46 +55,31 @@ function PickerPopover({
   }, [anchorRef, window]);
   if (!anchor) return null;
 
-  const layout = computePopoverLayout(anchor, { width, height: maxHeight, minHeight }, window);
   return (
-    <Overlay label={title} animationType="none" onClose={onClose}>
-      <Backdrop onPress={onClose} />
-      <View
-        style={[styles.surface, layout]}
-        // Takes the initial focus, so that the arrow keys work at once.
-        tabIndex={-1}
-        {...createArrowKeyProps(itemRole, columnCount)}
-      >
-        {scrolls ? (
-          <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
-        ) : (
-          children
-        )}
-        {footer ? (
-          <Row style={styles.content}>
-            <Text variant="captionStrong" color="secondary" grow>
-              {subtitle}
-            </Text>
-            {footer}
-          </Row>
-        ) : null}
-      </View>
-    </Overlay>
+    <Popover
+      label={title}
+      anchor={anchor}
+      size={{ width, height: maxHeight, minHeight }}
+      onClose={onClose}
+      {...createArrowKeyProps(itemRole, columnCount)}
+    >
+      {scrolls ? (
+        <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+      ) : (
+        children
+      )}
+      {footer ? (
+        <Row style={styles.content}>
+          <Text variant="captionStrong" color="secondary" grow>
+            {subtitle}
+          </Text>
+          {footer}
+        </Row>
+      ) : null}
+    </Popover>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  surface: {
-    position: "absolute",
-    overflow: "hidden",
-    paddingVertical: spacing.sm,
-    outlineStyle: "solid",
-    outlineWidth: 0,
-    borderWidth: sizes.border,
-    borderColor: colors.fieldBorder,
-    borderRadius: radii.md,
-    backgroundColor: colors.card,
-    boxShadow: shadows.overlay,
-  },
+const styles = StyleSheet.create({
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
-}));
+});

@@ -1,58 +1,49 @@
-import type { PropsWithChildren, ReactElement } from "react";
-import {
-  Modal,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type LayoutRectangle,
-} from "react-native";
+import type { ReactElement } from "react";
+import { useWindowDimensions, View, type LayoutRectangle, type ViewProps } from "react-native";
 
 import { createThemedStyles, radii, shadows, sizes, spacing } from "../theme";
-import { getPopoverPosition } from "./popoverPosition";
+import { Backdrop, Overlay } from "./Overlay";
+import { computePopoverLayout } from "./popoverLayout";
 
-const WIDTH = 460;
-
-interface PopoverProps extends PropsWithChildren {
+interface PopoverProps extends Omit<ViewProps, "style"> {
   label: string;
   /** The control that opened it, in window coordinates. */
   anchor: LayoutRectangle;
+  size: Parameters<typeof computePopoverLayout>[1];
   /** Called for Escape and for a press outside. */
   onClose: () => void;
 }
 
-/** A dialog beside its anchor that leaves the page readable, for a computer. */
-export function Popover({ label, anchor, onClose, children }: PopoverProps): ReactElement {
+/** A dialog beside its anchor that leaves the page readable, for a computer. Open while mounted. */
+export function Popover({
+  label,
+  anchor,
+  size,
+  onClose,
+  ...viewProps
+}: PopoverProps): ReactElement {
   const styles = useStyles();
-  const position = getPopoverPosition(anchor, WIDTH, useWindowDimensions());
+  const layout = computePopoverLayout(anchor, size, useWindowDimensions());
   return (
-    <Modal aria-label={label} transparent onRequestClose={onClose}>
-      <View
-        aria-hidden
-        style={StyleSheet.absoluteFill}
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
-      />
-      {/* Takes the initial focus, so that Enter does not press the first button. */}
-      <View tabIndex={-1} style={[styles.surface, position]}>
-        <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
-      </View>
-    </Modal>
+    <Overlay label={label} animationType="none" onClose={onClose}>
+      <Backdrop onPress={onClose} />
+      {/* Takes the initial focus, so that arrow keys work at once and Enter presses no button. */}
+      <View tabIndex={-1} style={[styles.surface, layout]} {...viewProps} />
+    </Overlay>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, isDark }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   surface: {
     position: "absolute",
-    width: WIDTH,
     overflow: "hidden",
+    paddingVertical: spacing.sm,
     outlineStyle: "solid",
     outlineWidth: 0,
     borderWidth: sizes.border,
-    borderColor: isDark ? colors.fieldBorder : colors.border,
-    borderRadius: radii.lg,
+    borderColor: colors.fieldBorder,
+    borderRadius: radii.md,
     backgroundColor: colors.card,
     boxShadow: shadows.overlay,
   },
-  content: { gap: spacing.sm, padding: spacing.lg },
 }));

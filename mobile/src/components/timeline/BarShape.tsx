@@ -3,7 +3,6 @@ import { useWindowDimensions, View } from "react-native";
 
 import {
   createThemedStyles,
-  iconSizes,
   radii,
   shadows,
   sizes,
@@ -13,7 +12,7 @@ import {
 import { Icon } from "../../ui/Icon";
 import { Text } from "../../ui/Text";
 import type { Bar, BarVariant } from "./bar";
-import { fitLabel, getBarExtent } from "./barLayout";
+import { fitContent, getBarExtent } from "./barLayout";
 import { PinnedView } from "./PinnedView";
 import { timelineSizes } from "./timelineSizes";
 import { useTimeline } from "./TimelineViewport";
@@ -27,7 +26,6 @@ const FOREGROUNDS: Record<BarVariant, ForegroundColor> = {
   absence: "warning",
   inactive: "neutral",
 };
-const ICON_WIDTH = iconSizes.small + spacing.xs;
 
 interface BarShapeProps {
   bar: Bar;
@@ -43,11 +41,9 @@ export function BarShape({ bar, parentLeft, isRaised }: BarShapeProps): ReactEle
   const { scale, dayWidth, startInset } = useTimeline();
   const { left, width } = getBarExtent(getDaySpan(scale, bar), dayWidth, timelineSizes.minBarWidth);
 
-  const { icon, marks = [] } = bar;
   // A widened bar at the start of the timeline extends to `minBarWidth`, over its neighbour.
   const labelInset = spacing.sm + (left > 0 ? Math.max(0, timelineSizes.minBarWidth - left) : 0);
-  const iconsWidth = (marks.length + (icon ? 1 : 0)) * ICON_WIDTH;
-  const label = fitLabel(bar, width - labelInset - spacing.xs - iconsWidth, fontScale);
+  const { label, icon, marks } = fitContent(bar, width - labelInset - spacing.xs, fontScale);
   const color = FOREGROUNDS[bar.variant];
   const frame = { left: left - parentLeft + sizes.border, width: width - 2 * sizes.border };
   return (
@@ -62,7 +58,7 @@ export function BarShape({ bar, parentLeft, isRaised }: BarShapeProps): ReactEle
           <Text variant="small" color={color} numberOfLines={1} selectable={false}>
             {label}
           </Text>
-          {marks.map((mark, index) => (
+          {marks?.map((mark, index) => (
             <Icon key={index} icon={mark} size="small" color={color} />
           ))}
         </PinnedView>

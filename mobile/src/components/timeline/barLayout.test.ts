@@ -1,4 +1,7 @@
-import { fitLabel, getBarExtent } from "./barLayout";
+import icon from "lucide-react-native/icons/ship-wheel";
+import Plane from "lucide-react-native/icons/plane";
+
+import { fitContent, getBarExtent } from "./barLayout";
 
 function buildSpan(startOffset: number, endOffset: number) {
   return { startOffset, endOffset, isStartVisible: true, isEndVisible: true };
@@ -12,16 +15,22 @@ it.each([
   expect(getBarExtent(span, 20, 44)).toEqual(expected);
 });
 
+const marks = [Plane];
+
 it.each([
-  [100, 1, "A. Vermeulen"],
-  [60, 1, "A. Vermeulen"],
-  [30, 1, "AV"],
-  [12, 1, ""],
-  [60, 2, "AV"],
-])("labels %d points at font scale %d with '%s'", (width, fontScale, expected) => {
-  expect(fitLabel({ label: "A. Vermeulen", abbreviation: "AV" }, width, fontScale)).toBe(expected);
+  [100, 1, { label: "A. Vermeulen", icon, marks }],
+  [80, 1, { label: "A. Vermeulen", marks }],
+  [60, 1, { label: "AV", icon, marks }],
+  [40, 1, { label: "AV", marks }],
+  [20, 1, { label: "AV" }],
+  [12, 1, { label: "", icon }],
+  [100, 2, { label: "AV", icon, marks }],
+])("fits a bar's content into %d points at font scale %d", (width, fontScale, expected) => {
+  const bar = { label: "A. Vermeulen", abbreviation: "AV", icon, marks };
+
+  expect(fitContent(bar, width, fontScale)).toEqual(expected);
 });
 
-it("shows nothing on a short bar without an abbreviation", () => {
-  expect(fitLabel({ label: "Captain" }, 30, 1)).toBe("");
+it("shows only the icon of a short bar without an abbreviation", () => {
+  expect(fitContent({ label: "Captain", icon }, 60, 1)).toEqual({ label: "", icon });
 });

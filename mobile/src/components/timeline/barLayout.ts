@@ -1,8 +1,11 @@
+import { iconSizes, spacing } from "../../theme";
+import type { Bar } from "./bar";
 import { timelineSizes } from "./timelineSizes";
 import type { DaySpan } from "./timeScale";
 
 /** A label that shows fewer characters than this before its ellipsis is abbreviated instead. */
 const MIN_TRUNCATED_CHARACTER_COUNT = 8;
+const ICON_WIDTH = iconSizes.small + spacing.xs;
 
 /** A horizontal extent, in points from the start of the first day. */
 export interface Extent {
@@ -17,14 +20,33 @@ export function getBarExtent(span: DaySpan, dayWidth: number, minWidth: number):
   return { left: Math.max(0, span.startOffset * dayWidth - (width - exactWidth) / 2), width };
 }
 
-/** Returns `label` or `abbreviation`, whichever is legible in `availableWidth`, or else "". */
-export function fitLabel(
-  { label, abbreviation = "" }: { label: string; abbreviation?: string },
+type BarContent = Pick<Bar, "label" | "icon" | "marks">;
+
+/**
+ * The most informative content that is legible in `availableWidth`. A bar with an abbreviation
+ * gives up its icon, then its full label, then its marks. Without a label, only the icon is left.
+ */
+export function fitContent(
+  { label, abbreviation, icon, marks }: BarContent & Pick<Bar, "abbreviation">,
   availableWidth: number,
   fontScale: number,
-): string {
-  const characterCount = availableWidth / (timelineSizes.characterWidth * fontScale);
-  if (characterCount >= Math.min(label.length, MIN_TRUNCATED_CHARACTER_COUNT)) return label;
-  const abbreviationWidth = abbreviation.length * timelineSizes.capitalWidth * fontScale;
-  return abbreviationWidth <= availableWidth ? abbreviation : "";
+): BarContent {
+  function canFit(content: BarContent): boolean {
+    const iconCount = (content.marks?.length ?? 0) + (content.icon ? 1 : 0);
+    const textWidth =
+      content.label === label
+        ? Math.min(label.length, MIN_TRUNCATED_CHARACTER_COUNT) * timelineSizes.characterWidth
+        : content.label.length * timelineSizes.capitalWidth;
+    return iconCount * ICON_WIDTH + textWidth * fontScale <= availableWidth;
+  }
+
+  const reducedContents = abbreviation
+    ? [
+        { label, marks },
+        { label: abbreviation, icon, marks },
+        { label: abbreviation, marks },
+        { label: abbreviation },
+      ]
+    : [];
+  return [{ label, icon, marks }, ...reducedContents].find(canFit) ?? { label: "", icon };
 }
