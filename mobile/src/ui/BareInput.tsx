@@ -9,13 +9,14 @@ export interface BareInputProps extends TextInputProps {
 }
 
 /** A themed text input without a border. Its container draws the focus ring. */
-export function BareInput({ ref, style, ...inputProps }: BareInputProps): ReactElement {
+export function BareInput({ ref, style, autoFocus, ...inputProps }: BareInputProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const isWide = useIsWide();
   const ownRef = useRef<TextInput>(null);
   const inputRef = ref ?? ownRef;
-  const needsFocus = useContext(OverlayFocusContext) && inputProps.autoFocus;
+  const canOverlayHoldFocus = useContext(OverlayFocusContext);
+  const needsFocus = autoFocus && canOverlayHoldFocus;
   useEffect(() => {
     if (needsFocus) inputRef.current?.focus();
   }, [needsFocus, inputRef]);
@@ -23,6 +24,7 @@ export function BareInput({ ref, style, ...inputProps }: BareInputProps): ReactE
   return (
     <TextInput
       ref={inputRef}
+      autoFocus={autoFocus && canOverlayHoldFocus !== false}
       // After a refused submit, a keyboard user continues from this input.
       blurOnSubmit={isWide ? false : undefined}
       placeholderTextColor={colors.textSecondary}

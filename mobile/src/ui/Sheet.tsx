@@ -57,7 +57,8 @@ export function Sheet({
         paddingRight: insets.right,
       };
   return (
-    <Overlay label={title} animationType="fade" onClose={onClose}>
+    // While a modal fades in, a browser gives it neither Escape nor the focus.
+    <Overlay label={title} animationType={isWide ? "none" : "fade"} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <View
           style={[

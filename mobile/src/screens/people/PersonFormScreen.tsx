@@ -148,21 +148,23 @@ function PersonForm({ person }: { person?: User }): ReactElement {
           </FormField>
         )}
       </FieldPair>
-      <FormField form={form} name="noticeDays">
-        {(field) => (
-          <SelectField
-            label={t("fields.noticeDays")}
-            hint={t("noticeDaysHint")}
-            options={noticeOptions}
-            {...field}
-          />
-        )}
-      </FormField>
-      <FormField form={form} name="travelsByAir">
-        {(field) => (
-          <SwitchField label={t("fields.travelsByAir")} hint={t("travelsByAirHint")} {...field} />
-        )}
-      </FormField>
+      <FieldPair align="center">
+        <FormField form={form} name="noticeDays">
+          {(field) => (
+            <SelectField
+              label={t("fields.noticeDays")}
+              hint={t("noticeDaysHint")}
+              options={noticeOptions}
+              {...field}
+            />
+          )}
+        </FormField>
+        <FormField form={form} name="travelsByAir">
+          {(field) => (
+            <SwitchField label={t("fields.travelsByAir")} hint={t("travelsByAirHint")} {...field} />
+          )}
+        </FormField>
+      </FieldPair>
     </FormScreen>
   );
 }
