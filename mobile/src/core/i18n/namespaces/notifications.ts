@@ -30,7 +30,7 @@ export const notifications = defineNamespace({
       "Roosterwijzigingen, tickets, besluiten over declaraties en herinneringen verschijnen hier.",
     toggleLabel: "Pushmeldingen",
     toggleHint: "In de app zie je meldingen altijd.",
-    permissionNeeded: "Geef dit apparaat nog toestemming.",
+    permissionNeeded: "Op dit apparaat nog niet toegestaan.",
     allow: "Toestaan",
     blockedInBrowser: "Je browser blokkeert meldingen, dus je ziet ze alleen in Walboord.",
     blockedOnPhone: "Je telefoon blokkeert meldingen van Walboord.",

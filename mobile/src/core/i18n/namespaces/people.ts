@@ -194,11 +194,11 @@ export const people = defineNamespace({
       radar: "Radarpatent",
       other: "Overig certificaat",
     },
-    title: "Mensen",
+    title: "Personeel",
     person: "Persoon",
     columns: { dates: "Periode", status: "Status" },
     personCount_one: "{{count}} persoon",
-    personCount_other: "{{count}} mensen",
+    personCount_other: "{{count}} personen",
     dayCount_one: "{{count}} dag",
     dayCount_other: "{{count}} dagen",
     search: "Zoek op naam, functie of schip",
@@ -235,13 +235,13 @@ export const people = defineNamespace({
       noticeDays: "Oproeptermijn",
       travelsByAir: "Reist per vliegtuig",
     },
-    emailHint: "Zonder adres kun je deze persoon inplannen, maar inloggen kan niet.",
+    emailHint: "Zonder e-mailadres kun je deze persoon inplannen, maar inloggen kan niet.",
     noticeDaysHint: "Hoeveel dagen vooraf deze persoon het wil weten",
-    travelsByAirHint: "Toont wanneer een aflossing geen ticket heeft",
+    travelsByAirHint: "Waarschuwt als bij een aflossing het ticket ontbreekt",
     roleHints: {
       crew: "Ziet het eigen rooster, dient declaraties in en meldt werkpunten.",
       captain: "Voert aan boord ook bunkerstanden in en werkt taken bij.",
-      office: "Beheert schepen, mensen, de planning en alle declaraties.",
+      office: "Beheert schepen, personeel, de planning en alle declaraties.",
     },
     assignments: {
       title: "Vaarperiodes",
@@ -290,10 +290,11 @@ export const people = defineNamespace({
       question: "Wat gebeurt er met de planning?",
       actions: { split: "Splitsen", shorten: "Inkorten", keep: "Laten staan" },
       hints: {
-        split: "Alleen de afwezige dagen vervallen. Daarna komt deze persoon terug aan boord.",
+        split:
+          "Alleen de dagen van afwezigheid vervallen. Daarna komt deze persoon terug aan boord.",
         shorten:
           "Alleen het eerste deel buiten de afwezigheid blijft. Deze persoon komt voor de rest niet terug.",
-        keep: "De vaarperiode blijft staan, maar de afwezige dagen tellen niet als bemand.",
+        keep: "De vaarperiode blijft staan, maar de dagen van afwezigheid tellen niet als bemand.",
       },
     },
     leave: {
@@ -321,7 +322,7 @@ export const people = defineNamespace({
     certificate: {
       title: "Certificaten",
       mine: "Mijn certificaten",
-      empty: "Nog geen. Voeg er een toe voor een herinnering voordat het verloopt.",
+      empty: "Voeg een certificaat toe, dan krijg je een herinnering voordat het verloopt.",
       emptyTitle: "Nog geen certificaten",
       askOffice:
         "Kantoor houdt deze lijst bij. Stuur een kopie van elk nieuw of verlengd certificaat.",
@@ -349,7 +350,7 @@ export const people = defineNamespace({
       absence_already_decided: "Kantoor heeft al over deze aanvraag beslist.",
       absence_not_requestable: "Je kunt alleen verlof voor jezelf aanvragen.",
     },
-    warningPeriod: "Vaarperiode van {{dates}}",
+    warningPeriod: "Vaarperiode {{dates}}",
   },
   de: {
     call: "{{name}} anrufen",
@@ -412,7 +413,7 @@ export const people = defineNamespace({
     },
     emailHint: "Ohne Adresse können Sie die Person einplanen, sie kann sich aber nicht anmelden.",
     noticeDaysHint: "Benötigte Tage vor dem Einsatz",
-    travelsByAirHint: "Zeigt, wenn einer Ablösung das Ticket fehlt",
+    travelsByAirHint: "Warnt, wenn bei einer Ablösung das Ticket fehlt",
     roleHints: {
       crew: "Sieht den eigenen Dienstplan, reicht Auslagen ein und meldet Mängel.",
       captain: "Gibt an Bord außerdem Bunkerstände ein und bearbeitet Aufgaben.",
@@ -497,7 +498,7 @@ export const people = defineNamespace({
     certificate: {
       title: "Nachweise",
       mine: "Meine Nachweise",
-      empty: "Noch keine. Fügen Sie einen hinzu, um vor dem Ablauf erinnert zu werden.",
+      empty: "Fügen Sie einen Nachweis hinzu, um vor dem Ablauf erinnert zu werden.",
       emptyTitle: "Noch keine Nachweise",
       askOffice:
         "Das Büro führt diese Liste. Senden Sie von jedem neuen oder verlängerten Nachweis eine Kopie ans Büro.",

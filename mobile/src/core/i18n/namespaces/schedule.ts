@@ -25,7 +25,7 @@ export const schedule = defineNamespace({
   },
   nl: {
     title: "Rooster",
-    views: { label: "Periode", upcoming: "Komend", past: "Afgelopen" },
+    views: { label: "Periode", upcoming: "Gepland", past: "Afgelopen" },
     columns: { vessel: "Schip", dates: "Periode", dayCount: "Dagen", role: "Rol" },
     later: "Daarna",
     assignment: "Vaarperiode",
@@ -50,7 +50,7 @@ export const schedule = defineNamespace({
   },
   de: {
     title: "Dienstplan",
-    views: { label: "Zeitraum", upcoming: "Anstehend", past: "Vergangen" },
+    views: { label: "Zeitraum", upcoming: "Geplant", past: "Vergangen" },
     columns: { vessel: "Schiff", dates: "Zeitraum", dayCount: "Tage", role: "Rolle" },
     later: "Danach",
     assignment: "Einsatz",

@@ -223,7 +223,7 @@ export const spreadsheets = defineNamespace({
     subtitle: "Excel- en CSV-bestanden",
     setup: {
       title: "Staat het al in Excel?",
-      hint: "Importeer je schepen, mensen en planning in een paar minuten.",
+      hint: "Importeer je schepen, personeel en planning in een paar minuten.",
     },
     kinds: {
       vessels: {
@@ -234,14 +234,14 @@ export const spreadsheets = defineNamespace({
           "Eén rij per schip, met de naam en de minimumbemanning. Het ENI-nummer en de andere kolommen zijn optioneel.",
       },
       people: {
-        name: "Mensen",
-        title: "Mensen importeren",
+        name: "Personeel",
+        title: "Personeel importeren",
         hint: "Naam, rol en contactgegevens",
         columns:
           "Eén rij per persoon. Alleen de naam is verplicht. Wie geen rol heeft, wordt bemanning.",
       },
       assignments: {
-        name: "Vaarperiodes",
+        name: "Planning",
         title: "Planning importeren",
         hint: "Wie wanneer op welk schip vaart",
         columns:
@@ -250,7 +250,7 @@ export const spreadsheets = defineNamespace({
       expenses: {
         name: "Declaraties",
         title: "Declaraties exporteren",
-        hint: "Voor de boekhouder, met of zonder bonnen",
+        hint: "Voor de boekhouding, ook met bonnen",
       },
       plan: {
         name: "Planning",
@@ -259,7 +259,7 @@ export const spreadsheets = defineNamespace({
       },
       daysOnBoard: {
         name: "Dagen aan boord",
-        title: "Vaardagen exporteren",
+        title: "Dagen aan boord exporteren",
         hint: "Per persoon en maand, voor de salarissen",
       },
       bunker: {
@@ -270,7 +270,7 @@ export const spreadsheets = defineNamespace({
     },
     import: {
       action: "Importeren",
-      order: "Eerst schepen en mensen, dan de planning",
+      order: "Eerst schepen en personeel, dan de planning",
     },
     start: {
       limits: "Tot 5 MB en 10.000 rijen",
@@ -312,7 +312,7 @@ export const spreadsheets = defineNamespace({
       },
       ready: {
         headline: "Klaar om te importeren",
-        caption: "Controleer de rijen hieronder. Een lege cel wist nooit iets.",
+        caption: "Controleer de rijen hieronder. Lege cellen wissen niets.",
       },
       unchanged: {
         headline: "Niets te wijzigen",
@@ -325,10 +325,10 @@ export const spreadsheets = defineNamespace({
       commit_one: "{{count, number}} rij importeren",
       commit_other: "{{count, number}} rijen importeren",
       invite_one: "{{count, number}} persoon per e-mail uitnodigen",
-      invite_other: "{{count, number}} mensen per e-mail uitnodigen",
+      invite_other: "{{count, number}} personen per e-mail uitnodigen",
       inviteHint: "Je kunt iedereen ook later uitnodigen.",
       notified_one: "{{count, number}} persoon krijgt één melding.",
-      notified_other: "{{count, number}} mensen krijgen elk één melding.",
+      notified_other: "{{count, number}} personen krijgen elk één melding.",
       rows: "Rijen",
       allRows: "Alle rijen",
       row: "Rij {{number}}",
@@ -369,7 +369,7 @@ export const spreadsheets = defineNamespace({
       headline_other: "{{count, number}} rijen geïmporteerd",
       saved: "Opgeslagen",
       nextStep: "Volgende stap",
-      showPeople: "Mensen bekijken",
+      showPeople: "Personeel bekijken",
       showFleet: "Vloot bekijken",
     },
     export: {
@@ -392,7 +392,7 @@ export const spreadsheets = defineNamespace({
       paidDate: "Betaaldatum",
       format: "Bestandstype",
       receipts: "Bonnen toevoegen",
-      receiptsHint: "Eén zip-bestand. Elke rij noemt de bijbehorende bon.",
+      receiptsHint: "Eén zip-bestand. In elke rij staat welke bon erbij hoort.",
     },
     errors: {
       spreadsheet_too_large:
@@ -427,11 +427,11 @@ export const spreadsheets = defineNamespace({
         "Rij {{otherRowNumber}} heeft dezelfde ID. Maak deze cel leeg voor een nieuwe vaarperiode.",
       own_role_change: "Je kunt je eigen rol niet wijzigen met een import.",
       person_unknown:
-        "Niemand heeft deze naam. Controleer de spelling, of importeer eerst de mensen.",
-      person_ambiguous: "Meerdere mensen hebben deze naam. Zet het e-mailadres erbij.",
+        "Niemand heeft deze naam. Controleer de spelling, of importeer eerst het personeel.",
+      person_ambiguous: "Meerdere personen hebben deze naam. Zet het e-mailadres erbij.",
       person_mismatch: "Het e-mailadres in deze rij is van iemand anders.",
       person_identifier_differs:
-        "Iemand met deze naam heeft een ander e-mailadres. Wijzig het bij Mensen, of zet beide personen in het bestand.",
+        "Iemand met deze naam heeft een ander e-mailadres. Wijzig het bij Personeel, of zet beide personen in het bestand.",
       vessel_unknown:
         "Geen schip heeft deze naam. Controleer de spelling, of importeer eerst de schepen.",
       vessel_ambiguous: "Meerdere schepen hebben deze naam. Zet het ENI-nummer erbij.",
@@ -444,7 +444,7 @@ export const spreadsheets = defineNamespace({
     title: "Import und Export",
     subtitle: "Excel- und CSV-Dateien",
     setup: {
-      title: "Haben Sie alles schon in Excel?",
+      title: "Schon alles in Excel?",
       hint: "Importieren Sie Schiffe, Personen und Planung in wenigen Minuten.",
     },
     kinds: {
@@ -534,7 +534,7 @@ export const spreadsheets = defineNamespace({
       },
       ready: {
         headline: "Bereit zum Import",
-        caption: "Prüfen Sie die Zeilen unten. Eine leere Zelle löscht nie etwas.",
+        caption: "Prüfen Sie die Zeilen unten. Leere Zellen löschen nichts.",
       },
       unchanged: {
         headline: "Nichts zu ändern",
@@ -614,7 +614,7 @@ export const spreadsheets = defineNamespace({
       paidDate: "Erstattungsdatum",
       format: "Dateityp",
       receipts: "Belege beifügen",
-      receiptsHint: "Eine ZIP-Datei. Jede Zeile nennt ihren Beleg.",
+      receiptsHint: "Eine ZIP-Datei. Jede Zeile verweist auf ihren Beleg.",
     },
     errors: {
       spreadsheet_too_large:
