@@ -141,7 +141,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: "flex-end",
     padding: spacing.xs,
   },
-  removeMark: { padding: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.text },
+  // The border keeps the mark visible on a photo of its own colour.
+  removeMark: {
+    padding: spacing.xs,
+    borderWidth: sizes.border,
+    borderColor: colors.textInverse,
+    borderRadius: radii.pill,
+    backgroundColor: colors.text,
+  },
   source: {
     flexGrow: 1,
     flexBasis: TILE_SIZE,

@@ -29,7 +29,7 @@ it.each([
   expect(doPeriodsOverlap(earlier, { start, end: "2027-05-20T10:00:00Z" })).toBe(expected);
 });
 
-it("gives a period no line break opportunity", () => {
+it("writes a period with no-break spaces", () => {
   const period = { start: "2027-03-28T12:00:00+02:00", end: "2027-04-18T12:00:00+02:00" };
 
   expect(formatPeriod(period)).toMatch(/^28\u00a0Mar\u00a0–\u00a018\u00a0Apr/);

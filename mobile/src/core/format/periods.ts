@@ -48,7 +48,7 @@ export function doPeriodsOverlap(first: Period, second: Period): boolean {
   );
 }
 
-/** "25 – 31 Jan", on one line. */
+/** "25 – 31 Jan". A line breaks only at the dash. */
 export function formatPeriod(period: Period): string {
   return preventLineBreaks(formatDateRange(period.start, getLastDate(period)));
 }

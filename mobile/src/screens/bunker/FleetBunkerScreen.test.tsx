@@ -34,6 +34,16 @@ it("says how many readings are overdue and who runs out first", async () => {
   expect(screen.getByText("First to refuel: Loreley, by 15 Jan")).toBeVisible();
 });
 
+it("lists an overdue vessel first, and the others by the day they run out", async () => {
+  const donau = { ...loreley, vesselId: "vessel-3", vesselName: "Donau", emptyAt: null };
+  mockApi({ "GET /bunker-status": { vessels: [donau, loreley, buildBunkerStatus()] } });
+
+  await renderScreen(<FleetBunkerScreen />);
+
+  const names = await screen.findAllByText(/^(Donau|Loreley|Rijnstroom)$/);
+  expect(names.map((name) => name.props.children)).toEqual(["Rijnstroom", "Loreley", "Donau"]);
+});
+
 it("offers to add a vessel to an empty fleet", async () => {
   mockApi({ "GET /bunker-status": { vessels: [] } });
 

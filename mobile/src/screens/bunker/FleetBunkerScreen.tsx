@@ -26,11 +26,22 @@ import { FleetBunkerSummary } from "./FleetBunkerSummary";
 
 const FIGURE_NAMES = ["level", "perDay", "lastsUntil"] as const;
 
+function getEmptyTime({ emptyAt }: BunkerStatus): number {
+  return emptyAt ? Date.parse(emptyAt) : Number.MAX_SAFE_INTEGER;
+}
+
+/** Overdue readings first, then the vessel that runs out first. */
+function compareUrgency(first: BunkerStatus, second: BunkerStatus): number {
+  return (
+    Number(second.isOverdue) - Number(first.isOverdue) || getEmptyTime(first) - getEmptyTime(second)
+  );
+}
+
 export function FleetBunkerScreen(): ReactElement {
   const { t } = useTranslation(["bunker", "fleet"]);
   const navigation = useAppNavigation();
   const query = useBunkerStatuses();
-  const statuses = query.data ?? [];
+  const statuses = [...(query.data ?? [])].sort(compareUrgency);
 
   function openVessel({ vesselId }: BunkerStatus): void {
     navigation.navigate("VesselDetail", { vesselId, tab: "bunker" });
