@@ -1,17 +1,19 @@
-"""Compiles a queryset to SQL once, and runs it with other values on each call.
+"""Queries for reads that need several of them: compiled once, and sent in one round trip.
 
-Building and compiling a queryset takes Django about twice as long as PostgreSQL takes to answer
-it, which dominates a read that needs several small queries.
+Building and compiling a small queryset takes Django longer than PostgreSQL takes to answer it.
 """
 
 from collections.abc import Callable
-from typing import Any
+from typing import Any, Generic, TypeVar
 
 from django.db import connection
 from django.db.models import Expression, Field, ForeignObject, Lookup, QuerySet
 from django_scopes import ScopeError, scope
 
 from core.tenancy import get_active_company_id
+
+ResultT_co = TypeVar("ResultT_co", covariant=True)
+ConvertedT = TypeVar("ConvertedT")
 
 COMPANY_PARAMETER = "active_company_id"
 
@@ -40,30 +42,64 @@ class AnyOf(Lookup):  # type: ignore[type-arg]
         return f"{value_sql} = ANY({array_sql})", [*value_params, *array_params]
 
 
+class Query(Generic[ResultT_co]):
+    """A statement with its values. Like a queryset, it runs once, when its result is needed."""
+
+    def __init__(
+        self, sql: str, params: list[Any], convert_rows: Callable[[list[Any]], ResultT_co]
+    ) -> None:
+        self.sql = sql
+        self.params = params
+        self._convert_rows = convert_rows
+        self._has_run = False
+
+    def convert_with(self, convert_rows: Callable[[list[Any]], ConvertedT]) -> "Query[ConvertedT]":
+        return Query(self.sql, self.params, convert_rows)
+
+    def set_rows(self, rows: list[Any]) -> None:
+        self._result = self._convert_rows(rows)
+        self._has_run = True
+
+    def get_result(self) -> ResultT_co:
+        if not self._has_run:
+            run_queries(self)
+        return self._result
+
+
+def run_queries(*queries: Query[Any]) -> None:
+    """Run `queries` in order, in one round trip, so that `get_result` needs none."""
+    with connection.cursor() as cursor:
+        cursor.execute(
+            "; ".join(query.sql for query in queries),
+            [param for query in queries for param in query.params],
+        )
+        for query in queries:
+            query.set_rows(cursor.fetchall())
+            cursor.nextset()
+
+
 class CompiledQuery:
     """Decorates a function that builds a `values_list` queryset from keyword arguments.
 
     The function runs once for each set of argument names, with a `Parameter` for each value, so
-    it can pass its arguments to filters but cannot inspect them. A call returns the driver's
-    tuples for the active company.
+    it can pass its arguments to filters but cannot inspect them. A call returns the query
+    for the active company, whose result is the driver's tuples.
     """
 
     def __init__(self, build_queryset: Callable[..., QuerySet[Any, Any]]) -> None:
         self._build_queryset = build_queryset
         self._statements: dict[tuple[str, ...], tuple[str, tuple[Any, ...]]] = {}
 
-    def __call__(self, **arguments: Any) -> list[Any]:
+    def __call__(self, **arguments: Any) -> Query[list[Any]]:
         company_id = get_active_company_id()
         if company_id is None:
             raise ScopeError(f"{self._build_queryset.__name__} needs an active company scope.")
         sql, params = self._get_statement(tuple(arguments))
         values = {**arguments, COMPANY_PARAMETER: company_id}
-        with connection.cursor() as cursor:
-            cursor.execute(
-                sql, [values[item.name] if isinstance(item, Parameter) else item for item in params]
-            )
-            rows: list[Any] = cursor.fetchall()
-        return rows
+        bound_params = [
+            values[item.name] if isinstance(item, Parameter) else item for item in params
+        ]
+        return Query(sql, bound_params, list)
 
     def _get_statement(self, names: tuple[str, ...]) -> tuple[str, tuple[Any, ...]]:
         if names not in self._statements:

@@ -78,7 +78,7 @@ def read_dashboard(company: Company) -> DashboardPayload:
         "on_board_count": sum(vessel["crew_count"] for vessel in vessels),
         "crew_change_count": _count_crew_changes(plan),
         "vessels_needing_crew_count": sum(map(_needs_crew, vessels)),
-        "absence_request_count": len(_select_absence_requests(today=plan.today)),
+        "absence_request_count": len(_select_absence_requests(today=plan.today).get_result()),
         "pending_expense_count": expense_counts.total(),
         "overdue_task_count": sum(task_counts.overdue[vessel.id] for vessel in plan.vessels),
         "vessels": vessels,

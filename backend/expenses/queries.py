@@ -51,7 +51,8 @@ def _select_submitted_counts() -> QuerySet[Expense, Any]:
 
 def count_submitted_by_vessel() -> Counter[str]:
     """The keys are vessel ids as text, and "None" for the claims without a vessel."""
-    return Counter({str(vessel_id): count for vessel_id, count in _select_submitted_counts()})
+    rows = _select_submitted_counts().get_result()
+    return Counter({str(vessel_id): count for vessel_id, count in rows})
 
 
 def summarize_expenses(expenses: QuerySet[Expense]) -> dict[str, dict[str, Any]]:

@@ -12,8 +12,8 @@ from icalendar import Calendar, Event
 
 from accounts.models import User
 from planning.models import Assignment, CalendarFeed, RoleOnBoard
+from planning.reads import queries
 from planning.reads.assignment_details import get_crew_change_key
-from planning.reads.rows import load_locations
 from planning.rules.intervals import DayGrid, get_span
 
 HISTORY_PERIOD = timedelta(days=90)
@@ -51,7 +51,7 @@ def _build_assignment_events(user: User, since: datetime) -> list[Event]:
         return []
     time_zone = user.company.zone_info
     span = get_span(assignment.interval for assignment in assignments)
-    locations = load_locations(DayGrid.from_interval(span, time_zone))
+    locations = queries.query_locations(DayGrid.from_interval(span, time_zone)).get_result()
     return [
         Event.new(
             uid=assignment.id,

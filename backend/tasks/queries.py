@@ -26,7 +26,7 @@ def _select_counts(today: date) -> QuerySet[Task, Any]:
 
 def count_tasks_by_vessel(today: date) -> TaskCounts:
     counts = TaskCounts(Counter(), Counter())
-    for vessel_id, unfinished_count, overdue_count in _select_counts(today=today):
+    for vessel_id, unfinished_count, overdue_count in _select_counts(today=today).get_result():
         counts.unfinished[str(vessel_id)] = unfinished_count
         counts.overdue[str(vessel_id)] = overdue_count
     return counts

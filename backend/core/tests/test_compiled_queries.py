@@ -1,15 +1,19 @@
 import pytest
 from django_scopes import ScopeError, scope
 
-from core.compiled_queries import CompiledQuery
+from core.compiled_queries import CompiledQuery, run_queries
 from core.tenancy import company_scope
 from fleet.models import Vessel
 from fleet.tests.factories import VesselFactory
 
 
 @CompiledQuery
-def select_names(**filters):
+def query_names(**filters):
     return Vessel.objects.filter(archived=False, **filters).order_by("name").values_list("name")
+
+
+def select_names(**filters):
+    return query_names(**filters).get_result()
 
 
 @pytest.fixture
@@ -61,3 +65,12 @@ def test_call_without_a_company_is_refused(company):
 
     with scope(), pytest.raises(ScopeError):
         select_names()
+
+
+def test_queries_that_run_together_take_one_round_trip(company, vessels, django_assert_num_queries):
+    with company_scope(company.id), django_assert_num_queries(1):
+        queries = [query_names(name=name) for name in ("Waal", "Rijn", "Maas")]
+        run_queries(*queries)
+        results = [query.get_result() for query in queries]
+
+    assert results == [[("Waal",)], [], [("Maas",)]]

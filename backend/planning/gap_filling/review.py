@@ -14,7 +14,7 @@ from planning.gap_filling.lifecycle import get_status
 from planning.gap_filling.loading import load_plan
 from planning.gap_filling.results import ObstaclePayload, StoredPosition, get_result
 from planning.models import GapFill, GapFillStatus, RoleOnBoard
-from planning.reads import rows
+from planning.reads import queries, rows
 from planning.reads.warnings import ReasonPayload
 from planning.rules.coverage import (
     CoverageKind,
@@ -75,7 +75,9 @@ class CoverageComparisonPayload(TypedDict):
 
 def describe_gap_fill(gap_fill: GapFill) -> GapFillPayload:
     result = get_result(gap_fill)
-    people = rows.load_people(id__any=[item["user_id"] for item in result["proposals"]])
+    people = queries.query_people(
+        id__any=[item["user_id"] for item in result["proposals"]]
+    ).get_result()
     elapsed = timezone.now() - (gap_fill.started_at or timezone.now())
     return {
         "id": gap_fill.id,

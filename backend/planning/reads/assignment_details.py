@@ -9,7 +9,7 @@ from django.utils import timezone
 
 from accounts.models import Rank
 from planning.models import Assignment, RoleOnBoard
-from planning.reads import rows
+from planning.reads import queries
 from planning.reads.warnings import ReasonPayload
 from planning.rules.crew_changes import (
     AssignmentRow,
@@ -66,9 +66,11 @@ def describe_assignments(
         return []
     grid = DayGrid.from_interval(get_span(item.interval for item in assignments), time_zone)
     vessel_ids = [assignment.vessel_id for assignment in assignments]
-    neighbours = rows.load_assignments(grid.interval.widen(1), vessel_id__any=vessel_ids)
-    people = rows.load_people(id__any=[row.user_id for row in neighbours])
-    locations = rows.load_locations(grid, vessel_id__any=vessel_ids)
+    neighbours = queries.query_assignments(
+        grid.interval.widen(1), vessel_id__any=vessel_ids
+    ).get_result()
+    people = queries.query_people(id__any=[row.user_id for row in neighbours]).get_result()
+    locations = queries.query_locations(grid, vessel_id__any=vessel_ids).get_result()
     changes = group_crew_changes(neighbours, grid.interval, time_zone)
     ranks = {person.id: person.rank for person in people.values()}
 

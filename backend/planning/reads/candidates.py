@@ -6,7 +6,7 @@ from uuid import UUID
 
 from accounts.models import Rank
 from core.roles import Role
-from planning.reads import rows
+from planning.reads import queries
 from planning.reads.conflicts import Commitments, ConflictPayload
 from planning.reads.warnings import ReasonPayload, describe_reason
 from planning.reads.workforce import Workforce
@@ -79,6 +79,6 @@ def read_availability(
                 "rank": person.rank,
                 "conflict": commitments.find_overlap(person.id, person.name, [interval]),
             }
-            for person in rows.load_people(active=True).values()
+            for person in queries.query_people(active=True).get_result().values()
         ]
     }

@@ -8,7 +8,7 @@ from typing import Any, NamedTuple, TypedDict
 from uuid import UUID
 
 from planning.models import AbsenceKind, AbsenceStatus
-from planning.reads import rows
+from planning.reads import queries, rows
 from planning.rules.intervals import DayGrid, Interval, get_date_interval
 
 
@@ -41,12 +41,14 @@ class Commitments:
         self, window: Interval, time_zone: tzinfo, excluded_ids: Iterable[UUID], **filters: Any
     ) -> None:
         self._by_user: dict[str, list[Commitment]] = defaultdict(list)
-        vessel_names = rows.load_vessel_names()
+        vessel_names = queries.query_vessel_names().get_result()
         excluded = set(map(str, excluded_ids))
-        for row in rows.load_assignments(window, **filters):
+        for row in queries.query_assignments(window, **filters).get_result():
             if row.id not in excluded:
                 self.add_assignment(row.user_id, row.interval, vessel_names[row.vessel_id])
-        for absence in rows.load_absences(DayGrid.from_interval(window, time_zone), **filters):
+        for absence in queries.query_absences(
+            DayGrid.from_interval(window, time_zone), **filters
+        ).get_result():
             if absence.status == AbsenceStatus.APPROVED:
                 interval = get_date_interval(absence.start_date, absence.end_date, time_zone)
                 self._by_user[absence.user_id].append(Commitment(interval, None, absence.kind))

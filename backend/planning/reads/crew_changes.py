@@ -5,9 +5,10 @@ from typing import TypedDict
 
 from core.rendering import RowPayload
 from planning.models import RoleOnBoard
+from planning.reads import queries
 from planning.reads.flights import PlanFlights, TicketMark, TicketSummary
 from planning.reads.plan import Plan
-from planning.reads.rows import load_locations, to_datetime, to_role_on_board
+from planning.reads.rows import to_datetime, to_role_on_board
 from planning.rules.crew_changes import AssignmentRow, group_crew_changes, pair_reliefs
 from planning.rules.intervals import Timestamp
 
@@ -50,7 +51,7 @@ def list_crew_changes(plan: Plan, flights: PlanFlights | None) -> list[CrewChang
     """
     vessel_names = {vessel.id: vessel.name for vessel in plan.vessels}
     ranks = {person.id: person.rank for person in plan.people.values()}
-    locations = load_locations(plan.window, **plan.vessel_filters)
+    locations = queries.query_locations(plan.window, **plan.vessel_filters).get_result()
     changes = group_crew_changes(
         (row for row in plan.assignments if row.vessel_id in vessel_names),
         plan.window.interval,

@@ -1,17 +1,9 @@
 """The tickets of the assignments in a window, as the plan shows them."""
 
-from collections import defaultdict
 from enum import StrEnum
-from typing import Any, NamedTuple, TypedDict
+from typing import NamedTuple, TypedDict
 
-from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import QuerySet
-
-from core.compiled_queries import CompiledQuery
-from core.sql_functions import Epoch, Text
-from planning.models import Assignment
 from planning.reads.plan import Plan
-from planning.reads.rows import to_datetime
 from planning.rules.crew_changes import AssignmentRow
 from planning.rules.flights import Flight, FlightWarning, list_flight_warnings
 
@@ -34,47 +26,18 @@ class TicketWarningPayload(TypedDict):
     code: FlightWarning
 
 
-@CompiledQuery
-def _select_flights(**assignment_filters: Any) -> QuerySet[Any, Any]:
-    """An array keeps PostgreSQL from hashing every ticket of the company, as a join would."""
-    assignment_ids = ArraySubquery(Assignment.objects.filter(**assignment_filters).values("id"))
-    tickets: QuerySet[Any] = Assignment.tickets.field.model._default_manager.all()
-    return (
-        tickets.filter(assignment_id__any=assignment_ids, status="confirmed")
-        .order_by("depart_at")
-        .values_list(
-            Text("assignment_id"),
-            Text("user_id"),
-            "passenger_name",
-            "is_inbound",
-            Epoch("depart_at"),
-            Epoch("arrive_at"),
-            "flight_no",
-        )
-    )
-
-
 class PlanFlights:
-    """Loads the confirmed flights of the assignments of `plan` in one query."""
-
     def __init__(self, plan: Plan) -> None:
         self._plan = plan
-        self._flights: dict[str, list[Flight]] = defaultdict(list)
-        window = plan.window.interval
-        rows = _select_flights(
-            end__gte=to_datetime(window.start),
-            start__lt=to_datetime(window.end),
-            **plan.vessel_filters,
-        )
-        for row in rows:
-            self._flights[row[0]].append(Flight._make(row[1:]))
 
     def get_mark(self, row: AssignmentRow) -> TicketMark | None:
-        return self._get_mark(row, self._flights.get(row.id, []))
+        return self._get_mark(row, self._plan.flights.get(row.id, []))
 
     def summarize_journey(self, row: AssignmentRow, is_inbound: bool) -> TicketSummary:
         """Describe one direction by the leg nearest to the vessel."""
-        flights = [item for item in self._flights.get(row.id, []) if item.is_inbound == is_inbound]
+        flights = [
+            item for item in self._plan.flights.get(row.id, []) if item.is_inbound == is_inbound
+        ]
         mark = self._get_mark(row, flights)
         own_numbers = [item.flight_no for item in flights if item.user_id == row.user_id]
         if mark is None and self._plan.people[row.user_id].travels_by_air:
@@ -91,7 +54,7 @@ class PlanFlights:
                 "code": code,
             }
             for row in self._plan.assignments
-            for flight in self._flights.get(row.id, [])
+            for flight in self._plan.flights.get(row.id, [])
             for code in self._list_open_warnings(row, flight)
         ]
 

@@ -1,8 +1,10 @@
 """The plan of a fleet or one vessel over a range of days, in a constant number of queries."""
 
 from collections import defaultdict
+from collections.abc import Sequence
 from functools import cached_property
 from operator import attrgetter
+from typing import Any
 from uuid import UUID
 
 from django.http import Http404
@@ -10,8 +12,9 @@ from django.utils import timezone
 from msgspec.structs import replace
 
 from accounts.models import Company
+from core.compiled_queries import Query, run_queries
 from planning.models import CertificateKind
-from planning.reads import rows
+from planning.reads import queries, rows
 from planning.rules.coverage import Coverage, compute_coverage
 from planning.rules.crewing import Crewing, Presence
 from planning.rules.gaps import Gap, find_gaps
@@ -27,7 +30,7 @@ def get_coverage_window(company: Company) -> DayGrid:
 class Plan:
     """`margin_days` beyond `window` are loaded too, so that a gap at its edge has its real end.
 
-    With `coverage_only`, `assignments` stays empty, which makes loading a third faster.
+    With `coverage_only`, `assignments` and `flights` stay empty, which is faster.
     """
 
     def __init__(
@@ -46,29 +49,44 @@ class Plan:
         self.gap_window = window.extend(days_before, margin_days)
         self.grid = self.gap_window.extend(1, 1)
 
-        self.vessels = rows.load_vessels(id=vessel_id) if vessel_id else rows.load_vessels()
-        if vessel_id and not self.vessels:
-            raise Http404
         self.vessel_filters = {"vessel_id": vessel_id} if vessel_id else {}
         if coverage_only:
-            self.assignments = []
-            self.presences = rows.load_presences(self.grid.interval, **self.vessel_filters)
+            self._load_rows(
+                vessel_id, queries.query_presences(self.grid.interval, **self.vessel_filters)
+            )
+            self.assignments, self.flights = [], {}
         else:
-            self.assignments = rows.load_assignments(self.grid.interval, **self.vessel_filters)
-            self.presences = list(self.assignments)
+            assignments = queries.query_assignments(self.grid.interval, **self.vessel_filters)
+            flights = queries.query_flights(window.interval, **self.vessel_filters)
+            self._load_rows(vessel_id, assignments, flights)
+            self.assignments, self.flights = assignments.get_result(), flights.get_result()
+        if vessel_id and not self.vessels:
+            raise Http404
 
+    def _load_rows(
+        self, vessel_id: UUID | None, presences: Query[Sequence[Presence]], *others: Query[Any]
+    ) -> None:
+        out_of_service = queries.query_out_of_service_intervals(self.grid)
         if vessel_id:
-            user_ids = list({presence.user_id for presence in self.presences})
-            self.people = rows.load_people(id__any=user_ids)
-            self.absences = rows.load_absences(self.grid, user_id__any=user_ids)
+            vessels = queries.query_vessels(id=vessel_id)
+            run_queries(vessels, out_of_service, presences, *others)
+            user_ids = list({presence.user_id for presence in presences.get_result()})
+            people = queries.query_people(id__any=user_ids)
+            absences = queries.query_absences(self.grid, user_id__any=user_ids)
+            run_queries(people, absences)
         else:
-            self.people = rows.load_people()
-            self.absences = rows.load_absences(self.grid)
+            vessels, people = queries.query_vessels(), queries.query_people()
+            absences = queries.query_absences(self.grid)
+            run_queries(vessels, out_of_service, presences, *others, people, absences)
+        self.vessels = vessels.get_result()
+        self.presences = presences.get_result()
+        self.people = people.get_result()
+        self.absences = absences.get_result()
+        self._out_of_service = out_of_service.get_result()
 
     @cached_property
     def crewings(self) -> dict[str, Crewing]:
         presences = self._group_presences()
-        out_of_service = rows.load_out_of_service_intervals(self.grid)
         adn_expiries = self._load_adn_expiries()
         return {
             vessel.id: Crewing(
@@ -76,7 +94,7 @@ class Plan:
                 vessel.min_captains,
                 vessel.requires_adn,
                 sorted(presences[vessel.id], key=attrgetter("start")),
-                out_of_service.get(vessel.id, ()),
+                self._out_of_service.get(vessel.id, ()),
                 adn_expiries,
                 Interval(self.today_start, self.now),
             )
@@ -125,5 +143,7 @@ class Plan:
     def _load_adn_expiries(self) -> dict[str, float]:
         if not any(vessel.requires_adn for vessel in self.vessels):
             return {}
-        expiries = rows.load_certificate_expiries(self.grid.time_zone, kind=CertificateKind.ADN)
+        expiries = queries.query_certificate_expiries(
+            self.grid.time_zone, kind=CertificateKind.ADN
+        ).get_result()
         return {user_id: items[-1].valid_until for user_id, items in expiries.items()}

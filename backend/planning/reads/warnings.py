@@ -11,7 +11,7 @@ from django.utils import timezone
 from core.compiled_queries import CompiledQuery
 from core.sql_functions import Text
 from planning.models import Assignment, CertificateKind
-from planning.reads import rows
+from planning.reads import queries, rows
 from planning.rules.crew_changes import AssignmentRow
 from planning.rules.eligibility import Person, Reason, ReasonCode, iterate_warnings
 from planning.rules.intervals import DayGrid, get_local_date, get_span
@@ -60,7 +60,7 @@ def list_assignment_warnings(
     found = _find_warnings(list(people), window, vessel_id)
     if not found:
         return []
-    dismissed_codes = dict(_select_dismissed_codes(ids=[row.id for row, _ in found]))
+    dismissed_codes = dict(_select_dismissed_codes(ids=[row.id for row, _ in found]).get_result())
     return [
         {
             "assignment_id": row.id,
@@ -88,7 +88,9 @@ def list_warning_reasons(assignment: Assignment, time_zone: tzinfo) -> list[Reas
 def _find_warnings(
     user_ids: list[str], window: DayGrid, vessel_id: str | None = None
 ) -> list[tuple[AssignmentRow, Reason]]:
-    context = rows.load_assignments(window.interval.widen(REST_CONTEXT_DAYS), user_id__any=user_ids)
+    context = queries.query_assignments(
+        window.interval.widen(REST_CONTEXT_DAYS), user_id__any=user_ids
+    ).get_result()
     now = timezone.now().timestamp()
     assignments = [
         row
@@ -104,7 +106,9 @@ def _find_warnings(
     for row in context:
         intervals[row.user_id].append(row.interval)
     last_date = get_local_date(get_span(row.interval for row in assignments).end, window.time_zone)
-    expiries = rows.load_certificate_expiries(window.time_zone, last_date, user_id__any=user_ids)
+    expiries = queries.query_certificate_expiries(
+        window.time_zone, last_date, user_id__any=user_ids
+    ).get_result()
     return [
         (row, reason)
         for row in assignments

@@ -9,7 +9,7 @@ from uuid import UUID
 from django.http import Http404
 
 from accounts.models import Company
-from planning.reads import rows
+from planning.reads import queries, rows
 from planning.reads.warnings import AssignmentWarningPayload, list_assignment_warnings
 from planning.rules.intervals import DayGrid, Interval, subtract_intervals
 from planning.rules.rest import list_dates_on_board
@@ -31,10 +31,10 @@ def read_dates_on_board(
     people: Mapping[str, rows.PersonRow], grid: DayGrid, **filters: Any
 ) -> dict[str, list[date]]:
     """Return the days on board by user id, without absences and the time after a deactivation."""
-    absences = rows.load_absences(grid, **filters)
+    absences = queries.query_absences(grid, **filters).get_result()
     unavailable = rows.group_unavailable_intervals(people.values(), absences, grid.time_zone)
     intervals: dict[str, list[Interval]] = defaultdict(list)
-    for row in rows.load_presences(grid.interval, **filters):
+    for row in queries.query_presences(grid.interval, **filters).get_result():
         interval = Interval(row.start, row.end)
         intervals[row.user_id] += subtract_intervals(interval, unavailable[row.user_id])
     return {user_id: list_dates_on_board(intervals[user_id], grid) for user_id in people}
@@ -42,7 +42,7 @@ def read_dates_on_board(
 
 def read_work_summary(company: Company, user_id: UUID) -> WorkSummaryPayload:
     """Summarise the previous, current and next year."""
-    people = rows.load_people(id=user_id)
+    people = queries.query_people(id=user_id).get_result()
     if not people:
         raise Http404
     today = company.get_today()

@@ -7,10 +7,10 @@ from typing import Any
 from django.db.models import Count, QuerySet
 from django.utils import timezone
 
-from core.compiled_queries import CompiledQuery
+from core.compiled_queries import CompiledQuery, Query, run_queries
 from core.roles import Role
 from planning.models import Assignment
-from planning.reads import rows
+from planning.reads import queries, rows
 from planning.rules.eligibility import Person, Position
 from planning.rules.intervals import DayGrid, Interval, get_day_timestamp
 from planning.rules.rest import REST_CONTEXT_DAYS
@@ -23,11 +23,15 @@ class Workforce:
 
     def __init__(self, window: DayGrid, **familiarity_filters: Any) -> None:
         time_zone = window.time_zone
-        self.rows = rows.load_people()
-        self._assignments = rows.load_presences(window.interval.widen(REST_CONTEXT_DAYS))
-        absences = rows.group_approved_absences(rows.load_absences(window), time_zone)
-        expiries = rows.load_certificate_expiries(time_zone, window.end_date)
-        vessel_counts = _load_vessel_counts(**familiarity_filters)
+        presence_query = queries.query_presences(window.interval.widen(REST_CONTEXT_DAYS))
+        people_query = queries.query_people()
+        absence_query = queries.query_absences(window)
+        expiry_query = queries.query_certificate_expiries(time_zone, window.end_date)
+        count_query = _query_vessel_counts(**familiarity_filters)
+        run_queries(presence_query, people_query, absence_query, expiry_query, count_query)
+        self._assignments, self.rows = presence_query.get_result(), people_query.get_result()
+        absences = rows.group_approved_absences(absence_query.get_result(), time_zone)
+        expiries, vessel_counts = expiry_query.get_result(), count_query.get_result()
 
         intervals = defaultdict(list)
         crew_changes: dict[str, list[tuple[str, float]]] = defaultdict(list)
@@ -73,9 +77,13 @@ def _select_vessel_counts(**filters: Any) -> QuerySet[Assignment, Any]:
     return assignments.values_list("user_id", "vessel_id").annotate(assignment_count=Count("*"))
 
 
-def _load_vessel_counts(**filters: Any) -> dict[str, dict[str, int]]:
+def _query_vessel_counts(**filters: Any) -> Query[dict[str, dict[str, int]]]:
     now = timezone.now()
-    counts = _select_vessel_counts(end__gt=now - FAMILIARITY_PERIOD, start__lt=now, **filters)
+    query = _select_vessel_counts(end__gt=now - FAMILIARITY_PERIOD, start__lt=now, **filters)
+    return query.convert_with(_group_vessel_counts)
+
+
+def _group_vessel_counts(counts: list[Any]) -> dict[str, dict[str, int]]:
     vessel_counts: dict[str, dict[str, int]] = defaultdict(dict)
     for user_id, vessel_id, count in counts:
         vessel_counts[str(user_id)][str(vessel_id)] = count

@@ -10,7 +10,7 @@ from accounts.models import User
 from core.roles import Role
 from core.sql_functions import Text
 from planning.models import Assignment, RoleOnBoard
-from planning.reads import rows
+from planning.reads import queries, rows
 from planning.reads.work_summary import read_dates_on_board
 from planning.rules.intervals import DayGrid
 from spreadsheets.imports.assignments import AssignmentImporter
@@ -54,7 +54,7 @@ def build_days_on_board_table(grid: DayGrid) -> Table:
     users = User.objects.order_by("name").values_list(
         Text("id"), "name", "email", "role", "rank", "active"
     )
-    dates_by_user = read_dates_on_board(rows.load_people(), grid)
+    dates_by_user = read_dates_on_board(queries.query_people().get_result(), grid)
     months_by_date = {day: day.replace(day=1) for day in grid.dates[: grid.day_count]}
     months = sorted(set(months_by_date.values()))
 
