@@ -8,9 +8,11 @@ from django.db.models import Case, Count, F, OuterRef, Q, QuerySet, Subquery, Su
 from django.db.models.functions import Coalesce
 from django.utils import timezone
 
+from accounts.models import User
 from core.compiled_queries import CompiledQuery
 from expenses.models import EURO, Expense, ExpenseStatus
 from files.inspection import ContentType
+from files.models import StoredFile
 
 OPEN_STATUSES = [ExpenseStatus.SUBMITTED, ExpenseStatus.APPROVED]
 CLOSED_STATUSES = [ExpenseStatus.PAID, ExpenseStatus.REJECTED]
@@ -18,12 +20,16 @@ CLOSED_TOTALS_PERIOD = timedelta(days=30)
 
 
 def annotate_names(expenses: QuerySet[Expense]) -> QuerySet[Expense]:
+    # With an inner join, PostgreSQL underestimates the row count and sorts every claim for a page.
+    pdf_receipts = StoredFile.objects.filter(id=OuterRef("receipt_id")).values(
+        is_pdf=Q(content_type=ContentType.PDF)
+    )
     return expenses.annotate(
-        user_name=F("user__name"),
+        user_name=User.objects.filter(id=OuterRef("user_id")).values("name"),
         vessel_name=F("vessel__name"),
         decided_by_name=F("decided_by__name"),
         paid_by_name=F("paid_by__name"),
-        receipt_is_pdf=Q(receipt__content_type=ContentType.PDF),
+        receipt_is_pdf=pdf_receipts,
     )
 
 
