@@ -3,27 +3,23 @@
 import re
 
 import charset_normalizer
-from django.db import models
 
 from core.errors import InvalidInputError
 
 UNICODE_ENCODINGS = ["utf_8", "utf_16"]
+# Western and Central European.
+CODE_PAGES = ["cp1252", "cp1250"]
 VALUE_PATTERN = re.compile(rb'[^;,\t"]+')
 MAX_SAMPLE_LENGTH = 80
 
 
-class CodePage(models.TextChoices):
-    WESTERN_EUROPEAN = "cp1252"
-    CENTRAL_EUROPEAN = "cp1250"
-
-
 def decode_text(content: bytes, code_page: str | None) -> str:
     """`code_page` applies only if `content` is not Unicode."""
-    encodings = [*UNICODE_ENCODINGS, *([code_page] if code_page else CodePage.values)]
+    encodings = [*UNICODE_ENCODINGS, *([code_page] if code_page else CODE_PAGES)]
     decoded = charset_normalizer.from_bytes(content, cp_isolation=encodings, threshold=1).best()
     if decoded is None or "\x00" in (text := str(decoded)):
         raise InvalidInputError("spreadsheet_unreadable", "The file is neither XLSX nor text.")
-    if not code_page and decoded.encoding in CodePage.values:
+    if not code_page and decoded.encoding in CODE_PAGES:
         _require_one_spelling(content)
     return text
 
@@ -34,7 +30,7 @@ def _require_one_spelling(content: bytes) -> None:
         for value in VALUE_PATTERN.findall(line):
             if value.isascii():
                 continue
-            texts = {name: value.decode(name, "replace").strip() for name in CodePage.values}
+            texts = {name: value.decode(name, "replace").strip() for name in CODE_PAGES}
             if len(set(texts.values())) > 1:
                 spellings = [
                     {"code_page": name, "text": text[:MAX_SAMPLE_LENGTH]}

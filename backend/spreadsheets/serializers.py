@@ -9,7 +9,7 @@ from core.errors import TooLargeError
 from core.fields import CalendarDateField
 from expenses.models import ExpenseStatus
 from planning.serializers.fields import DatePeriodValidation
-from spreadsheets.decoding import CodePage
+from spreadsheets.decoding import CODE_PAGES
 from spreadsheets.exports.expenses import DateBasis
 from spreadsheets.imports.services import IMPORTERS, ImportKind
 from spreadsheets.reading import MAX_FILE_BYTES
@@ -38,7 +38,7 @@ class ImportSourceSerializer(serializers.Serializer[Any]):
         "By default the headers decide.",
     )
     code_page = serializers.ChoiceField(
-        CodePage.choices,
+        CODE_PAGES,
         required=False,
         help_text="Of a CSV file that is not Unicode. Required after `encoding_ambiguous`.",
     )
