@@ -37,6 +37,8 @@ test("Fill gaps takes a dashboard from red warnings to fully crewed", async ({ p
   await page.reload();
   await expect(page.getByRole("checkbox", { name: /Joost Smeets/ })).toBeChecked();
   await page.getByRole("button", { name: "Apply 2 assignments" }).click();
+  await page.getByText("2 assignments are planned").waitFor();
+  await page.goto("/fleet");
 
   await expect(vesselCard).toContainText("Fully crewed");
   expect((await captain.api.GET("/api/notifications")).data.results).toHaveLength(1);
