@@ -5,7 +5,7 @@ from django.db.models import Q
 
 from accounts.models import User
 from core.models import CompanyOwnedModel
-from notifications.messages import TEMPLATES, Message, NotificationTarget
+from notifications.messages import Message
 from notifications.rendering import NotificationText, render_message
 
 
@@ -44,10 +44,6 @@ class Notification(CompanyOwnedModel):
                 name="notification_email_due",
             ),
         ]
-
-    @property
-    def target(self) -> NotificationTarget:
-        return TEMPLATES[Message(self.message)].target
 
     def render_text(self, language: str, time_zone: tzinfo) -> NotificationText:
         return render_message(Message(self.message), self.params, language, time_zone)

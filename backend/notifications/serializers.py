@@ -1,10 +1,20 @@
-from dataclasses import asdict
+from collections.abc import Mapping
 from typing import Any
 
 from rest_framework import serializers
 
-from notifications.messages import NotificationTarget, NotificationType
+from notifications.messages import TEMPLATES, Message, NotificationTarget, NotificationType
 from notifications.models import Notification
+from notifications.rendering import render_message
+
+
+def describe_message(
+    name: str, params: Mapping[str, Any], context: Mapping[str, Any]
+) -> dict[str, Any]:
+    """Return the fields that follow from the message. `context` is NotificationSerializer's."""
+    message = Message(name)
+    text = render_message(message, params, context["language"], context["time_zone"])
+    return {"target": TEMPLATES[message].target, "title": text.title, "body": text.body}
 
 
 class NotificationSerializer(serializers.ModelSerializer[Notification]):
@@ -34,8 +44,8 @@ class NotificationSerializer(serializers.ModelSerializer[Notification]):
         read_only_fields = ["ref_id"]
 
     def to_representation(self, instance: Notification) -> dict[str, Any]:
-        text = instance.render_text(self.context["language"], self.context["time_zone"])
-        return {**super().to_representation(instance), **asdict(text)}
+        message_fields = describe_message(instance.message, instance.params, self.context)
+        return super().to_representation(instance) | message_fields
 
 
 class ReadStateSerializer(serializers.Serializer[Any]):

@@ -10,13 +10,14 @@ from rest_framework.response import Response
 
 from core.parsing import parse_body
 from core.roles import ALL_ROLES
-from core.views import ReadMixin
+from core.views import ColumnListMixin
 from notifications import services
 from notifications.models import Notification
 from notifications.serializers import (
     NotificationSerializer,
     ReadStateSerializer,
     UnreadCountSerializer,
+    describe_message,
 )
 
 
@@ -25,12 +26,14 @@ class NotificationFilter(filters.FilterSet):  # type: ignore[misc]
     read = filters.BooleanFilter()
 
 
-class NotificationViewSet(ReadMixin[Notification]):
+class NotificationViewSet(ColumnListMixin[Notification]):
     queryset = Notification.objects.none()
     serializer_class = NotificationSerializer
     resource = services.RESOURCE
     roles = ALL_ROLES
     filterset_class = NotificationFilter
+    non_column_fields = ("target", "title", "body")
+    auxiliary_columns = ("message", "params")
 
     def get_queryset(self) -> QuerySet[Notification]:
         return super().get_queryset().filter(user=self.user)
@@ -39,6 +42,9 @@ class NotificationViewSet(ReadMixin[Notification]):
         if getattr(self, "swagger_fake_view", False):
             return {}
         return {"language": self.user.language, "time_zone": self.user.company.zone_info}
+
+    def compute_fields(self, row: dict[str, Any]) -> dict[str, Any]:
+        return describe_message(row["message"], row["params"], self.get_serializer_context())
 
     @extend_schema(request=ReadStateSerializer)
     def partial_update(self, request: Request, pk: str) -> Response:

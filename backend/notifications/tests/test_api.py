@@ -15,6 +15,14 @@ def test_list_holds_only_own_notifications_newest_first(crew, crew_client, capta
     assert [row["id"] for row in results] == [str(newer.id), str(older.id)]
 
 
+def test_list_row_equals_the_record(crew, crew_client):
+    notification = NotificationFactory(user=crew)
+
+    [row] = crew_client.get("/api/notifications").json()["results"]
+
+    assert row == crew_client.get(f"/api/notifications/{notification.id}").json()
+
+
 def test_text_follows_a_change_of_language(crew, crew_client):
     NotificationFactory(user=crew)
     crew.language = "de"

@@ -194,6 +194,14 @@ def test_list_filters_by_vessel_assignee_and_status(office_client, captain, vess
     assert list_titles(office_client, status="done") == ["Finished"]
 
 
+def test_list_row_equals_the_record(office_client, captain):
+    photo = TaskPhotoFactory(task__assignee=captain, task__deadline=date(2020, 5, 1))
+
+    [row] = office_client.get(TASKS_PATH).json()["results"]
+
+    assert row == office_client.get(f"{TASKS_PATH}/{photo.task_id}").json()
+
+
 def test_tasks_of_an_archived_vessel_are_not_listed(office_client):
     TaskFactory(vessel=VesselFactory(archived=True))
 
