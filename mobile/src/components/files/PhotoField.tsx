@@ -78,6 +78,8 @@ export function PhotoField<Photo extends LocalFile | StoredPhoto>({
             )}
             <Touchable
               aria-label={t("removePhoto", { position: index + 1 })}
+              // `onPick` appends to the photos as they were when the picker opened.
+              disabled={isPreparing}
               onPress={() => onChange(value.filter((other) => other !== photo))}
               style={styles.removeTarget}
             >

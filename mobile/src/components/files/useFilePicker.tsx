@@ -3,7 +3,7 @@ import Camera from "lucide-react-native/icons/camera";
 import FileText from "lucide-react-native/icons/file-text";
 import Images from "lucide-react-native/icons/images";
 import Upload from "lucide-react-native/icons/upload";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useContext, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
 
@@ -19,6 +19,7 @@ import {
   pickFromGallery,
 } from "../../platform/pickers";
 import { Notice } from "../../ui/Notice";
+import { PendingInputContext } from "../form/PendingInputContext";
 import { useFileDrop } from "./useFileDrop";
 
 interface FilePickerOptions {
@@ -54,13 +55,16 @@ export function useFilePicker({
   const { t } = useTranslation("files");
   const [failure, setFailure] = useState<unknown>();
   const [isPreparing, setIsPreparing] = useState(false);
+  const setIsInputPending = useContext(PendingInputContext);
 
   async function runPicker(pickFiles: () => Promise<PickedFile[]>): Promise<void> {
+    if (isPreparing) return;
     setFailure(undefined);
     const files: LocalFile[] = [];
     try {
       const pickedFiles = await pickFiles();
       setIsPreparing(true);
+      setIsInputPending(true);
       // One at a time, since a decoded photo takes up to 200 MB.
       for (const file of pickedFiles.slice(0, maxCount))
         files.push(await prepareFile(file, { allowPdf, keepOriginal }));
@@ -69,6 +73,7 @@ export function useFilePicker({
       setFailure(error);
     }
     setIsPreparing(false);
+    setIsInputPending(false);
     if (files.length > 0) onPick(files);
   }
 

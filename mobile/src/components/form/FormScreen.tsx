@@ -12,6 +12,7 @@ import { showToast } from "../../ui/Toast";
 import { DeleteButton, type Deletion } from "./DeleteButton";
 import { FormError } from "./FormError";
 import { EnterActionContext } from "./FormField";
+import { PendingInputContext } from "./PendingInputContext";
 import { StaleEditNotice } from "./StaleEditNotice";
 import { useDiscardPrompt } from "./useDiscardPrompt";
 import { useFormSubmit } from "./useFormSubmit";
@@ -62,7 +63,10 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
   const isWide = useIsWide();
   const { isDirty, dirtyFields, errors } = useFormState({ control: form.control });
   const [rejectedChanges, setRejectedChanges] = useState<Partial<Input>>();
-  const discardPrompt = useDiscardPrompt(isDirty || rejectedChanges !== undefined);
+  const [isInputPending, setIsInputPending] = useState(false);
+  const discardPrompt = useDiscardPrompt(
+    isDirty || isInputPending || rejectedChanges !== undefined,
+  );
 
   function getOwnChanges(): Partial<Input> {
     const values = form.getValues();
@@ -116,12 +120,12 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
             <StaleEditNotice form={form} latestValues={latestValues} ownChanges={rejectedChanges} />
           )}
           <FormError error={error ?? fieldErrorSummary} />
-          <Button {...mainAction} isLoading={isSubmitting} />
+          <Button {...mainAction} isLoading={isSubmitting || isInputPending} />
         </>
       }
     >
-      <EnterActionContext value={isWide ? mainAction.onPress : undefined}>
-        {children}
+      <EnterActionContext value={isWide && !isInputPending ? mainAction.onPress : undefined}>
+        <PendingInputContext value={setIsInputPending}>{children}</PendingInputContext>
       </EnterActionContext>
       {discardPrompt.dialog}
     </FormFrame>

@@ -1,4 +1,6 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { ImageManipulator } from "expo-image-manipulator";
+import { launchImageLibraryAsync } from "expo-image-picker";
 
 import {
   buildErrorResponse,
@@ -10,11 +12,14 @@ import {
   setOnline,
   signInAs,
 } from "../../../test";
+import { enterText, pressButton } from "../../../test/controls";
 import { crewMember, mockAssignment } from "../../../test/onBoard";
 import { workItemOutbox } from "../../core/api/tasks";
 import { flushOutbox } from "../../core/offline/outboxSender";
 import { getOutboxItems } from "../../core/offline/outboxStore";
 import { ReportWorkItemScreen } from "./ReportWorkItemScreen";
+
+jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));
 
 const report = {
   vesselId: "vessel-1",
@@ -82,4 +87,29 @@ it("names the limit instead of offering a sixth photo", async () => {
 
   expect(screen.getByText(/5 photos/)).toBeVisible();
   expect(screen.queryByRole("button", { name: "Take photo" })).toBeNull();
+});
+
+describe("while a photo is being downsized", () => {
+  beforeEach(async () => {
+    mockAssignment();
+    await renderScreen(<ReportWorkItemScreen />, { user: crewMember });
+    await enterText("Title", "Bilge pump leaks");
+    jest.mocked(launchImageLibraryAsync).mockResolvedValue({ assets: [createPhoto()] } as never);
+    await pressButton("Choose photo");
+    jest
+      .mocked(ImageManipulator.manipulate)
+      .mockReturnValueOnce({ renderAsync: () => new Promise(() => undefined) } as never);
+    await pressButton("Choose photo");
+  });
+
+  it("does not send the report without that photo", async () => {
+    // `fireEvent` would call the `onPress` prop of Button, which a loading button ignores.
+    await userEvent.press(screen.getByRole("button", { name: "Send report" }));
+
+    expect(getOutboxItems()).toEqual([]);
+  });
+
+  it("keeps the earlier photo from being removed and then restored", () => {
+    expect(screen.getByRole("button", { name: "Remove photo 1" })).toBeDisabled();
+  });
 });
