@@ -37,19 +37,19 @@ async function openBoardWithBar(page: Page, office: TestUser) {
 }
 
 /** Presses the mouse on `bar` and moves it by `dayCount`. Returns the pointer's x. */
-async function startDrag(bar: Locator, grabPoint: "middle" | "end", dayCount: number) {
+async function startDrag(bar: Locator, dragPoint: "middle" | "end", dayCount: number) {
   const { mouse } = bar.page();
   const { x, y, width, height } = await bar.boundingBox();
-  const grabX = grabPoint === "middle" ? x + width / 2 : x + width - 3;
-  const pointerX = grabX + (dayCount * width) / BAR_DAY_COUNT;
-  await mouse.move(grabX, y + height / 2);
+  const startX = dragPoint === "middle" ? x + width / 2 : x + width - 3;
+  const pointerX = startX + (dayCount * width) / BAR_DAY_COUNT;
+  await mouse.move(startX, y + height / 2);
   await mouse.down();
   await mouse.move(pointerX, y + height / 2, POINTER_STEPS);
   return pointerX;
 }
 
-async function dragBar(bar: Locator, grabPoint: "middle" | "end", dayCount: number) {
-  await startDrag(bar, grabPoint, dayCount);
+async function dragBar(bar: Locator, dragPoint: "middle" | "end", dayCount: number) {
+  await startDrag(bar, dragPoint, dayCount);
   await bar.page().mouse.up();
 }
 

@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, type ReactNode, useState } from "react";
 
-import { getErrorMessage } from "../core/api/errors";
+import { getOptionalErrorMessage } from "../core/api/errors";
 import { playHaptic } from "../platform/haptics";
 import { ConfirmDialog } from "../ui/ConfirmDialog";
 import { showToast } from "../ui/Toast";
@@ -52,7 +52,7 @@ export function ConfirmedAction({
         isOpen={isConfirming}
         isDestructive
         isLoading={isPending}
-        error={error ? getErrorMessage(error) : undefined}
+        error={getOptionalErrorMessage(error)}
         onConfirm={mutate}
         onCancel={() => setIsConfirming(false)}
       >

@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { type Flight, type Ticket, getTicketFile } from "../../core/api/tickets";
-import { openRemoteFile } from "../../core/files/downloads";
+import { type Flight } from "../../core/api/tickets";
 import {
   countDaysBetween,
   formatDuration,
@@ -16,13 +15,8 @@ import { Row } from "../../ui/Row";
 import { Text } from "../../ui/Text";
 import { TextLink } from "../../ui/TextLink";
 import { Touchable } from "../../ui/Touchable";
-import { showErrorToast } from "../showErrorToast";
 import { FlightRoute } from "./FlightRoute";
-
-export function openTicketFile(ticket: Ticket): void {
-  const file = getTicketFile(ticket);
-  if (file) openRemoteFile(file).catch(showErrorToast);
-}
+import { openTicketFile } from "./openTicketFile";
 
 /** "00:20 +1" for an arrival on the day after the departure. */
 function formatArrivalTime({ departAt, arriveAt, fromTimeZone, toTimeZone }: Flight): string {

@@ -13,7 +13,7 @@ import { getDaySpan } from "./timeScale";
 
 const LONG_PRESS_MS = 350;
 
-interface Grab {
+interface DragOrigin {
   mode: DragMode;
   /** The gesture's own translation starts at its activation, which a fast pointer overshoots. */
   absoluteX: number;
@@ -31,7 +31,11 @@ function createPanGesture(): PanGesture {
 export function DraggableBar({ bar }: { bar: Bar }): ReactElement {
   const { scale, dayWidth } = useTimeline();
   const controller = useDragController();
-  const [grab, setGrab] = useState<Grab>({ mode: "move", absoluteX: 0, laneTop: 0 });
+  const [dragOrigin, setDragOrigin] = useState<DragOrigin>({
+    mode: "move",
+    absoluteX: 0,
+    laneTop: 0,
+  });
   const [status, setStatus] = useState<"idle" | "dragging" | "saving">("idle");
   const [hasDragged, setHasDragged] = useState(false);
   const span = getDaySpan(scale, bar);
@@ -42,7 +46,7 @@ export function DraggableBar({ bar }: { bar: Bar }): ReactElement {
   useEffect(() => (status === "dragging" ? controller.endDrag : undefined), [status, controller]);
 
   function toDrag(pointer: { absoluteX: number; absoluteY: number }): Drag {
-    const { mode, absoluteX, laneTop } = grab;
+    const { mode, absoluteX, laneTop } = dragOrigin;
     const period = snapDraggedPeriod(bar, mode, (pointer.absoluteX - absoluteX) / dayWidth);
     return { bar, period, laneTop, pointerY: mode === "move" ? pointer.absoluteY : undefined };
   }
@@ -67,7 +71,7 @@ export function DraggableBar({ bar }: { bar: Bar }): ReactElement {
       setHasDragged(false);
       const handleWidth = timelineSizes.resizeHandleWidth / dayWidth;
       const mode = isResizable ? getDragMode(span, x / dayWidth, handleWidth) : "move";
-      setGrab({ mode, absoluteX, laneTop: controller.toContentY(absoluteY - y) });
+      setDragOrigin({ mode, absoluteX, laneTop: controller.toContentY(absoluteY - y) });
     })
     .onStart(() => {
       setHasDragged(true);

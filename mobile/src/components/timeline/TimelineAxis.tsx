@@ -2,12 +2,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { formatDate, getToday, toZonedTime } from "../../core/format/dates";
+import { DAYS_PER_WEEK, formatDate, getToday, toZonedTime } from "../../core/format/dates";
 import { createThemedStyles, radii, spacing } from "../../theme";
 import { Text } from "../../ui/Text";
 import { timelineSizes } from "./timelineSizes";
 import { useTimeline } from "./TimelineViewport";
-import { DAYS_PER_WEEK } from "./timeScale";
 
 /** Labels every day, or every week when the days are narrow. Bars state their own dates. */
 export function TimelineAxis(): ReactElement {

@@ -33,8 +33,16 @@ it.each([
   [6.9, true, "resizeEnd"],
   [0.1, false, "move"],
   [6.9, false, "move"],
-])("chooses the mode of a grab at day %d, ends in view: %s", (grabOffset, isVisible, expected) => {
-  const span = { startOffset: 2, endOffset: 9, isStartVisible: isVisible, isEndVisible: isVisible };
+])(
+  "chooses the mode of a drag from day %d, ends in view: %s",
+  (pointerOffset, isVisible, expected) => {
+    const span = {
+      startOffset: 2,
+      endOffset: 9,
+      isStartVisible: isVisible,
+      isEndVisible: isVisible,
+    };
 
-  expect(getDragMode(span, grabOffset, 0.25)).toBe(expected);
-});
+    expect(getDragMode(span, pointerOffset, 0.25)).toBe(expected);
+  },
+);

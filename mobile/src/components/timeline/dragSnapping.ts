@@ -5,12 +5,12 @@ import type { DaySpan } from "./timeScale";
 /** Which ends of a bar follow the pointer. */
 export type DragMode = "move" | "resizeStart" | "resizeEnd";
 
-/** The mode for a bar grabbed `grabOffset` days from its visible start. `handleWidth` is in days. */
-export function getDragMode(span: DaySpan, grabOffset: number, handleWidth: number): DragMode {
-  if (span.isEndVisible && span.startOffset + grabOffset >= span.endOffset - handleWidth) {
+/** `pointerOffset`, from the visible start of the bar, and `handleWidth` are in days. */
+export function getDragMode(span: DaySpan, pointerOffset: number, handleWidth: number): DragMode {
+  if (span.isEndVisible && span.startOffset + pointerOffset >= span.endOffset - handleWidth) {
     return "resizeEnd";
   }
-  return span.isStartVisible && grabOffset <= handleWidth ? "resizeStart" : "move";
+  return span.isStartVisible && pointerOffset <= handleWidth ? "resizeStart" : "move";
 }
 
 /** Keeps the local time of day, also across a clock change. */

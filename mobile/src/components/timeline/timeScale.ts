@@ -1,8 +1,6 @@
 import { addDays, toZonedTime } from "../../core/format/dates";
 import type { Period } from "../../core/format/periods";
 
-export const DAYS_PER_WEEK = 7;
-
 /** Consecutive calendar days in the company's time zone, drawn as columns of equal width. */
 export interface TimeScale {
   dates: string[];

@@ -2,7 +2,7 @@ import { type UseQueryResult, useQuery } from "@tanstack/react-query";
 
 import type { Assignment } from "./assignments";
 import { api, unwrap } from "./client";
-import { fetchAllPages } from "./cursorList";
+import { fetchAllPages, MAX_PAGE_SIZE } from "./cursorList";
 import type { paths } from "./schema";
 
 type AssignmentFilter = NonNullable<paths["/api/assignments"]["get"]["parameters"]["query"]>;
@@ -11,7 +11,9 @@ type AssignmentFilter = NonNullable<paths["/api/assignments"]["get"]["parameters
 export function fetchAssignments(filter: AssignmentFilter): Promise<Assignment[]> {
   return fetchAllPages((cursor) =>
     unwrap(
-      api.GET("/api/assignments", { params: { query: { ...filter, cursor, pageSize: 500 } } }),
+      api.GET("/api/assignments", {
+        params: { query: { ...filter, cursor, pageSize: MAX_PAGE_SIZE } },
+      }),
     ),
   );
 }

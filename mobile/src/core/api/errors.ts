@@ -72,3 +72,8 @@ export function getErrorMessage(error: unknown): string {
   if (error instanceof CodedError && error.items[0]) return getErrorItemMessage(error.items[0]);
   return i18n.t("errors:unexpected");
 }
+
+/** The message of a query's or mutation's `error`, which is null until it fails. */
+export function getOptionalErrorMessage(error: unknown): string | undefined {
+  return error ? getErrorMessage(error) : undefined;
+}

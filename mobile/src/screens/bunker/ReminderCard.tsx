@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { FormError } from "../../components/form";
 import { type BunkerStatus, useSetReminderDays } from "../../core/api/bunker";
-import { getErrorMessage } from "../../core/api/errors";
+import { getOptionalErrorMessage } from "../../core/api/errors";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { IconTile } from "../../ui/IconTile";
@@ -56,7 +56,7 @@ function ReminderSheet({
       onClose={onClose}
       footer={
         <>
-          <FormError error={error ? getErrorMessage(error) : undefined} />
+          <FormError error={getOptionalErrorMessage(error)} />
           <Button
             label={t("common:save")}
             isLoading={isPending}

@@ -6,7 +6,7 @@ import { StyleSheet } from "react-native";
 
 import { ExportButton } from "../../components/ExportButton";
 import { QueryFallback } from "../../components/QueryView";
-import type { Expense } from "../../core/api/expenses";
+import { type Expense, EXPENSE_STATUSES } from "../../core/api/expenses";
 import { refetchActiveQueries } from "../../core/api/queryClient";
 import { useAppNavigation } from "../../core/navigation/hooks";
 import { sizes, spacing, useIsWide } from "../../theme";
@@ -28,7 +28,7 @@ import { type Payee, groupByPayee, isPayee } from "./payees";
 import { useClaimActions } from "./useClaimActions";
 import { useClaimSelection } from "./useClaimSelection";
 import { useCurrentClaim } from "./useCurrentClaim";
-import { INBOX_STATUSES, type InboxView, useInbox } from "./useInbox";
+import { type InboxView, useInbox } from "./useInbox";
 
 export function ExpenseInboxScreen(): ReactElement {
   const { t } = useTranslation("expenses");
@@ -70,7 +70,7 @@ export function ExpenseInboxScreen(): ReactElement {
   const statusTabs = (
     <SegmentedControl
       label={t("fields.status")}
-      options={INBOX_STATUSES.map((value) => ({ value, label: t(`status.${value}`) }))}
+      options={EXPENSE_STATUSES.map((value) => ({ value, label: t(`status.${value}`) }))}
       value={status}
       onChange={(value) => showView({ status: value })}
     />

@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { getErrorMessage } from "../../core/api/errors";
+import { getOptionalErrorMessage } from "../../core/api/errors";
 import { markExpensesPaid } from "../../core/api/expenses";
 import { playHaptic } from "../../platform/haptics";
 import { ConfirmDialog } from "../../ui/ConfirmDialog";
@@ -31,7 +31,7 @@ export function MarkPaidDialog({ expenses, onDone, onClose }: StatusDialogProps)
       message={t("actions.markPaidMessage")}
       confirmLabel={t("actions.markPaid")}
       isLoading={payment.isPending}
-      error={payment.error ? getErrorMessage(payment.error) : undefined}
+      error={getOptionalErrorMessage(payment.error)}
       onConfirm={() => payment.mutate()}
       onCancel={onClose}
     >

@@ -23,7 +23,7 @@ export function useClaimSelection(candidates: readonly Expense[]): ClaimSelectio
   const expenses = candidates.filter(includes);
   const isComplete = expenses.length === candidates.length;
 
-  function toggle({ id }: Expense): void {
+  function toggleClaim({ id }: Expense): void {
     const nextIds = new Set(ids);
     if (!nextIds.delete(id)) nextIds.add(id);
     setIds(nextIds);
@@ -34,7 +34,7 @@ export function useClaimSelection(candidates: readonly Expense[]): ClaimSelectio
     expenses,
     isComplete,
     includes,
-    toggle,
+    toggle: toggleClaim,
     toggleAll: () => setIds(new Set(isComplete ? [] : candidates.map(({ id }) => id))),
     start: () => setIds(new Set()),
     clear: () => setIds(undefined),

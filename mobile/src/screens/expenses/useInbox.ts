@@ -4,6 +4,7 @@ import { z } from "zod";
 import type { CursorList } from "../../core/api/cursorList";
 import {
   type Expense,
+  EXPENSE_STATUSES,
   type ExpenseFilter,
   type ExpenseStatus,
   useExpenseSummary,
@@ -15,10 +16,8 @@ import { useUrlState } from "../../core/navigation/useUrlState";
 import { getPayout } from "./claimText";
 import { usePendingApprovalIds } from "./pendingApproval";
 
-export const INBOX_STATUSES = ["submitted", "approved", "paid", "rejected"] as const;
-
 const viewSchema = z.object({
-  status: z.enum(INBOX_STATUSES).catch("submitted"),
+  status: z.enum(EXPENSE_STATUSES).catch("submitted"),
   userId: z.string().optional().catch(undefined),
   vesselId: z.string().optional().catch(undefined),
 });

@@ -42,7 +42,7 @@ export function FleetScreen(): ReactElement {
   const { t } = useTranslation(["fleet", "common"]);
   const navigation = useAppNavigation();
   const isWide = useIsWide();
-  const hasRoomForTable = useIsWide(sizes.denseTableBreakpoint);
+  const fitsTable = useIsWide(sizes.denseTableBreakpoint);
   const query = useDashboard();
   const [searchText, setSearchText] = useState("");
   const [isSearchOpen, setIsSearchOpen] = useState(false);
@@ -109,7 +109,7 @@ export function FleetScreen(): ReactElement {
       renderItem={(vessel) => (
         <VesselCard vessel={vessel} horizon={horizon} onPress={() => openVessel(vessel)} />
       )}
-      table={hasRoomForTable ? { columns, onRowPress: openVessel } : undefined}
+      table={fitsTable ? { columns, onRowPress: openVessel } : undefined}
       empty={<QueryFallback query={query} />}
       end={
         isSearching ? (

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { QueryView } from "../../components/QueryView";
 import { useAssignmentList } from "../../core/api/assignmentList";
-import { getErrorMessage } from "../../core/api/errors";
+import { getOptionalErrorMessage } from "../../core/api/errors";
 import { type User, useSetUserActive } from "../../core/api/users";
 import { Column } from "../../ui/Column";
 import { ConfirmDialog } from "../../ui/ConfirmDialog";
@@ -39,7 +39,7 @@ export function DeactivationDialog({ person, onClose }: DeactivationDialogProps)
       isDestructive
       isLoading={isPending}
       isConfirmDisabled={query.data === undefined}
-      error={error ? getErrorMessage(error) : undefined}
+      error={getOptionalErrorMessage(error)}
       onConfirm={() => mutate(false, { onSuccess: handleDeactivated })}
       onCancel={onClose}
     >

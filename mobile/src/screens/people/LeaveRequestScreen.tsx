@@ -10,7 +10,7 @@ import {
   useApproveAbsence,
   useDeclineAbsence,
 } from "../../core/api/absences";
-import { getErrorMessage } from "../../core/api/errors";
+import { getOptionalErrorMessage } from "../../core/api/errors";
 import { useAppNavigation, useRouteParams } from "../../core/navigation/hooks";
 import { playHaptic } from "../../platform/haptics";
 import { useIsWide } from "../../theme";
@@ -40,10 +40,10 @@ function LeaveDecision({ absence }: { absence: Absence }): ReactElement {
   const findRelief = useFindRelief();
   const isWide = useIsWide();
   const approval = useApproveAbsence(absence.id);
-  const refusal = useDeclineAbsence(absence.id);
+  const rejection = useDeclineAbsence(absence.id);
   const [assignmentAction, setAssignmentAction] = useState<AssignmentAction>("split");
   const isUndecided = absence.status === "requested";
-  const error = approval.error ?? refusal.error;
+  const error = approval.error ?? rejection.error;
 
   function handleDecided(outcome: AbsenceOutcome): void {
     playHaptic("success");
@@ -60,22 +60,22 @@ function LeaveDecision({ absence }: { absence: Absence }): ReactElement {
       onClose={() => navigation.goBack()}
       footer={
         <>
-          <FormError error={error ? getErrorMessage(error) : undefined} />
+          <FormError error={getOptionalErrorMessage(error)} />
           {isUndecided && (
             <Row>
               <Button
                 grow={!isWide}
                 variant="secondary"
                 label={t("leave.decline")}
-                isLoading={refusal.isPending}
+                isLoading={rejection.isPending}
                 disabled={approval.isPending}
-                onPress={() => refusal.mutate(undefined, { onSuccess: handleDecided })}
+                onPress={() => rejection.mutate(undefined, { onSuccess: handleDecided })}
               />
               <Button
                 grow={!isWide}
                 label={t("leave.approve")}
                 isLoading={approval.isPending}
-                disabled={refusal.isPending}
+                disabled={rejection.isPending}
                 onPress={() => approval.mutate(assignmentAction, { onSuccess: handleDecided })}
               />
             </Row>

@@ -21,20 +21,20 @@ import { matchesSearch } from "../../ui/matchesSearch";
 import { SearchField } from "../../ui/SearchField";
 import { LeaveRequestsCard } from "./LeaveRequestsCard";
 import { usePeopleTable } from "./usePeopleTable";
-import { useWhereabouts } from "./useWhereabouts";
+import { usePersonStatus } from "./usePersonStatus";
 
 export function PeopleScreen(): ReactElement {
   const { t } = useTranslation(["people", "common", "spreadsheets"]);
   const navigation = useAppNavigation();
   const isWide = useIsWide();
   const query = useUsers();
-  const findWhereabouts = useWhereabouts();
-  const table = usePeopleTable(findWhereabouts);
+  const findPersonStatus = usePersonStatus();
+  const table = usePeopleTable(findPersonStatus);
   const [searchText, setSearchText] = useState("");
 
-  const everyone = query.data ?? [];
+  const allPeople = query.data ?? [];
   const isSearching = searchText.trim() !== "";
-  const people = everyone
+  const people = allPeople
     .filter((person) =>
       matchesSearch(
         searchText,
@@ -42,7 +42,7 @@ export function PeopleScreen(): ReactElement {
         person.email,
         person.phone,
         formatPosition(person),
-        findWhereabouts(person)?.label,
+        findPersonStatus(person)?.label,
       ),
     )
     .sort((first, second) => Number(second.active) - Number(first.active));
@@ -55,13 +55,14 @@ export function PeopleScreen(): ReactElement {
     label: t("add"),
     onPress: () => navigation.navigate("PersonForm"),
   };
-  const isOnlyPerson = everyone.length === 1 && !isSearching;
+  const isOnlyPerson = allPeople.length === 1 && !isSearching;
 
   return (
     <ListScreen
       title={t("title")}
       subtitle={
-        query.data && t("personCount", { count: everyone.filter((person) => person.active).length })
+        query.data &&
+        t("personCount", { count: allPeople.filter((person) => person.active).length })
       }
       actions={
         <>
@@ -85,7 +86,7 @@ export function PeopleScreen(): ReactElement {
       renderItem={(person, index) => (
         <Column gap="sm">
           {index > 0 && <Divider />}
-          <PersonRow person={person} detail={findWhereabouts(person)?.label} />
+          <PersonRow person={person} detail={findPersonStatus(person)?.label} />
         </Column>
       )}
       table={table}

@@ -18,7 +18,7 @@ import { Row } from "../../ui/Row";
 import { Skeleton } from "../../ui/Skeleton";
 import { SummaryCard } from "../../ui/SummaryCard";
 import { Text } from "../../ui/Text";
-import { useWhereabouts } from "./useWhereabouts";
+import { usePersonStatus } from "./usePersonStatus";
 
 const MAX_WARNING_COUNT = 3;
 
@@ -34,7 +34,7 @@ function listFirstOccurrences(
 export function PersonSummary({ person }: { person: User }): ReactElement {
   const { t } = useTranslation("people");
   const navigation = useAppNavigation();
-  const whereabouts = useWhereabouts()(person);
+  const personStatus = usePersonStatus()(person);
   const query = useWorkSummary(person.id);
   const warnings = listFirstOccurrences(query.data?.warnings ?? []);
 
@@ -42,8 +42,8 @@ export function PersonSummary({ person }: { person: User }): ReactElement {
     <>
       <SummaryCard
         label={t("now")}
-        headline={whereabouts?.label ?? formatPosition(person)}
-        caption={whereabouts?.until}
+        headline={personStatus?.label ?? formatPosition(person)}
+        caption={personStatus?.until}
       >
         <Divider />
         <Text variant="label" color="secondary">

@@ -12,10 +12,10 @@ import { Column } from "../../ui/Column";
 import { Row } from "../../ui/Row";
 import type { TableDefinition } from "../../ui/Table";
 import { Text } from "../../ui/Text";
-import type { Whereabouts } from "./useWhereabouts";
+import type { PersonStatus } from "./usePersonStatus";
 
 export function usePeopleTable(
-  findWhereabouts: (person: User) => Whereabouts | undefined,
+  findPersonStatus: (person: User) => PersonStatus | undefined,
 ): TableDefinition<User> {
   const { t } = useTranslation("people");
   const navigation = useAppNavigation();
@@ -30,7 +30,7 @@ export function usePeopleTable(
       {
         title: t("now"),
         flex: 3,
-        renderCell: (person) => <WhereaboutsCell whereabouts={findWhereabouts(person)} />,
+        renderCell: (person) => <StatusCell personStatus={findPersonStatus(person)} />,
       },
       {
         title: t("fields.email"),
@@ -60,17 +60,17 @@ function NameCell({ person }: { person: User }): ReactElement {
   );
 }
 
-function WhereaboutsCell({
-  whereabouts,
+function StatusCell({
+  personStatus,
 }: {
-  whereabouts: Whereabouts | undefined;
+  personStatus: PersonStatus | undefined;
 }): ReactElement | null {
-  if (!whereabouts) return null;
+  if (!personStatus) return null;
   return (
     <Row wrap>
-      <Chip label={whereabouts.label} tone={whereabouts.tone} />
+      <Chip label={personStatus.label} tone={personStatus.tone} />
       <Text variant="caption" color="secondary">
-        {whereabouts.until}
+        {personStatus.until}
       </Text>
     </Row>
   );

@@ -7,7 +7,7 @@ import { Linking } from "react-native";
 
 import { showErrorToast } from "../../components/showErrorToast";
 import { useCalendarFeed, useSetCalendarFeedEnabled } from "../../core/api/calendarFeed";
-import { getErrorMessage } from "../../core/api/errors";
+import { getErrorMessage, getOptionalErrorMessage } from "../../core/api/errors";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { ConfirmDialog } from "../../ui/ConfirmDialog";
@@ -93,7 +93,7 @@ function FeedLink({ url }: { url: string }): ReactElement {
         message={t("calendar.resetMessage")}
         confirmLabel={t("calendar.reset")}
         isLoading={isPending}
-        error={error ? getErrorMessage(error) : undefined}
+        error={getOptionalErrorMessage(error)}
         onConfirm={() => mutate(true, { onSuccess: handleReset })}
         onCancel={() => setIsResetting(false)}
       />

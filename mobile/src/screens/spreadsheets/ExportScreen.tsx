@@ -4,7 +4,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { FormError } from "../../components/form/FormError";
-import { getErrorMessage } from "../../core/api/errors";
+import { getOptionalErrorMessage } from "../../core/api/errors";
 import { EXPORT_KINDS, saveExport } from "../../core/api/spreadsheets";
 import { getToday } from "../../core/format/dates";
 import { useAppNavigation, useRouteParams } from "../../core/navigation/hooks";
@@ -44,7 +44,7 @@ export function ExportScreen(): ReactElement {
       onClose={() => navigation.goBack()}
       footer={
         <>
-          <FormError error={download.error ? getErrorMessage(download.error) : undefined} />
+          <FormError error={getOptionalErrorMessage(download.error)} />
           <Button
             icon={Download}
             label={t("export.action")}

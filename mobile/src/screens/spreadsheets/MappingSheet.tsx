@@ -2,7 +2,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { FormError } from "../../components/form/FormError";
-import { getErrorMessage } from "../../core/api/errors";
+import { getOptionalErrorMessage } from "../../core/api/errors";
 import { Button } from "../../ui/Button";
 import { SelectField } from "../../ui/SelectField";
 import { Sheet } from "../../ui/Sheet";
@@ -37,7 +37,7 @@ export function MappingSheet({ flow, source, preview, onClose }: MappingSheetPro
       onClose={onClose}
       footer={
         <>
-          <FormError error={flow.error ? getErrorMessage(flow.error) : undefined} />
+          <FormError error={getOptionalErrorMessage(flow.error)} />
           <Button
             label={t("mapping.apply")}
             isLoading={flow.isReading}

@@ -113,7 +113,7 @@ export function useImport(kind: ImportKind): ImportFlow {
 
   const isDragging = useFileDrop(acceptFiles, useIsFocused() && commitMutation.data === undefined);
 
-  function commit(sendsInvitations: boolean): void {
+  function commitImport(sendsInvitations: boolean): void {
     if (!review) return;
     setError(undefined);
     commitMutation.mutate(
@@ -141,6 +141,6 @@ export function useImport(kind: ImportKind): ImportFlow {
     isCommitting: commitMutation.isPending,
     chooseFile: () => void pickDocuments(MIME_TYPES).then(acceptFiles).catch(showErrorToast),
     loadPreview,
-    commit,
+    commit: commitImport,
   };
 }

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { FieldBinding } from "../../components/form";
 import { useShipmates } from "../../core/api/assignments";
-import { getErrorMessage } from "../../core/api/errors";
+import { getOptionalErrorMessage } from "../../core/api/errors";
 import type { Task } from "../../core/api/tasks";
 import { useUsers } from "../../core/api/users";
 import { useCurrentAssignment } from "../../core/api/currentAssignment";
@@ -55,7 +55,7 @@ function PersonSelect({
     <SelectField
       label={t("fields.assignee")}
       options={[...namesById].map(([value, label]) => ({ value, label }))}
-      error={error ?? (loadError ? getErrorMessage(loadError) : undefined)}
+      error={error ?? getOptionalErrorMessage(loadError)}
       {...field}
     />
   );

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { QueryView } from "../../components/QueryView";
 import { useDiscardPrompt } from "../../components/form";
 import { TaskStatusChip } from "../../components/onBoard/TaskLabels";
-import { getErrorMessage } from "../../core/api/errors";
+import { getOptionalErrorMessage } from "../../core/api/errors";
 import { type Task, useAddComment, useTaskEvents } from "../../core/api/tasks";
 import { formatRelativeTime } from "../../core/format/dates";
 import { sizes, useIsWide } from "../../theme";
@@ -111,7 +111,7 @@ function CommentComposer({ taskId }: { taskId: string }): ReactElement {
         onSubmitEditing={isWide ? sendComment : undefined}
         value={draft.text}
         editable={!isPending}
-        error={error ? getErrorMessage(error) : undefined}
+        error={getOptionalErrorMessage(error)}
         onChange={(text) => setDraft(createDraft(text))}
       />
       <Row justify="flex-end">

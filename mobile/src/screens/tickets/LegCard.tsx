@@ -4,8 +4,8 @@ import type { PropsWithChildren, ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { openTicketFile } from "../../components/flights/FlightPanel";
 import { FlightRoute, type RouteEnd } from "../../components/flights/FlightRoute";
+import { openTicketFile } from "../../components/flights/openTicketFile";
 import type { Ticket } from "../../core/api/tickets";
 import { formatDuration } from "../../core/format/dates";
 import { useIsWide } from "../../theme";

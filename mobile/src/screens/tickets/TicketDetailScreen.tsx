@@ -3,8 +3,9 @@ import Plane from "lucide-react-native/icons/plane";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ConfirmedRoute, openTicketFile } from "../../components/flights/FlightPanel";
+import { ConfirmedRoute } from "../../components/flights/FlightPanel";
 import { OfflineChip } from "../../components/flights/OfflineChip";
+import { openTicketFile } from "../../components/flights/openTicketFile";
 import { LastUpdated } from "../../components/LastUpdated";
 import { QueryView } from "../../components/QueryView";
 import { refetchActiveQueries } from "../../core/api/queryClient";

@@ -31,7 +31,7 @@ export function BoardRow({ row, board, actions }: BoardRowProps): ReactElement {
       <RowFrame
         title={row.name}
         subtitle={t("minimum", { count: row.vessel.minCrew })}
-        isSpacious
+        isLarge
         onTitlePress={() => navigation.navigate("VesselDetail", { vesselId: row.id })}
       >
         <VesselLanes
@@ -57,7 +57,7 @@ export function BoardRow({ row, board, actions }: BoardRowProps): ReactElement {
 interface RowFrameProps extends PropsWithChildren {
   title: string;
   subtitle: string;
-  isSpacious?: boolean;
+  isLarge?: boolean;
   onTitlePress: () => void;
 }
 
@@ -65,7 +65,7 @@ interface RowFrameProps extends PropsWithChildren {
 function RowFrame({
   title,
   subtitle,
-  isSpacious,
+  isLarge,
   onTitlePress,
   children,
 }: RowFrameProps): ReactElement {
@@ -82,7 +82,7 @@ function RowFrame({
     >
       <PinnedView style={isWide ? { width: startInset } : styles.titleFrame}>
         <Touchable onPress={onTitlePress} style={isWide ? styles.wideTitle : styles.title}>
-          <Text variant={isSpacious ? "subheading" : "bodyStrong"} numberOfLines={2}>
+          <Text variant={isLarge ? "subheading" : "bodyStrong"} numberOfLines={2}>
             {title}
           </Text>
           <Text variant="caption" color="secondary" numberOfLines={1}>
@@ -90,14 +90,7 @@ function RowFrame({
           </Text>
         </Touchable>
       </PinnedView>
-      <View
-        style={[
-          lanesStyle,
-          styles.lanes,
-          isWide && styles.wideLanes,
-          isSpacious && styles.spacious,
-        ]}
-      >
+      <View style={[lanesStyle, styles.lanes, isWide && styles.wideLanes, isLarge && styles.large]}>
         {children}
       </View>
     </View>
@@ -123,5 +116,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   lanes: { paddingBottom: spacing.sm },
   wideLanes: { paddingTop: spacing.md },
-  spacious: { paddingBottom: spacing.lg },
+  large: { paddingBottom: spacing.lg },
 }));

@@ -4,8 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { ExportButton } from "../../../components/ExportButton";
 import { FillGapsButton } from "../../../components/FillGapsButton";
-import { DAYS_PER_WEEK } from "../../../components/timeline/timeScale";
-import { addDays, formatDateRange, getToday } from "../../../core/format/dates";
+import { addDays, DAYS_PER_WEEK, formatDateRange, getToday } from "../../../core/format/dates";
 import { useAppNavigation } from "../../../core/navigation/hooks";
 import { useIsWide } from "../../../theme";
 import { HeaderButton } from "../../../ui/HeaderButton";

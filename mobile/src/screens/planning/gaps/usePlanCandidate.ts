@@ -8,7 +8,7 @@ import {
   type Assignment,
 } from "../../../core/api/assignments";
 import { useClientId } from "../../../core/api/clientId";
-import { getErrorMessage } from "../../../core/api/errors";
+import { getOptionalErrorMessage } from "../../../core/api/errors";
 import type { Candidate, Vacancy } from "../../../core/api/plans";
 import { formatPeriod } from "../../../core/format/periods";
 import { playHaptic } from "../../../platform/haptics";
@@ -67,6 +67,6 @@ export function usePlanCandidate(vacancy: Vacancy, onPlanned: () => void): Candi
     planCandidate: (candidate) =>
       planning.mutate(candidate, { onSuccess: handleSaved, onError: () => playHaptic("error") }),
     pendingUserId: planning.isPending ? planning.variables.userId : undefined,
-    error: planning.error ? getErrorMessage(planning.error) : undefined,
+    error: getOptionalErrorMessage(planning.error),
   };
 }

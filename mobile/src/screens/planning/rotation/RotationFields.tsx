@@ -4,10 +4,9 @@ import { useTranslation } from "react-i18next";
 import type { z } from "zod";
 
 import { FormField, timeSchema, type ZodForm } from "../../../components/form";
-import { DAYS_PER_WEEK } from "../../../components/timeline/timeScale";
 import { VesselField } from "../../../components/VesselField";
 import { useAvailability } from "../../../core/api/plans";
-import { addDays, toTimestamp } from "../../../core/format/dates";
+import { addDays, DAYS_PER_WEEK, toTimestamp } from "../../../core/format/dates";
 import type { Period } from "../../../core/format/periods";
 import { DateField } from "../../../ui/DateField";
 import { FieldPair } from "../../../ui/FieldPair";

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { formatConflict } from "../../../components/formatReasons";
 import { useClientId } from "../../../core/api/clientId";
-import { getErrorMessage } from "../../../core/api/errors";
+import { getOptionalErrorMessage } from "../../../core/api/errors";
 import {
   useCreateRotation,
   type RotationPreview,
@@ -46,7 +46,7 @@ export function RotationPreviewSheet({
       cancelLabel={t("change")}
       isConfirmDisabled={freePeriods.length === 0}
       isLoading={creation.isPending}
-      error={creation.error ? getErrorMessage(creation.error) : undefined}
+      error={getOptionalErrorMessage(creation.error)}
       onConfirm={() =>
         creation.mutate(
           { ...rotation, clientId, skipConflicts: hasConflicts },

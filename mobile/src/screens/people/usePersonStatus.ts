@@ -7,14 +7,14 @@ import { formatDate, getToday } from "../../core/format/dates";
 import { hasEnded, hasStarted } from "../../core/format/periods";
 import type { Tone } from "../../theme";
 
-export interface Whereabouts {
+export interface PersonStatus {
   label: string;
   tone: Tone;
   until?: string;
 }
 
 /** Returns a lookup of where each person is now. It gives undefined until that is known. */
-export function useWhereabouts(): (person: User) => Whereabouts | undefined {
+export function usePersonStatus(): (person: User) => PersonStatus | undefined {
   const { t } = useTranslation("people");
   const today = { from: getToday(), to: getToday() };
   const assignments = useAssignmentList(today).data;
