@@ -1,8 +1,14 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { State, type PanGesture } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
-import { buildErrorResponse, getRequests, mockApi, renderScreen } from "../../../../test";
+import {
+  buildErrorResponse,
+  buildPage,
+  getRequests,
+  mockApi,
+  renderScreen,
+} from "../../../../test";
 import { enterText, pressButton } from "../../../../test/controls";
 import {
   buildAssignment,
@@ -131,6 +137,15 @@ it("leads an empty company to its first vessel", async () => {
   await pressButton("Add vessel");
 
   expect(navigations).toMatchObject([{ name: "VesselForm" }]);
+});
+
+it("offers no planning actions without a vessel", async () => {
+  mockApi({ "GET /board": { ...board, vessels: [] }, "GET /vessels": buildPage([]) });
+
+  await renderScreen(<PlanningScreen />);
+
+  await screen.findByText("Nothing to plan yet");
+  await waitFor(() => expect(screen.queryByRole("button", { name: "Rotation" })).toBeNull());
 });
 
 it("offers a retry when the board fails to load", async () => {

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { ExportButton } from "../../../components/ExportButton";
 import { FillGapsButton } from "../../../components/FillGapsButton";
+import { useVessels } from "../../../core/api/vessels";
 import { addDays, DAYS_PER_WEEK, formatDateRange, getToday } from "../../../core/format/dates";
 import { useAppNavigation } from "../../../core/navigation/hooks";
 import { useIsWide } from "../../../theme";
@@ -20,6 +21,7 @@ export function PlanningScreen(): ReactElement {
   const navigation = useAppNavigation();
   const isWide = useIsWide();
   const [settings, changeSettings] = useBoardSettings();
+  const isFleetEmpty = useVessels().data?.length === 0;
   const [searchText, setSearchText] = useState("");
   const { view, weekCount, weekOffset } = settings;
   const startDate = addDays(getToday(), weekOffset * DAYS_PER_WEEK);
@@ -35,12 +37,14 @@ export function PlanningScreen(): ReactElement {
       title={t("title")}
       subtitle={formatDateRange(startDate, addDays(startDate, dayWindow.dayCount - 1))}
       actions={
-        <>
-          {isWide && <ExportButton kind="plan" />}
-          <FillGapsButton hidesLabel={!isWide} />
-          <RotationButton />
-          <HeaderButton {...addButton} />
-        </>
+        !isFleetEmpty && (
+          <>
+            {isWide && <ExportButton kind="plan" />}
+            <FillGapsButton hidesLabel={!isWide} />
+            <RotationButton />
+            <HeaderButton {...addButton} />
+          </>
+        )
       }
       toolbar={
         <BoardToolbar
