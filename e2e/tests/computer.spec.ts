@@ -139,3 +139,15 @@ test("a person's screen goes back to People after a reload", async ({ page, offi
 
   await expect(page).toHaveURL("/people");
 });
+
+test("a vessel that is deleted elsewhere loses its actions", async ({ page, office }) => {
+  const { id } = await createVessel(office);
+  await page.goto(`/vessels/${id}`);
+  await getButton(page, "Add assignment").waitFor();
+
+  await office.api.DELETE("/api/vessels/{id}", { params: { path: { id } } });
+  await page.reload();
+
+  await expect(page.getByText("Not available")).toBeVisible();
+  await expect(getButton(page, "Add assignment")).toBeHidden();
+});

@@ -23,7 +23,7 @@ interface QueryFallbackProps {
   children?: ReactNode;
 }
 
-function isAccessDenied(error: Error | null): boolean {
+export function isAccessDenied(error: Error | null): boolean {
   return error instanceof HttpError && [403, 404].includes(error.status);
 }
 

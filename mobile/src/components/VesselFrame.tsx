@@ -15,6 +15,7 @@ import { Row } from "../ui/Row";
 import { ScreenFrame } from "../ui/ScreenFrame";
 import { SegmentedControl } from "../ui/SegmentedControl";
 import { CallButton } from "./CallButton";
+import { isAccessDenied } from "./QueryView";
 
 const TAB_NAMES: VesselTabName[] = ["crew", "bunker", "tasks"];
 
@@ -38,9 +39,10 @@ export function VesselFrame({
   const { t } = useTranslation("planning");
   const navigation = useAppNavigation();
   const isWide = useIsWide();
-  const { data: vessel } = useVessel(vesselId);
+  const { data: vessel, error } = useVessel(vesselId);
   const frameProps = { onBack: () => navigation.goBack(), children };
-  if (!vessel) return <ScreenFrame title={t("vesselTabs.label")} {...frameProps} />;
+  if (!vessel || isAccessDenied(error))
+    return <ScreenFrame title={t("vesselTabs.label")} {...frameProps} />;
 
   const facts = [
     vessel.registrationNo && t("registration", { number: vessel.registrationNo }),

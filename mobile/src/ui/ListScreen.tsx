@@ -11,13 +11,16 @@ export function ListScreen<Item>({
   actions,
   toolbar,
   banner,
+  mainAction,
   footer,
   narrow,
   children,
   ...listProps
 }: ScreenFrameProps & ListProps<Item>): ReactElement {
   return (
-    <ScreenFrame {...{ title, subtitle, onBack, actions, toolbar, banner, footer, narrow }}>
+    <ScreenFrame
+      {...{ title, subtitle, onBack, actions, toolbar, banner, mainAction, footer, narrow }}
+    >
       <List {...listProps} />
       {children}
     </ScreenFrame>

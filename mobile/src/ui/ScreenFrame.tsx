@@ -1,3 +1,4 @@
+import type { LucideIcon } from "lucide-react-native";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import {
   createContext,
@@ -14,6 +15,7 @@ import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createThemedStyles, shadows, sizes, spacing, useGutter, useIsWide } from "../theme";
+import { Button } from "./Button";
 import { Column } from "./Column";
 import { RoundButton } from "./RoundButton";
 import { Row } from "./Row";
@@ -37,7 +39,9 @@ export interface ScreenFrameProps extends PropsWithChildren {
   /** Controls that stay in view under the title, such as tabs or a search field. */
   toolbar?: ReactNode;
   banner?: ReactNode;
-  /** The main action, pinned above the keyboard. */
+  /** A button in the header on a computer, and the footer on a phone. */
+  mainAction?: { label: string; icon: LucideIcon; onPress: () => void };
+  /** Controls that are pinned above the keyboard. */
   footer?: ReactNode;
   /** Centres the screen in a column of reading width. */
   narrow?: boolean;
@@ -51,7 +55,8 @@ export function ScreenFrame({
   actions,
   toolbar,
   banner,
-  footer,
+  mainAction,
+  footer: ownFooter,
   narrow,
   children,
 }: ScreenFrameProps): ReactElement {
@@ -64,6 +69,8 @@ export function ScreenFrame({
   const appBanner = useContext(ScreenBannerContext);
   const onDefaultBack = useContext(ScreenBackContext);
   const onBack = onOwnBack ?? onDefaultBack;
+  const mainButton = mainAction && <Button compact={isWide} {...mainAction} />;
+  const footer = ownFooter ?? (!isWide && mainButton);
   const [hasContentAbove, setHasContentAbove] = useState(false);
   const [hasContentBelow, setHasContentBelow] = useState(false);
   const scrollEdgeListeners = useMemo(() => ({ setHasContentAbove, setHasContentBelow }), []);
@@ -89,6 +96,7 @@ export function ScreenFrame({
                 {actions}
               </Row>
             ) : null}
+            {isWide && mainButton}
           </Row>
           {banner ?? appBanner}
           {toolbar}

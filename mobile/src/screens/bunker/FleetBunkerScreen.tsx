@@ -58,6 +58,7 @@ export function FleetBunkerScreen(): ReactElement {
       })),
       {
         title: t("lastBunker"),
+        flex: 1.5,
         align: "right",
         renderCell: (status) => <ReadingAge status={status} />,
       },

@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 
 import { useBunkerStatus } from "../../core/api/bunker";
 import { useAppNavigation, useRouteParams } from "../../core/navigation/hooks";
-import { Button } from "../../ui/Button";
 import { ScreenFrame } from "../../ui/ScreenFrame";
 import { BunkerOverview } from "./BunkerOverview";
 
@@ -13,20 +12,17 @@ export function OnBoardBunkerScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { vesselId } = useRouteParams<"OnBoardBunker">();
   const { data: status } = useBunkerStatus(vesselId);
+  const enterAction = {
+    icon: Fuel,
+    label: t("enterLevel"),
+    onPress: () => navigation.navigate("QuickBunker", { vesselId }),
+  };
   return (
     <ScreenFrame
       title={t("title")}
       subtitle={status?.vesselName}
       onBack={() => navigation.goBack()}
-      footer={
-        status && (
-          <Button
-            icon={Fuel}
-            label={t("enterLevel")}
-            onPress={() => navigation.navigate("QuickBunker", { vesselId })}
-          />
-        )
-      }
+      mainAction={status ? enterAction : undefined}
     >
       <BunkerOverview vesselId={vesselId} />
     </ScreenFrame>

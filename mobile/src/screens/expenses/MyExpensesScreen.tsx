@@ -7,8 +7,6 @@ import { QueryFallback } from "../../components/QueryView";
 import { useOwnExpenses } from "../../core/api/expenses";
 import { refetchActiveQueries } from "../../core/api/queryClient";
 import { useAppNavigation } from "../../core/navigation/hooks";
-import { useIsWide } from "../../theme";
-import { Button } from "../../ui/Button";
 import { EmptyView } from "../../ui/EmptyView";
 import { ListScreen } from "../../ui/ListScreen";
 import { OwnClaimCard } from "./OwnClaimCard";
@@ -20,27 +18,20 @@ import { useOwnClaimTable } from "./useOwnClaimTable";
 export function MyExpensesScreen(): ReactElement {
   const { t } = useTranslation("expenses");
   const navigation = useAppNavigation();
-  const isWide = useIsWide();
   const query = useOwnExpenses();
   const queuedClaims = claimOutbox.useItems();
   const expenses = query.data ?? [];
   const claims = useOwnClaims(queuedClaims, expenses);
   const table = useOwnClaimTable();
 
-  const newClaimButton = (
-    <Button
-      label={t("newClaim")}
-      icon={Plus}
-      compact={isWide}
-      onPress={() => navigation.navigate("ClaimForm")}
-    />
-  );
-
   return (
     <ListScreen
       title={t("title")}
-      actions={isWide && newClaimButton}
-      footer={!isWide && newClaimButton}
+      mainAction={{
+        icon: Plus,
+        label: t("newClaim"),
+        onPress: () => navigation.navigate("ClaimForm"),
+      }}
       header={expenses.length > 0 && <OwnTotalsCard />}
       items={claims}
       table={table}

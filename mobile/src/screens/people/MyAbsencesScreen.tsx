@@ -9,8 +9,7 @@ import { type Absence, useDeleteAbsence, useRecentAbsences } from "../../core/ap
 import { refetchActiveQueries } from "../../core/api/queryClient";
 import { useAppNavigation } from "../../core/navigation/hooks";
 import { useCurrentUser } from "../../core/session/session";
-import { sizes, useIsWide } from "../../theme";
-import { Button } from "../../ui/Button";
+import { sizes } from "../../theme";
 import { Card } from "../../ui/Card";
 import { EmptyView } from "../../ui/EmptyView";
 import { ListScreen } from "../../ui/ListScreen";
@@ -22,15 +21,6 @@ export function MyAbsencesScreen(): ReactElement {
   const { t } = useTranslation("people");
   const navigation = useAppNavigation();
   const query = useRecentAbsences(useCurrentUser().id);
-  const isWide = useIsWide();
-  const requestButton = (
-    <Button
-      icon={Plus}
-      label={t("leave.request")}
-      compact={isWide}
-      onPress={() => navigation.navigate("AbsenceForm")}
-    />
-  );
 
   const table: TableDefinition<Absence> = {
     actions: { width: sizes.touchTarget, render: renderWithdrawButton },
@@ -53,8 +43,11 @@ export function MyAbsencesScreen(): ReactElement {
       title={t("leave.mine")}
       onBack={() => navigation.goBack()}
       onRefresh={refetchActiveQueries}
-      actions={isWide && requestButton}
-      footer={!isWide && requestButton}
+      mainAction={{
+        icon: Plus,
+        label: t("leave.request"),
+        onPress: () => navigation.navigate("AbsenceForm"),
+      }}
       items={query.data ?? []}
       getKey={(absence) => absence.id}
       table={table}

@@ -31,7 +31,7 @@ export function ImportResult({ kind, counts }: ImportResultProps): ReactElement 
         align="stretch"
         primary={
           <SummaryCard
-            style={styles.summary}
+            style={styles.pane}
             label={t(`kinds.${kind}.name`)}
             headline={t("result.headline", { count: counts.create + counts.update })}
             badge={<Chip tone="success" icon={Check} label={t("result.saved")} />}
@@ -40,7 +40,7 @@ export function ImportResult({ kind, counts }: ImportResultProps): ReactElement 
           </SummaryCard>
         }
         secondary={
-          <Card>
+          <Card style={styles.pane}>
             <CardHeader
               icon={ArrowRight}
               title={t("result.nextStep")}
@@ -64,4 +64,4 @@ export function ImportResult({ kind, counts }: ImportResultProps): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({ summary: { flexGrow: 1 } });
+const styles = StyleSheet.create({ pane: { flexGrow: 1 } });

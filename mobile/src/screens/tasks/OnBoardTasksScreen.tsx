@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 
 import { useCurrentAssignment } from "../../core/api/currentAssignment";
 import { useAppNavigation, useRouteParams } from "../../core/navigation/hooks";
-import { Button } from "../../ui/Button";
 import { ScreenFrame } from "../../ui/ScreenFrame";
 import { TaskList } from "./TaskList";
 
@@ -18,13 +17,11 @@ export function OnBoardTasksScreen(): ReactElement {
       title={t("title")}
       subtitle={assignment?.vesselId === vesselId ? assignment.vesselName : undefined}
       onBack={() => navigation.goBack()}
-      footer={
-        <Button
-          icon={Wrench}
-          label={t("report.title")}
-          onPress={() => navigation.navigate("ReportWorkItem")}
-        />
-      }
+      mainAction={{
+        icon: Wrench,
+        label: t("report.title"),
+        onPress: () => navigation.navigate("ReportWorkItem"),
+      }}
     >
       <TaskList vesselId={vesselId} />
     </ScreenFrame>

@@ -8,6 +8,7 @@ import { VesselField } from "../../../components/VesselField";
 import type { Assignment } from "../../../core/api/assignments";
 import { useAvailability } from "../../../core/api/plans";
 import { DateRangeField } from "../../../ui/DateRangeField";
+import { FieldPair } from "../../../ui/FieldPair";
 import { Row } from "../../../ui/Row";
 import { TextField } from "../../../ui/TextField";
 import { TimeField } from "../../../ui/TimeField";
@@ -50,21 +51,23 @@ export function AssignmentFields({
           </FormField>
         ))}
       </Row>
-      <FormField form={form} name="userId">
-        {(field) => (
-          <PersonField
-            {...field}
-            label={t("fields.person")}
-            availability={availability}
-            roleOnBoard={roleOnBoard}
-            extraOption={assignment && { value: assignment.userId, label: assignment.userName }}
-            onRoleSuggested={suggestsRole ? (role) => suggestRole(form, role) : undefined}
-          />
-        )}
-      </FormField>
-      <FormField form={form} name="roleOnBoard">
-        {(field) => <RoleField {...field} />}
-      </FormField>
+      <FieldPair>
+        <FormField form={form} name="userId">
+          {(field) => (
+            <PersonField
+              {...field}
+              label={t("fields.person")}
+              availability={availability}
+              roleOnBoard={roleOnBoard}
+              extraOption={assignment && { value: assignment.userId, label: assignment.userName }}
+              onRoleSuggested={suggestsRole ? (role) => suggestRole(form, role) : undefined}
+            />
+          )}
+        </FormField>
+        <FormField form={form} name="roleOnBoard">
+          {(field) => <RoleField {...field} />}
+        </FormField>
+      </FieldPair>
       <FormField form={form} name="note">
         {(field) => (
           <TextField label={t("fields.note")} hint={t("form.noteHint")} optional {...field} />
