@@ -2,7 +2,7 @@ import { createVessel } from "../support/companies";
 import { DEMO_LOGINS } from "../support/demoLogins";
 import { expect, test } from "../support/fixtures";
 import { createPerson } from "../support/planning";
-import { captureScreen } from "../support/screens";
+import { captureScreen, captureWithText } from "../support/screens";
 import { signIn } from "../support/session";
 
 test("Office Home and the vessel forms", async ({ page, hasTouch }) => {
@@ -21,6 +21,7 @@ test("Office Home and the vessel forms", async ({ page, hasTouch }) => {
   await captureScreen(page, "vessel-form");
 
   await page.getByRole("button", { name: "Add out-of-service period" }).click();
+  await captureWithText(page, "no crew warnings", "out-of-service-form");
   await page.getByRole("button", { name: /^First and last day/ }).click();
   await page.getByTestId(/^day-.*-09$/).click();
   // On a computer the last day closes the picker.
@@ -63,4 +64,26 @@ test("a new vessel while loading, unplanned and offline", async ({ page, context
       .first(),
   ).toBeVisible();
   await captureScreen(page, "crew-plan-offline");
+});
+
+test("a vessel that someone else edits, and one that is gone", async ({ page, office }) => {
+  const { id } = await createVessel(office);
+  await signIn(page, office.email);
+  await page.goto(`/vessel-form/${id}`);
+  await page.getByLabel("Name").fill("Loreley");
+  await page
+    .getByRole("button", { name: /^(Close|Back)$/ })
+    .last()
+    .click();
+  await captureWithText(page, "Discard your changes?", "form-discard");
+
+  await page.getByRole("button", { name: "Keep editing" }).click();
+  await office.api.PATCH("/api/vessels/{id}", { params: { path: { id } }, body: { minCrew: 4 } });
+  await page.getByRole("button", { name: "Save" }).click();
+  await captureWithText(page, "Someone else changed this", "form-stale-edit");
+
+  await office.api.DELETE("/api/vessels/{id}", { params: { path: { id } } });
+  page.on("dialog", (dialog) => dialog.accept());
+  await page.goto(`/vessels/${id}`);
+  await captureWithText(page, /not available/i, "vessel-unavailable");
 });

@@ -4,10 +4,10 @@ import { DEMO_LOGINS } from "../support/demoLogins";
 import { test } from "../support/fixtures";
 import { attachPhotos, createCrewedVessel, createPhotos, createReading } from "../support/onBoard";
 import { createAssignment } from "../support/planning";
-import { captureScreen } from "../support/screens";
+import { captureScreen, captureWithText } from "../support/screens";
 import { signIn } from "../support/session";
 
-test("bunker screens of the office", async ({ page }) => {
+test("bunker screens of the office", async ({ page, hasTouch }) => {
   await signIn(page, DEMO_LOGINS.office);
   await page.goto("/bunker");
   await page.getByText(/First to refuel/).waitFor();
@@ -16,6 +16,11 @@ test("bunker screens of the office", async ({ page }) => {
   await page.getByRole("button", { name: /Rijnstroom/ }).click();
   await page.getByText(/^Average/).waitFor();
   await captureScreen(page, "bunker-overview");
+
+  const readout = page.getByTestId("chart-readout");
+  await (hasTouch ? readout.tap() : readout.hover());
+  await readout.getByText(/^[\d,]+\sL$/).waitFor();
+  await captureScreen(page, "bunker-readout");
 
   await page.getByRole("radio", { name: "Year" }).click();
   await page.getByRole("img", { name: /from \d+ \w+ \d{4}/ }).waitFor();
@@ -80,6 +85,22 @@ test("screens of the captain", async ({ page }) => {
   await page.getByRole("button", { name: /^(Back|Close)$/ }).click();
   await page.getByText("Discard your changes?").waitFor();
   await captureScreen(page, "discard-prompt");
+});
+
+test("the captain's lists and counter", async ({ page }) => {
+  await signIn(page, DEMO_LOGINS.captain);
+  await page.goto("/on-board");
+  await page.getByText("All tasks", { exact: true }).click();
+  await page.getByRole("heading", { name: "Tasks", level: 1 }).waitFor();
+  await captureWithText(page, "Galley tap drips", "on-board-tasks");
+
+  await page.goBack();
+  await page.getByText("Overview", { exact: true }).click();
+  await captureWithText(page, /^Average/, "on-board-bunker");
+
+  await pressButtons(page, "Enter bunker level");
+  await page.getByRole("button", { name: /^Counter reading/ }).click();
+  await captureScreen(page, "quick-bunker-counter");
 });
 
 test("offline on board", async ({ page, context, office }) => {

@@ -1,7 +1,7 @@
 import { createUser } from "../support/companies";
 import { createReceiptPhoto, submitClaim } from "../support/expenses";
 import { expect, test } from "../support/fixtures";
-import { captureScreen } from "../support/screens";
+import { captureScreen, captureWithText } from "../support/screens";
 import { signIn } from "../support/session";
 
 test("outbox and photo viewer", async ({ page, context, office }) => {
@@ -27,4 +27,10 @@ test("outbox and photo viewer", async ({ page, context, office }) => {
   await page.getByRole("button", { name: "View photo 1" }).click();
   await page.getByRole("button", { name: "Zoom out" }).waitFor();
   await captureScreen(page, "photo-viewer");
+});
+
+test("empty outbox", async ({ page, office }) => {
+  await signIn(page, office.email);
+  await page.goto("/outbox");
+  await captureWithText(page, "Outbox", "outbox-empty");
 });

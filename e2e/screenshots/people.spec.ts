@@ -1,6 +1,8 @@
+import { createUser } from "../support/companies";
 import { DEMO_LOGINS } from "../support/demoLogins";
 import { expect, test } from "../support/fixtures";
-import { captureScreen } from "../support/screens";
+import { getDate } from "../support/planning";
+import { captureScreen, captureWithText } from "../support/screens";
 import { signIn } from "../support/session";
 
 test("People and their forms", async ({ page }) => {
@@ -40,4 +42,29 @@ test("a person's detail", async ({ page }) => {
   await page.getByRole("button", { name: /^Medical certificate\s*(Expires|Valid)/ }).click();
   await expect(page.getByText("Edit certificate")).toBeVisible();
   await captureScreen(page, "certificate-form");
+});
+
+test("People of a new company", async ({ page, office }) => {
+  await signIn(page, office.email);
+  await page.goto("/people");
+  await captureWithText(page, "Add your crew", "people-empty");
+});
+
+test("requesting leave", async ({ page, office }) => {
+  const crew = await createUser(office, { name: "Carla Crew" });
+  await signIn(page, crew.email);
+  await page.goto("/my-certificates");
+  await captureWithText(page, "No certificates yet", "my-certificates-empty");
+
+  await page.goto("/my-leave");
+  await captureWithText(page, "No leave planned", "my-leave-empty");
+
+  await page.getByRole("button", { name: "Request leave" }).click();
+  await captureWithText(page, "Send request", "leave-request-form");
+
+  await crew.api.POST("/api/absences", {
+    body: { userId: crew.id, kind: "leave", startDate: getDate(30), endDate: getDate(36) },
+  });
+  await page.goto("/my-leave");
+  await captureWithText(page, "Requested", "my-leave-requested");
 });

@@ -56,6 +56,13 @@ test("crew change detail", async ({ page }) => {
   await captureWithText(page, "Delete this assignment?", "assignment-delete");
 });
 
+test("crew change location", async ({ page }) => {
+  await openCrewPlan(page);
+  await page.getByText("Nijmegen, Waalhaven").filter({ visible: true }).click();
+  await page.getByLabel("Location", { exact: true }).waitFor();
+  await captureScreen(page, "crew-change-location");
+});
+
 test("rotation", async ({ page }) => {
   await openCrewPlan(page);
   await page.getByRole("button", { name: "Rotation" }).click();
@@ -75,10 +82,9 @@ test("schedule", async ({ page }) => {
   await page.goto("/schedule");
   await captureWithText(page, /^Crew change ·/, "schedule");
   await page.getByRole("tab", { name: "Past" }).click();
-  await captureWithText(page, /· Captain$/, "schedule-past");
-  await page
-    .getByRole("button", { name: /· Captain$/ })
-    .first()
-    .click();
+  const pastAssignment = page.getByRole("button", { name: /Rijnstroom.*Captain/ }).first();
+  await pastAssignment.waitFor();
+  await captureScreen(page, "schedule-past");
+  await pastAssignment.click();
   await captureWithText(page, "Shipmates", "schedule-assignment");
 });

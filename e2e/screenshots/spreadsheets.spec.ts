@@ -1,9 +1,9 @@
-import { createVessel } from "../support/companies";
+import { createUser, createVessel } from "../support/companies";
 import { chooseFiles } from "../support/controls";
 import { expect, test } from "../support/fixtures";
-import { captureScreen } from "../support/screens";
+import { captureScreen, captureWithText } from "../support/screens";
 import { signIn } from "../support/session";
-import { buildCsv, importFile } from "../support/spreadsheets";
+import { buildCsv, formatDayFirst, importFile } from "../support/spreadsheets";
 
 const PEOPLE = buildCsv("Bemanning 2027.csv", [
   "Naam;Functie;E-mail;Mobiel;Schoenmaat",
@@ -63,6 +63,47 @@ test("correcting a plan", async ({ page, office }) => {
   await captureScreen(page, "import-errors");
 });
 
+test("files that import nothing", async ({ page, office }) => {
+  await createVessel(office, { name: "Rijnstroom" });
+  await signIn(page, office.email);
+  await page.goto("/import/vessels");
+
+  await chooseFiles(page, { ...buildCsv("Archief.csv", []), buffer: Buffer.alloc(6_000_000) });
+  await captureWithText(page, "Could not read the file", "import-too-large");
+
+  await chooseFiles(page, buildCsv("Schepen.csv", ["Naam;Minimale bemanning"]));
+  await captureWithText(page, "Fill in rows under the headers", "import-empty");
+
+  await chooseFiles(page, buildCsv("Schepen.csv", ["Naam;Minimale bemanning", "Rijnstroom;3"]));
+  await captureWithText(page, "already in Walboord", "import-unchanged");
+
+  // A handler that never answers keeps the request pending.
+  await page.route("**/api/imports/preview", () => undefined);
+  await page.reload();
+  await chooseFiles(page, PEOPLE);
+  await captureWithText(page, "Reading the file", "import-reading");
+});
+
+test("a plan whose import fails once", async ({ page, office }) => {
+  await createVessel(office, { name: "Rijnstroom" });
+  await createUser(office, { name: "Pieter de Wit", role: "captain" });
+  await signIn(page, office.email);
+  await page.goto("/import/assignments");
+
+  const row = `Rijnstroom;Pieter de Wit;${formatDayFirst(7)};${formatDayFirst(21)}`;
+  await chooseFiles(page, buildCsv("Planning.csv", ["Schip;Persoon;Van;Tot", row]));
+  await captureWithText(page, "1 person gets one notification", "import-plan-ready");
+
+  await page.route("**/api/imports/commit", (route) => route.fulfill({ status: 500 }), {
+    times: 1,
+  });
+  await page.getByRole("button", { name: "Import 1 row" }).click();
+  await captureWithText(page, "The server has a problem", "import-failed");
+
+  await page.getByRole("button", { name: "Import 1 row" }).click();
+  await captureWithText(page, "1 row imported", "import-plan-done");
+});
+
 test("exporting", async ({ page, office }) => {
   await signIn(page, office.email);
   await page.goto("/expenses?status=paid");
@@ -70,4 +111,7 @@ test("exporting", async ({ page, office }) => {
   await page.getByRole("button", { name: "Export" }).click();
   await expect(page.getByText("Include receipts")).toBeVisible();
   await captureScreen(page, "export-expenses");
+
+  await page.goto("/export/daysOnBoard");
+  await captureWithText(page, "First and last day", "export-days-on-board");
 });
