@@ -69,7 +69,7 @@ test("switching to German translates the screens and outlasts a reload", async (
   await expect(page.getByText("Besatzung · An Land")).toBeVisible();
   await page.getByRole("tab", { name: "Flotte" }).click();
   await page.reload();
-  await expect(page.getByText("Unterbesetzt heute")).toBeVisible();
+  await expect(page.getByText("Unterbesetzt · jetzt")).toBeVisible();
   await page.getByRole("button", { name: /^Test Barge/ }).click();
   await page.getByRole("button", { name: "Schiff bearbeiten" }).click();
   await expect(page.getByRole("group", { name: "Mindestbesatzung" })).toBeVisible();

@@ -171,10 +171,10 @@ it("offers a retry instead of the guide when loading fails", async () => {
   expect(await screen.findByText("Rijnstroom")).toBeOnTheScreen();
 });
 
-it("speaks the user's language", async () => {
+it("renders in the user's language", async () => {
   mockDashboard();
 
   await renderScreen(<FleetScreen />, { user: buildUser({ language: "de" }) });
 
-  expect(await screen.findByText("Unterbesetzt heute")).toBeOnTheScreen();
+  expect(await screen.findByText("Unterbesetzt · jetzt")).toBeOnTheScreen();
 });
