@@ -66,6 +66,18 @@ it("plots each reading at its own time, with a marker on the refuel only", async
   ]);
 });
 
+it("closes the chart's area beneath the last reading", async () => {
+  await renderTab();
+  const chart = await screen.findByRole("img", { name: /from 1 Jan to 7 Jan/ });
+
+  fireEvent(chart, "layout", { nativeEvent: { layout: { width: 320 } } });
+
+  const { spacing, xScale } = screen.UNSAFE_getByType(LineChart).props;
+  expect(spacing * (TIMES.length - 1)).toBeCloseTo(
+    xScale * (Date.parse(TIMES[2]) - Date.parse(TIMES[0])),
+  );
+});
+
 it.each([
   [40, /^9,000 L1 Jan, 08:00$/],
   [95, /^21,900 L2 Jan, 08:00Refuel$/],

@@ -16,7 +16,7 @@ import { buildLevelAxis } from "./levelAxis";
 const PHONE_PLOT_HEIGHT = 130;
 const WIDE_PLOT_HEIGHT = 240;
 const AXIS_LABEL_WIDTH = 34;
-/** The offset at which the chart library draws the highest value. */
+/** The space above the highest rule. */
 const PLOT_TOP = 10;
 const LINE_THICKNESS = 2;
 const MARKER_RADIUS = 5;
@@ -45,7 +45,8 @@ export function LevelChart({ summary }: { summary: BunkerSummary }): ReactElemen
   const axis = buildLevelAxis(Math.max(...readings.map((reading) => reading.levelLitres)));
   const plotWidth = width - AXIS_LABEL_WIDTH;
   const maxLitres = axis.stepLitres * axis.sectionCount;
-  const xScale = (plotWidth - 2 * MARKER_RADIUS) / (endTime - startTime);
+  const lineWidth = plotWidth - 2 * MARKER_RADIUS;
+  const xScale = lineWidth / (endTime - startTime);
   const plottedReadings = readings.map((reading, index) => ({
     x: AXIS_LABEL_WIDTH + MARKER_RADIUS + (getTime(reading) - startTime) * xScale,
     y: PLOT_TOP + plotHeight * (1 - reading.levelLitres / maxLitres),
@@ -76,6 +77,8 @@ export function LevelChart({ summary }: { summary: BunkerSummary }): ReactElemen
             width={plotWidth}
             height={plotHeight}
             xScale={xScale}
+            // The library closes the area at `spacing` times the interval count, despite `xScale`.
+            spacing={lineWidth / (readings.length - 1)}
             initialSpacing={MARKER_RADIUS}
             endSpacing={0}
             disableScroll
@@ -94,6 +97,7 @@ export function LevelChart({ summary }: { summary: BunkerSummary }): ReactElemen
             formatYLabel={formatAxisLabel}
             yAxisLabelWidth={AXIS_LABEL_WIDTH}
             yAxisTextStyle={styles.axisLabel}
+            yAxisExtraHeight={PLOT_TOP}
             yAxisThickness={0}
             xAxisColor={colors.border}
             rulesType="solid"
