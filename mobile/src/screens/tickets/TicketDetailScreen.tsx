@@ -31,6 +31,7 @@ export function TicketDetailScreen(): ReactElement {
   return (
     <Screen
       title={t("detail.title")}
+      narrow={ticket?.fileName === null}
       onBack={() => navigation.goBack()}
       onRefresh={refetchActiveQueries}
     >
