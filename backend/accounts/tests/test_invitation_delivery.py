@@ -1,5 +1,5 @@
 from datetime import timedelta
-from smtplib import SMTPServerDisconnected
+from smtplib import SMTPRecipientsRefused, SMTPServerDisconnected
 from unittest.mock import Mock
 
 import pytest
@@ -18,10 +18,16 @@ def unqueued_invitation(office_client, crew, monkeypatch):
     office_client.post(f"/api/users/{crew.id}/invite")
 
 
-def deliver_without_smtp(monkeypatch):
+def deliver_with_error(monkeypatch, error=SMTPServerDisconnected):
+    """Return the number of attempts."""
     with monkeypatch.context() as patch:
-        patch.setattr("accounts.mail.send_mail", Mock(side_effect=SMTPServerDisconnected))
+        patch.setattr("accounts.mail.send_mail", send_mail := Mock(side_effect=error))
         deliver_pending_invitations()
+    return send_mail.call_count
+
+
+def build_refusal(smtp_code):
+    return SMTPRecipientsRefused({"crew@example.com": (smtp_code, b"Refused")})
 
 
 def test_delivered_invitation_is_not_sent_again(office_client, crew, mailoutbox):
@@ -47,7 +53,7 @@ class TestUnqueuedInvitation:
         assert len(mailoutbox) == 1
 
     def test_is_retried_after_an_smtp_failure(self, mailoutbox, monkeypatch):
-        deliver_without_smtp(monkeypatch)
+        deliver_with_error(monkeypatch)
 
         deliver_pending_invitations()
 
@@ -56,9 +62,27 @@ class TestUnqueuedInvitation:
     def test_is_dropped_when_it_fails_after_the_retry_period(self, monkeypatch, time_machine):
         time_machine.move_to(timezone.now() + INVITATION_RETRY_PERIOD + timedelta(minutes=1))
 
-        deliver_without_smtp(monkeypatch)
+        deliver_with_error(monkeypatch)
 
         assert not PendingInvitation.objects.exists()
+
+    @pytest.mark.parametrize(("smtp_code", "is_kept"), [(450, True), (550, False)])
+    def test_is_dropped_only_if_its_address_is_refused_permanently(
+        self, monkeypatch, smtp_code, is_kept
+    ):
+        deliver_with_error(monkeypatch, build_refusal(smtp_code))
+
+        assert PendingInvitation.objects.exists() == is_kept
+
+    @pytest.mark.parametrize(
+        ("error", "expected_attempt_count"), [(TimeoutError(), 1), (build_refusal(450), 2)]
+    )
+    def test_postpones_the_next_one_only_if_the_server_is_unreachable(
+        self, office_client, captain, monkeypatch, error, expected_attempt_count
+    ):
+        office_client.post(f"/api/users/{captain.id}/invite")
+
+        assert deliver_with_error(monkeypatch, error) == expected_attempt_count
 
     def test_is_not_sent_after_a_deactivation(self, office_client, crew, mailoutbox):
         office_client.patch(f"/api/users/{crew.id}", {"active": False})
