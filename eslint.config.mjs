@@ -63,6 +63,14 @@ export default defineConfig([
         "error",
         { basePath: import.meta.dirname, zones: [...layerZones, ...screenAreaZones] },
       ],
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "JSXExpressionContainer > Literal[value=' ']:not(JSXElement[openingElement.name.name='Text'] *)",
+          message: "A string outside <Text> is an error on a phone, although a browser accepts it.",
+        },
+      ],
       "@typescript-eslint/no-restricted-imports": [
         "error",
         {

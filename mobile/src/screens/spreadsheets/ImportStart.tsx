@@ -50,7 +50,7 @@ export function ImportStart({ kind, flow }: { kind: ImportKind; flow: ImportFlow
                 <Text variant="caption" color="secondary" align="center">
                   {t("start.dropHint")}
                 </Text>
-              )}{" "}
+              )}
             </SummaryCard>
             {flow.error !== undefined && (
               <Notice

@@ -96,7 +96,7 @@ export function RotationFields({ form }: RotationFieldsProps): ReactElement {
             />
           )}
         </FormField>
-      </FieldPair>{" "}
+      </FieldPair>
     </>
   );
 }
