@@ -79,6 +79,7 @@ export function DraggableBar({ bar }: { bar: Bar }): ReactElement {
     })
     .onUpdate((event) => controller.updateDrag(toDrag(event)))
     .onEnd((event, isCompleted) => {
+      controller.endDrag();
       if (isCompleted) void dropBar(toDrag(event));
       else setStatus("idle");
     });

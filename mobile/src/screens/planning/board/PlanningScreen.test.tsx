@@ -180,11 +180,18 @@ describe("dragging on a computer", () => {
     await act(async () =>
       fireGestureHandler<PanGesture>(getByGestureTestId("assignment-1"), [
         { state: State.BEGAN, x: 20, absoluteX: 0 },
+        { state: State.ACTIVE, absoluteX: 0 },
         { state: State.ACTIVE, absoluteX, absoluteY },
         { state: State.END, absoluteX, absoluteY },
       ]),
     );
   }
+
+  it("removes the preview of a drag that ends before it has been rendered", async () => {
+    await dragBar(0);
+
+    expect(screen.queryByTestId("drag-preview")).toBeNull();
+  });
 
   it("saves the move, and undoes it on top of the saved version", async () => {
     mockApi({
