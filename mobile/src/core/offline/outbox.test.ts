@@ -114,10 +114,12 @@ it.each([
   expect(getOutboxItems()).toMatchObject([{ status: "queued" }]);
 });
 
-it("marks a refused item failed, with the reason, and moves on", async () => {
+it.each([
+  [400, "file_corrupt"],
+  [404, "does_not_exist"],
+])("marks an item refused with %i failed, with the reason, and moves on", async (status, code) => {
   mockApi({
-    "POST /tasks": ({ body }) =>
-      body.title === "Bad" ? buildErrorResponse(400, { code: "file_corrupt" }) : {},
+    "POST /tasks": ({ body }) => (body.title === "Bad" ? buildErrorResponse(status, { code }) : {}),
   });
   await testOutbox.enqueue({ title: "Bad" });
   await testOutbox.enqueue({ title: "Good" });
@@ -127,9 +129,7 @@ it("marks a refused item failed, with the reason, and moves on", async () => {
   await flushOutbox();
 
   expect(listSentTitles()).toEqual(["Bad", "Good"]);
-  expect(getOutboxItems()).toMatchObject([
-    { status: "failed", errors: [{ code: "file_corrupt" }] },
-  ]);
+  expect(getOutboxItems()).toMatchObject([{ status: "failed", errors: [{ code }] }]);
 });
 
 it("keeps the photos of an edited item", async () => {

@@ -2,7 +2,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import { type PersistedClient, persistQueryClient } from "@tanstack/react-query-persist-client";
-import Constants from "expo-constants";
 
 import { reportError } from "../../platform/crashReports";
 import { queryClient } from "../api/queryClient";
@@ -10,6 +9,11 @@ import { queryClient } from "../api/queryClient";
 // Android's AsyncStorage holds 6 MB in all, and cannot read a value above 2 MB.
 const MAX_CACHE_CHARACTERS = 900_000;
 const MAX_CACHE_AGE_MS = 90 * 24 * 60 * 60 * 1000;
+/**
+ * Another value discards the stored cache, which offline is the only copy. Change it only when a
+ * screen cannot render the responses that earlier releases stored.
+ */
+const CACHE_FORMAT_VERSION = "1.0.0";
 
 let stopPersisting: (() => Promise<void>) | undefined;
 
@@ -41,8 +45,7 @@ export async function startPersistingQueries(userId: string): Promise<void> {
     queryClient,
     persister,
     maxAge: MAX_CACHE_AGE_MS,
-    // Another release may expect other response shapes.
-    buster: Constants.expoConfig?.version,
+    buster: CACHE_FORMAT_VERSION,
     dehydrateOptions: {
       shouldDehydrateQuery: ({ meta, state }) => meta?.persist === true && state.data !== undefined,
     },
