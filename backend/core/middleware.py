@@ -20,7 +20,7 @@ MIN_COMPRESSED_BYTES = 1000
 
 
 class TextCompressionMiddleware(GZipMiddleware):
-    """Compresses the web app and text downloads. Photos, PDFs and archives are compressed."""
+    """Compresses the web app and text downloads. `compress_json` handles the API's responses."""
 
     def process_response(
         self, request: HttpRequest, response: HttpResponseBase
