@@ -36,6 +36,13 @@ def parse_name(cell: Cell) -> str:
     return name
 
 
+def parse_vessel_name(cell: Cell) -> str:
+    """Unlike a person's name, it may end in a question mark: "Quo Vadis?"."""
+    name = parse_text(cell)
+    parse_name(name.removesuffix("?"))
+    return name
+
+
 def parse_whole_number(cell: Cell) -> int:
     match = WHOLE_NUMBER_PATTERN.fullmatch(parse_text(cell))
     if not match:

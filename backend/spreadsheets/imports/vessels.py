@@ -23,7 +23,7 @@ class VesselImporter(Importer[Vessel]):
             "name",
             _("Name"),
             shared_fields.VESSEL_NAME_SYNONYMS,
-            shared_fields.parse_name,
+            shared_fields.parse_vessel_name,
             is_required=True,
             example="Rijnstroom",
             width=28,

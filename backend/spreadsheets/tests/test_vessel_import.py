@@ -17,6 +17,12 @@ def test_eni_number_gets_its_leading_zero_back(office_client, cell):
     assert values.get() == ("02334517", 4, 2, True)
 
 
+def test_name_may_end_in_a_question_mark(office_client):
+    commit_file(office_client, "vessels", build_xlsx(HEADER, ["Quo Vadis?", 2334517, 4]))
+
+    assert Vessel.objects.get().name == "Quo Vadis?"
+
+
 def test_vessel_is_renamed_by_its_eni_number(office_client):
     vessel = VesselFactory(name="Anna", registration_no="02334517")
     content = build_xlsx(HEADER, ["Loreley", 2334517, 5])
