@@ -3,10 +3,9 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { radii, sizes, spacing, type ForegroundColor } from "../theme";
-import { Column } from "./Column";
 import { Icon } from "./Icon";
 import { Row } from "./Row";
-import { Text } from "./Text";
+import { RowLabel } from "./RowLabel";
 import { Touchable } from "./Touchable";
 
 interface ListRowProps {
@@ -25,7 +24,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
-  subtitleColor = "secondary",
+  subtitleColor,
   leading,
   trailing,
   action,
@@ -35,14 +34,7 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <Column grow>
-        <Text variant="bodyStrong">{title}</Text>
-        {subtitle ? (
-          <Text variant="caption" color={subtitleColor}>
-            {subtitle}
-          </Text>
-        ) : null}
-      </Column>
+      <RowLabel title={title} subtitle={subtitle} subtitleColor={subtitleColor} />
       {trailing}
     </>
   );

@@ -1,35 +1,18 @@
 import type { ReactElement, ReactNode } from "react";
 
-import type { ForegroundColor } from "../theme";
-import { Column } from "./Column";
 import { Row } from "./Row";
-import { Text } from "./Text";
+import { RowLabel, type RowLabelProps } from "./RowLabel";
 
-interface TitleCellProps {
-  title: string;
-  subtitle?: string | null;
-  subtitleColor?: ForegroundColor;
+interface TitleCellProps extends RowLabelProps {
   leading?: ReactNode;
 }
 
 /** The cell that names a table's row. */
-export function TitleCell({
-  title,
-  subtitle,
-  subtitleColor = "secondary",
-  leading,
-}: TitleCellProps): ReactElement {
+export function TitleCell({ leading, ...labelProps }: TitleCellProps): ReactElement {
   return (
     <Row gap="md">
       {leading}
-      <Column grow>
-        <Text variant="bodyStrong">{title}</Text>
-        {subtitle ? (
-          <Text variant="caption" color={subtitleColor}>
-            {subtitle}
-          </Text>
-        ) : null}
-      </Column>
+      <RowLabel {...labelProps} />
     </Row>
   );
 }
