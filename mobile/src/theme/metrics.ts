@@ -18,6 +18,8 @@ export const sizes = {
   searchWidth: 280,
   minPaneWidth: 440,
   minTitleWidth: 180,
+  /** The window width, at a font scale of 1, that two short fields need side by side. */
+  minFieldPairWidth: 340,
   wideBreakpoint: 1024,
   /** The window width that a table with six columns needs beside the sidebar. */
   denseTableBreakpoint: 1240,

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { Dimensions, StyleSheet } from "react-native";
 
 import { getRequests, mockApi, renderScreen } from "../../../test";
 import { pressButton } from "../../../test/controls";
@@ -6,6 +7,13 @@ import { buildFlight } from "../../../test/tickets";
 import { EditTicketScreen } from "./EditTicketScreen";
 
 const CLUJ = { code: "CLJ", name: "Avram Iancu", city: "Cluj", timeZone: "Europe/Bucharest" };
+
+/** Whether the closest common ancestor of two fields lays them out horizontally. */
+function areFieldsInRow(firstLabel: string, secondLabel: string) {
+  let ancestor = screen.getByText(firstLabel);
+  while (ancestor.parent && !within(ancestor).queryByText(secondLabel)) ancestor = ancestor.parent;
+  return StyleSheet.flatten(ancestor.props.style)?.flexDirection === "row";
+}
 
 beforeEach(async () => {
   mockApi({
@@ -47,3 +55,19 @@ it("deletes after a confirmation", async () => {
   await screen.findByText("Previous screen");
   expect(getRequests("DELETE /tickets/:id")).toHaveLength(1);
 });
+
+it.each([
+  { width: 360, fontScale: 1, expected: true },
+  { width: 390, fontScale: 1.5, expected: false },
+  { width: 768, fontScale: 1.5, expected: true },
+])(
+  "puts two fields in a row at width $width and font scale $fontScale: $expected",
+  async ({ width, fontScale, expected }) => {
+    await screen.findByLabelText("Flight number");
+
+    act(() => Dimensions.set({ window: { ...Dimensions.get("window"), width, fontScale } }));
+
+    expect(areFieldsInRow("Airline", "Flight number")).toBe(expected);
+    expect(areFieldsInRow("Booking reference", "Passenger")).toBe(expected);
+  },
+);

@@ -4,14 +4,14 @@ import { useTranslation } from "react-i18next";
 
 import { type FieldBinding, FormField } from "../../components/form";
 import { DateField } from "../../ui/DateField";
-import { Row } from "../../ui/Row";
+import { FieldPair } from "../../ui/FieldPair";
 import { TextField } from "../../ui/TextField";
 import { TimeField } from "../../ui/TimeField";
 import { AirportField } from "./AirportField";
 import { type TicketForm, inferArrivalDate } from "./ticketSchema";
 import type { SuggestionKey } from "./ticketValues";
 
-const CODE_INPUT_PROPS = { autoCapitalize: "characters", autoCorrect: false, grow: true } as const;
+const CODE_INPUT_PROPS = { autoCapitalize: "characters", autoCorrect: false } as const;
 
 interface TicketFieldsProps {
   form: TicketForm;
@@ -61,15 +61,15 @@ export function TicketFields({
   function bindPicker<Value>(field: FieldBinding<Value>, key: SuggestionKey) {
     const isFlagged = flaggedKeys.includes(key);
     const hint = isFlagged ? t("form.check") : undefined;
-    return { ...bindField(field, key), isFlagged, hint, grow: true };
+    return { ...bindField(field, key), isFlagged, hint };
   }
 
   return (
     <>
-      <Row gap="md" align="flex-start">
+      <FieldPair isCompact>
         <FormField form={form} name={`legs.${index}.airline`}>
           {(field) => (
-            <TextField label={t("fields.airline")} grow {...bindText(field, `${index}.airline`)} />
+            <TextField label={t("fields.airline")} {...bindText(field, `${index}.airline`)} />
           )}
         </FormField>
         <FormField form={form} name={`legs.${index}.flightNo`}>
@@ -81,8 +81,8 @@ export function TicketFields({
             />
           )}
         </FormField>
-      </Row>
-      <Row gap="md" align="flex-start">
+      </FieldPair>
+      <FieldPair isCompact>
         {(["fromAirport", "toAirport"] as const).map((name) => (
           <FormField key={name} form={form} name={`legs.${index}.${name}`}>
             {(field) => (
@@ -93,9 +93,9 @@ export function TicketFields({
             )}
           </FormField>
         ))}
-      </Row>
+      </FieldPair>
       {(["depart", "arrive"] as const).map((event) => (
-        <Row key={event} gap="md" align="flex-start">
+        <FieldPair key={event} isCompact>
           <FormField form={form} name={`legs.${index}.${event}Date`}>
             {(field) => (
               <DateField
@@ -109,14 +109,13 @@ export function TicketFields({
             {(field) => (
               <TimeField
                 label={t(`fields.${event}Time`)}
-                grow
                 {...bindText(field, `${index}.${event}Local`)}
               />
             )}
           </FormField>
-        </Row>
+        </FieldPair>
       ))}
-      <Row gap="md" align="flex-start">
+      <FieldPair isCompact>
         <FormField form={form} name="bookingRef">
           {(field) => (
             <TextField
@@ -132,12 +131,11 @@ export function TicketFields({
               label={t("fields.passengerName")}
               autoCapitalize="words"
               autoCorrect={false}
-              grow
               {...bindText(field, "passengerName")}
             />
           )}
         </FormField>
-      </Row>
+      </FieldPair>
     </>
   );
 }
