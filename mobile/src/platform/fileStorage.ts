@@ -4,6 +4,10 @@ import { Directory, File, Paths } from "expo-file-system";
 
 import type { LocalFile } from "./localFile";
 
+const UPLOAD_DIRECTORY = "uploads";
+/** The cache directories of expo-image-picker, expo-image-manipulator and expo-document-picker. */
+const PICKER_DIRECTORIES = ["ImagePicker", "ImageManipulator", "DocumentPicker"];
+
 function getFile(directory: string, name: string): File {
   return new File(Paths.document, directory, name.replace(/[^\p{L}\p{N}._-]/gu, "_"));
 }
@@ -42,9 +46,19 @@ export async function listStoredDirectories(parent: string): Promise<string[]> {
   return directory.exists ? directory.list().map((child) => `${parent}/${child.name}`) : [];
 }
 
-export async function deleteStoredDirectory(path: string): Promise<void> {
-  const directory = new Directory(Paths.document, path);
+function deleteIfExists(directory: Directory): void {
   if (directory.exists) directory.delete();
+}
+
+export async function deleteStoredDirectory(path: string): Promise<void> {
+  deleteIfExists(new Directory(Paths.document, path));
+}
+
+/** Deletes the copies that picking, downsizing and uploading leave in the cache directory. */
+export async function deleteTemporaryFiles(): Promise<void> {
+  for (const name of [UPLOAD_DIRECTORY, ...PICKER_DIRECTORIES]) {
+    deleteIfExists(new Directory(Paths.cache, name));
+  }
 }
 
 /** Expo's `fetch` percent-encodes other characters, and the server would keep the escapes. */
@@ -66,7 +80,7 @@ export async function createUploadPart({ uri, name }: LocalFile): Promise<Blob |
   const uploadName = toUploadName(name);
   if (file.name === uploadName) return file;
 
-  const directory = new Directory(Paths.cache, "uploads", randomUUID());
+  const directory = new Directory(Paths.cache, UPLOAD_DIRECTORY, randomUUID());
   directory.create({ intermediates: true });
   const namedCopy = new File(directory, uploadName);
   await file.copy(namedCopy);

@@ -45,6 +45,9 @@ export async function deleteStoredDirectory(path: string): Promise<void> {
   await delMany(await listKeysIn(path));
 }
 
+/** A browser picks and uploads files in memory, so it has none to delete. */
+export async function deleteTemporaryFiles(): Promise<void> {}
+
 export async function createUploadPart({ uri, name, mimeType }: LocalFile): Promise<Blob | null> {
   return uri ? new File([await readBlob(uri)], name, { type: mimeType }) : null;
 }

@@ -1,5 +1,6 @@
 /** Loads an account's local data when its session starts, and removes it when the session ends. */
 import { resetLocation } from "../../platform/browserPage";
+import { deleteTemporaryFiles } from "../../platform/fileStorage";
 import { clearImageCache } from "../../platform/imageCache";
 import { reportError } from "../../platform/crashReports";
 import { sendJson } from "../api/client";
@@ -28,7 +29,13 @@ async function openAccount(session: Session): Promise<void> {
 /** Unsent outbox items stay on the device, for the next session of the same account. */
 async function closeAccount(): Promise<void> {
   closeOutbox();
-  const deletions = [deletePersistedQueries(), deleteDownloads(), clearImageCache(), clearPushes()];
+  const deletions = [
+    deletePersistedQueries(),
+    deleteDownloads(),
+    deleteTemporaryFiles(),
+    clearImageCache(),
+    clearPushes(),
+  ];
   queryClient.clear();
   await Promise.all(deletions);
 }
@@ -54,7 +61,19 @@ export async function startSession(session: Session): Promise<void> {
   await openAccount(session);
 }
 
+const signOutTasks = new Set<() => Promise<void>>();
+
+/**
+ * Makes `signOut` await `task` while the token is still valid. `task` handles its own errors.
+ * Returns the function that unregisters it.
+ */
+export function registerSignOutTask(task: () => Promise<void>): () => void {
+  signOutTasks.add(task);
+  return () => void signOutTasks.delete(task);
+}
+
 export async function signOut(): Promise<void> {
+  await Promise.all([...signOutTasks].map((task) => task()));
   await discardAllOutboxItems();
   const pushToken = getRegisteredPushToken();
   const body = pushToken ? JSON.stringify({ pushToken }) : undefined;

@@ -1,8 +1,8 @@
+import { useUndecidedExpenseCount } from "../../core/api/approvalStore";
 import { ClaimDetailScreen } from "../../screens/expenses/ClaimDetailScreen";
 import { ClaimFormScreen } from "../../screens/expenses/ClaimFormScreen";
 import { ExpenseInboxScreen } from "../../screens/expenses/ExpenseInboxScreen";
 import { MyExpensesScreen } from "../../screens/expenses/MyExpensesScreen";
-import { useUndecidedExpenseCount } from "../../screens/expenses/pendingApproval";
 import type { RouteDefinition } from "../routeDefinition";
 
 declare module "../../core/navigation/params" {

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { DeleteButton } from "../../components/form";
 import { QueryView } from "../../components/QueryView";
+import { usePendingApprovalIds } from "../../core/api/approvalStore";
 import { useDeleteExpense, useExpense } from "../../core/api/expenses";
 import { refetchActiveQueries } from "../../core/api/queryClient";
 import { useAppNavigation, useRouteParams } from "../../core/navigation/hooks";
@@ -13,7 +14,6 @@ import { ClaimOverview } from "./ClaimOverview";
 import { ClaimProgress } from "./ClaimProgress";
 import { ReceiptView } from "./ReceiptView";
 import { StatusButtons } from "./StatusButtons";
-import { usePendingApprovalIds } from "./pendingApproval";
 import { useClaimActions } from "./useClaimActions";
 
 export function ClaimDetailScreen(): ReactElement {

@@ -1,10 +1,11 @@
 /** Defers an approval while Undo is offered. It lives outside React, so it outlasts the screen. */
 import { focusManager } from "@tanstack/react-query";
-import { create } from "zustand";
 
+import { removePendingApproval, setPendingApproval } from "../../core/api/approvalStore";
 import { getErrorMessage } from "../../core/api/errors";
-import { type Expense, approveExpenses, useExpenseSummary } from "../../core/api/expenses";
+import { type Expense, approveExpenses } from "../../core/api/expenses";
 import { i18n } from "../../core/i18n/i18n";
+import { registerSignOutTask } from "../../core/session/lifecycle";
 import { confirmBeforeUnload } from "../../platform/browserPage";
 import { playHaptic } from "../../platform/haptics";
 import { showToast } from "../../ui/Toast";
@@ -12,38 +13,9 @@ import { showToast } from "../../ui/Toast";
 export const UNDO_DELAY_MS = 5000;
 const DOUBLE_TAP_MS = 400;
 
-interface PendingApproval {
-  ids: string[];
-  /** Undefined while Undo is offered. */
-  sentAt?: number;
-}
-
-const useStore = create<{ approvals: PendingApproval[] }>(() => ({ approvals: [] }));
-
 /** Sends the approval that Undo is offered for, if there is one. */
 let sendDeferredApproval: (() => Promise<void>) | undefined;
 let deferredAt = 0;
-
-/** The claims whose approval is deferred or in flight. The server still lists them as submitted. */
-export function usePendingApprovalIds(): string[] {
-  return useStore().approvals.flatMap((approval) => approval.ids);
-}
-
-/** The number of submitted claims without a held or unanswered approval. */
-export function useUndecidedExpenseCount(): number {
-  const { data, dataUpdatedAt } = useExpenseSummary();
-  // A summary that arrived after an approval was sent has deducted its claims already.
-  const pendingCount = useStore()
-    .approvals.filter(({ sentAt = Infinity }) => sentAt >= dataUpdatedAt)
-    .flatMap((approval) => approval.ids).length;
-  return Math.max((data?.submitted.count ?? 0) - pendingCount, 0);
-}
-
-/** Replaces the entry of `ids` with `approval`, or removes it without one. */
-function setPendingApproval(ids: string[], approval?: PendingApproval): void {
-  const others = useStore.getState().approvals.filter((other) => other.ids !== ids);
-  useStore.setState({ approvals: approval ? [...others, approval] : others });
-}
 
 export function approveWithUndo(expenses: readonly Expense[]): void {
   // The next claim's button moves under the finger, so a double tap would approve that one too.
@@ -51,7 +23,8 @@ export function approveWithUndo(expenses: readonly Expense[]): void {
   // The new toast replaces the previous one, and with it the previous Undo.
   void sendDeferredApproval?.();
 
-  const ids = expenses.map((expense) => expense.id);
+  let request: Promise<void> | undefined;
+  const unregisterSignOutTask = registerSignOutTask(sendApproval);
   const stopConfirmingUnload = confirmBeforeUnload();
   const timer = setTimeout(sendApproval, UNDO_DELAY_MS);
   // A phone suspends timers in the background, and may then end the app.
@@ -67,12 +40,19 @@ export function approveWithUndo(expenses: readonly Expense[]): void {
 
   function clearPendingState(): void {
     stopConfirmingUnload();
-    setPendingApproval(ids);
+    unregisterSignOutTask();
+    removePendingApproval(expenses);
   }
 
-  async function sendApproval(): Promise<void> {
+  /** Sends the approval once. A later call awaits the same request. */
+  function sendApproval(): Promise<void> {
+    request ??= requestApproval();
+    return request;
+  }
+
+  async function requestApproval(): Promise<void> {
     cancelTriggers();
-    setPendingApproval(ids, { ids, sentAt: Date.now() });
+    setPendingApproval({ expenses, sentAt: Date.now() });
     await approveExpenses(expenses).catch((error: unknown) => {
       playHaptic("error");
       const message = i18n.t("expenses:actions.notApproved", { cause: getErrorMessage(error) });
@@ -92,10 +72,10 @@ export function approveWithUndo(expenses: readonly Expense[]): void {
 
   sendDeferredApproval = sendApproval;
   deferredAt = Date.now();
-  setPendingApproval(ids, { ids });
+  setPendingApproval({ expenses });
   playHaptic("success");
   showToast({
-    message: i18n.t("expenses:actions.approved", { count: ids.length }),
+    message: i18n.t("expenses:actions.approved", { count: expenses.length }),
     action: { label: i18n.t("expenses:actions.undo"), onPress: undoApproval },
     durationMs: UNDO_DELAY_MS,
   });

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
+import { usePendingApprovalIds } from "../../core/api/approvalStore";
 import type { CursorList } from "../../core/api/cursorList";
 import {
   type Expense,
@@ -14,7 +15,6 @@ import { formatTotals, sumByCurrency, toCents } from "../../core/format/money";
 import { joinFacts } from "../../core/format/text";
 import { useUrlState } from "../../core/navigation/useUrlState";
 import { getPayout } from "./claimText";
-import { usePendingApprovalIds } from "./pendingApproval";
 
 const viewSchema = z.object({
   status: z.enum(EXPENSE_STATUSES).catch("submitted"),

@@ -1,8 +1,11 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { buildPage, buildUser, mockApi, renderScreen, throwNetworkError } from "../../../test";
+import { buildExpense } from "../../../test/expenses";
+import { pressButton } from "../../../test/controls";
 import { buildPerson } from "../../../test/people";
 import type { Dashboard, DashboardVessel } from "../../core/api/dashboard";
+import { UNDO_DELAY_MS, approveWithUndo } from "../expenses/pendingApproval";
 import { FleetScreen } from "./FleetScreen";
 
 const LORELEY: DashboardVessel = {
@@ -116,6 +119,39 @@ it("names the first shortage on a computer", async () => {
   await renderScreen(<FleetScreen />, { isWide: true });
 
   expect(await screen.findByText("First: Rijnstroom, 1 short 11 – 14 Jan")).toBeOnTheScreen();
+});
+
+describe("while Undo is offered for an approval", () => {
+  beforeEach(async () => {
+    mockApi({ "POST /expenses/batch-approve": null });
+    mockDashboard({
+      pendingExpenseCount: 18,
+      vessels: [
+        { ...LORELEY, pendingExpenseCount: 6 },
+        { ...RIJNSTROOM, pendingExpenseCount: 12 },
+      ],
+    });
+    await renderScreen(<FleetScreen />);
+    await screen.findByText("18");
+    await act(async () => approveWithUndo([buildExpense({ vesselId: RIJNSTROOM.id })]));
+  });
+
+  afterEach(() => act(() => jest.advanceTimersByTimeAsync(UNDO_DELAY_MS)));
+
+  it("deducts the claim from the total", () => {
+    expect(screen.getByText("17")).toBeOnTheScreen();
+  });
+
+  it("deducts the claim from its own vessel only", () => {
+    expect(screen.getByText("11 claims")).toBeOnTheScreen();
+    expect(screen.getByText("6 claims")).toBeOnTheScreen();
+  });
+
+  it("counts the claim again after Undo", async () => {
+    await pressButton("Undo");
+
+    expect(screen.getByText("18")).toBeOnTheScreen();
+  });
 });
 
 it("filters vessels by search", async () => {

@@ -8,7 +8,7 @@ import { findFirstShortage } from "../../components/coverage";
 import { LastUpdated } from "../../components/LastUpdated";
 import { NotificationBell } from "../../components/NotificationBell";
 import { QueryFallback } from "../../components/QueryView";
-import { type DashboardVessel, useDashboard } from "../../core/api/dashboard";
+import { type DashboardVessel, useAdjustedDashboard, useDashboard } from "../../core/api/dashboard";
 import { refetchActiveQueries } from "../../core/api/queryClient";
 import { formatLongDate, getToday } from "../../core/format/dates";
 import { useAppNavigation } from "../../core/navigation/hooks";
@@ -47,7 +47,7 @@ export function FleetScreen(): ReactElement {
   const [searchText, setSearchText] = useState("");
   const [isSearchOpen, setIsSearchOpen] = useState(false);
 
-  const dashboard = query.data;
+  const dashboard = useAdjustedDashboard(query);
   const horizon = { today: dashboard?.today ?? getToday(), dayCount: dashboard?.dayCount ?? 0 };
   const columns = useVesselColumns(horizon);
   const isSearching = searchText.trim() !== "";
