@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen, within } from "@testing-library/react-native";
 import * as Notifications from "expo-notifications";
 
 import {
@@ -11,11 +11,13 @@ import {
   signInAs,
 } from "../test";
 import { buildNotification } from "../test/buildNotification";
+import { pressButton } from "../test/controls";
 import { getLatestSocket } from "../test/fakeWebSocket";
 import { testOutbox } from "../test/testOutbox";
 import { App } from "./App";
 import { refetchActiveQueries } from "./core/api/queryClient";
 import { type CurrentUser, storeSession } from "./core/session/session";
+import { lightColors } from "./theme/colors";
 
 jest.mock("expo-linking", () => ({ createURL: () => "walboord://" }));
 
@@ -70,6 +72,24 @@ it("follows a language that was changed on another device", async () => {
   await startApp({ language: "en" });
 
   expect(await screen.findByRole("tab", { name: "Flotte" })).toBeOnTheScreen();
+});
+
+// These zones are 24 hours apart, so the device's date differs from at least one of them.
+it.each([
+  ["Pacific/Kiritimati", "11"],
+  ["Pacific/Honolulu", "10"],
+])("marks the current date of a company in %s in a calendar", async (timeZone, expectedDay) => {
+  await startApp({ role: "crew", company: { ...buildUser().company, timeZone } });
+  fireEvent.press(screen.getByRole("tab", { name: "Expenses" }));
+  await pressButton("New claim");
+  await pressButton(/Jan 2027$/);
+  // The style of the selected day, which starts as today, would cover the mark.
+  fireEvent.press(screen.getByTestId("day-2027-01-05"));
+
+  await pressButton(/Jan 2027$/);
+
+  const dayCell = screen.getByTestId(`day-2027-01-${expectedDay}`);
+  expect(within(dayCell).getByText(expectedDay)).toHaveStyle({ color: lightColors.link });
 });
 
 it("returns to sign-in when the token is revoked", async () => {

@@ -10,6 +10,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { CrashScreen } from "./components/CrashScreen";
 import { queryClient } from "./core/api/queryClient";
+import { getToday } from "./core/format/dates";
 import { restoreSession } from "./core/session/lifecycle";
 import { CurrentUserContext, useSessionStore } from "./core/session/session";
 import { SignedInApp } from "./navigation/SignedInApp";
@@ -18,6 +19,7 @@ import { resetLocation, setDocumentLanguage } from "./platform/browserPage";
 import { SignInScreen } from "./screens/signIn/SignInScreen";
 import { useAppFonts } from "./theme";
 import { ToastHost } from "./ui/Toast";
+import { TodayContext } from "./ui/TodayContext";
 
 export function App(): ReactElement {
   return (
@@ -63,7 +65,9 @@ function SessionSwitch(): ReactElement | null {
   if (!user) return <SignInScreen />;
   return (
     <CurrentUserContext value={user}>
-      <SignedInApp key={`${user.id} ${user.role}`} />
+      <TodayContext value={getToday}>
+        <SignedInApp key={`${user.id} ${user.role}`} />
+      </TodayContext>
     </CurrentUserContext>
   );
 }

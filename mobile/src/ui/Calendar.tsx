@@ -3,7 +3,7 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import ChevronsLeft from "lucide-react-native/icons/chevrons-left";
 import ChevronsRight from "lucide-react-native/icons/chevrons-right";
-import { useState, type ReactElement } from "react";
+import { useContext, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Calendar as MonthGrid } from "react-native-calendars";
@@ -14,6 +14,7 @@ import { Column } from "./Column";
 import { RoundButton } from "./RoundButton";
 import { Row } from "./Row";
 import { Text } from "./Text";
+import { TodayContext } from "./TodayContext";
 import { CALENDAR_DATE_FORMAT, useDateFormatter } from "./useDateFormatter";
 
 const MONDAY = 1;
@@ -39,8 +40,9 @@ function EmptyHeader(): null {
 export function Calendar(selection: CalendarSelection): ReactElement {
   const { t } = useTranslation("common");
   const formatDate = useDateFormatter();
+  const getToday = useContext(TodayContext);
   const [month, setMonth] = useState(() =>
-    dayjs(selection.startDate ?? undefined).startOf("month"),
+    dayjs(selection.startDate ?? getToday()).startOf("month"),
   );
   const monthDate = month.format(CALENDAR_DATE_FORMAT);
 

@@ -1,10 +1,10 @@
-import dayjs from "dayjs";
 import { createContext, useContext, type ReactElement } from "react";
 import { View } from "react-native";
 import type { DateData } from "react-native-calendars";
 
 import { createThemedStyles, radii, sizes, type ForegroundColor } from "../theme";
 import { Text } from "./Text";
+import { TodayContext } from "./TodayContext";
 import { Touchable } from "./Touchable";
 import { useDateFormatter, type DateRange } from "./useDateFormatter";
 
@@ -16,14 +16,15 @@ export interface CalendarSelection extends DateRange {
 
 export const CalendarSelectionContext = createContext<CalendarSelection | null>(null);
 
-function getDayColor(date: string, isEdge: boolean): ForegroundColor {
+function getDayColor(isToday: boolean, isEdge: boolean): ForegroundColor {
   if (isEdge) return "onBrand";
-  return dayjs().isSame(date, "day") ? "link" : "primary";
+  return isToday ? "link" : "primary";
 }
 
 export function CalendarDay({ date: dateData }: { date?: DateData }): ReactElement | null {
   const styles = useStyles();
   const formatDate = useDateFormatter();
+  const getToday = useContext(TodayContext);
   const selection = useContext(CalendarSelectionContext);
   if (!selection || !dateData) return null;
 
@@ -31,7 +32,7 @@ export function CalendarDay({ date: dateData }: { date?: DateData }): ReactEleme
   const date = dateData.dateString;
   const isEdge = date === startDate || date === endDate;
   const isInRange = startDate !== null && endDate !== null && startDate <= date && date <= endDate;
-  const color = getDayColor(date, isEdge);
+  const color = getDayColor(date === getToday(), isEdge);
   return (
     <Touchable
       role="checkbox"

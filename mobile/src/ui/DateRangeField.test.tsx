@@ -2,6 +2,7 @@ import { fireEvent, render, screen } from "@testing-library/react-native";
 
 import { i18n } from "../core/i18n/i18n";
 import { DateRangeField } from "./DateRangeField";
+import { TodayContext } from "./TodayContext";
 
 function openField(props = {}) {
   const onChange = jest.fn();
@@ -43,6 +44,22 @@ it("keeps the value when the sheet is closed", () => {
   pressControl("Close");
 
   expect(onChange).not.toHaveBeenCalled();
+});
+
+it("opens without a value on the month of the provided current date", () => {
+  render(
+    <TodayContext value={() => "2027-02-01"}>
+      <DateRangeField
+        label="Dates"
+        value={{ startDate: null, endDate: null }}
+        onChange={jest.fn()}
+      />
+    </TodayContext>,
+  );
+
+  fireEvent.press(screen.getByRole("button", { name: /^Dates:/ }));
+
+  expect(screen.getByText("February 2027")).toBeOnTheScreen();
 });
 
 it("disables days before minDate", () => {
