@@ -45,7 +45,8 @@ def render_message(
         "last_day": _format_day,
         "amounts": _format_amounts,
         "vessels": ", ".join,
-        "certificate": CERTIFICATE_NAMES.__getitem__,
+        # The value is a certificate kind, or the name of a certificate of the kind "other".
+        "certificate": lambda value: CERTIFICATE_NAMES.get(value, value),
     }
     template = TEMPLATES[message]
     with translation.override(language):

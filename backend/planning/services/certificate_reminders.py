@@ -31,7 +31,10 @@ def send_certificate_reminders(company: Company) -> None:
         remaining_days = (certificate.expires_on - today).days
         threshold = min(days for days in REMINDER_DAYS if days >= remaining_days)
         once_key = f"certificate:{certificate.id}:{certificate.expires_on}:{threshold}"
-        params = {"certificate": certificate.kind, "day": certificate.expires_on}
+        params = {
+            "certificate": certificate.name or certificate.kind,
+            "day": certificate.expires_on,
+        }
         holder = certificate.user
         notices += [
             Notice([holder.id], Message.CERTIFICATE_EXPIRING, certificate.id, params, once_key),

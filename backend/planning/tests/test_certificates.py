@@ -74,3 +74,12 @@ def test_renewed_certificate_gets_no_reminder(company, crew):
     send_reminders(company)
 
     assert list_messages(crew) == []
+
+
+def test_reminder_names_a_certificate_of_another_kind(company, crew, crew_client):
+    CertificateFactory(user=crew, kind="other", name="First aid", expires_on=to_date(5))
+
+    send_reminders(company)
+
+    (notification,) = crew_client.get("/api/notifications").json()["results"]
+    assert notification["body"].startswith("First aid ")
