@@ -6,7 +6,9 @@ import { RecordsCard } from "../../components/RecordsCard";
 import { type Absence, useRecentAbsences } from "../../core/api/absences";
 import type { User } from "../../core/api/users";
 import { useAppNavigation } from "../../core/navigation/hooks";
-import { AbsenceRow } from "./AbsenceRow";
+import { Button } from "../../ui/Button";
+import { ListRow } from "../../ui/ListRow";
+import { AbsenceRow, formatAbsenceDates } from "./AbsenceRow";
 
 export function AbsencesCard({ person }: { person: User }): ReactElement {
   const { t } = useTranslation("people");
@@ -16,8 +18,21 @@ export function AbsencesCard({ person }: { person: User }): ReactElement {
     onPress: () => navigation.navigate("AbsenceForm", { userId: person.id }),
   };
 
-  function openAbsence({ id, status }: Absence): void {
-    navigation.navigate(status === "requested" ? "LeaveRequest" : "AbsenceForm", { absenceId: id });
+  function renderAbsence(absence: Absence): ReactElement {
+    const isUndecided = absence.status === "requested";
+    const openAbsence = (): void =>
+      navigation.navigate(isUndecided ? "LeaveRequest" : "AbsenceForm", { absenceId: absence.id });
+    if (!isUndecided)
+      return <AbsenceRow key={absence.id} absence={absence} onPress={openAbsence} />;
+    return (
+      <ListRow
+        key={absence.id}
+        title={t("leave.requestTitle")}
+        subtitle={formatAbsenceDates(absence)}
+        action={<Button compact label={t("leave.decide")} onPress={openAbsence} />}
+        onPress={openAbsence}
+      />
+    );
   }
 
   return (
@@ -28,9 +43,7 @@ export function AbsencesCard({ person }: { person: User }): ReactElement {
       query={useRecentAbsences(person.id)}
       emptyMessage={t("absence.empty")}
       addAction={person.active ? addAction : undefined}
-      renderItem={(absence) => (
-        <AbsenceRow key={absence.id} absence={absence} onPress={() => openAbsence(absence)} />
-      )}
+      renderItem={renderAbsence}
     />
   );
 }

@@ -8,7 +8,12 @@ import {
   renderScreen,
   throwNetworkError,
 } from "../../../test";
-import { buildCertificate, buildCurrentAssignment, buildPerson } from "../../../test/people";
+import {
+  buildAbsence,
+  buildCertificate,
+  buildCurrentAssignment,
+  buildPerson,
+} from "../../../test/people";
 import { PersonDetailScreen } from "./PersonDetailScreen";
 
 const LONG_PERIOD_WARNING = {
@@ -70,6 +75,15 @@ it("lists finished assignments under Past", async () => {
   fireEvent.press(screen.getByRole("tab", { name: "Past" }));
 
   expect(await screen.findByRole("button", { name: /Loreley/ })).toBeOnTheScreen();
+});
+
+it("opens the decision on a leave request", async () => {
+  mockApi({ "GET /absences": buildPage([buildAbsence()]) });
+  const { navigations } = await renderPerson();
+
+  fireEvent.press(await screen.findByRole("button", { name: "Decide" }));
+
+  expect(navigations).toEqual([{ name: "LeaveRequest", params: { absenceId: "absence-1" } }]);
 });
 
 it("shows nothing of another company's person", async () => {
