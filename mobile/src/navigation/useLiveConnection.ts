@@ -20,6 +20,7 @@ export function useLiveConnection(openNotification: (link: NotificationLink) => 
       // Browsers on Android grant the permission, but throw when a page shows a notification.
       if (await showPushes([notification]).catch(() => false)) return;
       showToast({
+        tone: "info",
         message: `${notification.title}: ${notification.body}`,
         action: {
           label: i18n.t("notifications:open"),

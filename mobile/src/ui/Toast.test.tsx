@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import Bell from "lucide-react-native/icons/bell";
 
 import { showToast, ToastHost } from "./Toast";
 
@@ -21,4 +22,12 @@ it("runs the action and hides the toast", () => {
 
   expect(onPress).toHaveBeenCalledTimes(1);
   expect(screen.queryByText("Moved")).toBeNull();
+});
+
+it("shows a bell for the info tone", () => {
+  render(<ToastHost />);
+
+  act(() => showToast({ message: "Leave declined", tone: "info" }));
+
+  expect(screen.UNSAFE_queryAllByProps({ icon: Bell })).toHaveLength(1);
 });

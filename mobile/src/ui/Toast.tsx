@@ -1,3 +1,4 @@
+import Bell from "lucide-react-native/icons/bell";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useEffect, type ReactElement } from "react";
@@ -22,10 +23,11 @@ const DURATION_MS = 3500;
 const EXTENDED_DURATION_MS = 8000;
 /** Clears the tab bar and a pinned footer above it on a phone. */
 const PHONE_BOTTOM_OFFSET = 140;
+const TONE_ICONS = { success: CircleCheck, danger: CircleAlert, info: Bell };
 
 interface Toast {
   message: string;
-  tone?: "success" | "danger";
+  tone?: keyof typeof TONE_ICONS;
   action?: { label: string; onPress: () => void };
   durationMs?: number;
 }
@@ -69,10 +71,7 @@ export function ToastHost(): ReactElement {
       {toast && (
         <View style={[styles.toast, !toast.action && styles.passive]}>
           <DarkSurface>
-            <Icon
-              icon={toast.tone === "danger" ? CircleAlert : CircleCheck}
-              color={toast.tone ?? "success"}
-            />
+            <Icon icon={TONE_ICONS[toast.tone ?? "success"]} color={toast.tone ?? "success"} />
             <Text variant="captionStrong">{toast.message}</Text>
             {toast.action && <TextLink label={toast.action.label} onPress={runAction} />}
           </DarkSurface>
