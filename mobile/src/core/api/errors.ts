@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { formatDate, formatDateTime } from "../format/dates";
+import { getLastDate } from "../format/periods";
 import { i18n } from "../i18n/i18n";
 import * as namespaces from "../i18n/namespaces";
 
@@ -51,9 +52,11 @@ const CODE_ALIASES: Record<string, string> = {
   request_too_large: "file_too_large",
 };
 
-// For `meta` values in messages: "{{start, dateTime}}" and "{{day, date}}".
+// For `meta` values in messages: "{{start, dateTime}}", "{{day, date}}" and, for the exclusive end
+// of whole days, "{{end, lastDate}}".
 i18n.services.formatter?.add("date", (value: string) => formatDate(value));
 i18n.services.formatter?.add("dateTime", (value: string) => formatDateTime(value));
+i18n.services.formatter?.add("lastDate", (end: string) => formatDate(getLastDate({ end })));
 
 /** Translates `errors.<code>` from whichever namespace defines it, with `meta` as variables. */
 export function getErrorItemMessage({ code, attr, meta }: ErrorItem): string {

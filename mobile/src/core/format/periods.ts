@@ -16,7 +16,7 @@ export interface Period {
 }
 
 /** The last calendar date that `period` covers: an end at midnight does not cover that day. */
-export function getLastDate(period: Period): string {
+export function getLastDate(period: Pick<Period, "end">): string {
   return toCalendarDate(Date.parse(period.end) - 1);
 }
 

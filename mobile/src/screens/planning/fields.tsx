@@ -33,5 +33,6 @@ export function RoleField(field: FieldBinding<RoleOnBoard>): ReactElement {
 export function ScopeField(field: FieldBinding<EditScope>): ReactElement {
   const { t } = useTranslation("planning");
   const options = scopeSchema.options.map((value) => ({ value, label: t(`scope.${value}`) }));
-  return <ChoiceField label={t("scope.label")} options={options} {...field} />;
+  const hint = field.value === "following" ? t("scope.followingHint") : undefined;
+  return <ChoiceField label={t("scope.label")} hint={hint} options={options} {...field} />;
 }

@@ -26,15 +26,19 @@ export function useAssignmentDeletion(
 
   return {
     label: t("deletion.action"),
-    title: t("deletion.title"),
-    message: t("deletion.message", { userName, vesselName, dates: formatPeriod(assignment) }),
+    title: t(`deletion.${scope.value}.title`),
+    message: t(`deletion.${scope.value}.message`, {
+      userName,
+      vesselName,
+      dates: formatPeriod(assignment),
+    }),
     details: (
       <>
         {rotationId !== null && <ScopeField value={scope.value} onChange={scope.onChange} />}
         <DeletedTicketsNotice assignmentId={id} scope={scope.value} />
       </>
     ),
-    deletedMessage: t("deletion.done"),
+    deletedMessage: t(`deletion.${scope.value}.done`),
     onDelete: () => deletion.mutateAsync({ id, scope: scope.value }),
     onDeleted: closeScreens,
   };

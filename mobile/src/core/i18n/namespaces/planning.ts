@@ -24,12 +24,26 @@ export const planning = defineNamespace({
       invalidTime: "Enter a time such as 08:30.",
       details: "Tickets and details",
     },
-    scope: { label: "Applies to", this: "This one", following: "This and following" },
+    scope: {
+      label: "Applies to",
+      this: "This one",
+      following: "This and following",
+      followingHint:
+        "Includes this person’s later assignments in the rotation, not those of a partner.",
+    },
     deletion: {
       action: "Delete assignment",
-      title: "Delete this assignment?",
-      message: "{{userName}} is taken off {{vesselName}} for {{dates}} and gets a notification.",
-      done: "Assignment deleted",
+      this: {
+        title: "Delete this assignment?",
+        message: "{{userName}} is taken off {{vesselName}} for {{dates}} and gets a notification.",
+        done: "Assignment deleted",
+      },
+      following: {
+        title: "Delete these assignments?",
+        message:
+          "{{userName}} is taken off {{vesselName}} for {{dates}} and the rest of the rotation, and gets a notification.",
+        done: "Assignments deleted",
+      },
     },
     detail: {
       title: "Crew change",
@@ -54,7 +68,7 @@ export const planning = defineNamespace({
       assignment_overlap:
         "This overlaps: {{userName}} is already on {{vesselName}} from {{start, dateTime}} to {{end, dateTime}}.",
       absence_overlap:
-        "This overlaps: {{userName}} is absent from {{start, dateTime}} to {{end, dateTime}}.",
+        "This overlaps: {{userName}} is absent from {{start, date}} to {{end, lastDate}}.",
     },
   },
   nl: {
@@ -80,13 +94,27 @@ export const planning = defineNamespace({
       invalidTime: "Vul een tijd in, zoals 08:30.",
       details: "Tickets en details",
     },
-    scope: { label: "Geldt voor", this: "Alleen deze", following: "Deze en volgende" },
+    scope: {
+      label: "Geldt voor",
+      this: "Alleen deze",
+      following: "Deze en volgende",
+      followingHint:
+        "Ook de latere vaarperiodes van deze persoon in het vaarsysteem, niet die van de aflosser.",
+    },
     deletion: {
       action: "Vaarperiode verwijderen",
-      title: "Deze vaarperiode verwijderen?",
-      message:
-        "{{userName}} vaart dan niet op de {{vesselName}} ({{dates}}) en krijgt een melding.",
-      done: "Vaarperiode verwijderd",
+      this: {
+        title: "Deze vaarperiode verwijderen?",
+        message:
+          "{{userName}} vaart dan niet op de {{vesselName}} ({{dates}}) en krijgt een melding.",
+        done: "Vaarperiode verwijderd",
+      },
+      following: {
+        title: "Deze vaarperiodes verwijderen?",
+        message:
+          "{{userName}} vaart dan niet op de {{vesselName}} ({{dates}} en de rest van het vaarsysteem) en krijgt een melding.",
+        done: "Vaarperiodes verwijderd",
+      },
     },
     detail: {
       title: "Aflossing",
@@ -111,7 +139,7 @@ export const planning = defineNamespace({
       assignment_overlap:
         "Dit overlapt: {{userName}} vaart al op de {{vesselName}} van {{start, dateTime}} tot {{end, dateTime}}.",
       absence_overlap:
-        "Dit overlapt: {{userName}} is afwezig van {{start, dateTime}} tot {{end, dateTime}}.",
+        "Dit overlapt: {{userName}} is afwezig van {{start, date}} tot en met {{end, lastDate}}.",
     },
   },
   de: {
@@ -137,13 +165,27 @@ export const planning = defineNamespace({
       invalidTime: "Geben Sie eine Uhrzeit wie 08:30 ein.",
       details: "Tickets und Details",
     },
-    scope: { label: "Gilt für", this: "Nur diesen", following: "Diesen und folgende" },
+    scope: {
+      label: "Gilt für",
+      this: "Nur diesen",
+      following: "Diesen und folgende",
+      followingHint:
+        "Auch die späteren Einsätze dieser Person im Fahrsystem, nicht die der Ablösung.",
+    },
     deletion: {
       action: "Einsatz löschen",
-      title: "Diesen Einsatz löschen?",
-      message:
-        "{{userName}} fährt dann nicht auf der {{vesselName}} ({{dates}}) und wird benachrichtigt.",
-      done: "Einsatz gelöscht",
+      this: {
+        title: "Diesen Einsatz löschen?",
+        message:
+          "{{userName}} fährt dann nicht auf der {{vesselName}} ({{dates}}) und wird benachrichtigt.",
+        done: "Einsatz gelöscht",
+      },
+      following: {
+        title: "Diese Einsätze löschen?",
+        message:
+          "{{userName}} fährt dann nicht auf der {{vesselName}} ({{dates}} und alle späteren Einsätze des Fahrsystems) und wird benachrichtigt.",
+        done: "Einsätze gelöscht",
+      },
     },
     detail: {
       title: "Ablösung",
@@ -169,7 +211,7 @@ export const planning = defineNamespace({
       assignment_overlap:
         "Überschneidung: {{userName}} ist vom {{start, dateTime}} bis {{end, dateTime}} bereits auf der {{vesselName}}.",
       absence_overlap:
-        "Überschneidung: {{userName}} ist vom {{start, dateTime}} bis {{end, dateTime}} abwesend.",
+        "Überschneidung: {{userName}} ist vom {{start, date}} bis {{end, lastDate}} abwesend.",
     },
   },
 });

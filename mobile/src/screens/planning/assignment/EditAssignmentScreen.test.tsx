@@ -85,3 +85,20 @@ it("deletes the rest of a rotation on request", async () => {
   await screen.findByText("Previous screen");
   expect(getRequests("DELETE /assignments/:id")).toMatchObject([{ query: { scope: "following" } }]);
 });
+
+it("explains whose assignments this and following covers", async () => {
+  await renderForm(buildAssignment({ rotationId: "rotation-1" }));
+
+  fireEvent.press(screen.getByRole("radio", { name: "This and following" }));
+
+  expect(screen.getByText(/not those of a partner/)).toBeOnTheScreen();
+});
+
+it("names the rest of the rotation before deleting it", async () => {
+  await renderForm(buildAssignment({ rotationId: "rotation-1" }));
+
+  fireEvent.press(screen.getByRole("radio", { name: "This and following" }));
+  await pressButton("Delete assignment");
+
+  expect(screen.getByText(/for 4 – 18 Jan and the rest of the rotation/)).toBeOnTheScreen();
+});

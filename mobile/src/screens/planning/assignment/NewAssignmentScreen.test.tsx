@@ -100,6 +100,26 @@ it("names the other vessel and its dates on an overlap, and keeps the input", as
   expect(screen.getByDisplayValue("Bring boots")).toBeOnTheScreen();
 });
 
+it("names the first and last day of an overlapping absence", async () => {
+  mockApi({
+    "POST /assignments": buildErrorResponse(409, {
+      code: "absence_overlap",
+      meta: {
+        userName: "Andrei Popescu",
+        start: "2027-01-14T23:00:00Z",
+        end: "2027-01-18T23:00:00Z",
+      },
+    }),
+  });
+  await renderForm({ userId: "andrei" });
+
+  await pressButton("Save");
+
+  expect(
+    await screen.findByText("This overlaps: Andrei Popescu is absent from 15 Jan to 18 Jan."),
+  ).toBeOnTheScreen();
+});
+
 it.each([
   ["12", "The end must be after the start."],
   ["25:00", "Enter a time such as 08:30."],
