@@ -89,6 +89,13 @@ describe("after an approval", () => {
     },
   );
 
+  it("offers no Undo after sign-out", async () => {
+    await act(signOut);
+
+    expect(screen.getByText("Claim approved")).toBeOnTheScreen();
+    expect(screen.queryByText("Undo")).toBeNull();
+  });
+
   it("sends no approval on sign-out after Undo", async () => {
     await pressButton("Undo");
 

@@ -23,8 +23,13 @@ export function approveWithUndo(expenses: readonly Expense[]): void {
   // The new toast replaces the previous one, and with it the previous Undo.
   void sendDeferredApproval?.();
 
+  const approvedMessage = i18n.t("expenses:actions.approved", { count: expenses.length });
   let request: Promise<void> | undefined;
-  const unregisterSignOutTask = registerSignOutTask(sendApproval);
+  const unregisterSignOutTask = registerSignOutTask(() => {
+    // Replaces the toast with Undo, which would stay on the sign-in screen.
+    showToast({ message: approvedMessage });
+    return sendApproval();
+  });
   const stopConfirmingUnload = confirmBeforeUnload();
   const timer = setTimeout(sendApproval, UNDO_DELAY_MS);
   // A phone suspends timers in the background, and may then end the app.
@@ -75,7 +80,7 @@ export function approveWithUndo(expenses: readonly Expense[]): void {
   setPendingApproval({ expenses });
   playHaptic("success");
   showToast({
-    message: i18n.t("expenses:actions.approved", { count: expenses.length }),
+    message: approvedMessage,
     action: { label: i18n.t("expenses:actions.undo"), onPress: undoApproval },
     durationMs: UNDO_DELAY_MS,
   });
