@@ -9,6 +9,7 @@ import {
 import { Modal, StyleSheet, View } from "react-native";
 
 import { captureFocus } from "../platform/keyboardFocus";
+import { OverlayToast } from "./Toast";
 
 /** react-native-web drops `role` from a dialog under another one, which invalidates its ARIA. */
 const WEB_DIALOG_PROPS: object = { accessibilityRole: "dialog" };
@@ -49,6 +50,7 @@ export function Overlay({ label, animationType, onClose, children }: OverlayProp
       onRequestClose={onClose}
     >
       <OverlayFocusContext value={isShown || !isNested}>{children}</OverlayFocusContext>
+      <OverlayToast />
     </Modal>
   );
 }

@@ -1,6 +1,7 @@
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen, within } from "@testing-library/react-native";
 import Bell from "lucide-react-native/icons/bell";
 
+import { Overlay } from "./Overlay";
 import { showToast, ToastHost } from "./Toast";
 
 it("hides a toast after a few seconds", () => {
@@ -30,4 +31,45 @@ it("shows a bell for the info tone", () => {
   act(() => showToast({ message: "Leave declined", tone: "info" }));
 
   expect(screen.UNSAFE_queryAllByProps({ icon: Bell })).toHaveLength(1);
+});
+
+describe("with overlays", () => {
+  function Layers({ labels }) {
+    return (
+      <>
+        {labels.map((label) => (
+          <Overlay key={label} label={label} animationType="none" onClose={() => {}} />
+        ))}
+        <ToastHost />
+      </>
+    );
+  }
+
+  const queryToastIn = (label) => within(screen.getByLabelText(label)).queryByText("Saved");
+
+  it("shows a toast in the topmost overlay", () => {
+    render(<Layers labels={["Vessel", "Period"]} />);
+
+    act(() => showToast({ message: "Saved" }));
+
+    expect(queryToastIn("Period")).toBe(screen.getByText("Saved"));
+  });
+
+  it("moves a toast to the layer beneath when its overlay closes", () => {
+    render(<Layers labels={["Vessel", "Period"]} />);
+    act(() => showToast({ message: "Saved" }));
+
+    screen.rerender(<Layers labels={["Vessel"]} />);
+
+    expect(queryToastIn("Vessel")).toBeOnTheScreen();
+  });
+
+  it("keeps an earlier toast off a new overlay", () => {
+    render(<Layers labels={[]} />);
+    act(() => showToast({ message: "Saved" }));
+
+    screen.rerender(<Layers labels={["Vessel"]} />);
+
+    expect(queryToastIn("Vessel")).toBeNull();
+  });
 });

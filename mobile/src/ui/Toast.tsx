@@ -1,7 +1,7 @@
 import Bell from "lucide-react-native/icons/bell";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
-import { useEffect, type ReactElement } from "react";
+import { useEffect, useId, type ReactElement } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
@@ -32,22 +32,45 @@ interface Toast {
   durationMs?: number;
 }
 
-const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+interface ToastState {
+  toast: Toast | null;
+  /** The overlays that are open, the topmost last. */
+  overlayIds: string[];
+  /** The overlay that shows `toast`; undefined for the screen beneath all overlays. */
+  toastOverlayId?: string;
+}
 
-/** Shows `toast` in the `ToastHost`, replacing the current one. */
+const useToastStore = create<ToastState>(() => ({ toast: null, overlayIds: [] }));
+
+/** Shows `toast` above whatever is open now, replacing the current one. */
 export function showToast(toast: Toast): void {
-  useToastStore.setState({ toast });
+  useToastStore.setState(({ overlayIds }) => ({ toast, toastOverlayId: overlayIds.at(-1) }));
 }
 
 function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
 
+/** Returns the function that unregisters the overlay, and hands its toast to the layer beneath. */
+function registerOverlay(id: string): () => void {
+  useToastStore.setState(({ overlayIds }) => ({ overlayIds: [...overlayIds, id] }));
+  return () =>
+    useToastStore.setState((state) => {
+      const overlayIds = state.overlayIds.filter((otherId) => otherId !== id);
+      const toastOverlayId = state.toastOverlayId === id ? overlayIds.at(-1) : state.toastOverlayId;
+      return { overlayIds, toastOverlayId };
+    });
+}
+
+/** A modal covers the `ToastHost`, so each overlay shows the toasts that arise while it is open. */
+export function OverlayToast(): ReactElement {
+  const id = useId();
+  useEffect(() => registerOverlay(id), [id]);
+  return <ToastLayer overlayId={id} />;
+}
+
 export function ToastHost(): ReactElement {
-  const styles = useStyles();
   const toast = useToastStore((state) => state.toast);
-  const insets = useSafeAreaInsets();
-  const isWide = useIsWide();
 
   useEffect(() => hideToast, []);
 
@@ -59,6 +82,15 @@ export function ToastHost(): ReactElement {
     const timer = setTimeout(hideToast, durationMs);
     return () => clearTimeout(timer);
   }, [toast]);
+
+  return <ToastLayer />;
+}
+
+function ToastLayer({ overlayId }: { overlayId?: string }): ReactElement {
+  const styles = useStyles();
+  const toast = useToastStore((state) => (state.toastOverlayId === overlayId ? state.toast : null));
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
 
   function runAction(): void {
     hideToast();
