@@ -195,13 +195,18 @@ class ColumnListMixin(ReadMixin[RecordT]):
         ]
         rows = self.filter_queryset(self.get_queryset()).values(*columns, *self.auxiliary_columns)
         page = cast(Sequence[dict[str, Any]], self.paginate_queryset(rows))
-        return self.get_paginated_response(
-            [{name: row[name] for name in columns} | self.compute_fields(row) for row in page]
-        )
+        return self.get_paginated_response([self._represent_row(row) for row in page])
 
     def compute_fields(self, row: dict[str, Any]) -> dict[str, Any]:
         """Return the readable `non_column_fields` of `row`."""
         return {}
+
+    def _represent_row(self, row: dict[str, Any]) -> dict[str, Any]:
+        """Return a copy, because the paginator builds the next cursor from `row` afterwards."""
+        item = row | self.compute_fields(row)
+        for name in self.auxiliary_columns:
+            del item[name]
+        return item
 
 
 class CompanyModelViewSet(
