@@ -17,7 +17,7 @@ CONTAINER_TYPES = (dict, list, tuple)
 
 
 class RowPayload(msgspec.Struct, rename="camel"):
-    """An item of a long list. It renders its own keys, so it cannot contain a dictionary."""
+    """The type of every item of a long list. It names its own keys and holds no dictionary."""
 
 
 class CamelCaseRenderer(BaseRenderer):
@@ -51,8 +51,6 @@ def _camelize_keys(data: Any) -> Any:
             )
             for key, value in data.items()
         }
-    if isinstance(data, CONTAINER_TYPES):
-        return [
-            _camelize_keys(item) if isinstance(item, CONTAINER_TYPES) else item for item in data
-        ]
+    if isinstance(data, CONTAINER_TYPES) and data and not isinstance(data[0], RowPayload):
+        return [_camelize_keys(item) for item in data]
     return data

@@ -12,7 +12,7 @@ from core.roles import Role
 from expenses.queries import count_submitted_by_vessel
 from planning.models import Absence, AbsenceStatus, Assignment
 from planning.reads.plan import Plan, get_coverage_window
-from planning.reads.rows import VesselRow
+from planning.reads.rows import VesselRow, to_datetime
 from planning.rules.coverage import CoverageKind, CoverageRange, list_coverage_ranges
 from planning.rules.crew_changes import group_crew_changes
 from planning.rules.intervals import DayGrid
@@ -100,12 +100,16 @@ def _describe_vessel(
         "min_captains": vessel.min_captains,
         "crew_count": len(on_board),
         "captain_name": next(captain_names, None),
-        "last_bunker_at": vessel.last_bunker_at,
+        "last_bunker_at": _get_last_bunker_time(vessel),
         "is_bunker_overdue": _is_bunker_overdue(vessel, coverage, plan.today),
         "open_task_count": open_task_count,
         "pending_expense_count": pending_expense_count,
         "coverage": coverage,
     }
+
+
+def _get_last_bunker_time(vessel: VesselRow) -> datetime | None:
+    return None if vessel.last_bunker_at is None else to_datetime(vessel.last_bunker_at)
 
 
 def _is_bunker_overdue(vessel: VesselRow, coverage: list[CoverageRange], today: date) -> bool:
@@ -114,7 +118,7 @@ def _is_bunker_overdue(vessel: VesselRow, coverage: list[CoverageRange], today: 
         for item in coverage
     )
     return not is_out_of_service and has_interval_elapsed(
-        vessel.last_bunker_at, vessel.created_at, vessel.bunker_reminder_days
+        _get_last_bunker_time(vessel), to_datetime(vessel.created_at), vessel.bunker_reminder_days
     )
 
 

@@ -31,7 +31,8 @@ class PlanFlights:
         self._plan = plan
 
     def get_mark(self, row: AssignmentRow) -> TicketMark | None:
-        return self._get_mark(row, self._plan.flights.get(row.id, []))
+        flights = self._plan.flights.get(row.id)
+        return self._get_mark(row, flights) if flights else None
 
     def summarize_journey(self, row: AssignmentRow, is_inbound: bool) -> TicketSummary:
         """Describe one direction by the leg nearest to the vessel."""

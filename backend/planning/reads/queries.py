@@ -41,7 +41,9 @@ PRESENCE_COLUMNS = (
 @CompiledQuery
 def _select_vessels(**filters: Any) -> QuerySet[Vessel, Any]:
     vessels = Vessel.objects.filter(archived=False, **filters).order_by("name")
-    return vessels.values_list(Text("id"), *VesselRow._fields[1:])
+    return vessels.values_list(
+        Text("id"), *VesselRow._fields[1:-2], Epoch("last_bunker_at"), Epoch("created_at")
+    )
 
 
 def query_vessels(**filters: Any) -> Query[list[VesselRow]]:

@@ -46,9 +46,9 @@ class VesselRow(NamedTuple):
     min_crew: int
     min_captains: int
     requires_adn: bool
-    last_bunker_at: datetime | None
     bunker_reminder_days: int
-    created_at: datetime
+    last_bunker_at: Timestamp | None
+    created_at: Timestamp
 
 
 class PersonRow(Struct, frozen=True):
