@@ -64,9 +64,18 @@ describe("with overlays", () => {
     expect(queryToastIn("Vessel")).toBeOnTheScreen();
   });
 
-  it("keeps an earlier toast off a new overlay", () => {
-    render(<Layers labels={[]} />);
+  it("moves a toast to an overlay that replaces its own", () => {
+    render(<Layers labels={["Period"]} />);
     act(() => showToast({ message: "Saved" }));
+
+    screen.rerender(<Layers labels={["Vessel"]} />);
+
+    expect(queryToastIn("Vessel")).toBeOnTheScreen();
+  });
+
+  it("keeps an earlier toast with an action off a new overlay", () => {
+    render(<Layers labels={[]} />);
+    act(() => showToast({ message: "Saved", action: { label: "Undo", onPress: () => {} } }));
 
     screen.rerender(<Layers labels={["Vessel"]} />);
 

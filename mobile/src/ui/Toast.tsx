@@ -53,7 +53,11 @@ function hideToast(): void {
 
 /** Returns the function that unregisters the overlay, and hands its toast to the layer beneath. */
 function registerOverlay(id: string): () => void {
-  useToastStore.setState(({ overlayIds }) => ({ overlayIds: [...overlayIds, id] }));
+  useToastStore.setState(({ overlayIds, toast, toastOverlayId }) => ({
+    overlayIds: [...overlayIds, id],
+    // A toast with an action catches presses, so it must not cover the new overlay's controls.
+    toastOverlayId: toast?.action ? toastOverlayId : id,
+  }));
   return () =>
     useToastStore.setState((state) => {
       const overlayIds = state.overlayIds.filter((otherId) => otherId !== id);
@@ -62,7 +66,7 @@ function registerOverlay(id: string): () => void {
     });
 }
 
-/** A modal covers the `ToastHost`, so each overlay shows the toasts that arise while it is open. */
+/** A modal covers the `ToastHost`, so each overlay can show the toast itself. */
 export function OverlayToast(): ReactElement {
   const id = useId();
   useEffect(() => registerOverlay(id), [id]);
