@@ -73,7 +73,7 @@ def test_role_gets_its_status(row, role, tenant):
 
 @parametrize_rows([row for row in ROWS if row.method == "GET"])
 def test_row_arranges_a_record_for_its_list(row, tenant):
-    """An empty list would pass the isolation test and the schema check whatever its items are."""
+    """An empty list would pass the isolation test and the schema check without testing an item."""
     path, data = row.build_path(tenant), row.data(tenant)
     clients = [create_client(getattr(tenant, role)) for role in Role if getattr(row, role) < 400]
 

@@ -12,7 +12,7 @@ import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 import { type MenuItem, useMenu } from "./useMenu";
 
-/** Five labels must fit side by side, whatever the system's text size. */
+/** Five labels must fit side by side at every system text size. */
 const MAX_LABEL_SCALE = 1.15;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {

@@ -42,7 +42,7 @@ interface ToastState {
 
 const useToastStore = create<ToastState>(() => ({ toast: null, overlayIds: [] }));
 
-/** Shows `toast` above whatever is open now, replacing the current one. */
+/** Shows `toast` in the topmost overlay or on the screen, replacing the current one. */
 export function showToast(toast: Toast): void {
   useToastStore.setState(({ overlayIds }) => ({ toast, toastOverlayId: overlayIds.at(-1) }));
 }

@@ -19,7 +19,7 @@ interface ClaimOverviewProps {
   onEditEuroAmount?: (expense: Expense) => void;
 }
 
-/** The amount and facts of a claim, with whatever needs the reader's attention. */
+/** The amount and facts of a claim, with its notices. */
 export function ClaimOverview({ expense, onEditEuroAmount }: ClaimOverviewProps): ReactElement {
   const { t } = useTranslation(["expenses", "common"]);
   const navigation = useAppNavigation();

@@ -40,7 +40,7 @@ export function VesselIdentity({ vessel }: VesselProps): ReactElement {
 }
 
 export function CrewCount({ vessel, horizon }: VesselProps & { horizon: Horizon }): ReactElement {
-  // A vessel that is out of service has no shortage, whatever its count.
+  // A vessel that is out of service has no shortage, regardless of its crew count.
   const isShortToday =
     vessel.crewCount < vessel.minCrew &&
     findFirstShortage(vessel.coverage)?.startDate === horizon.today;
