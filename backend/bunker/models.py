@@ -30,6 +30,6 @@ class BunkerReading(CompanyOwnedModel):
             )
         ]
         indexes = [
-            models.Index(fields=["vessel", "taken_at"], name="bunker_vessel_taken_at"),
+            models.Index(fields=["vessel", "company", "taken_at"], name="bunker_vessel_taken_at"),
             models.Index(fields=["company", "taken_at"], name="bunker_company_taken_at"),
         ]

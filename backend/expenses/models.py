@@ -71,8 +71,12 @@ class Expense(CompanyOwnedModel):
             models.Index(
                 fields=["company", "status", "-status_changed_at"], name="expense_status_recent"
             ),
-            models.Index(fields=["user", "-status_changed_at"], name="expense_user_recent"),
-            models.Index(fields=["vessel", "-status_changed_at"], name="expense_vessel_recent"),
+            models.Index(
+                fields=["user", "company", "-status_changed_at"], name="expense_user_recent"
+            ),
+            models.Index(
+                fields=["vessel", "company", "-status_changed_at"], name="expense_vessel_recent"
+            ),
             models.Index(fields=["user", "spent_on"], name="expense_user_spent_on"),
             # For the exports.
             models.Index(fields=["company", "spent_on"], name="expense_company_spent_on"),

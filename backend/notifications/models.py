@@ -33,7 +33,9 @@ class Notification(CompanyOwnedModel):
             )
         ]
         indexes = [
-            models.Index(fields=["user", "-created_at"], name="notification_user_created"),
+            models.Index(
+                fields=["user", "company", "-created_at"], name="notification_user_created"
+            ),
             models.Index(fields=["user"], condition=Q(read=False), name="notification_unread"),
             models.Index(
                 fields=["created_at"], condition=Q(push_pending=True), name="notification_push_due"

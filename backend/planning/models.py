@@ -60,8 +60,8 @@ class Assignment(CompanyOwnedModel):
         # Reads filter on `end > x AND start < y`, so these keep history out of the scan.
         indexes = [
             models.Index(fields=["company", "end", "start"], name="assignment_company_end"),
-            models.Index(fields=["vessel", "end"], name="assignment_vessel_end"),
-            models.Index(fields=["user", "end"], name="assignment_user_end"),
+            models.Index(fields=["vessel", "company", "end"], name="assignment_vessel_end"),
+            models.Index(fields=["user", "company", "end"], name="assignment_user_end"),
             models.Index(fields=["company", "start"], name="assignment_company_start"),
             models.Index(fields=["rotation_id"], name="assignment_rotation"),
         ]

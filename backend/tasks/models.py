@@ -46,7 +46,7 @@ class Task(CompanyOwnedModel):
     class Meta:
         indexes = [
             models.Index(fields=["company", "created_at"], name="task_company_created_at"),
-            models.Index(fields=["vessel", "created_at"], name="task_vessel_created_at"),
+            models.Index(fields=["vessel", "company", "created_at"], name="task_vessel_created_at"),
             models.Index(
                 fields=["company", "vessel", "deadline"],
                 condition=IS_UNFINISHED,
