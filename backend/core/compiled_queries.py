@@ -3,12 +3,15 @@
 Building and compiling a small queryset takes Django longer than PostgreSQL takes to answer it.
 """
 
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
+from contextlib import ExitStack, contextmanager
 from typing import Any, Generic, TypeVar
 
 from django.db import connection
+from django.db.backends.utils import CursorWrapper
 from django.db.models import Expression, Field, ForeignObject, Lookup, QuerySet
 from django_scopes import ScopeError, scope
+from psycopg.types.string import TextLoader
 
 from core.tenancy import get_active_company_id
 
@@ -51,24 +54,24 @@ class Query(Generic[ResultT_co]):
         self.sql = sql
         self.params = params
         self._convert_rows = convert_rows
-        self._has_run = False
+        self.has_run = False
 
     def convert_with(self, convert_rows: Callable[[list[Any]], ConvertedT]) -> "Query[ConvertedT]":
         return Query(self.sql, self.params, convert_rows)
 
     def set_rows(self, rows: list[Any]) -> None:
         self._result = self._convert_rows(rows)
-        self._has_run = True
+        self.has_run = True
 
     def get_result(self) -> ResultT_co:
-        if not self._has_run:
+        if not self.has_run:
             run_queries(self)
         return self._result
 
 
 def run_queries(*queries: Query[Any]) -> None:
     """Run `queries` in order, in one round trip, so that `get_result` needs none."""
-    with connection.cursor() as cursor:
+    with _open_cursor() as cursor:
         cursor.execute(
             "; ".join(query.sql for query in queries),
             [param for query in queries for param in query.params],
@@ -78,12 +81,34 @@ def run_queries(*queries: Query[Any]) -> None:
             cursor.nextset()
 
 
+@contextmanager
+def prefetch_results(*queries: Query[Any]) -> Iterator[None]:
+    """Let PostgreSQL run `queries` while Python runs the block. Use their results after it."""
+    with ExitStack() as stack:
+        cursors = {
+            query: stack.enter_context(_open_cursor()) for query in queries if not query.has_run
+        }
+        # In pipeline mode, `execute` returns without waiting for the result.
+        with connection.wrap_database_errors, connection.connection.pipeline():
+            for query, cursor in cursors.items():
+                cursor.execute(query.sql, query.params)
+            yield
+        for query, cursor in cursors.items():
+            query.set_rows(cursor.fetchall())
+
+
+def _open_cursor() -> CursorWrapper:
+    cursor = connection.cursor()
+    cursor.adapters.register_loader("uuid", TextLoader)
+    return cursor
+
+
 class CompiledQuery:
     """Decorates a function that builds a `values_list` queryset from keyword arguments.
 
     The function runs once for each set of argument names, with a `Parameter` for each value, so
     it can pass its arguments to filters but cannot inspect them. A call returns the query
-    for the active company, whose result is the driver's tuples.
+    for the active company, whose result is the driver's tuples, with each UUID as text.
     """
 
     def __init__(self, build_queryset: Callable[..., QuerySet[Any, Any]]) -> None:

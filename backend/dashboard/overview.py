@@ -7,21 +7,22 @@ from django.db.models import QuerySet
 
 from accounts.models import Company
 from bunker.reminders import has_interval_elapsed
-from core.compiled_queries import CompiledQuery
+from core.compiled_queries import CompiledQuery, prefetch_results
+from core.rendering import RowPayload
 from core.roles import Role
-from expenses.queries import count_submitted_by_vessel
+from expenses.queries import query_submitted_counts
 from planning.models import Absence, AbsenceStatus, Assignment
 from planning.reads.plan import Plan, get_coverage_window
 from planning.reads.rows import VesselRow, to_datetime
 from planning.rules.coverage import CoverageKind, CoverageRange, list_coverage_ranges
 from planning.rules.crew_changes import group_crew_changes
 from planning.rules.intervals import DayGrid
-from tasks.queries import count_tasks_by_vessel
+from tasks.queries import query_task_counts
 
 CREW_CHANGE_DAY_COUNT = 7
 
 
-class DashboardVesselPayload(TypedDict):
+class DashboardVesselPayload(RowPayload):
     id: str
     name: str
     min_crew: int
@@ -61,10 +62,22 @@ def _select_absence_requests(today: date) -> QuerySet[Absence, Any]:
 
 def read_dashboard(company: Company) -> DashboardPayload:
     plan = Plan(get_coverage_window(company), coverage_only=True)
-    expense_counts = count_submitted_by_vessel()
-    task_counts = count_tasks_by_vessel(plan.today)
+    expense_query, task_query = query_submitted_counts(), query_task_counts(plan.today)
+    request_query = _select_absence_requests(today=plan.today)
+    with prefetch_results(plan.people_query, expense_query, task_query, request_query):
+        coverages = {
+            vessel_id: list_coverage_ranges(coverage, plan.window)
+            for vessel_id, coverage in plan.coverages.items()
+        }
+    expense_counts, task_counts = expense_query.get_result(), task_query.get_result()
     vessels = [
-        _describe_vessel(plan, vessel, expense_counts[vessel.id], task_counts.unfinished[vessel.id])
+        _describe_vessel(
+            plan,
+            vessel,
+            coverages[vessel.id],
+            expense_counts[vessel.id],
+            task_counts.unfinished[vessel.id],
+        )
         for vessel in plan.vessels
     ]
     return {
@@ -75,10 +88,10 @@ def read_dashboard(company: Company) -> DashboardPayload:
             for person in plan.people.values()
         ),
         "has_assignments": bool(plan.presences) or Assignment.objects.exists(),
-        "on_board_count": sum(vessel["crew_count"] for vessel in vessels),
+        "on_board_count": sum(vessel.crew_count for vessel in vessels),
         "crew_change_count": _count_crew_changes(plan),
         "vessels_needing_crew_count": sum(map(_needs_crew, vessels)),
-        "absence_request_count": len(_select_absence_requests(today=plan.today).get_result()),
+        "absence_request_count": len(request_query.get_result()),
         "pending_expense_count": expense_counts.total(),
         "overdue_task_count": sum(task_counts.overdue[vessel.id] for vessel in plan.vessels),
         "vessels": vessels,
@@ -86,26 +99,29 @@ def read_dashboard(company: Company) -> DashboardPayload:
 
 
 def _describe_vessel(
-    plan: Plan, vessel: VesselRow, pending_expense_count: int, open_task_count: int
+    plan: Plan,
+    vessel: VesselRow,
+    coverage: list[CoverageRange],
+    pending_expense_count: int,
+    open_task_count: int,
 ) -> DashboardVesselPayload:
     on_board = [
         item for item in plan.crewings[vessel.id].presences if item.start <= plan.now < item.end
     ]
     captain_names = (plan.people[item.user_id].name for item in on_board if item.is_captain)
-    coverage = list_coverage_ranges(plan.coverages[vessel.id], plan.window)
-    return {
-        "id": vessel.id,
-        "name": vessel.name,
-        "min_crew": vessel.min_crew,
-        "min_captains": vessel.min_captains,
-        "crew_count": len(on_board),
-        "captain_name": next(captain_names, None),
-        "last_bunker_at": _get_last_bunker_time(vessel),
-        "is_bunker_overdue": _is_bunker_overdue(vessel, coverage, plan.today),
-        "open_task_count": open_task_count,
-        "pending_expense_count": pending_expense_count,
-        "coverage": coverage,
-    }
+    return DashboardVesselPayload(
+        id=vessel.id,
+        name=vessel.name,
+        min_crew=vessel.min_crew,
+        min_captains=vessel.min_captains,
+        crew_count=len(on_board),
+        captain_name=next(captain_names, None),
+        last_bunker_at=_get_last_bunker_time(vessel),
+        is_bunker_overdue=_is_bunker_overdue(vessel, coverage, plan.today),
+        open_task_count=open_task_count,
+        pending_expense_count=pending_expense_count,
+        coverage=coverage,
+    )
 
 
 def _get_last_bunker_time(vessel: VesselRow) -> datetime | None:
@@ -114,8 +130,7 @@ def _get_last_bunker_time(vessel: VesselRow) -> datetime | None:
 
 def _is_bunker_overdue(vessel: VesselRow, coverage: list[CoverageRange], today: date) -> bool:
     is_out_of_service = any(
-        item["kind"] == CoverageKind.OUT_OF_SERVICE and item["start_date"] == today
-        for item in coverage
+        item.kind == CoverageKind.OUT_OF_SERVICE and item.start_date == today for item in coverage
     )
     return not is_out_of_service and has_interval_elapsed(
         _get_last_bunker_time(vessel), to_datetime(vessel.created_at), vessel.bunker_reminder_days
@@ -123,7 +138,7 @@ def _is_bunker_overdue(vessel: VesselRow, coverage: list[CoverageRange], today: 
 
 
 def _needs_crew(vessel: DashboardVesselPayload) -> bool:
-    kinds = {item["kind"] for item in vessel["coverage"]}
+    kinds = {item.kind for item in vessel.coverage}
     return CoverageKind.UNDERSTAFFED in kinds or CoverageKind.NO_CAPTAIN in kinds
 
 

@@ -9,7 +9,7 @@ from django.db.models.functions import Coalesce
 from django.utils import timezone
 
 from accounts.models import User
-from core.compiled_queries import CompiledQuery
+from core.compiled_queries import CompiledQuery, Query
 from expenses.models import EURO, Expense, ExpenseStatus
 from files.inspection import ContentType
 from files.models import StoredFile
@@ -55,10 +55,9 @@ def _select_submitted_counts() -> QuerySet[Expense, Any]:
     return submitted.values_list("vessel_id").annotate(Count("id"))
 
 
-def count_submitted_by_vessel() -> Counter[str]:
-    """The keys are vessel ids as text, and "None" for the claims without a vessel."""
-    rows = _select_submitted_counts().get_result()
-    return Counter({str(vessel_id): count for vessel_id, count in rows})
+def query_submitted_counts() -> Query[Counter[str | None]]:
+    """Count the submitted claims by vessel id, which is None for those without a vessel."""
+    return _select_submitted_counts().convert_with(lambda rows: Counter(dict(rows)))
 
 
 def summarize_expenses(expenses: QuerySet[Expense]) -> dict[str, dict[str, Any]]:

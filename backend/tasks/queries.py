@@ -4,7 +4,7 @@ from typing import Any, NamedTuple
 
 from django.db.models import Count, Q, QuerySet
 
-from core.compiled_queries import CompiledQuery
+from core.compiled_queries import CompiledQuery, Query
 from tasks.models import IS_UNFINISHED, Task
 
 
@@ -24,9 +24,13 @@ def _select_counts(today: date) -> QuerySet[Task, Any]:
     )
 
 
-def count_tasks_by_vessel(today: date) -> TaskCounts:
+def query_task_counts(today: date) -> Query[TaskCounts]:
+    return _select_counts(today=today).convert_with(_group_counts)
+
+
+def _group_counts(rows: list[Any]) -> TaskCounts:
     counts = TaskCounts(Counter(), Counter())
-    for vessel_id, unfinished_count, overdue_count in _select_counts(today=today).get_result():
-        counts.unfinished[str(vessel_id)] = unfinished_count
-        counts.overdue[str(vessel_id)] = overdue_count
+    for vessel_id, unfinished_count, overdue_count in rows:
+        counts.unfinished[vessel_id] = unfinished_count
+        counts.overdue[vessel_id] = overdue_count
     return counts

@@ -151,8 +151,8 @@ def _count_warning_days(ranges: Iterable[CoverageRange]) -> int:
         {
             ordinal
             for item in ranges
-            if item["kind"] in CREW_WARNINGS
-            for ordinal in range(item["start_date"].toordinal(), item["end_date"].toordinal() + 1)
+            if item.kind in CREW_WARNINGS
+            for ordinal in range(item.start_date.toordinal(), item.end_date.toordinal() + 1)
         }
     )
 

@@ -5,6 +5,7 @@ from typing import TypedDict
 from uuid import UUID
 
 from accounts.models import Rank
+from core.compiled_queries import prefetch_results
 from core.rendering import RowPayload
 from core.roles import Role
 from planning.models import AbsenceKind, AbsenceStatus, RoleOnBoard
@@ -26,7 +27,7 @@ class GapPayload(RowPayload):
     is_handover: bool
 
 
-class BoardVesselPayload(TypedDict):
+class BoardVesselPayload(RowPayload):
     id: str
     name: str
     min_crew: int
@@ -84,11 +85,14 @@ class VesselPlanPayload(TimelinePayload):
 
 def read_board(window: DayGrid) -> BoardPayload:
     plan = Plan(window, margin_days=GAP_MARGIN_DAYS)
-    timeline = _describe_timeline(plan, PlanFlights(plan))
+    flights = PlanFlights(plan)
+    with prefetch_results(flights.query, plan.people_query):
+        vessels = [_describe_vessel(plan, vessel) for vessel in plan.vessels]
+    timeline = _describe_timeline(plan, flights)
     planned_ids = {assignment.user_id for assignment in timeline["assignments"]}
     return {
         **timeline,
-        "vessels": [_describe_vessel(plan, vessel) for vessel in plan.vessels],
+        "vessels": vessels,
         "people": [
             BoardPersonPayload(id=person.id, name=person.name, role=person.role, rank=person.rank)
             for person in plan.people.values()
@@ -114,6 +118,7 @@ def _describe_timeline(plan: Plan, flights: PlanFlights) -> TimelinePayload:
     window = plan.window
     window_start, window_end = window.interval
     vessel_ids = {vessel.id for vessel in plan.vessels}
+    marks = flights.get_marks()
     return {
         "start_date": window.start_date,
         "day_count": window.day_count,
@@ -127,7 +132,7 @@ def _describe_timeline(plan: Plan, flights: PlanFlights) -> TimelinePayload:
                 start=to_datetime(row.start),
                 end=to_datetime(row.end),
                 updated_at=to_datetime(row.updated_at),
-                ticket_mark=flights.get_mark(row),
+                ticket_mark=marks.get(row.id),
             )
             for row in plan.assignments
             if row.start < window_end and row.end > window_start and row.vessel_id in vessel_ids
@@ -148,13 +153,13 @@ def _describe_timeline(plan: Plan, flights: PlanFlights) -> TimelinePayload:
 
 
 def _describe_vessel(plan: Plan, vessel: VesselRow) -> BoardVesselPayload:
-    return {
-        "id": vessel.id,
-        "name": vessel.name,
-        "min_crew": vessel.min_crew,
-        "min_captains": vessel.min_captains,
-        "coverage": list_coverage_ranges(plan.coverages[vessel.id], plan.window),
-        "gaps": [
+    return BoardVesselPayload(
+        id=vessel.id,
+        name=vessel.name,
+        min_crew=vessel.min_crew,
+        min_captains=vessel.min_captains,
+        coverage=list_coverage_ranges(plan.coverages[vessel.id], plan.window),
+        gaps=[
             GapPayload(
                 start=to_datetime(gap.start),
                 end=to_datetime(gap.end),
@@ -163,4 +168,4 @@ def _describe_vessel(plan: Plan, vessel: VesselRow) -> BoardVesselPayload:
             )
             for gap in plan.gaps[vessel.id]
         ],
-    }
+    )

@@ -3,6 +3,7 @@
 from datetime import date, datetime
 from typing import TypedDict
 
+from core.compiled_queries import prefetch_results
 from core.rendering import RowPayload
 from planning.models import RoleOnBoard
 from planning.reads import queries
@@ -50,13 +51,16 @@ def list_crew_changes(plan: Plan, flights: PlanFlights | None) -> list[CrewChang
     Pass `flights` only for the office.
     """
     vessel_names = {vessel.id: vessel.name for vessel in plan.vessels}
+    location_query = queries.query_locations(plan.window, **plan.vessel_filters)
+    flight_queries = [flights.query] if flights else []
+    with prefetch_results(location_query, plan.people_query, *flight_queries):
+        changes = group_crew_changes(
+            (row for row in plan.assignments if row.vessel_id in vessel_names),
+            plan.window.interval,
+            plan.window.time_zone,
+        )
+    locations = location_query.get_result()
     ranks = {person.id: person.rank for person in plan.people.values()}
-    locations = queries.query_locations(plan.window, **plan.vessel_filters).get_result()
-    changes = group_crew_changes(
-        (row for row in plan.assignments if row.vessel_id in vessel_names),
-        plan.window.interval,
-        plan.window.time_zone,
-    )
 
     payloads: list[CrewChangePayload] = []
     for key, change in changes.items():

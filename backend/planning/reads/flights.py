@@ -3,6 +3,7 @@
 from enum import StrEnum
 from typing import NamedTuple, TypedDict
 
+from planning.reads import queries
 from planning.reads.plan import Plan
 from planning.rules.crew_changes import AssignmentRow
 from planning.rules.flights import Flight, FlightWarning, list_flight_warnings
@@ -29,16 +30,20 @@ class TicketWarningPayload(TypedDict):
 class PlanFlights:
     def __init__(self, plan: Plan) -> None:
         self._plan = plan
+        self.query = queries.query_flights(plan.window.interval, **plan.vessel_filters)
 
-    def get_mark(self, row: AssignmentRow) -> TicketMark | None:
-        flights = self._plan.flights.get(row.id)
-        return self._get_mark(row, flights) if flights else None
+    def get_marks(self) -> dict[str, TicketMark | None]:
+        """Return the mark of each assignment that has flights, by id."""
+        flights = self.query.get_result()
+        return {
+            row.id: self._get_mark(row, flights[row.id])
+            for row in self._plan.assignments
+            if row.id in flights
+        }
 
     def summarize_journey(self, row: AssignmentRow, is_inbound: bool) -> TicketSummary:
         """Describe one direction by the leg nearest to the vessel."""
-        flights = [
-            item for item in self._plan.flights.get(row.id, []) if item.is_inbound == is_inbound
-        ]
+        flights = [item for item in self._get_flights(row) if item.is_inbound == is_inbound]
         mark = self._get_mark(row, flights)
         own_numbers = [item.flight_no for item in flights if item.user_id == row.user_id]
         if mark is None and self._plan.people[row.user_id].travels_by_air:
@@ -55,9 +60,12 @@ class PlanFlights:
                 "code": code,
             }
             for row in self._plan.assignments
-            for flight in self._plan.flights.get(row.id, [])
+            for flight in self._get_flights(row)
             for code in self._list_open_warnings(row, flight)
         ]
+
+    def _get_flights(self, row: AssignmentRow) -> list[Flight]:
+        return self.query.get_result().get(row.id, [])
 
     def _get_mark(self, row: AssignmentRow, flights: list[Flight]) -> TicketMark | None:
         mark = None

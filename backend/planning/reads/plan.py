@@ -4,7 +4,6 @@ from collections import defaultdict
 from collections.abc import Sequence
 from functools import cached_property
 from operator import attrgetter
-from typing import Any
 from uuid import UUID
 
 from django.http import Http404
@@ -30,7 +29,7 @@ def get_coverage_window(company: Company) -> DayGrid:
 class Plan:
     """`margin_days` beyond `window` are loaded too, so that a gap at its edge has its real end.
 
-    With `coverage_only`, `assignments` and `flights` stay empty, which is faster.
+    With `coverage_only`, `assignments` stays empty, which is faster.
     """
 
     def __init__(
@@ -54,35 +53,39 @@ class Plan:
             self._load_rows(
                 vessel_id, queries.query_presences(self.grid.interval, **self.vessel_filters)
             )
-            self.assignments, self.flights = [], {}
+            self.assignments = []
         else:
             assignments = queries.query_assignments(self.grid.interval, **self.vessel_filters)
-            flights = queries.query_flights(window.interval, **self.vessel_filters)
-            self._load_rows(vessel_id, assignments, flights)
-            self.assignments, self.flights = assignments.get_result(), flights.get_result()
+            self._load_rows(vessel_id, assignments)
+            self.assignments = assignments.get_result()
         if vessel_id and not self.vessels:
             raise Http404
 
-    def _load_rows(
-        self, vessel_id: UUID | None, presences: Query[Sequence[Presence]], *others: Query[Any]
-    ) -> None:
+    def _load_rows(self, vessel_id: UUID | None, presences: Query[Sequence[Presence]]) -> None:
         out_of_service = queries.query_out_of_service_intervals(self.grid)
         if vessel_id:
             vessels = queries.query_vessels(id=vessel_id)
-            run_queries(vessels, out_of_service, presences, *others)
+            run_queries(vessels, out_of_service, presences)
             user_ids = list({presence.user_id for presence in presences.get_result()})
-            people = queries.query_people(id__any=user_ids)
+            self.people_query = deactivated = queries.query_people(id__any=user_ids)
             absences = queries.query_absences(self.grid, user_id__any=user_ids)
-            run_queries(people, absences)
+            run_queries(self.people_query, absences)
         else:
-            vessels, people = queries.query_vessels(), queries.query_people()
-            absences = queries.query_absences(self.grid)
-            run_queries(vessels, out_of_service, presences, *others, people, absences)
+            vessels, absences = queries.query_vessels(), queries.query_absences(self.grid)
+            self.people_query = queries.query_people()
+            deactivated = queries.query_people(active=False)
+            run_queries(vessels, out_of_service, presences, deactivated, absences)
         self.vessels = vessels.get_result()
         self.presences = presences.get_result()
-        self.people = people.get_result()
         self.absences = absences.get_result()
         self._out_of_service = out_of_service.get_result()
+        self._unavailable = rows.group_unavailable_intervals(
+            deactivated.get_result().values(), self.absences, self.grid.time_zone
+        )
+
+    @cached_property
+    def people(self) -> dict[str, rows.PersonRow]:
+        return self.people_query.get_result()
 
     @cached_property
     def crewings(self) -> dict[str, Crewing]:
@@ -104,7 +107,7 @@ class Plan:
     @cached_property
     def coverages(self) -> dict[str, Coverage]:
         return {
-            vessel_id: compute_coverage(crewing, self.grid)
+            vessel_id: compute_coverage(crewing, self.grid, self.window.interval.end)
             for vessel_id, crewing in self.crewings.items()
         }
 
@@ -123,12 +126,9 @@ class Plan:
         }
 
     def _group_presences(self) -> dict[str, list[Presence]]:
-        unavailable = rows.group_unavailable_intervals(
-            self.people.values(), self.absences, self.grid.time_zone
-        )
         presences: dict[str, list[Presence]] = defaultdict(list)
         for item in self.presences:
-            removed = unavailable.get(item.user_id)
+            removed = self._unavailable.get(item.user_id)
             if removed and any(
                 other.start < item.end and item.start < other.end for other in removed
             ):

@@ -11,7 +11,7 @@ from django.db.models import BooleanField, ExpressionWrapper, Max, Q, QuerySet
 
 from accounts.models import User
 from core.compiled_queries import CompiledQuery, Query
-from core.sql_functions import Epoch, IsSet, Text
+from core.sql_functions import Epoch, IsSet
 from fleet.models import Vessel
 from planning.models import (
     Absence,
@@ -32,9 +32,9 @@ from planning.rules.intervals import DayGrid, Interval, get_date_interval
 PRESENCE_COLUMNS = (
     Epoch("start"),
     Epoch("end"),
-    Text("user_id"),
+    "user_id",
     ExpressionWrapper(Q(role_on_board=RoleOnBoard.CAPTAIN), BooleanField()),
-    Text("vessel_id"),
+    "vessel_id",
 )
 
 
@@ -42,7 +42,7 @@ PRESENCE_COLUMNS = (
 def _select_vessels(**filters: Any) -> QuerySet[Vessel, Any]:
     vessels = Vessel.objects.filter(archived=False, **filters).order_by("name")
     return vessels.values_list(
-        Text("id"), *VesselRow._fields[1:-2], Epoch("last_bunker_at"), Epoch("created_at")
+        *VesselRow._fields[:-2], Epoch("last_bunker_at"), Epoch("created_at")
     )
 
 
@@ -52,7 +52,7 @@ def query_vessels(**filters: Any) -> Query[list[VesselRow]]:
 
 @CompiledQuery
 def _select_vessel_names() -> QuerySet[Vessel, Any]:
-    return Vessel.objects.values_list(Text("id"), "name")
+    return Vessel.objects.values_list("id", "name")
 
 
 def query_vessel_names() -> Query[dict[str, str]]:
@@ -66,7 +66,7 @@ def _select_people(**filters: Any) -> QuerySet[User, Any]:
         User.objects.filter(**filters)
         .order_by("name")
         .values_list(
-            Text("id"), Epoch("deactivated_at"), IsSet("email"), *PersonRow.__struct_fields__[3:]
+            "id", Epoch("deactivated_at"), IsSet("email"), *PersonRow.__struct_fields__[3:]
         )
     )
 
@@ -96,7 +96,7 @@ def query_presences(window: Interval, **filters: Any) -> Query[list[Presence]]:
 @CompiledQuery
 def _select_assignments(**filters: Any) -> QuerySet[Assignment, Any]:
     return Assignment.objects.filter(**filters).values_list(
-        *PRESENCE_COLUMNS, Text("id"), Epoch("updated_at"), IsSet("acknowledged_at")
+        *PRESENCE_COLUMNS, "id", Epoch("updated_at"), IsSet("acknowledged_at")
     )
 
 
@@ -115,7 +115,7 @@ def _select_absences(**filters: Any) -> QuerySet[Absence, Any]:
             status__in=[AbsenceStatus.REQUESTED, AbsenceStatus.APPROVED], **filters
         )
         .order_by("start_date")
-        .values_list(Text("id"), Text("user_id"), *AbsenceRow._fields[2:])
+        .values_list(*AbsenceRow._fields)
     )
 
 
@@ -130,7 +130,7 @@ def query_absences(grid: DayGrid, **filters: Any) -> Query[list[AbsenceRow]]:
 @CompiledQuery
 def _select_out_of_service_periods(**filters: Any) -> QuerySet[OutOfServicePeriod, Any]:
     periods = OutOfServicePeriod.objects.filter(**filters)
-    return periods.values_list(Text("vessel_id"), "start_date", "end_date")
+    return periods.values_list("vessel_id", "start_date", "end_date")
 
 
 def query_out_of_service_intervals(grid: DayGrid) -> Query[dict[str, list[Interval]]]:
@@ -151,7 +151,7 @@ def query_out_of_service_intervals(grid: DayGrid) -> Query[dict[str, list[Interv
 def _select_last_expiries(expires_before: date, **filters: Any) -> QuerySet[Certificate, Any]:
     return (
         Certificate.objects.filter(**filters)
-        .values_list(Text("user_id"), "kind", "name")
+        .values_list("user_id", "kind", "name")
         .annotate(last_day=Max("expires_on"))
         .filter(last_day__lt=expires_before)
         .order_by("last_day")
@@ -177,7 +177,7 @@ def query_certificate_expiries(
 @CompiledQuery
 def _select_locations(**filters: Any) -> QuerySet[CrewChangeLocation, Any]:
     locations = CrewChangeLocation.objects.filter(**filters)
-    return locations.values_list("date", Text("vessel_id"), "location")
+    return locations.values_list("date", "vessel_id", "location")
 
 
 def query_locations(grid: DayGrid, **filters: Any) -> Query[dict[CrewChangeKey, str]]:
@@ -192,18 +192,14 @@ def _select_flights(**assignment_filters: Any) -> QuerySet[Any, Any]:
     """An array keeps PostgreSQL from hashing every ticket of the company, as a join would."""
     assignment_ids = ArraySubquery(Assignment.objects.filter(**assignment_filters).values("id"))
     tickets: QuerySet[Any] = Assignment.tickets.field.model._default_manager.all()
-    return (
-        tickets.filter(assignment_id__any=assignment_ids, status="confirmed")
-        .order_by("depart_at")
-        .values_list(
-            Text("assignment_id"),
-            Text("user_id"),
-            "passenger_name",
-            "is_inbound",
-            Epoch("depart_at"),
-            Epoch("arrive_at"),
-            "flight_no",
-        )
+    return tickets.filter(assignment_id__any=assignment_ids, status="confirmed").values_list(
+        Epoch("depart_at"),
+        Epoch("arrive_at"),
+        "assignment_id",
+        "user_id",
+        "passenger_name",
+        "is_inbound",
+        "flight_no",
     )
 
 
@@ -212,8 +208,9 @@ def query_flights(window: Interval, **assignment_filters: Any) -> Query[dict[str
 
     def group_flights(rows: list[Any]) -> dict[str, list[Flight]]:
         flights = defaultdict(list)
-        for row in rows:
-            flights[row[0]].append(Flight._make(row[1:]))
+        for depart_at, arrive_at, assignment_id, user_id, name, is_inbound, number in sorted(rows):
+            flight = Flight(user_id, name, is_inbound, depart_at, arrive_at, number)
+            flights[assignment_id].append(flight)
         return flights
 
     return _select_flights(

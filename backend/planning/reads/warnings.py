@@ -9,7 +9,6 @@ from django.db.models import QuerySet
 from django.utils import timezone
 
 from core.compiled_queries import CompiledQuery
-from core.sql_functions import Text
 from planning.models import Assignment, CertificateKind
 from planning.reads import queries, rows
 from planning.rules.crew_changes import AssignmentRow
@@ -50,7 +49,7 @@ def describe_reason(reason: Reason) -> ReasonPayload:
 
 @CompiledQuery
 def _select_dismissed_codes(ids: list[str]) -> QuerySet[Assignment, Any]:
-    return Assignment.objects.filter(id__any=ids).values_list(Text("id"), "dismissed_warnings")
+    return Assignment.objects.filter(id__any=ids).values_list("id", "dismissed_warnings")
 
 
 def list_assignment_warnings(

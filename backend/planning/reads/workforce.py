@@ -7,12 +7,13 @@ from typing import Any
 from django.db.models import Count, QuerySet
 from django.utils import timezone
 
-from core.compiled_queries import CompiledQuery, Query, run_queries
+from core.compiled_queries import CompiledQuery, Query, prefetch_results
 from core.roles import Role
 from planning.models import Assignment
 from planning.reads import queries, rows
+from planning.rules.crewing import Presence
 from planning.rules.eligibility import Person, Position
-from planning.rules.intervals import DayGrid, Interval, get_day_timestamp
+from planning.rules.intervals import DayGrid, Interval, Timestamp, get_day_timestamp
 from planning.rules.rest import REST_CONTEXT_DAYS
 
 FAMILIARITY_PERIOD = timedelta(days=730)
@@ -23,22 +24,19 @@ class Workforce:
 
     def __init__(self, window: DayGrid, **familiarity_filters: Any) -> None:
         time_zone = window.time_zone
-        presence_query = queries.query_presences(window.interval.widen(REST_CONTEXT_DAYS))
+        assignments = queries.query_presences(window.interval.widen(REST_CONTEXT_DAYS)).get_result()
         people_query = queries.query_people()
         absence_query = queries.query_absences(window)
         expiry_query = queries.query_certificate_expiries(time_zone, window.end_date)
         count_query = _query_vessel_counts(**familiarity_filters)
-        run_queries(presence_query, people_query, absence_query, expiry_query, count_query)
-        self._assignments, self.rows = presence_query.get_result(), people_query.get_result()
+        with prefetch_results(people_query, absence_query, expiry_query, count_query):
+            intervals = _group_intervals(assignments)
+            adjoining = _list_adjoining(assignments, window.interval)
+            crew_changes = _group_crew_changes(adjoining)
+            sailing_captain_ids = {row.user_id for row in assignments if row.is_captain}
+        self.rows = people_query.get_result()
         absences = rows.group_approved_absences(absence_query.get_result(), time_zone)
         expiries, vessel_counts = expiry_query.get_result(), count_query.get_result()
-
-        intervals = defaultdict(list)
-        crew_changes: dict[str, list[tuple[str, float]]] = defaultdict(list)
-        for row in self._assignments:
-            intervals[row.user_id].append(Interval(row.start, row.end))
-            crew_changes[row.user_id] += ((row.vessel_id, row.start), (row.vessel_id, row.end))
-        sailing_captain_ids = {row.user_id for row in self._assignments if row.is_captain}
         today = timezone.localdate(timezone=time_zone)
         notice_ends = {
             days: get_day_timestamp(today + timedelta(days=days), time_zone)
@@ -63,12 +61,33 @@ class Workforce:
         ]
         self._leaver_ranks = {
             (row.vessel_id, row.end, row.is_captain): self.rows[row.user_id].rank
-            for row in self._assignments
+            for row in adjoining
         }
 
     def build_position(self, vessel_id: str, interval: Interval, is_captain: bool) -> Position:
+        """`interval` must lie within the window."""
         leaver_rank = self._leaver_ranks.get((vessel_id, interval.start, is_captain))
         return Position(vessel_id, interval, is_captain, leaver_rank)
+
+
+def _group_intervals(assignments: list[Presence]) -> dict[str, list[Interval]]:
+    intervals = defaultdict(list)
+    for row in assignments:
+        intervals[row.user_id].append(Interval(row.start, row.end))
+    return intervals
+
+
+def _list_adjoining(assignments: list[Presence], window: Interval) -> list[Presence]:
+    """Return the assignments that start or end in `window`: no other can adjoin a position."""
+    start, end = window
+    return [row for row in assignments if start <= row.start <= end or start <= row.end <= end]
+
+
+def _group_crew_changes(assignments: list[Presence]) -> dict[str, list[tuple[str, Timestamp]]]:
+    crew_changes: dict[str, list[tuple[str, Timestamp]]] = defaultdict(list)
+    for row in assignments:
+        crew_changes[row.user_id] += ((row.vessel_id, row.start), (row.vessel_id, row.end))
+    return crew_changes
 
 
 @CompiledQuery
@@ -86,5 +105,5 @@ def _query_vessel_counts(**filters: Any) -> Query[dict[str, dict[str, int]]]:
 def _group_vessel_counts(counts: list[Any]) -> dict[str, dict[str, int]]:
     vessel_counts: dict[str, dict[str, int]] = defaultdict(dict)
     for user_id, vessel_id, count in counts:
-        vessel_counts[str(user_id)][str(vessel_id)] = count
+        vessel_counts[user_id][vessel_id] = count
     return vessel_counts

@@ -4,12 +4,15 @@ from collections.abc import Iterable, Sequence
 from datetime import date
 from enum import StrEnum
 from itertools import accumulate
+from math import inf
+from operator import attrgetter
 from typing import NamedTuple, TypedDict
 
 from msgspec.structs import replace
 
+from core.rendering import RowPayload
 from planning.rules.crewing import Crewing, Presence, Shortage, find_shortages
-from planning.rules.intervals import DayGrid, Interval, iterate_runs, merge_intervals
+from planning.rules.intervals import DayGrid, Interval, Timestamp, iterate_runs, merge_intervals
 
 
 class CoverageKind(StrEnum):
@@ -20,7 +23,7 @@ class CoverageKind(StrEnum):
     OUT_OF_SERVICE = "out_of_service"
 
 
-class CoverageRange(TypedDict):
+class CoverageRange(RowPayload):
     kind: CoverageKind
     start_date: date
     end_date: date
@@ -40,7 +43,7 @@ class Coverage(NamedTuple):
     missing_counts: dict[CoverageKind, dict[int, int]]
 
     def get_day_indexes(self, *kinds: CoverageKind) -> set[int]:
-        return {index for kind in kinds for index in self.missing_counts.get(kind, ())}
+        return set().union(*[self.missing_counts.get(kind, ()) for kind in kinds])
 
 
 def count_people_per_day(presences: Iterable[Presence], grid: DayGrid) -> list[int]:
@@ -57,11 +60,11 @@ def count_people_per_day(presences: Iterable[Presence], grid: DayGrid) -> list[i
     return list(accumulate(changes[:-1]))
 
 
-def compute_coverage(crewing: Crewing, grid: DayGrid) -> Coverage:
+def compute_coverage(crewing: Crewing, grid: DayGrid, stop_time: Timestamp = inf) -> Coverage:
     """Apply the day rule, the handover rule and the ADN rule to every day of `grid`.
 
     The handover rule depends on adjacent days, so pass a grid one day wider on both sides than
-    the days to report.
+    the days to report. From `stop_time` on, only a shortage that has already begun is followed.
     """
     out_of_service_days = {
         index for interval in crewing.out_of_service for index in grid.get_day_indexes(*interval)
@@ -78,7 +81,7 @@ def compute_coverage(crewing: Crewing, grid: DayGrid) -> Coverage:
         }
 
     missing_counts = {}
-    shortages = find_shortages(crewing, grid.interval)
+    shortages = find_shortages(crewing, grid.interval, stop_time)
     # A day can fail only if it contains a shortage, which most vessels do not have.
     if shortages:
         days = grid.get_day_indexes(shortages[0].start, shortages[-1].end)
@@ -144,12 +147,13 @@ def list_coverage_ranges(coverage: Coverage, window: DayGrid) -> list[CoverageRa
             kind=kind,
             start_date=coverage.grid.dates[run[0]],
             end_date=coverage.grid.dates[run[-1]],
-            missing_count=max(counts[index] for index in run),
+            missing_count=max([counts[index] for index in run]),
         )
         for kind, counts in coverage.missing_counts.items()
-        for run in iterate_runs(index for index in counts if index in visible_days)
+        if counts
+        for run in iterate_runs([index for index in counts if index in visible_days])
     ]
-    return sorted(ranges, key=lambda item: item["start_date"])
+    return sorted(ranges, key=attrgetter("start_date"))
 
 
 def list_coverage_days(crewing: Crewing, window: DayGrid) -> list[CoverageDay]:

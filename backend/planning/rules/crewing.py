@@ -50,8 +50,11 @@ def count_vacancies(crewing: Crewing, person_count: int, captain_count: int) -> 
     return missing_captains, max(crewing.min_crew - person_count - missing_captains, 0)
 
 
-def find_shortages(crewing: Crewing, window: Interval) -> list[Shortage]:
-    """Return the shortages within `window` at exact times, in order."""
+def find_shortages(crewing: Crewing, window: Interval, stop_time: Timestamp) -> list[Shortage]:
+    """Return the shortages within `window` at exact times, in order.
+
+    The search ends as soon as the vessel is fully crewed at or after `stop_time`.
+    """
     events = [(window.end, 0, 0)]
     for item in crewing.presences:
         events += ((item.start, 1, item.is_captain), (item.end, -1, -item.is_captain))
@@ -65,6 +68,8 @@ def find_shortages(crewing: Crewing, window: Interval) -> list[Shortage]:
             if person_count < crewing.min_crew or captain_count < crewing.min_captains:
                 vacancies = count_vacancies(crewing, person_count, captain_count)
                 shortages.append(Shortage(previous_time, time, *vacancies))
+            elif time > stop_time:
+                break
             previous_time = time
         person_count += person_change
         captain_count += captain_change

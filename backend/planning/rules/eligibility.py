@@ -69,7 +69,7 @@ class Person:
     certificates: Sequence[CertificateExpiry] = ()
     # The number of recent assignments by vessel id.
     vessel_counts: Mapping[str, int] = field(default_factory=dict)
-    # The vessel id and time of each start and end of `assignments`.
+    # The vessel id and time of the starts and ends of `assignments` that a position can adjoin.
     crew_changes: Collection[tuple[str, Timestamp]] = ()
 
 

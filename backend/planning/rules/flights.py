@@ -4,9 +4,9 @@ import re
 from difflib import get_close_matches
 from enum import StrEnum
 from functools import lru_cache
-from typing import NamedTuple
 
 from django.utils.text import slugify
+from msgspec import Struct
 
 from planning.rules.intervals import Interval, Timestamp
 
@@ -21,7 +21,7 @@ class FlightWarning(StrEnum):
     DEPARTS_BEFORE_END = "departs_before_end"
 
 
-class Flight(NamedTuple):
+class Flight(Struct, frozen=True):
     user_id: str
     passenger_name: str
     is_inbound: bool

@@ -83,16 +83,15 @@ def merge_intervals(intervals: Iterable[Interval], tolerance: float = 0) -> list
 
 def iterate_runs(indexes: Iterable[int]) -> Iterator[range]:
     """Group ascending `indexes` into ranges of consecutive values."""
-    run = range(0)
+    start = stop = 0
     for index in indexes:
-        if run and index == run.stop:
-            run = range(run.start, index + 1)
-            continue
-        if run:
-            yield run
-        run = range(index, index + 1)
-    if run:
-        yield run
+        if index != stop:
+            if start < stop:
+                yield range(start, stop)
+            start = index
+        stop = index + 1
+    if start < stop:
+        yield range(start, stop)
 
 
 class DayGrid:
@@ -131,6 +130,6 @@ class DayGrid:
     def get_day_indexes(self, start: Timestamp, end: Timestamp) -> range:
         """Return the indexes of the days that overlap the interval from `start` to `end`."""
         return range(
-            bisect_right(self.boundaries, start, lo=1) - 1,
-            bisect_left(self.boundaries, end, hi=self.day_count),
+            bisect_right(self.boundaries, start, 1) - 1,
+            bisect_left(self.boundaries, end, 0, self.day_count),
         )

@@ -3,7 +3,7 @@
 from typing import TypedDict
 from uuid import UUID
 
-from django.shortcuts import get_object_or_404
+from django.http import Http404
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -11,7 +11,6 @@ from rest_framework.response import Response
 from core.parsing import parse_query
 from core.payload_schema import describe_payload
 from core.views import CompanyView
-from fleet.models import Vessel
 from planning.models import RoleOnBoard
 from planning.reads.board import BoardPayload, VesselPlanPayload, read_board, read_vessel_plan
 from planning.reads.candidates import (
@@ -21,6 +20,7 @@ from planning.reads.candidates import (
     read_candidates,
 )
 from planning.reads.plan import Plan, get_coverage_window
+from planning.reads.queries import query_vessels
 from planning.reads.work_summary import WorkSummaryPayload, read_work_summary
 from planning.rules.coverage import CoverageDay, list_coverage_days
 from planning.serializers.queries import (
@@ -75,7 +75,8 @@ class CandidatesView(CompanyView):
     )
     def get(self, request: Request, pk: UUID) -> Response:
         """The 20 free people who best suit a gap, best first."""
-        get_object_or_404(Vessel.objects.only("id"), id=pk, archived=False)
+        if not query_vessels(id=pk).get_result():
+            raise Http404
         query = parse_query(CandidateQuerySerializer, request)
         is_captain = query.validated_data["role_on_board"] == RoleOnBoard.CAPTAIN
         time_zone = self.user.company.zone_info

@@ -5,7 +5,12 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from planning.rules.coverage import compute_coverage, list_coverage_days, list_coverage_ranges
+from planning.rules.coverage import (
+    CoverageRange,
+    compute_coverage,
+    list_coverage_days,
+    list_coverage_ranges,
+)
 from planning.rules.crewing import Crewing, Presence
 from planning.rules.gaps import Gap, find_gaps
 from planning.rules.intervals import DayGrid
@@ -129,12 +134,12 @@ def test_ranges_join_consecutive_days_and_report_the_largest_shortage():
     ranges = list_coverage_ranges(compute_coverage(crewing, MAY.extend(1, 1)), MAY)
 
     assert ranges == [
-        {
-            "kind": "understaffed",
-            "start_date": date(2027, 5, 1),
-            "end_date": date(2027, 5, 31),
-            "missing_count": 2,
-        }
+        CoverageRange(
+            kind="understaffed",
+            start_date=date(2027, 5, 1),
+            end_date=date(2027, 5, 31),
+            missing_count=2,
+        )
     ]
 
 
@@ -204,3 +209,17 @@ def test_filling_every_gap_clears_the_day_rule_warnings(crewing):
 
     warnings = {item for day in list_coverage_days(crewing, AUTUMN) for item in day["warnings"]}
     assert warnings <= {"handover_gap"}
+
+
+@settings(max_examples=300)
+@given(generate_crewings(), st.integers(1, AUTUMN.day_count))
+def test_stop_time_changes_no_range_or_gap_before_it(crewing, day_count):
+    window = DayGrid(AUTUMN.start_date, day_count, TIME_ZONE)
+
+    def describe_window(*stop_time):
+        coverage = compute_coverage(crewing, AUTUMN.extend(1, 1), *stop_time)
+        gaps = find_gaps(coverage, [], AUTUMN.interval)
+        visible_gaps = [gap for gap in gaps if gap.start < window.interval.end]
+        return list_coverage_ranges(coverage, window), visible_gaps
+
+    assert describe_window(window.interval.end) == describe_window()
