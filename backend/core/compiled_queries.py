@@ -19,6 +19,7 @@ ResultT_co = TypeVar("ResultT_co", covariant=True)
 ConvertedT = TypeVar("ConvertedT")
 
 COMPANY_PARAMETER = "active_company_id"
+CHUNK_ROW_COUNT = 2000
 
 
 class Parameter(Expression):
@@ -71,7 +72,7 @@ class Query(Generic[ResultT_co]):
 
 def run_queries(*queries: Query[Any]) -> None:
     """Run `queries` in order, in one round trip, so that `get_result` needs none."""
-    with _open_cursor() as cursor:
+    with _load_uuids_as_text(connection.cursor()) as cursor:
         cursor.execute(
             "; ".join(query.sql for query in queries),
             [param for query in queries for param in query.params],
@@ -86,7 +87,9 @@ def prefetch_results(*queries: Query[Any]) -> Iterator[None]:
     """Let PostgreSQL run `queries` while Python runs the block. Use their results after it."""
     with ExitStack() as stack:
         cursors = {
-            query: stack.enter_context(_open_cursor()) for query in queries if not query.has_run
+            query: stack.enter_context(_load_uuids_as_text(connection.cursor()))
+            for query in queries
+            if not query.has_run
         }
         # In pipeline mode, `execute` returns without waiting for the result.
         with connection.wrap_database_errors, connection.connection.pipeline():
@@ -97,8 +100,15 @@ def prefetch_results(*queries: Query[Any]) -> Iterator[None]:
             query.set_rows(cursor.fetchall())
 
 
-def _open_cursor() -> CursorWrapper:
-    cursor = connection.cursor()
+def iterate_rows(query: Query[list[Any]]) -> Iterator[Any]:
+    """Yield the rows of `query` from a server-side cursor, so that few are in memory at once."""
+    with _load_uuids_as_text(connection.chunked_cursor()) as cursor:
+        cursor.execute(query.sql, query.params)
+        while rows := cursor.fetchmany(CHUNK_ROW_COUNT):
+            yield from rows
+
+
+def _load_uuids_as_text(cursor: CursorWrapper) -> CursorWrapper:
     cursor.adapters.register_loader("uuid", TextLoader)
     return cursor
 

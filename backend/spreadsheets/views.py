@@ -19,7 +19,7 @@ from planning.rules.intervals import DayGrid
 from spreadsheets.exports.bunker import build_bunker_table
 from spreadsheets.exports.expenses import (
     build_expense_table,
-    select_expenses,
+    iterate_claims,
     write_expense_archive,
 )
 from spreadsheets.exports.planning import build_days_on_board_table, build_plan_table
@@ -88,7 +88,7 @@ class ExportViewSet(SpreadsheetViewSet):
     @action(detail=False, url_path="expenses")
     def export_expenses(self, request: Request) -> FileResponse:
         query = parse_query(ExpenseExportSerializer, self.request).validated_data
-        expenses = select_expenses(
+        claims = iterate_claims(
             query["start_date"], query["end_date"], query["date_basis"], query.get("status")
         )
         write_table = write_csv if query["file_format"] == FileFormat.CSV else write_xlsx
@@ -97,9 +97,9 @@ class ExportViewSet(SpreadsheetViewSet):
         if query["includes_receipts"]:
             return build_download(
                 f"{stem}.zip",
-                lambda output: write_expense_archive(output, expenses, table_name, write_table),
+                lambda output: write_expense_archive(output, claims, table_name, write_table),
             )
-        table = build_expense_table(expenses)
+        table = build_expense_table(claims)
         return build_download(table_name, lambda output: write_table(output, table))
 
     @period_export_schema

@@ -4,7 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import OuterRef, QuerySet, Subquery, Value
+from django.db.models import OuterRef, QuerySet, Value
 from django.db.models.functions import Coalesce
 from django.http import HttpResponse
 from drf_spectacular.utils import extend_schema, extend_schema_view
@@ -22,6 +22,7 @@ from core.live import Audience
 from core.models import ChangeAction
 from core.parsing import parse_body
 from core.roles import ALL_ROLES, OFFICE_ONLY
+from core.sql_functions import select_name
 from core.views import ColumnListMixin, CompanyModelViewSet
 from files.views import StoredFileMixin, file_response_schema, serve_file
 from fleet.models import Vessel
@@ -43,15 +44,6 @@ from tasks.serializers import (
     TaskSerializer,
     build_photo_urls,
 )
-
-
-def _select_name(model: type[User | Vessel], id_field: str) -> Subquery:
-    """Select a related name without a join.
-
-    PostgreSQL underestimates a join under row-level security, and then sorts every task of the
-    company instead of reading one page from the index.
-    """
-    return Subquery(model.objects.filter(pk=OuterRef(id_field)).values("name"))
 
 
 @extend_schema_view(create=extend_schema(responses={201: TaskSerializer}))
@@ -84,9 +76,9 @@ class TaskViewSet(StoredFileMixin, ColumnListMixin[Task], CompanyModelViewSet[Ta
             super()
             .get_queryset()
             .annotate(
-                vessel_name=_select_name(Vessel, "vessel_id"),
-                assignee_name=_select_name(User, "assignee_id"),
-                created_by_name=_select_name(User, "created_by_id"),
+                vessel_name=select_name(Vessel, "vessel_id"),
+                assignee_name=select_name(User, "assignee_id"),
+                created_by_name=select_name(User, "created_by_id"),
                 photo_ids=ArraySubquery(photos.values("id")),
                 is_overdue=build_overdue_condition(self.user.company.get_today()),
                 sort_date=Coalesce("deadline", Value(date.max)),

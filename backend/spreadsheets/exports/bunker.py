@@ -3,13 +3,15 @@
 from collections.abc import Iterator
 from datetime import datetime
 from decimal import Decimal
+from typing import Any
 
-from django.db.models import OuterRef, Subquery
+from django.db.models import OuterRef, QuerySet, Subquery
 from django.utils.translation import gettext as _
 
 from bunker.consumption import Interval, LevelSample
 from bunker.models import BunkerReading
-from core.sql_functions import Text
+from core.compiled_queries import CompiledQuery, iterate_rows
+from core.sql_functions import Epoch
 from fleet.models import Vessel
 from planning.reads.rows import to_datetime
 from planning.rules.intervals import DayGrid
@@ -31,37 +33,50 @@ def build_bunker_table(grid: DayGrid) -> Table:
     return Table(_("Bunker readings"), columns, _build_rows(grid))
 
 
-def _build_rows(grid: DayGrid) -> Iterator[list[Value]]:
-    start, end = map(to_datetime, grid.interval)
-    previous_by_vessel = _load_last_samples(before=start)
-    readings = (
+@CompiledQuery
+def _select_readings(start: datetime, end: datetime) -> QuerySet[BunkerReading, Any]:
+    return (
         BunkerReading.objects.filter(taken_at__gte=start, taken_at__lt=end)
         .order_by("vessel__name", "vessel_id", "taken_at", "created_at")
         .values_list(
-            Text("vessel_id"),
+            "vessel_id",
             "vessel__name",
             "vessel__registration_no",
-            "taken_at",
+            Epoch("taken_at"),
             "level_litres",
             "counter_reading",
             "user__name",
         )
     )
-    for vessel_id, *vessel_cells, taken_at, level, counter, user_name in readings.iterator():
-        sample = LevelSample(taken_at, level)
+
+
+def _build_rows(grid: DayGrid) -> Iterator[list[Value]]:
+    start, end = map(to_datetime, grid.interval)
+    previous_by_vessel = _load_last_samples(before=start)
+    readings = iterate_rows(_select_readings(start=start, end=end))
+    for vessel_id, *vessel_cells, timestamp, level, counter, user_name in readings:
+        sample = LevelSample(to_datetime(timestamp), level)
         change_cells = _describe_change(previous_by_vessel.get(vessel_id), sample)
-        yield [*vessel_cells, taken_at, level, counter, *change_cells, user_name]
+        yield [*vessel_cells, sample.taken_at, level, counter, *change_cells, user_name]
         previous_by_vessel[vessel_id] = sample
 
 
-def _load_last_samples(before: datetime) -> dict[str, LevelSample]:
+@CompiledQuery
+def _select_last_readings(before: datetime) -> QuerySet[Vessel, Any]:
     earlier_readings = BunkerReading.objects.filter(vessel=OuterRef("pk"), taken_at__lt=before)
-    last_id = earlier_readings.order_by("-taken_at", "-created_at").values("id")[:1]
-    last_ids = Vessel.objects.values(reading_id=Subquery(last_id))
-    rows = BunkerReading.objects.filter(id__in=last_ids).values_list(
-        Text("vessel_id"), "taken_at", "level_litres"
+    last_reading = earlier_readings.order_by("-taken_at", "-created_at")[:1]
+    return Vessel.objects.values_list(
+        "id",
+        Subquery(last_reading.values("taken_at")),
+        Subquery(last_reading.values("level_litres")),
     )
-    return {vessel_id: LevelSample(taken_at, level) for vessel_id, taken_at, level in rows}
+
+
+def _load_last_samples(before: datetime) -> dict[str, LevelSample]:
+    rows = _select_last_readings(before=before).get_result()
+    return {
+        vessel_id: LevelSample(taken_at, level) for vessel_id, taken_at, level in rows if taken_at
+    }
 
 
 def _describe_change(previous: LevelSample | None, sample: LevelSample) -> list[Value]:

@@ -1,50 +1,70 @@
 """The crew plan, and the days that each person spends on board."""
 
 from collections import Counter
+from datetime import datetime
 from functools import cache
+from typing import Any
 
+from django.db.models import QuerySet
 from django.utils import dateformat
 from django.utils.translation import gettext as _
 
 from accounts.models import User
+from core.compiled_queries import CompiledQuery, iterate_rows
 from core.roles import Role
-from core.sql_functions import Text
+from core.sql_functions import Epoch, Text
 from planning.models import Assignment, RoleOnBoard
-from planning.reads import queries, rows
+from planning.reads import queries
+from planning.reads.rows import to_datetime
 from planning.reads.work_summary import read_dates_on_board
 from planning.rules.intervals import DayGrid
 from spreadsheets.imports.assignments import AssignmentImporter
 from spreadsheets.vocabulary import RANKS, ROLES, ROLES_ON_BOARD
 from spreadsheets.writing import Column, Table, Value
 
-# The import field of each column, and the lookup of its value.
-PLAN_LOOKUPS = {
+# The import field of each column, and its value in the query.
+PLAN_COLUMNS = {
     "vessel": "vessel__name",
     "registration_no": "vessel__registration_no",
     "user": "user__name",
     "email": "user__email",
     "role_on_board": "role_on_board",
-    "start": "start",
-    "end": "end",
+    "start": Epoch("start"),
+    "end": Epoch("end"),
     "note": "note",
     "walboord_id": "id",
 }
 
 
+@CompiledQuery
+def _select_assignments(start: datetime, end: datetime) -> QuerySet[Assignment, Any]:
+    return (
+        Assignment.objects.filter(end__gt=start, start__lt=end)
+        .order_by("vessel__name", "vessel_id", "start", "role_on_board", "user__name")
+        .values_list(*PLAN_COLUMNS.values())
+    )
+
+
 def build_plan_table(grid: DayGrid) -> Table:
     """List the assignments that overlap `grid`, in the columns that the import reads."""
     fields = {field.name: field for field in AssignmentImporter.fields}
-    assignments = Assignment.objects.filter(
-        end__gt=rows.to_datetime(grid.interval.start), start__lt=rows.to_datetime(grid.interval.end)
-    ).order_by("vessel__name", "vessel_id", "start", "role_on_board", "user__name")
+    query = _select_assignments(
+        start=to_datetime(grid.interval.start), end=to_datetime(grid.interval.end)
+    )
     role_labels = {role: ROLES_ON_BOARD.get_label(role) for role in RoleOnBoard}
-    records = assignments.values_list(*PLAN_LOOKUPS.values()).iterator()
     return Table(
         str(AssignmentImporter.title),
-        [fields[name].build_column() for name in PLAN_LOOKUPS],
+        [fields[name].build_column() for name in PLAN_COLUMNS],
         (
-            [*references, role_labels[role], start, end, note, str(assignment_id)]
-            for *references, role, start, end, note, assignment_id in records
+            [
+                *references,
+                role_labels[role],
+                to_datetime(start),
+                to_datetime(end),
+                note,
+                assignment_id,
+            ]
+            for *references, role, start, end, note, assignment_id in iterate_rows(query)
         ),
     )
 
