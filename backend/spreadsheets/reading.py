@@ -1,6 +1,7 @@
 """Reads an uploaded XLSX or CSV file as numbered rows, within fixed limits."""
 
 import csv
+import re
 import zlib
 from collections.abc import Callable, Iterable, Iterator, Sequence
 from contextlib import contextmanager
@@ -13,6 +14,7 @@ from zipfile import BadZipFile, ZipFile
 from clevercsv import Detector
 from openpyxl import load_workbook
 from openpyxl.styles.numbers import is_datetime
+from openpyxl.utils.escape import unescape
 
 from core.errors import InvalidInputError, TooLargeError
 from spreadsheets.cells import Cell, format_cell
@@ -23,6 +25,9 @@ MAX_EXPANDED_BYTES = 30 * 1024 * 1024
 MAX_COLUMN_COUNT = 64
 MAX_SHEET_COUNT = 30
 XLSX_ROW_COUNT = 1_048_576
+# How XLSX stores a control character or an underscore. openpyxl decodes only the underscore, and
+# only in shared strings, so any other `_xHHHH_` in its result is literal text.
+XLSX_ESCAPE = re.compile("_x(?:00[01][0-9A-F]|005F)_", re.IGNORECASE)
 
 ZIP_SIGNATURE = b"PK\x03\x04"
 # The container of XLS files and of password-protected XLSX files.
@@ -131,6 +136,8 @@ def _read_worksheet_rows(worksheet: Any) -> Iterator[SheetRow]:
 
 def _get_value(cell: Any) -> Cell:
     value: Cell | timedelta = cell.value
+    if isinstance(value, str):
+        return XLSX_ESCAPE.sub(lambda match: unescape(match[0]), value)
     if isinstance(value, timedelta):
         return str(value)
     # Only the number format tells a date from midnight on that date.

@@ -106,5 +106,5 @@ def _write_rows(workbook: Workbook, sheet: Any, rows: Iterable[Sequence[Value]])
 
 
 def _normalize_text(text: str) -> str:
-    """XlsxWriter would store a carriage return as "_x000D_", which the import reads literally."""
+    """XlsxWriter would store a carriage return as "_x000D_", which some readers show."""
     return remove_invisible_characters(text).replace("\r\n", "\n").replace("\r", "\n")

@@ -152,6 +152,7 @@ def test_exported_plan_imports_with_no_changes(office, office_client, assignment
     for values in (
         {"start": parse_time("06-01T00:00"), "note": "=1+1"},
         {"start": parse_time("06-01T08:15:42.5"), "note": "Two\r\nlines\x07"},
+        {"start": parse_time("06-01T09:00"), "note": "_x0041_ _x000D_"},
         {"start": datetime.fromisoformat("2027-10-31T02:30+01:00"), "note": "#N/A"},
         {"start": parse_time("06-01T12:00"), "user": UserFactory(name="Jan Smit", email=None)},
         {"start": parse_time("06-01T12:00"), "user": former, "vessel__archived": True},
@@ -160,7 +161,7 @@ def test_exported_plan_imports_with_no_changes(office, office_client, assignment
 
     exported = download_file(office_client, "exports/plan", **YEAR)
 
-    assert commit_file(office_client, "assignments", exported) == {"unchanged": 6}
+    assert commit_file(office_client, "assignments", exported) == {"unchanged": 7}
 
 
 def test_edited_export_reassigns_by_id(office_client, assignment):

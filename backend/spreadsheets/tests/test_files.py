@@ -201,3 +201,11 @@ def test_template_defaults_to_the_language_of_the_user(office, office_client):
     sheet = open_sheet(download_file(office_client, "imports/template", kind="vessels"))
 
     assert [cell.value for cell in sheet[1]][:3] == ["Name", "ENI-Nummer", "Mindestbesatzung"]
+
+
+def test_escaped_carriage_return_in_xlsx_is_white_space(office_client):
+    content = build_xlsx(["Name", "Role"], ["Jürgen_x000D_\nGroß", "captain"])
+
+    commit_file(office_client, "people", content)
+
+    assert list_people() == [("Jürgen Groß", "captain")]
