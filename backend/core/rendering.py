@@ -16,7 +16,7 @@ from core.naming import convert_to_camel_case
 CONTAINER_TYPES = (dict, list, tuple)
 
 
-class RowPayload(msgspec.Struct, rename="camel"):
+class RowPayload(msgspec.Struct, rename="camel", gc=False):
     """The type of every item of a long list. It names its own keys and holds no dictionary."""
 
 

@@ -14,7 +14,7 @@ from expenses.queries import query_submitted_counts
 from planning.models import Absence, AbsenceStatus, Assignment
 from planning.reads.plan import Plan, get_coverage_window
 from planning.reads.rows import VesselRow, to_datetime
-from planning.rules.coverage import CoverageKind, CoverageRange, list_coverage_ranges
+from planning.rules.coverage import CoverageKind, CoverageRange
 from planning.rules.crew_changes import group_crew_changes
 from planning.rules.intervals import DayGrid
 from tasks.queries import query_task_counts
@@ -61,14 +61,11 @@ def _select_absence_requests(today: date) -> QuerySet[Absence, Any]:
 
 
 def read_dashboard(company: Company) -> DashboardPayload:
-    plan = Plan(get_coverage_window(company), coverage_only=True)
+    plan = Plan(get_coverage_window(company), coverage_only=True, defers_people=True)
     expense_query, task_query = query_submitted_counts(), query_task_counts(plan.today)
     request_query = _select_absence_requests(today=plan.today)
     with prefetch_results(plan.people_query, expense_query, task_query, request_query):
-        coverages = {
-            vessel_id: list_coverage_ranges(coverage, plan.window)
-            for vessel_id, coverage in plan.coverages.items()
-        }
+        coverages = {vessel.id: plan.list_coverage_ranges(vessel.id) for vessel in plan.vessels}
     expense_counts, task_counts = expense_query.get_result(), task_query.get_result()
     vessels = [
         _describe_vessel(

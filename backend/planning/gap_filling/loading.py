@@ -22,9 +22,9 @@ def load_problem(plan: Plan) -> Problem:
     return Problem(
         people={person.id: person for person in workforce.people},
         gaps=[
-            workforce.build_position(vessel_id, gap.interval, gap.is_captain)
-            for vessel_id, gaps in plan.gaps.items()
-            for gap in gaps
+            workforce.build_position(vessel.id, gap.interval, gap.is_captain)
+            for vessel in plan.vessels
+            for gap in plan.list_gaps(vessel.id)
         ],
         change_times=[
             datetime.combine(day, DEFAULT_CHANGE_TIME, window.time_zone).timestamp()

@@ -131,7 +131,7 @@ def compare_coverage(
         {
             "id": vessel.id,
             "name": vessel.name,
-            "before": list_coverage_ranges(plan.coverages[vessel.id], plan.window),
+            "before": plan.list_coverage_ranges(vessel.id),
             "after": list_ranges(vessel.id, added[vessel.id]),
         }
         for vessel in plan.vessels

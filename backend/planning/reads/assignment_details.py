@@ -85,7 +85,7 @@ def describe_assignments(
         for time in (item.start, item.end)
     }
     for key in own_keys & changes.keys():
-        for leaver, joiner in pair_reliefs(changes[key], ranks).items():
+        for leaver, joiner in pair_reliefs(changes[key], ranks):
             predecessors[joiner.id] = describe_counterpart(leaver)
             successors[leaver.id] = describe_counterpart(joiner)
     return [

@@ -14,7 +14,7 @@ from planning.reads.flights import PlanFlights, TicketMark, TicketWarningPayload
 from planning.reads.plan import Plan
 from planning.reads.rows import VesselRow, to_datetime, to_role_on_board
 from planning.reads.warnings import AssignmentWarningPayload, list_assignment_warnings
-from planning.rules.coverage import CoverageRange, list_coverage_ranges
+from planning.rules.coverage import CoverageRange
 from planning.rules.intervals import DayGrid
 
 GAP_MARGIN_DAYS = 21
@@ -84,7 +84,7 @@ class VesselPlanPayload(TimelinePayload):
 
 
 def read_board(window: DayGrid) -> BoardPayload:
-    plan = Plan(window, margin_days=GAP_MARGIN_DAYS)
+    plan = Plan(window, margin_days=GAP_MARGIN_DAYS, defers_people=True)
     flights = PlanFlights(plan)
     with prefetch_results(flights.query, plan.people_query):
         vessels = [_describe_vessel(plan, vessel) for vessel in plan.vessels]
@@ -158,7 +158,7 @@ def _describe_vessel(plan: Plan, vessel: VesselRow) -> BoardVesselPayload:
         name=vessel.name,
         min_crew=vessel.min_crew,
         min_captains=vessel.min_captains,
-        coverage=list_coverage_ranges(plan.coverages[vessel.id], plan.window),
+        coverage=plan.list_coverage_ranges(vessel.id),
         gaps=[
             GapPayload(
                 start=to_datetime(gap.start),
@@ -166,6 +166,6 @@ def _describe_vessel(plan: Plan, vessel: VesselRow) -> BoardVesselPayload:
                 role_on_board=to_role_on_board(gap.is_captain),
                 is_handover=gap.is_handover,
             )
-            for gap in plan.gaps[vessel.id]
+            for gap in plan.list_gaps(vessel.id)
         ],
     )

@@ -1,17 +1,18 @@
 """The agenda of who leaves and who boards."""
 
+from collections.abc import Iterable
 from datetime import date, datetime
+from operator import attrgetter
 from typing import TypedDict
 
 from core.compiled_queries import prefetch_results
 from core.rendering import RowPayload
 from planning.models import RoleOnBoard
 from planning.reads import queries
-from planning.reads.flights import PlanFlights, TicketMark, TicketSummary
+from planning.reads.flights import PlanFlights, TicketMark
 from planning.reads.plan import Plan
 from planning.reads.rows import to_datetime, to_role_on_board
-from planning.rules.crew_changes import AssignmentRow, group_crew_changes, pair_reliefs
-from planning.rules.intervals import Timestamp
+from planning.rules.crew_changes import AssignmentRow, CrewChange, group_crew_changes, pair_reliefs
 
 
 class CrewChangeParticipantPayload(RowPayload):
@@ -32,7 +33,7 @@ class CrewChangeParticipantPayload(RowPayload):
     has_no_relief: bool
 
 
-class CrewChangePayload(TypedDict):
+class CrewChangePayload(RowPayload):
     vessel_id: str
     vessel_name: str
     date: date
@@ -53,63 +54,66 @@ def list_crew_changes(plan: Plan, flights: PlanFlights | None) -> list[CrewChang
     vessel_names = {vessel.id: vessel.name for vessel in plan.vessels}
     location_query = queries.query_locations(plan.window, **plan.vessel_filters)
     flight_queries = [flights.query] if flights else []
-    with prefetch_results(location_query, plan.people_query, *flight_queries):
+    with prefetch_results(location_query, *flight_queries):
         changes = group_crew_changes(
             (row for row in plan.assignments if row.vessel_id in vessel_names),
             plan.window.interval,
             plan.window.time_zone,
         )
+        predecessors, successors = _name_counterparts(plan, changes.values())
+        unrelieved_ids = {
+            row.id
+            for change in changes.values()
+            for row in change.leavers
+            if row.id not in successors and _leaves_gap(plan, row)
+        }
     locations = location_query.get_result()
-    ranks = {person.id: person.rank for person in plan.people.values()}
 
-    payloads: list[CrewChangePayload] = []
-    for key, change in changes.items():
-        reliefs = pair_reliefs(change, ranks)
-        predecessors = {joiner: leaver for leaver, joiner in reliefs.items()}
-        payloads.append(
-            {
-                "vessel_id": key.vessel_id,
-                "vessel_name": vessel_names[key.vessel_id],
-                "date": key.date,
-                "location": locations.get(key, ""),
-                "joiners": [
-                    _describe_participant(plan, flights, row, row.start, predecessors.get(row))
-                    for row in change.joiners
-                ],
-                "leavers": [
-                    _describe_participant(plan, flights, row, row.end, reliefs.get(row))
-                    for row in change.leavers
-                ],
-            }
+    def describe_participant(row: AssignmentRow, is_joiner: bool) -> CrewChangeParticipantPayload:
+        person = plan.people[row.user_id]
+        mark, flight_no = flights.summarize_journey(row, is_joiner) if flights else (None, None)
+        return CrewChangeParticipantPayload(
+            ticket_mark=mark,
+            flight_no=flight_no,
+            assignment_id=row.id,
+            user_id=person.id,
+            user_name=person.name,
+            phone=person.phone,
+            role_on_board=to_role_on_board(row.is_captain),
+            time=to_datetime(row.start if is_joiner else row.end),
+            travels_by_air=person.travels_by_air,
+            is_acknowledged=row.is_acknowledged,
+            awaits_acknowledgement=person.has_email and not row.is_acknowledged,
+            counterpart_name=(predecessors if is_joiner else successors).get(row.id),
+            has_no_relief=not is_joiner and row.id in unrelieved_ids,
         )
-    return sorted(payloads, key=lambda payload: (payload["date"], payload["vessel_name"]))
+
+    payloads = [
+        CrewChangePayload(
+            vessel_id=key.vessel_id,
+            vessel_name=vessel_names[key.vessel_id],
+            date=key.date,
+            location=locations.get(key, ""),
+            joiners=[describe_participant(row, True) for row in change.joiners],
+            leavers=[describe_participant(row, False) for row in change.leavers],
+        )
+        for key, change in changes.items()
+    ]
+    return sorted(payloads, key=attrgetter("date", "vessel_name", "vessel_id"))
 
 
-def _describe_participant(
-    plan: Plan,
-    flights: PlanFlights | None,
-    row: AssignmentRow,
-    time: Timestamp,
-    counterpart: AssignmentRow | None,
-) -> CrewChangeParticipantPayload:
-    person = plan.people[row.user_id]
-    tickets = flights.summarize_journey(row, time == row.start) if flights else TicketSummary()
-    return CrewChangeParticipantPayload(
-        ticket_mark=tickets.mark,
-        flight_no=tickets.flight_no,
-        assignment_id=row.id,
-        user_id=person.id,
-        user_name=person.name,
-        phone=person.phone,
-        role_on_board=to_role_on_board(row.is_captain),
-        time=to_datetime(time),
-        travels_by_air=person.travels_by_air,
-        is_acknowledged=row.is_acknowledged,
-        awaits_acknowledgement=person.has_email and not row.is_acknowledged,
-        counterpart_name=plan.people[counterpart.user_id].name if counterpart else None,
-        has_no_relief=time == row.end and counterpart is None and _leaves_gap(plan, row),
-    )
+def _name_counterparts(
+    plan: Plan, changes: Iterable[CrewChange[AssignmentRow]]
+) -> tuple[dict[str, str], dict[str, str]]:
+    """Return the names of the predecessors and of the successors, by assignment id."""
+    ranks = {person.id: person.rank for person in plan.people.values()}
+    predecessors, successors = {}, {}
+    for change in changes:
+        for leaver, joiner in pair_reliefs(change, ranks):
+            predecessors[joiner.id] = plan.people[leaver.user_id].name
+            successors[leaver.id] = plan.people[joiner.user_id].name
+    return predecessors, successors
 
 
 def _leaves_gap(plan: Plan, leaver: AssignmentRow) -> bool:
-    return any(gap.start == leaver.end for gap in plan.gaps[leaver.vessel_id])
+    return any(gap.start == leaver.end for gap in plan.list_gaps(leaver.vessel_id))

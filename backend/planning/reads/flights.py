@@ -1,7 +1,8 @@
 """The tickets of the assignments in a window, as the plan shows them."""
 
 from enum import StrEnum
-from typing import NamedTuple, TypedDict
+from functools import cached_property
+from typing import TypedDict
 
 from planning.reads import queries
 from planning.reads.plan import Plan
@@ -13,11 +14,6 @@ class TicketMark(StrEnum):
     ATTACHED = "attached"
     WARNING = "warning"
     MISSING = "missing"
-
-
-class TicketSummary(NamedTuple):
-    mark: TicketMark | None = None
-    flight_no: str | None = None
 
 
 class TicketWarningPayload(TypedDict):
@@ -34,22 +30,25 @@ class PlanFlights:
 
     def get_marks(self) -> dict[str, TicketMark | None]:
         """Return the mark of each assignment that has flights, by id."""
-        flights = self.query.get_result()
         return {
-            row.id: self._get_mark(row, flights[row.id])
+            row.id: self._get_mark(row, self._flights[row.id])
             for row in self._plan.assignments
-            if row.id in flights
+            if row.id in self._flights
         }
 
-    def summarize_journey(self, row: AssignmentRow, is_inbound: bool) -> TicketSummary:
-        """Describe one direction by the leg nearest to the vessel."""
-        flights = [item for item in self._get_flights(row) if item.is_inbound == is_inbound]
-        mark = self._get_mark(row, flights)
-        own_numbers = [item.flight_no for item in flights if item.user_id == row.user_id]
+    def summarize_journey(
+        self, row: AssignmentRow, is_inbound: bool
+    ) -> tuple[TicketMark | None, str | None]:
+        """Return the mark of one direction, and the number of the flight nearest to the vessel."""
+        mark = flight_no = None
+        if row.id in self._flights:
+            flights = [item for item in self._flights[row.id] if item.is_inbound == is_inbound]
+            mark = self._get_mark(row, flights)
+            if own_numbers := [item.flight_no for item in flights if item.user_id == row.user_id]:
+                flight_no = own_numbers[-1 if is_inbound else 0]
         if mark is None and self._plan.people[row.user_id].travels_by_air:
             mark = TicketMark.MISSING
-        flight_no = own_numbers[-1 if is_inbound else 0] if own_numbers else None
-        return TicketSummary(mark, flight_no)
+        return mark, flight_no
 
     def list_warnings(self) -> list[TicketWarningPayload]:
         return [
@@ -60,12 +59,13 @@ class PlanFlights:
                 "code": code,
             }
             for row in self._plan.assignments
-            for flight in self._get_flights(row)
+            for flight in self._flights.get(row.id, [])
             for code in self._list_open_warnings(row, flight)
         ]
 
-    def _get_flights(self, row: AssignmentRow) -> list[Flight]:
-        return self.query.get_result().get(row.id, [])
+    @cached_property
+    def _flights(self) -> dict[str, list[Flight]]:
+        return self.query.get_result()
 
     def _get_mark(self, row: AssignmentRow, flights: list[Flight]) -> TicketMark | None:
         mark = None

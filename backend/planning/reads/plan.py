@@ -14,7 +14,7 @@ from accounts.models import Company
 from core.compiled_queries import Query, run_queries
 from planning.models import CertificateKind
 from planning.reads import queries, rows
-from planning.rules.coverage import Coverage, compute_coverage
+from planning.rules.coverage import Coverage, CoverageRange, compute_coverage, list_coverage_ranges
 from planning.rules.crewing import Crewing, Presence
 from planning.rules.gaps import Gap, find_gaps
 from planning.rules.intervals import DayGrid, Interval, get_day_timestamp, subtract_intervals
@@ -29,7 +29,8 @@ def get_coverage_window(company: Company) -> DayGrid:
 class Plan:
     """`margin_days` beyond `window` are loaded too, so that a gap at its edge has its real end.
 
-    With `coverage_only`, `assignments` stays empty, which is faster.
+    With `coverage_only`, `assignments` stays empty, which is faster. With `defers_people`, the
+    caller can prefetch `people_query` while it applies the rules.
     """
 
     def __init__(
@@ -39,6 +40,7 @@ class Plan:
         margin_days: int = 0,
         *,
         coverage_only: bool = False,
+        defers_people: bool = False,
     ) -> None:
         self.window = window
         self.now = timezone.now().timestamp()
@@ -47,6 +49,8 @@ class Plan:
         days_before = min(max((window.start_date - self.today).days, 0), margin_days)
         self.gap_window = window.extend(days_before, margin_days)
         self.grid = self.gap_window.extend(1, 1)
+        self._coverages: dict[str, Coverage] = {}
+        self._defers_people = defers_people
 
         self.vessel_filters = {"vessel_id": vessel_id} if vessel_id else {}
         if coverage_only:
@@ -67,20 +71,24 @@ class Plan:
             vessels = queries.query_vessels(id=vessel_id)
             run_queries(vessels, out_of_service, presences)
             user_ids = list({presence.user_id for presence in presences.get_result()})
-            self.people_query = deactivated = queries.query_people(id__any=user_ids)
+            self.people_query = people = queries.query_people(id__any=user_ids)
             absences = queries.query_absences(self.grid, user_id__any=user_ids)
-            run_queries(self.people_query, absences)
+            run_queries(people, absences)
         else:
             vessels, absences = queries.query_vessels(), queries.query_absences(self.grid)
             self.people_query = queries.query_people()
-            deactivated = queries.query_people(active=False)
-            run_queries(vessels, out_of_service, presences, deactivated, absences)
+            # The rules need only those who are deactivated.
+            people = (
+                queries.query_people(active=False) if self._defers_people else self.people_query
+            )
+            run_queries(vessels, out_of_service, presences, people, absences)
         self.vessels = vessels.get_result()
         self.presences = presences.get_result()
         self.absences = absences.get_result()
         self._out_of_service = out_of_service.get_result()
+        self._adn_expiries = self._load_adn_expiries()
         self._unavailable = rows.group_unavailable_intervals(
-            deactivated.get_result().values(), self.absences, self.grid.time_zone
+            people.get_result().values(), self.absences, self.grid.time_zone
         )
 
     @cached_property
@@ -90,7 +98,6 @@ class Plan:
     @cached_property
     def crewings(self) -> dict[str, Crewing]:
         presences = self._group_presences()
-        adn_expiries = self._load_adn_expiries()
         return {
             vessel.id: Crewing(
                 vessel.min_crew,
@@ -98,32 +105,31 @@ class Plan:
                 vessel.requires_adn,
                 sorted(presences[vessel.id], key=attrgetter("start")),
                 self._out_of_service.get(vessel.id, ()),
-                adn_expiries,
+                self._adn_expiries,
                 Interval(self.today_start, self.now),
             )
             for vessel in self.vessels
         }
 
-    @cached_property
-    def coverages(self) -> dict[str, Coverage]:
-        return {
-            vessel_id: compute_coverage(crewing, self.grid, self.window.interval.end)
-            for vessel_id, crewing in self.crewings.items()
-        }
+    def get_coverage(self, vessel_id: str) -> Coverage:
+        if vessel_id not in self._coverages:
+            crewing = self.crewings[vessel_id]
+            self._coverages[vessel_id] = compute_coverage(crewing, self.grid, self.window.interval)
+        return self._coverages[vessel_id]
 
-    @cached_property
-    def gaps(self) -> dict[str, list[Gap]]:
-        """The gaps that overlap the window and have not ended, from today, by vessel id."""
+    def list_coverage_ranges(self, vessel_id: str) -> list[CoverageRange]:
+        return list_coverage_ranges(self.get_coverage(vessel_id), self.window)
+
+    def list_gaps(self, vessel_id: str) -> list[Gap]:
+        """Return the gaps that overlap the window and have not ended, from today."""
         bounds = self.gap_window.interval
         future = Interval(max(bounds.start, self.today_start), bounds.end)
-        return {
-            vessel_id: [
-                gap
-                for gap in find_gaps(coverage, self.crewings[vessel_id].out_of_service, future)
-                if gap.end > self.now and self.window.interval.overlaps(gap.interval)
-            ]
-            for vessel_id, coverage in self.coverages.items()
-        }
+        out_of_service = self.crewings[vessel_id].out_of_service
+        return [
+            gap
+            for gap in find_gaps(self.get_coverage(vessel_id), out_of_service, future)
+            if gap.end > self.now and self.window.interval.overlaps(gap.interval)
+        ]
 
     def _group_presences(self) -> dict[str, list[Presence]]:
         presences: dict[str, list[Presence]] = defaultdict(list)

@@ -4,7 +4,6 @@ from collections.abc import Iterable, Sequence
 from datetime import date
 from enum import StrEnum
 from itertools import accumulate
-from math import inf
 from operator import attrgetter
 from typing import NamedTuple, TypedDict
 
@@ -12,7 +11,7 @@ from msgspec.structs import replace
 
 from core.rendering import RowPayload
 from planning.rules.crewing import Crewing, Presence, Shortage, find_shortages
-from planning.rules.intervals import DayGrid, Interval, Timestamp, iterate_runs, merge_intervals
+from planning.rules.intervals import DayGrid, Interval, iterate_runs, merge_intervals
 
 
 class CoverageKind(StrEnum):
@@ -60,11 +59,11 @@ def count_people_per_day(presences: Iterable[Presence], grid: DayGrid) -> list[i
     return list(accumulate(changes[:-1]))
 
 
-def compute_coverage(crewing: Crewing, grid: DayGrid, stop_time: Timestamp = inf) -> Coverage:
+def compute_coverage(crewing: Crewing, grid: DayGrid, focus: Interval | None = None) -> Coverage:
     """Apply the day rule, the handover rule and the ADN rule to every day of `grid`.
 
     The handover rule depends on adjacent days, so pass a grid one day wider on both sides than
-    the days to report. From `stop_time` on, only a shortage that has already begun is followed.
+    the days to report. With `focus`, only the days and gaps that overlap it are sure to be found.
     """
     out_of_service_days = {
         index for interval in crewing.out_of_service for index in grid.get_day_indexes(*interval)
@@ -81,7 +80,7 @@ def compute_coverage(crewing: Crewing, grid: DayGrid, stop_time: Timestamp = inf
         }
 
     missing_counts = {}
-    shortages = find_shortages(crewing, grid.interval, stop_time)
+    shortages = find_shortages(crewing, grid.interval, focus or grid.interval)
     # A day can fail only if it contains a shortage, which most vessels do not have.
     if shortages:
         days = grid.get_day_indexes(shortages[0].start, shortages[-1].end)

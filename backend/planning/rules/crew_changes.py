@@ -2,9 +2,10 @@
 
 from collections import defaultdict
 from collections.abc import Iterable, Mapping
-from dataclasses import dataclass, field
 from datetime import date, tzinfo
-from typing import Generic, NamedTuple, TypeVar
+from typing import Generic, TypeAlias, TypeVar
+
+from msgspec import Struct, field
 
 from planning.rules.crewing import Presence
 from planning.rules.intervals import Interval, Timestamp, get_local_date
@@ -21,15 +22,16 @@ class AssignmentRow(Presence, frozen=True):
 
 
 RowT = TypeVar("RowT", bound=Presence)
+# A leaver and the joiner who takes over.
+Relief: TypeAlias = tuple[AssignmentRow, AssignmentRow]
 
 
-class CrewChangeKey(NamedTuple):
+class CrewChangeKey(Struct, frozen=True):
     date: date
     vessel_id: str
 
 
-@dataclass(slots=True)
-class CrewChange(Generic[RowT]):
+class CrewChange(Struct, Generic[RowT]):
     leavers: list[RowT] = field(default_factory=list)
     joiners: list[RowT] = field(default_factory=list)
 
@@ -37,47 +39,51 @@ class CrewChange(Generic[RowT]):
 def group_crew_changes(
     assignments: Iterable[RowT], window: Interval, time_zone: tzinfo
 ) -> dict[CrewChangeKey, CrewChange[RowT]]:
-    """Group the starts and ends within `window` by day and vessel, in date order.
+    """Group the starts and ends within `window` by day and vessel.
 
     A person whose next assignment on the vessel starts as the previous one ends stays on board.
     """
     rows = list(assignments)
-    starts = {(row.vessel_id, row.user_id, row.start) for row in rows}
-    ends = {(row.vessel_id, row.user_id, row.end) for row in rows}
+    start, end = window
+    joiners = {
+        (row.vessel_id, row.user_id, row.start): row for row in rows if start <= row.start < end
+    }
+    leavers = {(row.vessel_id, row.user_id, row.end): row for row in rows if start <= row.end < end}
+    for key in joiners.keys() & leavers.keys():
+        del joiners[key], leavers[key]
+
     changes: dict[CrewChangeKey, CrewChange[RowT]] = defaultdict(CrewChange)
-
-    def is_change(row: RowT, time: Timestamp) -> bool:
-        key = (row.vessel_id, row.user_id, time)
-        return window.start <= time < window.end and not (key in starts and key in ends)
-
-    def get_change(row: RowT, time: Timestamp) -> CrewChange[RowT]:
-        return changes[CrewChangeKey(get_local_date(time, time_zone), row.vessel_id)]
-
-    for row in rows:
-        if is_change(row, row.start):
-            get_change(row, row.start).joiners.append(row)
-        if is_change(row, row.end):
-            get_change(row, row.end).leavers.append(row)
-    return dict(sorted(changes.items()))
+    for row in joiners.values():
+        changes[CrewChangeKey(get_local_date(row.start, time_zone), row.vessel_id)].joiners.append(
+            row
+        )
+    for row in leavers.values():
+        changes[CrewChangeKey(get_local_date(row.end, time_zone), row.vessel_id)].leavers.append(
+            row
+        )
+    return dict(changes)
 
 
 def pair_reliefs(
     change: CrewChange[AssignmentRow], ranks: Mapping[str, str | None]
-) -> dict[AssignmentRow, AssignmentRow]:
-    """Map leavers to joiners of the same role, preferring equal ranks and then close times."""
-    options = sorted(
-        (
-            ranks[leaver.user_id] != ranks[joiner.user_id],
-            abs(joiner.start - leaver.end),
-            leaver,
-            joiner,
-        )
+) -> list[Relief]:
+    """Pair leavers with joiners of the same role, preferring equal ranks and then close times."""
+    options = [
+        (leaver, joiner)
         for leaver in change.leavers
         for joiner in change.joiners
         if leaver.is_captain == joiner.is_captain and leaver.user_id != joiner.user_id
-    )
-    pairs: dict[AssignmentRow, AssignmentRow] = {}
-    for *_, leaver, joiner in options:
-        if leaver not in pairs and joiner not in pairs.values():
-            pairs[leaver] = joiner
-    return pairs
+    ]
+    if len(options) <= 1:
+        return options
+
+    def get_sort_key(option: Relief) -> tuple[bool, float, Relief]:
+        leaver, joiner = option
+        has_other_rank = ranks[leaver.user_id] != ranks[joiner.user_id]
+        return has_other_rank, abs(joiner.start - leaver.end), option
+
+    reliefs: list[Relief] = []
+    for leaver, joiner in sorted(options, key=get_sort_key):
+        if all(leaver is not other[0] and joiner is not other[1] for other in reliefs):
+            reliefs.append((leaver, joiner))
+    return reliefs

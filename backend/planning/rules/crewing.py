@@ -11,7 +11,7 @@ from planning.rules.intervals import Interval, Timestamp
 EMPTY_INTERVAL = Interval(0, 0)
 
 
-class Presence(Struct, frozen=True, order=True):
+class Presence(Struct, frozen=True, order=True, gc=False):
     """An assignment, or the part of it in which the person is neither absent nor deactivated."""
 
     start: Timestamp
@@ -50,10 +50,10 @@ def count_vacancies(crewing: Crewing, person_count: int, captain_count: int) -> 
     return missing_captains, max(crewing.min_crew - person_count - missing_captains, 0)
 
 
-def find_shortages(crewing: Crewing, window: Interval, stop_time: Timestamp) -> list[Shortage]:
+def find_shortages(crewing: Crewing, window: Interval, focus: Interval) -> list[Shortage]:
     """Return the shortages within `window` at exact times, in order.
 
-    The search ends as soon as the vessel is fully crewed at or after `stop_time`.
+    Those are left out that a fully crewed period separates from `focus`.
     """
     events = [(window.end, 0, 0)]
     for item in crewing.presences:
@@ -68,8 +68,11 @@ def find_shortages(crewing: Crewing, window: Interval, stop_time: Timestamp) -> 
             if person_count < crewing.min_crew or captain_count < crewing.min_captains:
                 vacancies = count_vacancies(crewing, person_count, captain_count)
                 shortages.append(Shortage(previous_time, time, *vacancies))
-            elif time > stop_time:
-                break
+            else:
+                if previous_time < focus.start:
+                    shortages.clear()
+                if time > focus.end:
+                    break
             previous_time = time
         person_count += person_change
         captain_count += captain_change

@@ -37,6 +37,7 @@ def get_day_timestamp(day: date, time_zone: tzinfo) -> Timestamp:
     return get_day_start(day, time_zone).timestamp()
 
 
+@lru_cache(maxsize=4096)
 def get_local_date(timestamp: Timestamp, time_zone: tzinfo) -> date:
     return datetime.fromtimestamp(timestamp, time_zone).date()
 

@@ -212,14 +212,14 @@ def test_filling_every_gap_clears_the_day_rule_warnings(crewing):
 
 
 @settings(max_examples=300)
-@given(generate_crewings(), st.integers(1, AUTUMN.day_count))
-def test_stop_time_changes_no_range_or_gap_before_it(crewing, day_count):
-    window = DayGrid(AUTUMN.start_date, day_count, TIME_ZONE)
+@given(generate_crewings(), st.integers(0, 3), st.integers(1, 3))
+def test_focus_changes_no_range_or_gap_that_overlaps_it(crewing, first_index, day_count):
+    window = DayGrid(AUTUMN.dates[first_index], day_count, TIME_ZONE)
 
-    def describe_window(*stop_time):
-        coverage = compute_coverage(crewing, AUTUMN.extend(1, 1), *stop_time)
+    def describe_window(focus):
+        coverage = compute_coverage(crewing, AUTUMN.extend(1, 1), focus)
         gaps = find_gaps(coverage, [], AUTUMN.interval)
-        visible_gaps = [gap for gap in gaps if gap.start < window.interval.end]
+        visible_gaps = [gap for gap in gaps if gap.interval.overlaps(window.interval)]
         return list_coverage_ranges(coverage, window), visible_gaps
 
-    assert describe_window(window.interval.end) == describe_window()
+    assert describe_window(window.interval) == describe_window(None)
