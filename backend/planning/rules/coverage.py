@@ -3,7 +3,6 @@
 from collections.abc import Iterable, Sequence
 from datetime import date
 from enum import StrEnum
-from itertools import accumulate
 from operator import attrgetter
 from typing import NamedTuple, TypedDict
 
@@ -45,20 +44,6 @@ class Coverage(NamedTuple):
         return set().union(*[self.missing_counts.get(kind, ()) for kind in kinds])
 
 
-def count_people_per_day(presences: Iterable[Presence], grid: DayGrid) -> list[int]:
-    """Count each person once for every day they overlap. `presences` is sorted by start."""
-    changes = [0] * (grid.day_count + 1)
-    counted_until: dict[str, int] = {}
-    for item in presences:
-        days = grid.get_day_indexes(item.start, item.end)
-        first_index = max(days.start, counted_until.get(item.user_id, 0))
-        if first_index < days.stop:
-            changes[first_index] += 1
-            changes[days.stop] -= 1
-            counted_until[item.user_id] = days.stop
-    return list(accumulate(changes[:-1]))
-
-
 def compute_coverage(crewing: Crewing, grid: DayGrid, focus: Interval | None = None) -> Coverage:
     """Apply the day rule, the handover rule and the ADN rule to every day of `grid`.
 
@@ -69,27 +54,12 @@ def compute_coverage(crewing: Crewing, grid: DayGrid, focus: Interval | None = N
         index for interval in crewing.out_of_service for index in grid.get_day_indexes(*interval)
     }
 
-    def find_missing(presences: Iterable[Presence], minimum: int, days: range) -> dict[int, int]:
-        start, end = grid.boundaries[days.start], grid.boundaries[days.stop]
-        overlapping = [item for item in presences if item.start < end and item.end > start]
-        counts = count_people_per_day(overlapping, grid)
-        return {
-            index: minimum - counts[index]
-            for index in days
-            if counts[index] < minimum and index not in out_of_service_days
-        }
+    focus = focus or grid.interval
 
     missing_counts = {}
-    shortages = find_shortages(crewing, grid.interval, focus or grid.interval)
-    # A day can fail only if it contains a shortage, which most vessels do not have.
+    shortages = find_shortages(crewing, grid.interval, focus)
     if shortages:
-        days = grid.get_day_indexes(shortages[0].start, shortages[-1].end)
-        captains = (presence for presence in crewing.presences if presence.is_captain)
-        has_captain_shortage = any(shortage.captain_count for shortage in shortages)
-        no_captain = (
-            find_missing(captains, crewing.min_captains, days) if has_captain_shortage else {}
-        )
-        understaffed = find_missing(crewing.presences, crewing.min_crew, days)
+        understaffed, no_captain = _apply_day_rule(crewing, shortages, grid, out_of_service_days)
         excluded_days = out_of_service_days.union(no_captain, understaffed)
         handover_days = _find_handover_days(shortages, excluded_days, grid, crewing.elapsed_today)
         missing_counts = {
@@ -98,12 +68,54 @@ def compute_coverage(crewing: Crewing, grid: DayGrid, focus: Interval | None = N
             CoverageKind.HANDOVER_GAP: dict.fromkeys(handover_days, 0),
         }
     if crewing.requires_adn:
-        missing_counts[CoverageKind.NO_ADN] = find_missing(
-            _get_adn_presences(crewing), 1, range(grid.day_count)
+        holders = Crewing(min_crew=1, min_captains=0, presences=_get_adn_presences(crewing))
+        adn_shortages = find_shortages(holders, grid.interval, focus)
+        missing_counts[CoverageKind.NO_ADN], _ = _apply_day_rule(
+            holders, adn_shortages, grid, out_of_service_days
         )
     if out_of_service_days:
         missing_counts[CoverageKind.OUT_OF_SERVICE] = dict.fromkeys(sorted(out_of_service_days), 0)
     return Coverage(grid, shortages, missing_counts)
+
+
+def _apply_day_rule(
+    crewing: Crewing, shortages: Sequence[Shortage], grid: DayGrid, skipped_days: set[int]
+) -> tuple[dict[int, int], dict[int, int]]:
+    """Return the missing people and the missing captains by day index.
+
+    A day that is fully crewed at any time passes, so only the days of `shortages` are examined.
+    """
+    missing_people: dict[int, int] = {}
+    missing_captains: dict[int, int] = {}
+
+    def record_days(days: Iterable[int], person_count: int, captain_count: int) -> None:
+        if person_count > 0:
+            missing_people.update(dict.fromkeys(days, person_count))
+        if captain_count > 0:
+            missing_captains.update(dict.fromkeys(days, captain_count))
+
+    previous_end = None
+    for item in shortages:
+        whole_days = grid.get_whole_day_indexes(item.start, item.end)
+        if item.start == previous_end and item.start < grid.boundaries[whole_days.start]:
+            # The crew changes during this day, and both those who leave and who board count.
+            index = whole_days.start - 1
+            people, captains = _count_people_on_day(crewing, grid, index)
+            record_days([index], crewing.min_crew - people, crewing.min_captains - captains)
+        record_days(whole_days, item.missing_person_count, item.missing_captain_count)
+        previous_end = item.end
+    for index in skipped_days:
+        missing_people.pop(index, None)
+        missing_captains.pop(index, None)
+    return missing_people, missing_captains
+
+
+def _count_people_on_day(crewing: Crewing, grid: DayGrid, index: int) -> tuple[int, int]:
+    """Return the number of people, and of captains, who are on board at any time of the day."""
+    start, end = grid.boundaries[index : index + 2]
+    on_board = [item for item in crewing.presences if item.start < end and item.end > start]
+    captain_ids = {item.user_id for item in on_board if item.is_captain}
+    return len({item.user_id for item in on_board}), len(captain_ids)
 
 
 def _get_adn_presences(crewing: Crewing) -> list[Presence]:
@@ -119,7 +131,7 @@ def _find_handover_days(
 ) -> list[int]:
     """Return the days that pass the day rule although they contain a shortage of their own."""
     indexes: list[int] = []
-    for period in merge_intervals(Interval(item.start, item.end) for item in shortages):
+    for period in merge_intervals([(item.start, item.end) for item in shortages]):
         if elapsed_today.start < period.end <= elapsed_today.end:
             continue
         days = grid.get_day_indexes(*period)
@@ -157,11 +169,10 @@ def list_coverage_ranges(coverage: Coverage, window: DayGrid) -> list[CoverageRa
 
 def list_coverage_days(crewing: Crewing, window: DayGrid) -> list[CoverageDay]:
     coverage = compute_coverage(crewing, window.extend(1, 1))
-    crew_counts = count_people_per_day(crewing.presences, coverage.grid)
     return [
         CoverageDay(
             date=coverage.grid.dates[index],
-            crew_count=crew_counts[index],
+            crew_count=_count_people_on_day(crewing, coverage.grid, index)[0],
             warnings=[
                 kind
                 for kind, counts in coverage.missing_counts.items()

@@ -6,9 +6,10 @@ from operator import itemgetter
 
 from msgspec import Struct
 
-from planning.rules.intervals import Interval, Timestamp
+from planning.rules.intervals import SECONDS_PER_HOUR, Interval, Timestamp
 
 EMPTY_INTERVAL = Interval(0, 0)
+LONGEST_DAY_SECONDS = 25 * SECONDS_PER_HOUR
 
 
 class Presence(Struct, frozen=True, order=True, gc=False):
@@ -36,24 +37,19 @@ class Crewing:
 
 
 class Shortage(Struct, frozen=True):
-    """An interval in which the number of vacant positions is constant and positive."""
+    """An interval in which the same people are on board, and too few."""
 
     start: Timestamp
     end: Timestamp
-    captain_count: int
-    crew_count: int
-
-
-def count_vacancies(crewing: Crewing, person_count: int, captain_count: int) -> tuple[int, int]:
-    """Return the vacant captain and crew positions. A captain also counts towards `min_crew`."""
-    missing_captains = max(crewing.min_captains - captain_count, 0)
-    return missing_captains, max(crewing.min_crew - person_count - missing_captains, 0)
+    # The people and the captains below the vessel's minimum. Either can be zero or less.
+    missing_person_count: int
+    missing_captain_count: int
 
 
 def find_shortages(crewing: Crewing, window: Interval, focus: Interval) -> list[Shortage]:
     """Return the shortages within `window` at exact times, in order.
 
-    Those are left out that a fully crewed period separates from `focus`.
+    Those that a fully crewed day separates from `focus` cannot affect it, and are left out.
     """
     events = [(window.end, 0, 0)]
     for item in crewing.presences:
@@ -61,19 +57,19 @@ def find_shortages(crewing: Crewing, window: Interval, focus: Interval) -> list[
     events.sort(key=itemgetter(0))
 
     shortages = []
-    person_count = captain_count = 0
-    previous_time = window.start
+    missing_people, missing_captains = crewing.min_crew, crewing.min_captains
+    previous_time, end = window
+    focus_start, focus_end = focus
     for time, person_change, captain_change in events:
-        if previous_time < time <= window.end:
-            if person_count < crewing.min_crew or captain_count < crewing.min_captains:
-                vacancies = count_vacancies(crewing, person_count, captain_count)
-                shortages.append(Shortage(previous_time, time, *vacancies))
-            else:
-                if previous_time < focus.start:
+        if previous_time < time <= end:
+            if missing_people > 0 or missing_captains > 0:
+                shortages.append(Shortage(previous_time, time, missing_people, missing_captains))
+            elif time - previous_time >= LONGEST_DAY_SECONDS:
+                if previous_time < focus_start:
                     shortages.clear()
-                if time > focus.end:
+                if time > focus_end:
                     break
             previous_time = time
-        person_count += person_change
-        captain_count += captain_change
+        missing_people -= person_change
+        missing_captains -= captain_change
     return shortages

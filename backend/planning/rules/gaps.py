@@ -1,6 +1,7 @@
 """Vacant positions with their exact start, end and role."""
 
 from collections.abc import Iterator, Sequence
+from operator import attrgetter
 from typing import NamedTuple
 
 from planning.rules.coverage import Coverage, CoverageKind
@@ -39,15 +40,23 @@ def find_gaps(
                 days = coverage.grid.get_day_indexes(start, end)
                 if not warning_days.isdisjoint(days):
                     gaps.append(Gap(start, end, is_captain, failing_days.isdisjoint(days)))
-    return sorted(gaps, key=lambda gap: gap.start)
+    return sorted(gaps, key=attrgetter("start"))
 
 
 def _iterate_vacancies(shortages: Sequence[Shortage], is_captain: bool) -> Iterator[Interval]:
     """Yield the maximal intervals with at least one vacancy of the role, then two, and so on."""
-    counts = [item.captain_count if is_captain else item.crew_count for item in shortages]
+    if is_captain:
+        counts = [item.missing_captain_count for item in shortages]
+    else:
+        # A captain also counts towards the minimum crew.
+        counts = [
+            item.missing_person_count - max(item.missing_captain_count, 0) for item in shortages
+        ]
     for level in range(max(counts)):
         yield from merge_intervals(
-            Interval(item.start, item.end)
-            for item, count in zip(shortages, counts, strict=True)
-            if count > level
+            [
+                (item.start, item.end)
+                for item, count in zip(shortages, counts, strict=True)
+                if count > level
+            ]
         )

@@ -71,15 +71,19 @@ def subtract_intervals(interval: Interval, removed: Iterable[Interval]) -> list[
     return parts
 
 
-def merge_intervals(intervals: Iterable[Interval], tolerance: float = 0) -> list[Interval]:
+def merge_intervals(
+    intervals: Iterable[tuple[Timestamp, Timestamp]], tolerance: float = 0
+) -> list[Interval]:
     """Join intervals that overlap or lie at most `tolerance` seconds apart, in order."""
-    merged: list[Interval] = []
-    for interval in sorted(intervals):
-        if merged and interval.start - merged[-1].end <= tolerance:
-            merged[-1] = Interval(merged[-1].start, max(merged[-1].end, interval.end))
-        else:
-            merged.append(interval)
-    return merged
+    starts: list[Timestamp] = []
+    ends: list[Timestamp] = []
+    for start, end in sorted(intervals):
+        if not ends or start - ends[-1] > tolerance:
+            starts.append(start)
+            ends.append(end)
+        elif end > ends[-1]:
+            ends[-1] = end
+    return list(map(Interval, starts, ends))
 
 
 def iterate_runs(indexes: Iterable[int]) -> Iterator[range]:
@@ -134,3 +138,7 @@ class DayGrid:
             bisect_right(self.boundaries, start, 1) - 1,
             bisect_left(self.boundaries, end, 0, self.day_count),
         )
+
+    def get_whole_day_indexes(self, start: Timestamp, end: Timestamp) -> range:
+        """Return the indexes of the days that lie entirely between `start` and `end`."""
+        return range(bisect_left(self.boundaries, start), bisect_right(self.boundaries, end) - 1)

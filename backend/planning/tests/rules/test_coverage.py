@@ -223,3 +223,17 @@ def test_focus_changes_no_range_or_gap_that_overlaps_it(crewing, first_index, da
         return list_coverage_ranges(coverage, window), visible_gaps
 
     assert describe_window(window.interval) == describe_window(None)
+
+
+def test_focus_keeps_a_later_shortage_on_the_last_day_of_a_gap():
+    crewing = build_crewing(
+        1,
+        build_presence("captain-1", -5, 10),
+        build_presence("captain-2", 11, 11, start_hour=8, end_hour=10),
+        build_presence("captain-3", 11, 40, start_hour=14),
+    )
+    grid = MAY.extend(1, 1)
+
+    coverage = compute_coverage(crewing, grid, focus=build_interval(10, 11, 0, 0))
+
+    assert coverage.shortages == compute_coverage(crewing, grid).shortages
