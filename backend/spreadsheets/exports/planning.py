@@ -23,7 +23,7 @@ from spreadsheets.vocabulary import RANKS, ROLES, ROLES_ON_BOARD
 from spreadsheets.writing import Column, Table, Value
 
 # The import field of each column, and its value in the query.
-PLAN_COLUMNS = {
+PLAN_COLUMNS: dict[str, str | Epoch] = {
     "vessel": "vessel__name",
     "registration_no": "vessel__registration_no",
     "user": "user__name",
