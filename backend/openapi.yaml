@@ -1,7 +1,7 @@
 openapi: 3.0.3
 info:
   title: Walboord API
-  version: 1.1.0
+  version: 1.1.1
 paths:
   /api/absences:
     get:

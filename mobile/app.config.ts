@@ -55,7 +55,7 @@ const config: ExpoConfig = {
   name: "Walboord",
   slug: "walboord",
   scheme: "walboord",
-  version: "1.1.0",
+  version: "1.1.1",
   icon: "./assets/icon.png",
   userInterfaceStyle: "automatic",
   locales: Object.fromEntries(

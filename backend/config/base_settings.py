@@ -108,7 +108,7 @@ DRF_STANDARDIZED_ERRORS = {
 
 SPECTACULAR_SETTINGS = {
     "TITLE": "Walboord API",
-    "VERSION": "1.1.0",
+    "VERSION": "1.1.1",
     "SCHEMA_PATH_PREFIX": "/api",
     "COMPONENT_SPLIT_REQUEST": True,
     "DEFAULT_GENERATOR_CLASS": "core.schema.UnscopedSchemaGenerator",

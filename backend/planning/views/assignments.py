@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from typing import Any, cast
 
-from django.db.models import OuterRef, QuerySet
+from django.db.models import QuerySet
 from django.http import Http404
 from django.utils import timezone
 from drf_spectacular.utils import extend_schema, extend_schema_view
@@ -18,6 +18,7 @@ from core.models import ChangeAction
 from core.parsing import parse_body, parse_query
 from core.payload_schema import describe_payload
 from core.roles import ALL_ROLES
+from core.sql_functions import select_name
 from core.views import ColumnListMixin, CompanyModelViewSet, CompanyView
 from fleet.models import Vessel
 from planning.filters import AssignmentFilter
@@ -75,10 +76,8 @@ class AssignmentViewSet(ColumnListMixin[Assignment], CompanyModelViewSet[Assignm
             assignments = assignments.filter(user=self.user)
         if self.action != "list":
             return select_related_fields(assignments, *RELATED_FIELDS)
-        # With joins, PostgreSQL underestimates the row count and sorts every assignment for a page.
         return assignments.annotate(
-            vessel_name=Vessel.objects.filter(id=OuterRef("vessel_id")).values("name"),
-            user_name=User.objects.filter(id=OuterRef("user_id")).values("name"),
+            vessel_name=select_name(Vessel, "vessel_id"), user_name=select_name(User, "user_id")
         )
 
     def list(self, request: Request, *args: Any, **kwargs: Any) -> Response:
