@@ -5,6 +5,7 @@ Building and compiling a small queryset takes Django longer than PostgreSQL take
 
 from collections.abc import Callable, Iterator
 from contextlib import ExitStack, contextmanager
+from itertools import chain
 from typing import Any, Generic, TypeVar
 
 from django.db import connection
@@ -84,7 +85,10 @@ def run_queries(*queries: Query[Any]) -> None:
 
 @contextmanager
 def prefetch_results(*queries: Query[Any]) -> Iterator[None]:
-    """Let PostgreSQL run `queries` while Python runs the block. Use their results after it."""
+    """Let PostgreSQL run `queries` while Python runs the block. Use their results after it.
+
+    The block can run single queries, which wait for `queries`, but no `run_queries` of several.
+    """
     with ExitStack() as stack:
         cursors = {
             query: stack.enter_context(_load_uuids_as_text(connection.cursor()))
@@ -100,12 +104,16 @@ def prefetch_results(*queries: Query[Any]) -> Iterator[None]:
             query.set_rows(cursor.fetchall())
 
 
-def iterate_rows(query: Query[list[Any]]) -> Iterator[Any]:
-    """Yield the rows of `query` from a server-side cursor, so that few are in memory at once."""
+@contextmanager
+def open_rows(query: Query[list[Any]]) -> Iterator[Iterator[Any]]:
+    """Iterate over the rows of `query` with a server-side cursor, so that few are in memory.
+
+    A generator would not do: after an error it could close the cursor in a later transaction.
+    """
     with _load_uuids_as_text(connection.chunked_cursor()) as cursor:
         cursor.execute(query.sql, query.params)
-        while rows := cursor.fetchmany(CHUNK_ROW_COUNT):
-            yield from rows
+        chunks = iter(lambda: cursor.fetchmany(CHUNK_ROW_COUNT), [])
+        yield chain.from_iterable(chunks)
 
 
 def _load_uuids_as_text(cursor: CursorWrapper) -> CursorWrapper:

@@ -17,7 +17,10 @@ CONTAINER_TYPES = (dict, list, tuple)
 
 
 class RowPayload(msgspec.Struct, rename="camel", gc=False):
-    """The type of every item of a long list. It names its own keys and holds no dictionary."""
+    """The type of every item of a long list. It names its own keys and holds no dictionary.
+
+    The garbage collector does not track it, so it must not be part of a reference cycle.
+    """
 
 
 class CamelCaseRenderer(BaseRenderer):

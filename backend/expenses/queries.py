@@ -10,6 +10,7 @@ from django.utils import timezone
 
 from accounts.models import User
 from core.compiled_queries import CompiledQuery, Query
+from core.sql_functions import select_name
 from expenses.models import EURO, Expense, ExpenseStatus
 from files.inspection import ContentType
 from files.models import StoredFile
@@ -25,7 +26,7 @@ def annotate_names(expenses: QuerySet[Expense]) -> QuerySet[Expense]:
         is_pdf=Q(content_type=ContentType.PDF)
     )
     return expenses.annotate(
-        user_name=User.objects.filter(id=OuterRef("user_id")).values("name"),
+        user_name=select_name(User, "user_id"),
         vessel_name=F("vessel__name"),
         decided_by_name=F("decided_by__name"),
         paid_by_name=F("paid_by__name"),

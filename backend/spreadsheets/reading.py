@@ -25,8 +25,8 @@ MAX_EXPANDED_BYTES = 30 * 1024 * 1024
 MAX_COLUMN_COUNT = 64
 MAX_SHEET_COUNT = 30
 XLSX_ROW_COUNT = 1_048_576
-# How XLSX stores a control character or an underscore. openpyxl decodes only the underscore, and
-# only in shared strings, so any other `_xHHHH_` in its result is literal text.
+# How XLSX stores a control character or an underscore. openpyxl decodes only the underscore, in
+# shared strings, after which an escape looks like the literal text "_x000D_". That text is rarer.
 XLSX_ESCAPE = re.compile("_x(?:00[01][0-9A-F]|005F)_", re.IGNORECASE)
 
 ZIP_SIGNATURE = b"PK\x03\x04"

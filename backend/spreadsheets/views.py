@@ -1,5 +1,5 @@
 from collections.abc import Callable
-from typing import Any
+from typing import IO, Any
 
 from django.http import FileResponse
 from django.utils import timezone, translation
@@ -16,13 +16,13 @@ from core.parsing import parse_body, parse_query
 from core.payload_schema import describe_payload
 from core.views import CompanyView
 from planning.rules.intervals import DayGrid
-from spreadsheets.exports.bunker import build_bunker_table
+from spreadsheets.exports.bunker import write_bunker_readings
 from spreadsheets.exports.expenses import (
     build_expense_table,
-    iterate_claims,
+    open_claims,
     write_expense_archive,
 )
-from spreadsheets.exports.planning import build_days_on_board_table, build_plan_table
+from spreadsheets.exports.planning import write_days_on_board, write_plan
 from spreadsheets.imports.preview import ImportCountsPayload, ImportPreviewPayload
 from spreadsheets.imports.services import (
     ImportSource,
@@ -38,7 +38,7 @@ from spreadsheets.serializers import (
     ImportSourceSerializer,
     TemplateSerializer,
 )
-from spreadsheets.writing import Table, write_csv, write_xlsx
+from spreadsheets.writing import write_csv, write_xlsx
 
 XLSX_RESPONSE = {(200, CONTENT_TYPES["xlsx"]): OpenApiTypes.BINARY}
 period_export_schema = extend_schema(parameters=[ExportPeriodSerializer], responses=XLSX_RESPONSE)
@@ -88,41 +88,43 @@ class ExportViewSet(SpreadsheetViewSet):
     @action(detail=False, url_path="expenses")
     def export_expenses(self, request: Request) -> FileResponse:
         query = parse_query(ExpenseExportSerializer, self.request).validated_data
-        claims = iterate_claims(
-            query["start_date"], query["end_date"], query["date_basis"], query.get("status")
-        )
         write_table = write_csv if query["file_format"] == FileFormat.CSV else write_xlsx
         stem = _build_file_stem("expenses", query)
         table_name = f"{stem}.{query['file_format']}"
-        if query["includes_receipts"]:
-            return build_download(
-                f"{stem}.zip",
-                lambda output: write_expense_archive(output, claims, table_name, write_table),
-            )
-        table = build_expense_table(claims)
-        return build_download(table_name, lambda output: write_table(output, table))
+        with open_claims(
+            query["start_date"], query["end_date"], query["date_basis"], query.get("status")
+        ) as claims:
+            if query["includes_receipts"]:
+                return build_download(
+                    f"{stem}.zip",
+                    lambda output: write_expense_archive(output, claims, table_name, write_table),
+                )
+            table = build_expense_table(claims)
+            return build_download(table_name, lambda output: write_table(output, table))
 
     @period_export_schema
     @action(detail=False, url_path="plan")
     def export_plan(self, request: Request) -> FileResponse:
-        return self._export_period("plan", build_plan_table)
+        return self._export_period("plan", write_plan)
 
     @period_export_schema
     @action(detail=False, url_path="days-on-board")
     def export_days_on_board(self, request: Request) -> FileResponse:
-        return self._export_period("days-on-board", build_days_on_board_table)
+        return self._export_period("days-on-board", write_days_on_board)
 
     @period_export_schema
     @action(detail=False, url_path="bunker")
     def export_bunker_readings(self, request: Request) -> FileResponse:
-        return self._export_period("bunker", build_bunker_table)
+        return self._export_period("bunker", write_bunker_readings)
 
-    def _export_period(self, name: str, build_table: Callable[[DayGrid], Table]) -> FileResponse:
+    def _export_period(
+        self, name: str, write_file: Callable[[IO[bytes], DayGrid], None]
+    ) -> FileResponse:
         query = parse_query(ExportPeriodSerializer, self.request).validated_data
         day_count = (query["end_date"] - query["start_date"]).days + 1
-        table = build_table(DayGrid(query["start_date"], day_count, self.user.company.zone_info))
+        grid = DayGrid(query["start_date"], day_count, self.user.company.zone_info)
         filename = f"{_build_file_stem(name, query)}.xlsx"
-        return build_download(filename, lambda output: write_xlsx(output, table))
+        return build_download(filename, lambda output: write_file(output, grid))
 
 
 def _build_source(values: dict[str, Any]) -> ImportSource:

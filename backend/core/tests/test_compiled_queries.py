@@ -114,7 +114,7 @@ def test_prefetch_skips_a_query_that_has_run(company, django_assert_num_queries)
             pass
 
 
-def test_block_of_a_prefetch_can_run_another_query(company, vessels):
+def test_block_of_a_prefetch_can_run_a_single_query(company, vessels):
     with company_scope(company.id):
         prefetched = query_names(name="Waal")
         with prefetch_results(prefetched):

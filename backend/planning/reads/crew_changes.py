@@ -60,7 +60,7 @@ def list_crew_changes(plan: Plan, flights: PlanFlights | None) -> list[CrewChang
             plan.window.interval,
             plan.window.time_zone,
         )
-        predecessors, successors = _name_counterparts(plan, changes.values())
+        predecessors, successors = _get_counterpart_names(plan, changes.values())
         unrelieved_ids = {
             row.id
             for change in changes.values()
@@ -94,15 +94,15 @@ def list_crew_changes(plan: Plan, flights: PlanFlights | None) -> list[CrewChang
             vessel_name=vessel_names[key.vessel_id],
             date=key.date,
             location=locations.get(key, ""),
-            joiners=[describe_participant(row, True) for row in change.joiners],
-            leavers=[describe_participant(row, False) for row in change.leavers],
+            joiners=[describe_participant(row, is_joiner=True) for row in change.joiners],
+            leavers=[describe_participant(row, is_joiner=False) for row in change.leavers],
         )
         for key, change in changes.items()
     ]
     return sorted(payloads, key=attrgetter("date", "vessel_name", "vessel_id"))
 
 
-def _name_counterparts(
+def _get_counterpart_names(
     plan: Plan, changes: Iterable[CrewChange[AssignmentRow]]
 ) -> tuple[dict[str, str], dict[str, str]]:
     """Return the names of the predecessors and of the successors, by assignment id."""

@@ -71,24 +71,24 @@ class Plan:
             vessels = queries.query_vessels(id=vessel_id)
             run_queries(vessels, out_of_service, presences)
             user_ids = list({presence.user_id for presence in presences.get_result()})
-            self.people_query = people = queries.query_people(id__any=user_ids)
+            self.people_query = status_query = queries.query_people(id__any=user_ids)
             absences = queries.query_absences(self.grid, user_id__any=user_ids)
-            run_queries(people, absences)
+            run_queries(status_query, absences)
         else:
             vessels, absences = queries.query_vessels(), queries.query_absences(self.grid)
             self.people_query = queries.query_people()
             # The rules need only those who are deactivated.
-            people = (
+            status_query = (
                 queries.query_people(active=False) if self._defers_people else self.people_query
             )
-            run_queries(vessels, out_of_service, presences, people, absences)
+            run_queries(vessels, out_of_service, presences, status_query, absences)
         self.vessels = vessels.get_result()
         self.presences = presences.get_result()
         self.absences = absences.get_result()
         self._out_of_service = out_of_service.get_result()
         self._adn_expiries = self._load_adn_expiries()
         self._unavailable = rows.group_unavailable_intervals(
-            people.get_result().values(), self.absences, self.grid.time_zone
+            status_query.get_result().values(), self.absences, self.grid.time_zone
         )
 
     @cached_property

@@ -208,6 +208,7 @@ def query_flights(window: Interval, **assignment_filters: Any) -> Query[dict[str
 
     def group_flights(rows: list[Any]) -> dict[str, list[Flight]]:
         flights = defaultdict(list)
+        # The first column is the departure, which is faster to sort here than in PostgreSQL.
         for depart_at, arrive_at, assignment_id, user_id, name, is_inbound, number in sorted(rows):
             flight = Flight(user_id, name, is_inbound, depart_at, arrive_at, number)
             flights[assignment_id].append(flight)

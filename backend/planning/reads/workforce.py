@@ -31,8 +31,8 @@ class Workforce:
         count_query = _query_vessel_counts(**familiarity_filters)
         with prefetch_results(people_query, absence_query, expiry_query, count_query):
             intervals = _group_intervals(assignments)
-            adjoining = _list_adjoining(assignments, window.interval)
-            crew_changes = _group_crew_changes(adjoining)
+            adjacent_assignments = _list_adjacent_assignments(assignments, window.interval)
+            crew_changes = _group_crew_changes(adjacent_assignments)
             sailing_captain_ids = {row.user_id for row in assignments if row.is_captain}
         self.rows = people_query.get_result()
         absences = rows.group_approved_absences(absence_query.get_result(), time_zone)
@@ -61,7 +61,7 @@ class Workforce:
         ]
         self._leaver_ranks = {
             (row.vessel_id, row.end, row.is_captain): self.rows[row.user_id].rank
-            for row in adjoining
+            for row in adjacent_assignments
         }
 
     def build_position(self, vessel_id: str, interval: Interval, is_captain: bool) -> Position:
@@ -77,7 +77,7 @@ def _group_intervals(assignments: list[Presence]) -> dict[str, list[Interval]]:
     return intervals
 
 
-def _list_adjoining(assignments: list[Presence], window: Interval) -> list[Presence]:
+def _list_adjacent_assignments(assignments: list[Presence], window: Interval) -> list[Presence]:
     """Return the assignments that start or end in `window`: no other can adjoin a position."""
     start, end = window
     return [row for row in assignments if start <= row.start <= end or start <= row.end <= end]

@@ -44,20 +44,21 @@ class Coverage(NamedTuple):
         return set().union(*[self.missing_counts.get(kind, ()) for kind in kinds])
 
 
-def compute_coverage(crewing: Crewing, grid: DayGrid, focus: Interval | None = None) -> Coverage:
-    """Apply the day rule, the handover rule and the ADN rule to every day of `grid`.
+def compute_coverage(
+    crewing: Crewing, grid: DayGrid, report_interval: Interval | None = None
+) -> Coverage:
+    """Apply the day rule, the handover rule and the ADN rule to the days of `grid`.
 
     The handover rule depends on adjacent days, so pass a grid one day wider on both sides than
-    the days to report. With `focus`, only the days and gaps that overlap it are sure to be found.
+    the days to report. With `report_interval`, days and gaps outside it may be missing.
     """
     out_of_service_days = {
         index for interval in crewing.out_of_service for index in grid.get_day_indexes(*interval)
     }
-
-    focus = focus or grid.interval
+    report_interval = report_interval or grid.interval
 
     missing_counts = {}
-    shortages = find_shortages(crewing, grid.interval, focus)
+    shortages = find_shortages(crewing, grid.interval, report_interval)
     if shortages:
         understaffed, no_captain = _apply_day_rule(crewing, shortages, grid, out_of_service_days)
         excluded_days = out_of_service_days.union(no_captain, understaffed)
@@ -69,7 +70,7 @@ def compute_coverage(crewing: Crewing, grid: DayGrid, focus: Interval | None = N
         }
     if crewing.requires_adn:
         holders = Crewing(min_crew=1, min_captains=0, presences=_get_adn_presences(crewing))
-        adn_shortages = find_shortages(holders, grid.interval, focus)
+        adn_shortages = find_shortages(holders, grid.interval, report_interval)
         missing_counts[CoverageKind.NO_ADN], _ = _apply_day_rule(
             holders, adn_shortages, grid, out_of_service_days
         )
@@ -85,29 +86,33 @@ def _apply_day_rule(
 
     A day that is fully crewed at any time passes, so only the days of `shortages` are examined.
     """
-    missing_people: dict[int, int] = {}
-    missing_captains: dict[int, int] = {}
+    understaffed: dict[int, int] = {}
+    no_captain: dict[int, int] = {}
 
-    def record_days(days: Iterable[int], person_count: int, captain_count: int) -> None:
-        if person_count > 0:
-            missing_people.update(dict.fromkeys(days, person_count))
-        if captain_count > 0:
-            missing_captains.update(dict.fromkeys(days, captain_count))
+    def record_days(
+        days: Iterable[int], missing_person_count: int, missing_captain_count: int
+    ) -> None:
+        if missing_person_count > 0:
+            understaffed.update(dict.fromkeys(days, missing_person_count))
+        if missing_captain_count > 0:
+            no_captain.update(dict.fromkeys(days, missing_captain_count))
 
     previous_end = None
     for item in shortages:
+        if item.start == previous_end:
+            # The crew changes on this day, so both those who leave and those who board count.
+            index = grid.get_day_indexes(item.start, item.end).start
+            person_count, captain_count = _count_people_on_day(crewing, grid, index)
+            record_days(
+                [index], crewing.min_crew - person_count, crewing.min_captains - captain_count
+            )
         whole_days = grid.get_whole_day_indexes(item.start, item.end)
-        if item.start == previous_end and item.start < grid.boundaries[whole_days.start]:
-            # The crew changes during this day, and both those who leave and who board count.
-            index = whole_days.start - 1
-            people, captains = _count_people_on_day(crewing, grid, index)
-            record_days([index], crewing.min_crew - people, crewing.min_captains - captains)
         record_days(whole_days, item.missing_person_count, item.missing_captain_count)
         previous_end = item.end
     for index in skipped_days:
-        missing_people.pop(index, None)
-        missing_captains.pop(index, None)
-    return missing_people, missing_captains
+        understaffed.pop(index, None)
+        no_captain.pop(index, None)
+    return understaffed, no_captain
 
 
 def _count_people_on_day(crewing: Crewing, grid: DayGrid, index: int) -> tuple[int, int]:

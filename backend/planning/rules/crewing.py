@@ -46,10 +46,11 @@ class Shortage(Struct, frozen=True):
     missing_captain_count: int
 
 
-def find_shortages(crewing: Crewing, window: Interval, focus: Interval) -> list[Shortage]:
+def find_shortages(crewing: Crewing, window: Interval, report_interval: Interval) -> list[Shortage]:
     """Return the shortages within `window` at exact times, in order.
 
-    Those that a fully crewed day separates from `focus` cannot affect it, and are left out.
+    Shortages influence each other's warnings only through a day that they share. So those beyond
+    a fully crewed day, seen from `report_interval`, are left out.
     """
     events = [(window.end, 0, 0)]
     for item in crewing.presences:
@@ -57,19 +58,21 @@ def find_shortages(crewing: Crewing, window: Interval, focus: Interval) -> list[
     events.sort(key=itemgetter(0))
 
     shortages = []
-    missing_people, missing_captains = crewing.min_crew, crewing.min_captains
+    missing_person_count, missing_captain_count = crewing.min_crew, crewing.min_captains
     previous_time, end = window
-    focus_start, focus_end = focus
+    report_start, report_end = report_interval
     for time, person_change, captain_change in events:
         if previous_time < time <= end:
-            if missing_people > 0 or missing_captains > 0:
-                shortages.append(Shortage(previous_time, time, missing_people, missing_captains))
+            if missing_person_count > 0 or missing_captain_count > 0:
+                shortages.append(
+                    Shortage(previous_time, time, missing_person_count, missing_captain_count)
+                )
             elif time - previous_time >= LONGEST_DAY_SECONDS:
-                if previous_time < focus_start:
+                if previous_time < report_start:
                     shortages.clear()
-                if time > focus_end:
+                if time > report_end:
                     break
             previous_time = time
-        missing_people -= person_change
-        missing_captains -= captain_change
+        missing_person_count -= person_change
+        missing_captain_count -= captain_change
     return shortages

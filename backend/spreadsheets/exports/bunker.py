@@ -1,24 +1,24 @@
 """The bunker readings of a period, with the consumption since each previous reading."""
 
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from datetime import datetime
 from decimal import Decimal
-from typing import Any
+from typing import IO, Any
 
 from django.db.models import OuterRef, QuerySet, Subquery
 from django.utils.translation import gettext as _
 
 from bunker.consumption import Interval, LevelSample
 from bunker.models import BunkerReading
-from core.compiled_queries import CompiledQuery, iterate_rows
+from core.compiled_queries import CompiledQuery, open_rows
 from core.sql_functions import Epoch
 from fleet.models import Vessel
 from planning.reads.rows import to_datetime
 from planning.rules.intervals import DayGrid
-from spreadsheets.writing import Column, Table, Value
+from spreadsheets.writing import Column, Table, Value, write_xlsx
 
 
-def build_bunker_table(grid: DayGrid) -> Table:
+def write_bunker_readings(output: IO[bytes], grid: DayGrid) -> None:
     columns = [
         Column(_("Vessel"), 22),
         Column(_("ENI number")),
@@ -30,7 +30,11 @@ def build_bunker_table(grid: DayGrid) -> Table:
         Column(_("Rise after refuelling (L)")),
         Column(_("Entered by"), 26),
     ]
-    return Table(_("Bunker readings"), columns, _build_rows(grid))
+    start, end = map(to_datetime, grid.interval)
+    previous_by_vessel = _load_last_samples(before=start)
+    with open_rows(_select_readings(start=start, end=end)) as readings:
+        rows = _build_rows(readings, previous_by_vessel)
+        write_xlsx(output, Table(_("Bunker readings"), columns, rows))
 
 
 @CompiledQuery
@@ -50,10 +54,9 @@ def _select_readings(start: datetime, end: datetime) -> QuerySet[BunkerReading, 
     )
 
 
-def _build_rows(grid: DayGrid) -> Iterator[list[Value]]:
-    start, end = map(to_datetime, grid.interval)
-    previous_by_vessel = _load_last_samples(before=start)
-    readings = iterate_rows(_select_readings(start=start, end=end))
+def _build_rows(
+    readings: Iterable[Any], previous_by_vessel: dict[str, LevelSample]
+) -> Iterator[list[Value]]:
     for vessel_id, *vessel_cells, timestamp, level, counter, user_name in readings:
         sample = LevelSample(to_datetime(timestamp), level)
         change_cells = _describe_change(previous_by_vessel.get(vessel_id), sample)

@@ -1,6 +1,7 @@
 """The claims of a period for the bookkeeper, optionally in an archive with their receipts."""
 
 from collections.abc import Callable, Iterable, Iterator
+from contextlib import contextmanager
 from datetime import date
 from decimal import Decimal
 from typing import IO, Any, NamedTuple
@@ -14,7 +15,7 @@ from django.utils.text import slugify
 from django.utils.translation import gettext_lazy as _
 
 from accounts.models import User
-from core.compiled_queries import CompiledQuery, iterate_rows
+from core.compiled_queries import CompiledQuery, open_rows
 from core.errors import TooLargeError
 from core.sql_functions import Epoch, select_name
 from expenses.models import EURO, Expense, ExpenseCategory, ExpenseStatus
@@ -118,9 +119,10 @@ def _select_claims(**filters: Any) -> QuerySet[Expense, Any]:
     )
 
 
-def iterate_claims(
+@contextmanager
+def open_claims(
     start_date: date, end_date: date, date_basis: str, status: str | None
-) -> Iterator[ClaimRow]:
+) -> Iterator[Iterator[ClaimRow]]:
     filters = {"status": status} if status else {}
     if date_basis == DateBasis.PAID:
         # Unlike `paid_at__date`, a range of times can use the index.
@@ -129,7 +131,8 @@ def iterate_claims(
         query = _select_claims(paid_at__gte=start, paid_at__lt=end, **filters)
     else:
         query = _select_claims(spent_on__gte=start_date, spent_on__lte=end_date, **filters)
-    return map(ClaimRow._make, iterate_rows(query))
+    with open_rows(query) as rows:
+        yield map(ClaimRow._make, rows)
 
 
 def build_expense_table(claims: Iterable[ClaimRow]) -> Table:

@@ -1,16 +1,17 @@
 """The crew plan, and the days that each person spends on board."""
 
 from collections import Counter
+from collections.abc import Iterable, Iterator
 from datetime import datetime
 from functools import cache
-from typing import Any
+from typing import IO, Any
 
 from django.db.models import QuerySet
 from django.utils import dateformat
 from django.utils.translation import gettext as _
 
 from accounts.models import User
-from core.compiled_queries import CompiledQuery, iterate_rows
+from core.compiled_queries import CompiledQuery, open_rows
 from core.roles import Role
 from core.sql_functions import Epoch, Text
 from planning.models import Assignment, RoleOnBoard
@@ -20,7 +21,7 @@ from planning.reads.work_summary import read_dates_on_board
 from planning.rules.intervals import DayGrid
 from spreadsheets.imports.assignments import AssignmentImporter
 from spreadsheets.vocabulary import RANKS, ROLES, ROLES_ON_BOARD
-from spreadsheets.writing import Column, Table, Value
+from spreadsheets.writing import Column, Table, Value, write_xlsx
 
 # The import field of each column, and its value in the query.
 PLAN_COLUMNS: dict[str, str | Epoch] = {
@@ -45,31 +46,23 @@ def _select_assignments(start: datetime, end: datetime) -> QuerySet[Assignment, 
     )
 
 
-def build_plan_table(grid: DayGrid) -> Table:
+def write_plan(output: IO[bytes], grid: DayGrid) -> None:
     """List the assignments that overlap `grid`, in the columns that the import reads."""
     fields = {field.name: field for field in AssignmentImporter.fields}
-    query = _select_assignments(
-        start=to_datetime(grid.interval.start), end=to_datetime(grid.interval.end)
-    )
+    columns = [fields[name].build_column() for name in PLAN_COLUMNS]
+    start, end = map(to_datetime, grid.interval)
+    with open_rows(_select_assignments(start=start, end=end)) as rows:
+        write_xlsx(output, Table(str(AssignmentImporter.title), columns, _build_plan_rows(rows)))
+
+
+def _build_plan_rows(rows: Iterable[Any]) -> Iterator[list[Value]]:
     role_labels = {role: ROLES_ON_BOARD.get_label(role) for role in RoleOnBoard}
-    return Table(
-        str(AssignmentImporter.title),
-        [fields[name].build_column() for name in PLAN_COLUMNS],
-        (
-            [
-                *references,
-                role_labels[role],
-                to_datetime(start),
-                to_datetime(end),
-                note,
-                assignment_id,
-            ]
-            for *references, role, start, end, note, assignment_id in iterate_rows(query)
-        ),
-    )
+    for *references, role, start, end, note, assignment_id in rows:
+        times = to_datetime(start), to_datetime(end)
+        yield [*references, role_labels[role], *times, note, assignment_id]
 
 
-def build_days_on_board_table(grid: DayGrid) -> Table:
+def write_days_on_board(output: IO[bytes], grid: DayGrid) -> None:
     """Count each person's days by month, as their page does."""
     users = User.objects.order_by("name").values_list(
         Text("id"), "name", "email", "role", "rank", "active"
@@ -96,4 +89,4 @@ def build_days_on_board_table(grid: DayGrid) -> Table:
         Column(_("Days on board")),
         *(Column(dateformat.format(month, "M Y")) for month in months),
     ]
-    return Table(_("Days on board"), columns, table_rows)
+    write_xlsx(output, Table(_("Days on board"), columns, table_rows))

@@ -4,12 +4,17 @@ from io import BytesIO
 from zipfile import ZipFile
 
 import pytest
+from django.db import connection
 
 from accounts.models import User
 from bunker.tests.factories import BunkerReadingFactory
+from core.errors import UnavailableError
+from core.tenancy import company_scope
 from expenses.tests.factories import ExpenseFactory
 from planning.tests.factories import AbsenceFactory, AssignmentFactory
+from spreadsheets.exports.expenses import open_claims, write_expense_archive
 from spreadsheets.tests.support import download_file, open_sheet, read_records
+from spreadsheets.writing import write_csv
 from tests.support import count_queries, get_errors
 
 JANUARY = {"startDate": "2027-01-01", "endDate": "2027-01-31"}
@@ -129,6 +134,21 @@ def test_archive_above_the_limit_is_refused(office_client, monkeypatch):
     response = office_client.get("/api/exports/expenses", JANUARY | {"includesReceipts": True})
 
     assert get_errors(response) == [("export_too_large", None)]
+
+
+def test_failed_archive_leaves_no_cursor_open(company):
+    ExpenseFactory().receipt.original.delete(save=False)
+
+    with company_scope(company.id):
+        with (
+            pytest.raises(UnavailableError),
+            open_claims(date(2027, 1, 1), date(2027, 1, 31), "spent", None) as claims,
+        ):
+            write_expense_archive(BytesIO(), claims, "claims.csv", write_csv)
+
+        with connection.cursor() as cursor:
+            cursor.execute("SELECT name FROM pg_cursors")
+            assert cursor.fetchall() == []
 
 
 def test_days_on_board_are_counted_by_month_without_absences(office_client, crew):

@@ -213,11 +213,11 @@ def test_filling_every_gap_clears_the_day_rule_warnings(crewing):
 
 @settings(max_examples=300)
 @given(generate_crewings(), st.integers(0, 3), st.integers(1, 3))
-def test_focus_changes_no_range_or_gap_that_overlaps_it(crewing, first_index, day_count):
+def test_report_interval_changes_no_range_or_gap_that_overlaps_it(crewing, first_index, day_count):
     window = DayGrid(AUTUMN.dates[first_index], day_count, TIME_ZONE)
 
-    def describe_window(focus):
-        coverage = compute_coverage(crewing, AUTUMN.extend(1, 1), focus)
+    def describe_window(report_interval):
+        coverage = compute_coverage(crewing, AUTUMN.extend(1, 1), report_interval)
         gaps = find_gaps(coverage, [], AUTUMN.interval)
         visible_gaps = [gap for gap in gaps if gap.interval.overlaps(window.interval)]
         return list_coverage_ranges(coverage, window), visible_gaps
@@ -225,7 +225,7 @@ def test_focus_changes_no_range_or_gap_that_overlaps_it(crewing, first_index, da
     assert describe_window(window.interval) == describe_window(None)
 
 
-def test_focus_keeps_a_later_shortage_on_the_last_day_of_a_gap():
+def test_report_interval_keeps_a_later_shortage_on_the_last_day_of_a_gap():
     crewing = build_crewing(
         1,
         build_presence("captain-1", -5, 10),
@@ -234,6 +234,6 @@ def test_focus_keeps_a_later_shortage_on_the_last_day_of_a_gap():
     )
     grid = MAY.extend(1, 1)
 
-    coverage = compute_coverage(crewing, grid, focus=build_interval(10, 11, 0, 0))
+    coverage = compute_coverage(crewing, grid, report_interval=build_interval(10, 11, 0, 0))
 
     assert coverage.shortages == compute_coverage(crewing, grid).shortages
