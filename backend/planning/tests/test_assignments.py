@@ -188,6 +188,15 @@ def test_list_filters_by_period(office_client, vessel, crew, query, indexes):
     assert list_ids(office_client.get(f"/api/assignments?{query}")) == [ids[i] for i in indexes]
 
 
+def test_filtered_list_continues_on_the_next_page(office_client, vessel, crew):
+    ids = [str(create_assignment(vessel, crew, day, day + 10).id) for day in (0, 20, 40)]
+
+    first_page = office_client.get("/api/assignments?isFinished=false&pageSize=2")
+    second_page = office_client.get(first_page.json()["next"])
+
+    assert [list_ids(first_page), list_ids(second_page)] == [ids[:2], ids[2:]]
+
+
 def test_shipmates_are_those_who_share_the_rest_of_the_assignment(crew_client, vessel, crew):
     own = create_assignment(vessel, crew, -10, 10)
     relief = create_assignment(vessel, "crew", 5, 20)

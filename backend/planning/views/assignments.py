@@ -1,7 +1,8 @@
 from collections.abc import Sequence
+from datetime import timedelta
 from typing import Any, cast
 
-from django.db.models import QuerySet
+from django.db.models import F, QuerySet
 from django.http import Http404
 from django.utils import timezone
 from drf_spectacular.utils import extend_schema, extend_schema_view
@@ -68,6 +69,7 @@ class AssignmentViewSet(ColumnListMixin[Assignment], CompanyModelViewSet[Assignm
     serializer_class = AssignmentSerializer
     filterset_class = AssignmentFilter
     ordering = ("start", "id")
+    auxiliary_columns = ("unindexed_start",)
     roles_by_action = dict.fromkeys(["list", "retrieve", "get_shipmates", "acknowledge"], ALL_ROLES)
 
     def get_queryset(self) -> QuerySet[Assignment]:
@@ -77,13 +79,18 @@ class AssignmentViewSet(ColumnListMixin[Assignment], CompanyModelViewSet[Assignm
         if self.action != "list":
             return select_related_fields(assignments, *RELATED_FIELDS)
         return assignments.annotate(
-            vessel_name=select_name(Vessel, "vessel_id"), user_name=select_name(User, "user_id")
+            vessel_name=select_name(Vessel, "vessel_id"),
+            user_name=select_name(User, "user_id"),
+            unindexed_start=F("start") + timedelta(0),
         )
 
     def list(self, request: Request, *args: Any, **kwargs: Any) -> Response:
         """Ordered by start; with `isFinished=true`, the latest comes first."""
         if request.query_params.get("is_finished") == "true":
             self.ordering = ("-end", "id")
+        elif "from" in request.query_params or "is_finished" in request.query_params:
+            # PostgreSQL would read the index on `start` from the beginning of the history.
+            self.ordering = ("unindexed_start", "id")
         return super().list(request, *args, **kwargs)
 
     @extend_schema(responses=AssignmentDetailSerializer)
