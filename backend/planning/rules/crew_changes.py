@@ -54,13 +54,11 @@ def group_crew_changes(
 
     changes: dict[CrewChangeKey, CrewChange[RowT]] = defaultdict(CrewChange)
     for row in joiners.values():
-        changes[CrewChangeKey(get_local_date(row.start, time_zone), row.vessel_id)].joiners.append(
-            row
-        )
+        day = get_local_date(row.start, time_zone)
+        changes[CrewChangeKey(day, row.vessel_id)].joiners.append(row)
     for row in leavers.values():
-        changes[CrewChangeKey(get_local_date(row.end, time_zone), row.vessel_id)].leavers.append(
-            row
-        )
+        day = get_local_date(row.end, time_zone)
+        changes[CrewChangeKey(day, row.vessel_id)].leavers.append(row)
     return dict(changes)
 
 

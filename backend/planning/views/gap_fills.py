@@ -73,7 +73,7 @@ class GapFillViewSet(CompanyViewSet[GapFill]):
     def _start_run(self) -> UUID:
         vessel = parse_body(GapFillStartSerializer, self.request).get("vessel")
         plan = load_plan(self.user.company, vessel.id if vessel else None)
-        has_gaps = any(plan.list_gaps(vessel.id) for vessel in plan.vessels)
+        has_gaps = any(plan.list_gaps(row.id) for row in plan.vessels)
         gap_fill = GapFill.objects.create(
             vessel=vessel,
             time_limit_seconds=get_time_limit(len(plan.vessels)),
