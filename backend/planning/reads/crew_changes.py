@@ -61,12 +61,10 @@ def list_crew_changes(plan: Plan, flights: PlanFlights | None) -> list[CrewChang
             plan.window.time_zone,
         )
         predecessors, successors = _get_counterpart_names(plan, changes.values())
-        unrelieved_ids = {
-            row.id
-            for change in changes.values()
-            for row in change.leavers
-            if row.id not in successors and _leaves_gap(plan, row)
-        }
+        unpaired_leavers = [
+            row for change in changes.values() for row in change.leavers if row.id not in successors
+        ]
+        unrelieved_ids = _find_ids_leaving_gap(plan, unpaired_leavers)
     locations = location_query.get_result()
 
     def describe_participant(row: AssignmentRow, is_joiner: bool) -> CrewChangeParticipantPayload:
@@ -115,5 +113,9 @@ def _get_counterpart_names(
     return predecessors, successors
 
 
-def _leaves_gap(plan: Plan, leaver: AssignmentRow) -> bool:
-    return any(gap.start == leaver.end for gap in plan.list_gaps(leaver.vessel_id))
+def _find_ids_leaving_gap(plan: Plan, leavers: list[AssignmentRow]) -> set[str]:
+    gap_starts = {
+        vessel_id: {gap.start for gap in plan.list_gaps(vessel_id)}
+        for vessel_id in {row.vessel_id for row in leavers}
+    }
+    return {row.id for row in leavers if row.end in gap_starts[row.vessel_id]}

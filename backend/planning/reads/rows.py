@@ -16,6 +16,7 @@ from planning.models import (
     AbsenceStatus,
     RoleOnBoard,
 )
+from planning.rules.crewing import Presence
 from planning.rules.intervals import Interval, Timestamp, get_date_interval
 
 ModelT = TypeVar("ModelT", bound=Model)
@@ -70,6 +71,13 @@ class AbsenceRow(NamedTuple):
     status: AbsenceStatus
     start_date: date
     end_date: date
+
+
+def group_assigned_intervals(assignments: Iterable[Presence]) -> dict[str, list[Interval]]:
+    intervals = defaultdict(list)
+    for row in assignments:
+        intervals[row.user_id].append(Interval(row.start, row.end))
+    return intervals
 
 
 def group_approved_absences(

@@ -1,6 +1,5 @@
 """Rest and certificate warnings on saved assignments."""
 
-from collections import defaultdict
 from collections.abc import Mapping
 from datetime import date, datetime, tzinfo
 from typing import Any, TypedDict
@@ -101,9 +100,7 @@ def _find_warnings(
     if not assignments:
         return []
 
-    intervals = defaultdict(list)
-    for row in context:
-        intervals[row.user_id].append(row.interval)
+    intervals = rows.group_assigned_intervals(context)
     last_date = get_local_date(get_span(row.interval for row in assignments).end, window.time_zone)
     expiries = queries.query_certificate_expiries(
         window.time_zone, last_date, user_id__any=user_ids

@@ -30,9 +30,9 @@ class Workforce:
         expiry_query = queries.query_certificate_expiries(time_zone, window.end_date)
         count_query = _query_vessel_counts(**familiarity_filters)
         with prefetch_results(people_query, absence_query, expiry_query, count_query):
-            intervals = _group_intervals(assignments)
+            intervals = rows.group_assigned_intervals(assignments)
             adjacent_assignments = _list_adjacent_assignments(assignments, window.interval)
-            crew_changes = _group_crew_changes(adjacent_assignments)
+            crew_changes = _group_change_times(adjacent_assignments)
             sailing_captain_ids = {row.user_id for row in assignments if row.is_captain}
         self.rows = people_query.get_result()
         absences = rows.group_approved_absences(absence_query.get_result(), time_zone)
@@ -70,20 +70,13 @@ class Workforce:
         return Position(vessel_id, interval, is_captain, leaver_rank)
 
 
-def _group_intervals(assignments: list[Presence]) -> dict[str, list[Interval]]:
-    intervals = defaultdict(list)
-    for row in assignments:
-        intervals[row.user_id].append(Interval(row.start, row.end))
-    return intervals
-
-
 def _list_adjacent_assignments(assignments: list[Presence], window: Interval) -> list[Presence]:
     """Return the assignments that start or end in `window`: no other can adjoin a position."""
     start, end = window
     return [row for row in assignments if start <= row.start <= end or start <= row.end <= end]
 
 
-def _group_crew_changes(assignments: list[Presence]) -> dict[str, list[tuple[str, Timestamp]]]:
+def _group_change_times(assignments: list[Presence]) -> dict[str, list[tuple[str, Timestamp]]]:
     crew_changes: dict[str, list[tuple[str, Timestamp]]] = defaultdict(list)
     for row in assignments:
         crew_changes[row.user_id] += ((row.vessel_id, row.start), (row.vessel_id, row.end))
